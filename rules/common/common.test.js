@@ -1,0 +1,46 @@
+import fc from 'fast-check';
+import { addDays, addMonths, daysBetween, isDate, qatarDate, qatarInstant, qatarMinutes, weekdayOf } from './dates.js';
+import { distanceKm, isInQatar } from './geo.js';
+import { tidy, wordMatcher } from './text.js';
+
+test('typed input is tidied', () => {
+  expect(tidy(' ab 012345 ', { compact: true, letters: 'upper' })).toBe('AB012345');
+  expect(tidy('\u200f٠١٢٣٤٥ ۶۷')).toBe('012345 67');
+});
+
+test.each([
+  ['vendome', 'Place Vendôme'],
+  ['متحف اسلامي', 'متحف الفن الإسلامي'],
+  ['الدوحه', 'دوحة فستيفال سيتي'],
+  ['الم', 'المانيا'],
+])('%s finds %s', (query, text) => {
+  expect([wordMatcher(query)(text), wordMatcher(query)('Souq')]).toEqual([true, false]);
+});
+
+test('dates are in Qatar time, and months are clamped', () => {
+  expect(qatarDate(new Date('2027-03-10T22:30:00Z'))).toBe('2027-03-11');
+  expect(weekdayOf('2027-03-10')).toBe('wed');
+  expect(addMonths('2027-08-31', 6)).toBe('2028-02-29');
+  expect(['2027-02-29', '2027-3-1', '2028-02-29'].map(isDate)).toEqual([false, false, true]);
+});
+
+test('a date and time survive the way to an instant and back', () => {
+  fc.assert(
+    fc.property(fc.integer({ min: -9000, max: 9000 }), fc.nat(1439), (days, minutes) => {
+      const date = addDays('2027-03-10', days);
+      const at = qatarInstant(date, minutes);
+      expect([qatarDate(at), qatarMinutes(at), daysBetween('2027-03-10', date)]).toEqual([date, minutes, days]);
+    }),
+    { seed: 1 },
+  );
+});
+
+test('distance and the border', () => {
+  expect(distanceKm({ lat: 25, lng: 51 }, { lat: 26, lng: 51 })).toBeCloseTo(111.19, 2);
+  expect(
+    [
+      { lat: 25.41612, lng: 50.7653 },
+      { lat: 26.22, lng: 50.58 },
+    ].map(isInQatar),
+  ).toEqual([true, false]);
+});

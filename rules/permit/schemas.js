@@ -1,0 +1,53 @@
+import { NATIONALITIES } from '../common/countries.js';
+import { addMonths, isDate } from '../common/dates.js';
+import { choice, date, line, record, rule, text } from '../common/fields.js';
+
+export const PASSPORT_VALID_MONTHS = 6;
+export const earliestExpiry = (arrival) => addMonths(arrival, PASSPORT_VALID_MONTHS);
+
+const NAME = /^[\p{L}][\p{L}\p{M}\u200c -]*$/u;
+
+/** A draft holds whatever has been answered so far. */
+export const draftSchema = record({
+  given_names: line(100),
+  surname: line(100),
+  date_of_birth: date(),
+  nationality: choice(NATIONALITIES, 'upper'),
+  passport_number: line(40, { compact: true, letters: 'upper' }),
+  passport_expiry: date(),
+  arrival_date: date(),
+  departure_date: date(),
+  stay_address: text(500),
+});
+
+const { fields } = draftSchema;
+const name = (field) => rule(field, 'bad_name', (value) => NAME.test(value));
+
+const againstToday = (field, code, passes) =>
+  rule(field.required(), code, (value, { options }) => passes(value, options.context.today));
+
+const againstArrival = (field, code, passes) =>
+  rule(field, code, (value, { parent }) => !isDate(parent.arrival_date) || passes(value, parent.arrival_date));
+
+/** What can be submitted. Check it with the context `{today}`. */
+export const applicationSchema = draftSchema.shape({
+  given_names: name(fields.given_names),
+  surname: name(fields.surname.required()),
+  date_of_birth: againstToday(fields.date_of_birth, 'birth_in_future', (born, today) => born <= today),
+  nationality: fields.nationality.required(),
+  passport_number: rule(fields.passport_number.required(), 'bad_passport_number', (value) =>
+    /^[A-Z0-9]{6,9}$/.test(value),
+  ),
+  passport_expiry: againstArrival(
+    fields.passport_expiry.required(),
+    'expiry_too_soon',
+    (expiry, arrival) => expiry >= earliestExpiry(arrival),
+  ),
+  arrival_date: againstToday(fields.arrival_date, 'arrival_in_past', (arrival, today) => arrival >= today),
+  departure_date: againstArrival(
+    fields.departure_date.required(),
+    'departure_not_after_arrival',
+    (departure, arrival) => departure > arrival,
+  ),
+  stay_address: fields.stay_address.required(),
+});

@@ -1,0 +1,13 @@
+export const PERMIT_STATES = ['draft', 'submitted', 'under_review', 'approved', 'rejected', 'withdrawn'];
+
+/** Who may move an application from one state to which others. */
+const MOVES = {
+  draft: { submitted: 'user', withdrawn: 'user' },
+  submitted: { under_review: 'editor', withdrawn: 'user' },
+  under_review: { approved: 'editor', rejected: 'editor' },
+};
+
+export const OPEN_STATES = Object.keys(MOVES);
+export const isOpen = (state) => OPEN_STATES.includes(state);
+export const canMove = (from, to, actor) => MOVES[from]?.[to] === actor;
+export const nextStates = (from, actor) => PERMIT_STATES.filter((to) => canMove(from, to, actor));

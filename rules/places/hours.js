@@ -1,0 +1,40 @@
+import { addDays, MINUTES_PER_DAY, qatarDate, qatarMinutes, toMinutes, toTime, weekdayOf } from '../common/dates.js';
+
+/** A day's entry in `hours` is one pair or a list of pairs. */
+export const pairsOf = (entry) => (typeof entry?.[0] === 'string' ? [entry] : (entry ?? []));
+
+/**
+ * The ranges that open on `date`, as sorted `[open, close]` minutes, or null when the hours are unknown.
+ * A range that closes after midnight has a `close` above 1440.
+ */
+export function rangesOpeningOn(place, date) {
+  if (place.open_24_7) return [[0, MINUTES_PER_DAY]];
+  const special = place.special_hours?.find(({ from, to }) => from <= date && date <= to);
+  const hours = special ? special.hours : place.hours;
+  if (!hours) return null;
+  return pairsOf(hours[weekdayOf(date)])
+    .map((pair) => pair.map(toMinutes))
+    .map(([open, close]) => [open, close > open ? close : close + MINUTES_PER_DAY])
+    .sort((a, b) => a[0] - b[0]);
+}
+
+/** As `rangesOpeningOn`, led by what is left of yesterday's ranges after midnight. */
+export function openRangesOn(place, date) {
+  const today = rangesOpeningOn(place, date);
+  if (!today) return null;
+  const overnight = (rangesOpeningOn(place, addDays(date, -1)) ?? []).filter(([, close]) => close > MINUTES_PER_DAY);
+  return [...overnight.map(([, close]) => [0, close - MINUTES_PER_DAY]), ...today];
+}
+
+/** `{state}`, with `closes` while open and `opens` when it opens later that day. */
+export function openStatusOn(place, date, minutes) {
+  if (place.open_24_7) return { state: 'open' };
+  const ranges = place.hours || place.special_hours?.length ? openRangesOn(place, date) : null;
+  if (!ranges) return { state: 'unknown' };
+  const next = ranges.find(([, close]) => minutes < close);
+  if (!next) return { state: 'closed' };
+  return next[0] <= minutes ? { state: 'open', closes: toTime(next[1]) } : { state: 'closed', opens: toTime(next[0]) };
+}
+
+export const openStatus = (place, at) => openStatusOn(place, qatarDate(at), qatarMinutes(at));
+export const openState = (place, at) => openStatus(place, at).state;

@@ -1,0 +1,35 @@
+import { daysBetween, isDate, MINUTES_PER_DAY } from '../common/dates.js';
+import { date, id, integer, line, list, record, rule, text, time } from '../common/fields.js';
+
+export const MAX_TRIP_DAYS = 365;
+
+const againstStart = (field, code, passes) =>
+  rule(
+    field,
+    code,
+    (end, { parent }) => !isDate(parent.start_date) || !isDate(end) || passes(daysBetween(parent.start_date, end)),
+  );
+
+export const tripSchema = record({
+  start_date: date().required(),
+  end_date: againstStart(
+    againstStart(date().required(), 'end_before_start', (nights) => nights >= 0),
+    'trip_too_long',
+    (nights) => nights < MAX_TRIP_DAYS,
+  ),
+});
+
+/** The place's names are copied in, so that an item outlives its place. */
+export const planItemSchema = record({
+  trip_id: id().required(),
+  day: date().required(),
+  position: integer(0, 1_000_000).nonNullable(),
+  place_id: id(),
+  place_name_en: line(),
+  place_name_ar: line(),
+  note: text(),
+  time: time(),
+  stay_minutes: integer(1, MINUTES_PER_DAY),
+});
+
+export const dayOrderSchema = record({ ids: list(id().required(), 1000).required() });

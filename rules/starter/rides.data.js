@@ -1,0 +1,28 @@
+function stores(appStoreId, playId) {
+  const store_url_android = `https://play.google.com/store/apps/details?id=${playId}`;
+  return {
+    store_url: store_url_android,
+    store_url_android,
+    store_url_ios: `https://apps.apple.com/app/id${appStoreId}`,
+  };
+}
+
+export const RIDE_PROVIDERS = [
+  {
+    id: '1b5584dd-2180-5b2e-8391-0349662e37f9',
+    name: 'Uber',
+    name_ar: 'أوبر',
+    order: 1,
+    ...stores(368677368, 'com.ubercab'),
+    deep_link_template:
+      'uber://?action=setPickup&pickup[latitude]={pickup_lat}&pickup[longitude]={pickup_lng}&dropoff[latitude]={dropoff_lat}&dropoff[longitude]={dropoff_lng}&dropoff[nickname]={dropoff_name}',
+  },
+  {
+    id: '995338e1-3e1d-5024-8480-986aa19a06f7',
+    name: 'Karwa Taxi',
+    name_ar: 'تاكسي كروة',
+    order: 2,
+    ...stores(1050410517, 'com.karwatechnologies.karwataxi'),
+    deep_link_template: null,
+  },
+];
