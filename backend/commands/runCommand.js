@@ -1,0 +1,58 @@
+// A command's work is its file's `perform(options, report)`, where `report` prints a line. While a server holds the
+// embedded database, that server does the work: the command reaches it through the data folder's socket.
+import { once } from 'node:events';
+import http from 'node:http';
+import readline from 'node:readline';
+import { json } from 'node:stream/consumers';
+import { settings } from '../config/settings.js';
+import { FolderInUse, withSocketPath } from '../database/folderLock.js';
+import { closeRuntime, openRuntime } from '../runtime.js';
+import { ApiError, OperatorError } from '../utils/errors.js';
+import { loadModules } from '../utils/loadModules.js';
+import { logFailure } from '../utils/logger.js';
+
+async function perform(name, options, report) {
+  const command = (await loadModules('commands', '.command.js')).find((module) => module.name === name);
+  await command.exports.perform(options, report);
+}
+
+/** The server's side: one line of JSON for each report, then one for the end. */
+export async function answerCommand(request, response) {
+  const send = (event) => response.write(`${JSON.stringify(event)}\n`);
+  try {
+    await perform(request.url.slice(1), await json(request), (line) => send({ line }));
+    send({ done: true });
+  } catch (error) {
+    const explained = error instanceof OperatorError || error instanceof ApiError;
+    if (!explained) logFailure(`Command ${request.url}`, error);
+    send({ failure: explained ? error.message : "The command failed. See the server's log." });
+  }
+  response.end();
+}
+
+async function askServer(name, options, socketPath) {
+  const [response] = await once(
+    http.request({ socketPath, method: 'POST', path: `/${name}` }).end(JSON.stringify(options)),
+    'response',
+  );
+  for await (const text of readline.createInterface(response)) {
+    const { line, failure, done } = JSON.parse(text);
+    if (done) return;
+    if (failure) throw new OperatorError(failure);
+    console.log(line);
+  }
+  throw new OperatorError('The server stopped before the command had finished.');
+}
+
+/** `options` must be plain data, with absolute paths. */
+export async function runCommand(name, options = {}) {
+  try {
+    await openRuntime(process.env);
+    await perform(name, options, console.log);
+  } catch (error) {
+    if (!(error instanceof FolderInUse)) throw error;
+    await withSocketPath(settings.dataDir, (socketPath) => askServer(name, options, socketPath));
+  } finally {
+    await closeRuntime();
+  }
+}

@@ -1,0 +1,20 @@
+import { promisify } from 'node:util';
+import zlib from 'node:zlib';
+import { ownChangesSince } from '../services/sync/changes.js';
+import { publicAnswer } from '../services/sync/publicAnswers.js';
+
+const gunzip = promisify(zlib.gunzip);
+
+export const ownPage =
+  (section) =>
+  ({ user, query }) =>
+    ownChangesSince(section, user.id, query.since);
+
+export const publicPage =
+  (section) =>
+  async ({ query }, response) => {
+    const { gzipped, etag } = await publicAnswer(section, query.since);
+    response.set({ ETag: etag, 'Cache-Control': 'public, no-cache' }).vary('Accept-Encoding').type('json');
+    if (response.req.acceptsEncodings('gzip')) response.set('Content-Encoding', 'gzip').send(gzipped);
+    else response.send(await gunzip(gzipped));
+  };

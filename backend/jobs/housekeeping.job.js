@@ -1,0 +1,17 @@
+import { embedded, query } from '../database/connection.js';
+
+export const everySeconds = 15 * 60;
+
+export async function run() {
+  await query('DELETE FROM sessions WHERE expires_at < now()');
+  await query('DELETE FROM sign_in_codes WHERE expires_at < now()');
+  await query('DELETE FROM rate_limits WHERE expire < $1', [Date.now()]);
+  if (!embedded) return;
+  // The embedded database has no background workers. A table at a time lets requests in between.
+  for (const { name } of await query(
+    "SELECT quote_ident(tablename) AS name FROM pg_tables WHERE schemaname = 'public'",
+  )) {
+    await query(`VACUUM ANALYZE ${name}`);
+  }
+  await query('CHECKPOINT');
+}

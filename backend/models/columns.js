@@ -1,0 +1,14 @@
+// Column types. Defaults and constraints are the migrations'.
+import { DataTypes } from 'sequelize';
+
+export const { BOOLEAN, DATE: INSTANT, DATEONLY: DATE, DECIMAL, DOUBLE, INTEGER, JSONB, TEXT, UUID } = DataTypes;
+export const TEXTS = DataTypes.ARRAY(TEXT);
+export const UUIDS = DataTypes.ARRAY(UUID);
+
+export const withId = (columns) => ({
+  id: { type: UUID, primaryKey: true, defaultValue: DataTypes.UUIDV4 },
+  ...columns,
+});
+
+/** The columns of a table that `sync_table` was called on. */
+export const synced = (columns) => withId({ ...columns, version: INTEGER, updated_at: INSTANT });

@@ -1,0 +1,100 @@
+import { defineModel } from '../database/connection.js';
+import { BOOLEAN, DATE, DECIMAL, DOUBLE, INSTANT, INTEGER, JSONB, synced, TEXT, TEXTS, UUIDS } from './columns.js';
+
+const sourced = (columns) => synced({ ...columns, source: TEXT, checked_on: DATE });
+
+export const Place = defineModel(
+  'places',
+  sourced({
+    section: TEXT,
+    subcategory: TEXT,
+    name_en: TEXT,
+    name_ar: TEXT,
+    description: TEXT,
+    description_ar: TEXT,
+    lat: DOUBLE,
+    lng: DOUBLE,
+    approximate: BOOLEAN,
+    phone: TEXT,
+    url: TEXT,
+    booking_url: TEXT,
+    open_24_7: BOOLEAN,
+    hours: JSONB,
+    special_hours: JSONB,
+    photos: TEXTS,
+    emergency_care: TEXT,
+    well_known: BOOLEAN,
+    active: BOOLEAN,
+  }),
+);
+
+export const EmergencyService = defineModel(
+  'emergency_services',
+  sourced({ kind: TEXT, number: TEXT, station_place_ids: UUIDS }),
+);
+
+export const RideProvider = defineModel(
+  'ride_providers',
+  sourced({
+    name: TEXT,
+    name_ar: TEXT,
+    deep_link_template: TEXT,
+    store_url: TEXT,
+    store_url_ios: TEXT,
+    store_url_android: TEXT,
+    order: INTEGER,
+  }),
+);
+
+export const SimOffer = defineModel(
+  'sim_offers',
+  sourced({
+    operator: TEXT,
+    name: TEXT,
+    kind: TEXT,
+    data_gb: DOUBLE,
+    validity_days: INTEGER,
+    price_qar: DECIMAL,
+    sim_fee_qar: DECIMAL,
+    local_minutes: INTEGER,
+    international_minutes: INTEGER,
+    abroad_only: BOOLEAN,
+    where_to_buy: TEXT,
+    where_to_buy_ar: TEXT,
+    url: TEXT,
+    place_ids: UUIDS,
+    active: BOOLEAN,
+  }),
+);
+
+export const OfficialUpdate = defineModel(
+  'official_updates',
+  synced({
+    title_en: TEXT,
+    title_ar: TEXT,
+    body: TEXT,
+    body_ar: TEXT,
+    published_at: INSTANT,
+    pinned: BOOLEAN,
+    released: BOOLEAN,
+    source: TEXT,
+  }),
+);
+
+export const Embassy = defineModel(
+  'embassies',
+  sourced({
+    country: TEXT,
+    address: TEXT,
+    lat: DOUBLE,
+    lng: DOUBLE,
+    approximate: BOOLEAN,
+    phone: TEXT,
+    emergency_phone: TEXT,
+    email: TEXT,
+    url: TEXT,
+    hours: TEXT,
+  }),
+);
+
+export const Note = defineModel('notes', sourced({ key: TEXT, text_en: TEXT, text_ar: TEXT, url: TEXT, phone: TEXT }));

@@ -1,0 +1,17 @@
+import { defineModel } from '../database/connection.js';
+import { DATE, DECIMAL, INSTANT, synced, TEXT, UUID } from './columns.js';
+
+export const Expense = defineModel(
+  'expenses',
+  synced({
+    user_id: UUID,
+    amount: DECIMAL,
+    currency: TEXT,
+    rate_to_qar: DECIMAL,
+    category: TEXT,
+    spent_on: DATE,
+    note: TEXT,
+    sim_offer_id: UUID,
+    created_at: INSTANT,
+  }),
+);

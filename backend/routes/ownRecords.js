@@ -1,0 +1,37 @@
+import { id, record, version } from '../../rules/common/fields.js';
+import { OWN_PATHS } from '../../rules/sync/sections.js';
+
+export const idParams = record({ id: id().required() });
+
+/** POST, PUT and DELETE for a section of a visitor's own records. `records` comes from `ownRecords`. */
+export function ownRecordRoutes({ section, noun, schema, records }) {
+  const path = OWN_PATHS[section];
+  return [
+    {
+      method: 'post',
+      path,
+      access: 'visitor',
+      summary: `Create ${noun} with the client's id. Sending it again changes nothing`,
+      body: schema.shape({ id: id().required() }),
+      handle: ({ user, body }) => records.create(user.id, body),
+    },
+    {
+      method: 'put',
+      path: `${path}/:id`,
+      access: 'visitor',
+      summary: `Change some fields of ${noun}`,
+      params: idParams,
+      body: schema.partial().shape({ version: version() }),
+      handle: ({ user, params, body }) => records.update(user.id, params.id, body),
+    },
+    {
+      method: 'delete',
+      path: `${path}/:id`,
+      access: 'visitor',
+      summary: `Delete ${noun}`,
+      status: 204,
+      params: idParams,
+      handle: ({ user, params }) => records.remove(user.id, params.id),
+    },
+  ];
+}

@@ -1,0 +1,24 @@
+import { newPasswordSchema, profileSchema } from '../../rules/account/schemas.js';
+import { version } from '../../rules/common/fields.js';
+import * as profile from '../controllers/profile.controller.js';
+
+export default [
+  { method: 'get', path: '/me', access: 'visitor', summary: 'The signed-in user', handle: profile.show },
+  {
+    method: 'put',
+    path: '/me',
+    access: 'visitor',
+    summary: 'Change name, nationality or language',
+    body: profileSchema.shape({ version: version() }),
+    handle: profile.update,
+  },
+  {
+    method: 'put',
+    path: '/me/password',
+    access: 'visitor',
+    summary: 'Set a password, and sign other devices out',
+    status: 204,
+    body: newPasswordSchema,
+    handle: profile.changePassword,
+  },
+];

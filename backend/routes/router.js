@@ -1,0 +1,54 @@
+/*
+ * Each `routes/*.routes.js` exports a list of declarations, from which the router and the API reference are made:
+ *
+ *   method, path, summary
+ *   access     'guest', 'visitor' or 'editor'
+ *   params, query, body   schemas from rules/
+ *   upload     {field, megabytes, toDisk}, for a multipart file
+ *   status     of a success, where it is not 200; a handler that returns nothing answers 204
+ *   produces   the media type, where it is not JSON
+ *   repeatable true where doing it twice is harmless and it must not run in one transaction
+ *   handle     ({user, params, query, body, file, ip}, response) => the JSON answer
+ */
+import express from 'express';
+import { line, record } from '../../rules/common/fields.js';
+import { GUARDS } from '../middlewares/access.middleware.js';
+import { readJson, readUpload } from '../middlewares/body.middleware.js';
+import { applyOnce } from '../services/idempotency.service.js';
+import { loadModules } from '../utils/loadModules.js';
+import { validate } from '../utils/validate.js';
+
+const headerSchema = record({ 'Idempotency-Key': line(200) });
+
+export async function loadRoutes() {
+  const files = await loadModules('routes', '.routes.js');
+  return files.flatMap(({ name, exports }) => exports.default.map((route) => ({ tag: name, ...route })));
+}
+
+function idempotencyKey(route, request) {
+  const key = route.method !== 'get' && request.user && !route.repeatable && request.get('Idempotency-Key');
+  return key && validate(headerSchema, { 'Idempotency-Key': key })['Idempotency-Key'];
+}
+
+const answer = (route) => async (request, response) => {
+  const input = { user: request.user, file: request.file, ip: request.ip };
+  for (const part of ['params', 'query', 'body']) {
+    if (route[part]) input[part] = validate(route[part], request[part] ?? {});
+  }
+  response.set('Cache-Control', 'no-store');
+  const key = idempotencyKey(route, request);
+  const handle = () => route.handle(input, response);
+  const result = await (key ? applyOnce(request.user.id, key, handle) : handle());
+  if (response.headersSent) return;
+  if (result === undefined) response.status(204).end();
+  else response.status(route.status ?? 200).json(result);
+};
+
+export function buildRouter(routes) {
+  const router = express.Router();
+  for (const route of routes) {
+    const readers = [route.body ? readJson : [], route.upload ? readUpload(route.upload) : []];
+    router[route.method](route.path, GUARDS[route.access], readers, answer(route));
+  }
+  return router;
+}

@@ -1,0 +1,14 @@
+import { STARTER } from '../../rules/starter/index.js';
+import { inScope, query } from '../database/connection.js';
+import { SECTIONS } from '../services/sync/sections.js';
+
+/** Loads each section's starter content once in a database's life, so that what editors change or delete stays so. */
+export async function seedStarterContent() {
+  for (const [section, items] of Object.entries(STARTER)) {
+    const { model, store = (item) => item } = SECTIONS[section];
+    await inScope(section, async () => {
+      const [first] = await query('INSERT INTO seeded VALUES ($1) ON CONFLICT DO NOTHING RETURNING 1', [section]);
+      if (first) await model.bulkCreate(items().map(store), { returning: false });
+    });
+  }
+}

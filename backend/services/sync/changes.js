@@ -1,0 +1,67 @@
+// A cursor is `<tick>`, meaning all up to that tick, or `<tick>.<id>` part-way through one. See the sync migration.
+import { compareText } from '../../../rules/common/text.js';
+import { query } from '../../database/connection.js';
+import { SECTIONS } from './sections.js';
+
+const PAGE_SIZE = 5000;
+const AFTER_ALL_IDS = '\u{10ffff}';
+const START = { tick: '0', id: AFTER_ALL_IDS };
+
+/** The newest tick of a scope, as text. */
+export async function newestTick(scope) {
+  const [{ tick }] = await query('SELECT coalesce(max(tick), 0)::text AS tick FROM sync_ticks WHERE scope = $1', [
+    scope,
+  ]);
+  return tick;
+}
+
+/** Where a cursor points, or null for one that this database never issued. */
+async function locate(scope, since) {
+  const [, tick, id = AFTER_ALL_IDS] = /^(\d{1,18})(?:\.(.+))?$/.exec(since) ?? [];
+  if (tick === START.tick) return START;
+  const known = tick && (await query('SELECT 1 FROM sync_ticks WHERE scope = $1 AND tick = $2', [scope, tick])).length;
+  return known ? { tick, id } : null;
+}
+
+async function readChanges({ section, userId, from, upTo, limit }) {
+  const { model } = SECTIONS[section];
+  const columns = Object.keys(model.getAttributes()).map((name) => `"${name}"`);
+  const page = `(sync_tick, id::text COLLATE "C") > ($1, $2) AND sync_tick <= $3
+    ORDER BY sync_tick, id::text COLLATE "C" LIMIT ${limit}`;
+  const range = [from.tick, from.id, upTo];
+  const rows = await query(
+    `SELECT ${columns}, sync_tick FROM ${model.tableName} WHERE ${userId ? 'user_id = $4 AND' : ''} ${page}`,
+    userId ? [...range, userId] : range,
+  );
+  const deletions = await query(
+    `SELECT id, sync_tick, true AS deleted FROM sync_deletions WHERE scope = $4 AND section = $5 AND ${page}`,
+    [...range, userId ?? section, section],
+  );
+  return [...rows, ...deletions].sort((a, b) => a.sync_tick - b.sync_tick || compareText(a.id, b.id));
+}
+
+/**
+ * One page of what changed after `since`, up to the tick `upTo`. Where `since` is unknown the page
+ * starts from the beginning and says `reset`, and the caller replaces what it holds.
+ */
+export async function changesSince({ section, userId, since, upTo }) {
+  const { shownWhen, pageSize = PAGE_SIZE, present = (rows) => rows } = SECTIONS[section];
+  const from = since ? await locate(userId ?? section, since) : START;
+  const changes = await readChanges({ section, userId, from: from ?? START, upTo, limit: pageSize + 1 });
+  const page = changes.slice(0, pageSize);
+  const more = changes.length > pageSize;
+  const isGone = (change) => change.deleted || change[shownWhen] === false;
+  // A first copy of public content has nothing to delete. A visitor's device needs to tell deleted from lost.
+  const listsDeletions = userId || (since && from);
+
+  return {
+    items: await present(page.filter((change) => !isGone(change)).map(({ sync_tick: _, ...row }) => row)),
+    deleted: listsDeletions ? page.filter(isGone).map(({ id }) => id) : [],
+    cursor: more ? `${page.at(-1).sync_tick}.${page.at(-1).id}` : upTo,
+    more,
+    ...(!from && { reset: true }),
+  };
+}
+
+export const ownChangesSince = async (section, userId, since) =>
+  changesSince({ section, userId, since, upTo: await newestTick(userId) });

@@ -1,0 +1,40 @@
+// Public pages are the same for everyone, so they are kept compressed. Each is filed under its section's
+// newest tick, which is read for every request: an edit made through any process shows at once.
+import { createHash } from 'node:crypto';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { promisify } from 'node:util';
+import zlib from 'node:zlib';
+import { LRUCache } from 'lru-cache';
+import { changesSince, newestTick } from './changes.js';
+
+const gzip = promisify(zlib.gzip);
+
+const answers = new LRUCache({
+  maxSize: 128 * 2 ** 20,
+  sizeCalculation: (answer) => answer.gzipped.length + 1024,
+  ignoreFetchAbort: true,
+  async fetchMethod(_key, _stale, { context }) {
+    const gzipped = await gzip(JSON.stringify(await changesSince(context)));
+    return { gzipped, etag: `W/"${createHash('sha1').update(gzipped).digest('base64url')}"` };
+  },
+});
+
+const waitingReads = new Map();
+
+/** Requests that arrive together share one read, which starts after the last of them arrived. */
+function sharedNewestTick(section) {
+  if (!waitingReads.has(section)) {
+    const read = nextTurn().then(() => {
+      waitingReads.delete(section);
+      return newestTick(section);
+    });
+    waitingReads.set(section, read);
+  }
+  return waitingReads.get(section);
+}
+
+/** `{gzipped, etag}` of the page after `since`. */
+export async function publicAnswer(section, since) {
+  const upTo = await sharedNewestTick(section);
+  return answers.fetch(`${section} ${upTo} ${since ?? ''}`, { context: { section, since, upTo } });
+}

@@ -1,0 +1,18 @@
+import { OWN_SECTIONS, PUBLIC_SECTIONS } from '../../../rules/sync/sections.js';
+import { aDraft, anExpense, aPlanItem, aTrip } from '../../../testing/samples.js';
+import { anyone, ownerOnly, ownRecordAccess, signedIn } from '../support/access.js';
+
+const savedTrip = async (owner) => (await owner.post('/trips', aTrip())).body;
+
+export default {
+  ...Object.fromEntries(PUBLIC_SECTIONS.map((section) => [`GET /sync/${section}`, [anyone()]])),
+  ...Object.fromEntries(OWN_SECTIONS.map((section) => [`GET /sync/${section}`, [signedIn()]])),
+  ...ownRecordAccess('/permit/drafts', () => aDraft(), { surname: 'Ng' }),
+  ...ownRecordAccess('/trips', () => aTrip(), { end_date: '2027-03-12' }),
+  ...ownRecordAccess('/plan-items', async (owner) => aPlanItem(await savedTrip(owner)), { note: 'Lunch' }),
+  ...ownRecordAccess('/expenses', () => anExpense(), { amount: '80' }),
+  'PUT /trips/:id/days/:day/order': [
+    ownerOnly(204),
+    async (owner) => ({ path: `/trips/${(await savedTrip(owner)).id}/days/2027-03-10/order`, body: { ids: [] } }),
+  ],
+};
