@@ -1,0 +1,36 @@
+const ES_MODULES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  'uuid',
+  'immer',
+  'react-redux',
+  '@reduxjs',
+  'kdbush',
+  'geokdbush',
+  'tinyqueue',
+  'mrz',
+  'ics',
+  'nanoid',
+];
+
+const project = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  displayName: platform,
+  rootDir: __dirname,
+  testMatch: ['<rootDir>/**/*.test.js'],
+  transform: {
+    '\\.[mc]?[jt]sx?$': [
+      'babel-jest',
+      { configFile: require.resolve('./babel.config.js'), caller: { name: 'metro', bundler: 'metro', platform } },
+    ],
+  },
+  transformIgnorePatterns: [`/node_modules/(?!${ES_MODULES.join('|')})`],
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/support/mocks.js'],
+  setupFilesAfterEnv: ['<rootDir>/tests/support/eachTest.js'],
+});
+
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 60_000 };

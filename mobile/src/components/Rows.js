@@ -1,0 +1,54 @@
+import { Pressable, StyleSheet, View } from 'react-native';
+import { layout } from '../styles/layout';
+import { size, space, tones } from '../styles/theme';
+import { Icon, IconCircle } from './Icon';
+import { Text } from './Text';
+
+/** A small icon and a line of text, as on cards. */
+export function IconRow({ icon, tone, children }) {
+  return (
+    <View style={layout.row}>
+      <Icon name={icon} size={size.iconSmall} colour={tones[tone]?.text} />
+      <Text variant="small" soft tone={tone} style={layout.fill}>
+        {children}
+      </Text>
+    </View>
+  );
+}
+
+/** A label over its value, with an optional control at the end. */
+export function Detail({ label, action, children }) {
+  return (
+    <View style={layout.between}>
+      <View style={layout.fill}>
+        <Text variant="caption" soft>
+          {label}
+        </Text>
+        <Text selectable>{children}</Text>
+      </View>
+      {action}
+    </View>
+  );
+}
+
+/** A row that leads somewhere. */
+export function LinkRow({ icon, tone, title, hint, onPress }) {
+  return (
+    <Pressable role="button" onPress={onPress} style={({ pressed }) => [styles.link, pressed && layout.pressed]}>
+      {icon && <IconCircle name={icon} tone={tone} size={size.touch - space.xs} />}
+      <View style={layout.fill}>
+        <Text variant="strong">{title}</Text>
+        {hint ? (
+          <Text variant="small" soft>
+            {hint}
+          </Text>
+        ) : null}
+      </View>
+      <Icon name="chevron-right" mirrored />
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: size.button },
+});

@@ -1,0 +1,2 @@
+// Browsers have all that the phone's engine lacks.
+export {};

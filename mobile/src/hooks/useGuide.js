@@ -1,0 +1,15 @@
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { guideKey, openGuide } from '../services/guide';
+
+const NONE = [];
+
+/** A public section from the device: `{items, loading}`. `items` is the same array until the section changes. */
+export function useGuide(section) {
+  const { data } = useQuery({ queryKey: guideKey(section), queryFn: skipToken });
+  useEffect(() => void openGuide(section), [section]);
+  return { items: data?.items ?? NONE, loading: !data };
+}
+
+/** The note that editors keep under `key`, if there is one. */
+export const useNote = (key) => useGuide('notes').items.find((note) => note.key === key);

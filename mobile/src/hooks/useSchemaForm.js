@@ -1,0 +1,30 @@
+import { check } from '@visitor-companion/rules/common/check.js';
+import { set, useForm } from 'react-hook-form';
+
+const resolverFor = (schema) => (input, context) => {
+  const { value, fields = {} } = check(schema, input, context);
+  const errors = {};
+  for (const [field, code] of Object.entries(fields)) set(errors, field, { type: code, message: code });
+  return { values: value ?? {}, errors };
+};
+
+/**
+ * react-hook-form on a schema from rules/. `submit(work)` makes a press handler that validates and then runs
+ * `work(values)`: a 422's codes go onto their fields, and any other failure becomes `failure`.
+ */
+export function useSchemaForm(schema, options) {
+  const form = useForm({ resolver: resolverFor(schema), ...options });
+
+  const submit = (work) => () =>
+    form.handleSubmit(async (values) => {
+      try {
+        await work(values);
+      } catch (error) {
+        for (const [field, code] of Object.entries(error.fields ?? {}))
+          form.setError(field, { type: code, message: code });
+        form.setError('root', { message: error.code ?? 'unexpected' });
+      }
+    })();
+
+  return { ...form, submit, failure: form.formState.errors.root?.message };
+}

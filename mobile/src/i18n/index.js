@@ -1,0 +1,26 @@
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { toResources } from './resources';
+import { VISITOR_STRINGS } from './strings';
+
+export const i18n = createInstance();
+
+i18n
+  .use(initReactI18next)
+  .init({ lng: 'en', fallbackLng: 'en', initAsync: false, resources: {}, interpolation: { escapeValue: false } });
+
+/** The editor's screens add their own tables when they load. */
+export function addStrings(...tables) {
+  for (const table of tables) {
+    for (const [language, strings] of Object.entries(toResources(table)))
+      i18n.addResourceBundle(language, 'translation', strings, true, true);
+  }
+}
+
+addStrings(...VISITOR_STRINGS);
+
+/** For code outside a component. Components use `useText`, which redraws them when the language changes. */
+export const t = (key, values) => i18n.t(key, values);
+
+/** The words for an error code, or for a failure that has one. */
+export const errorText = (error, values) => t([`errors.${error?.code ?? error}`, 'errors.unexpected'], values);

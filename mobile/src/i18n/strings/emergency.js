@@ -1,0 +1,1 @@
+export default { emergency: { title: ['Health & emergency', 'الصحة والطوارئ'] } };

@@ -1,0 +1,47 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '../components/Icon';
+import { useText } from '../hooks/useText';
+import { colours, type } from '../styles/theme';
+import { AppHeader } from './AppHeader';
+import { screenComponent } from './screenComponent';
+import { SCREENS } from './screens';
+
+const Tabs = createBottomTabNavigator();
+const ORDER = ['Home', 'Plan', 'Permit', 'Profile'];
+const BAR_HEIGHT = 60;
+
+const TABS = SCREENS.filter((screen) => screen.tab)
+  .sort((a, b) => ORDER.indexOf(a.name) - ORDER.indexOf(b.name))
+  .map((screen) => ({ ...screen, component: screenComponent(screen) }));
+
+export function TabNavigator() {
+  const t = useText();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Tabs.Navigator
+      backBehavior="history"
+      screenOptions={{
+        header: (props) => <AppHeader {...props} />,
+        tabBarInactiveTintColor: colours.textSoft,
+        tabBarLabelStyle: type.caption,
+        tabBarLabelPosition: 'below-icon',
+        tabBarStyle: { height: BAR_HEIGHT + bottom },
+      }}
+    >
+      {TABS.map(({ name, title, tab, component, options }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{
+            title: t(title),
+            tabBarLabel: t(`tabs.${name}`),
+            tabBarIcon: ({ color }) => <Icon name={tab} colour={color} />,
+            ...options,
+          }}
+        />
+      ))}
+    </Tabs.Navigator>
+  );
+}

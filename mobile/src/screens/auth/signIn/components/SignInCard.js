@@ -1,0 +1,104 @@
+import {
+  CODE_MINUTES,
+  codeRequestSchema,
+  codeSignInSchema,
+  passwordSignInSchema,
+} from '@visitor-companion/rules/account/schemas.js';
+import { useState } from 'react';
+import { Button } from '../../../../components/Button';
+import { Card } from '../../../../components/Card';
+import { TextField } from '../../../../components/form/TextField';
+import { FailureNotice } from '../../../../components/Notice';
+import { Text } from '../../../../components/Text';
+import { useSchemaForm } from '../../../../hooks/useSchemaForm';
+import { useText } from '../../../../hooks/useText';
+import { leftToRight } from '../../../../i18n/format';
+import { toast } from '../../../../services/feedback';
+import { requestCode, signInWithCode, signInWithPassword } from '../../../../services/session';
+
+const SCHEMAS = { email: codeRequestSchema, code: codeSignInSchema, password: passwordSignInSchema };
+const PLAIN = { leftToRight: true, autoCapitalize: 'none', autoCorrect: false };
+
+export function SignInCard({ knownEmail = '', onSignedIn }) {
+  const t = useText();
+  const [step, setStep] = useState('email');
+  const form = useSchemaForm(SCHEMAS[step], { defaultValues: { email: knownEmail, code: '', password: '' } });
+
+  function goTo(next) {
+    form.reset({ email: form.getValues('email'), code: '', password: '' });
+    setStep(next);
+  }
+
+  const submit = form.submit(async ({ email, code, password }) => {
+    if (step === 'email') {
+      await requestCode(email);
+      return goTo('code');
+    }
+    await (step === 'code' ? signInWithCode(email, code) : signInWithPassword(email, password));
+    onSignedIn?.();
+  });
+
+  async function resend() {
+    await requestCode(form.getValues('email'));
+    toast(t('auth.resent'));
+  }
+
+  if (step === 'code') {
+    return (
+      <Card>
+        <Text>{t('auth.codeSent', { email: leftToRight(form.getValues('email')), minutes: CODE_MINUTES })}</Text>
+        <TextField
+          key="code"
+          form={form}
+          name="code"
+          label={t('auth.code')}
+          {...PLAIN}
+          autoFocus
+          inputMode="numeric"
+          autoComplete="one-time-code"
+          onSubmitEditing={submit}
+        />
+        <FailureNotice error={form.failure} />
+        <Button onPress={submit}>{t('auth.signIn')}</Button>
+        <Button kind="text" small onPress={resend}>
+          {t('auth.resend')}
+        </Button>
+        <Button kind="text" small onPress={() => goTo('email')}>
+          {t('auth.otherEmail')}
+        </Button>
+      </Card>
+    );
+  }
+
+  const withPassword = step === 'password';
+  return (
+    <Card>
+      <TextField
+        form={form}
+        name="email"
+        label={t('auth.email')}
+        hint={!withPassword && t('auth.emailHint')}
+        {...PLAIN}
+        inputMode="email"
+        autoComplete="email"
+        onSubmitEditing={withPassword ? () => form.setFocus('password') : submit}
+      />
+      {withPassword && (
+        <TextField
+          form={form}
+          name="password"
+          label={t('auth.password')}
+          {...PLAIN}
+          secureTextEntry
+          autoComplete="current-password"
+          onSubmitEditing={submit}
+        />
+      )}
+      <FailureNotice error={form.failure} />
+      <Button onPress={submit}>{t(withPassword ? 'auth.signIn' : 'auth.sendCode')}</Button>
+      <Button kind="text" small onPress={() => goTo(withPassword ? 'email' : 'password')}>
+        {t(withPassword ? 'auth.useCode' : 'auth.usePassword')}
+      </Button>
+    </Card>
+  );
+}

@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '../../../components/Button';
+import { FloatingButton } from '../../../components/FloatingButton';
+import { LanguageButton } from '../../../components/LanguageButton';
+import { Logo } from '../../../components/Logo';
+import { Screen } from '../../../components/Screen';
+import { Text } from '../../../components/Text';
+import { useSession } from '../../../hooks/useSession';
+import { useText } from '../../../hooks/useText';
+import { savePreferences } from '../../../services/preferences';
+import { layout } from '../../../styles/layout';
+import { colours } from '../../../styles/theme';
+import { SignInCard } from './components/SignInCard';
+import { styles } from './index.styles';
+
+function BlueGround({ title, subtitle, style, top, children }) {
+  return (
+    <Screen accountBanner={false} top={top} style={[styles.ground, style]}>
+      <View style={styles.column}>
+        <Logo />
+        <View>
+          <Text variant="title" level={top ? 1 : 2} centred colour={colours.onPrimary}>
+            {title}
+          </Text>
+          {subtitle && (
+            <Text centred colour={colours.onPrimary}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {children}
+      </View>
+    </Screen>
+  );
+}
+
+export function Welcome() {
+  const t = useText();
+  const navigation = useNavigation();
+  const { top } = useSafeAreaInsets();
+  const bar = (
+    <View style={[layout.between, styles.bar]}>
+      <LanguageButton kind="onBlue" />
+      <FloatingButton icon="ambulance" ground={colours.emergency} onPress={() => navigation.navigate('Emergency')}>
+        {t('common.emergency')}
+      </FloatingButton>
+    </View>
+  );
+  return (
+    <BlueGround title={t('common.appName')} subtitle={t('auth.tagline')} top={bar} style={{ paddingTop: top }}>
+      <SignInCard />
+      <Button kind="onBlue" onPress={() => savePreferences({ welcomed: true })}>
+        {t('auth.guest')}
+      </Button>
+    </BlueGround>
+  );
+}
+
+/** Stands in for a screen that needs an account, until the guest has signed in. */
+export function SignInGate({ onSignedIn }) {
+  const t = useText();
+  const { user, expired } = useSession();
+  return (
+    <BlueGround title={t('auth.needed')} subtitle={expired && t('auth.expired')}>
+      <SignInCard knownEmail={user?.email} onSignedIn={onSignedIn} />
+    </BlueGround>
+  );
+}
+
+export const SignIn = ({ navigation }) => <SignInGate onSignedIn={navigation.goBack} />;

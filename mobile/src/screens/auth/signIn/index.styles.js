@@ -1,0 +1,15 @@
+import { StyleSheet } from 'react-native';
+import { colours, size, space } from '../../../styles/theme';
+
+export const styles = StyleSheet.create({
+  ground: { backgroundColor: colours.primary },
+  bar: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+  column: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: size.phone,
+    gap: space.lg,
+  },
+});

@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import { Pressable, View } from 'react-native';
+import { Icon } from '../../../../components/Icon';
+import { IconButton } from '../../../../components/IconButton';
+import { Text } from '../../../../components/Text';
+import { useSession } from '../../../../hooks/useSession';
+import { useText } from '../../../../hooks/useText';
+import { layout } from '../../../../styles/layout';
+import { colours } from '../../../../styles/theme';
+import { styles } from '../index.styles';
+
+export function Hero() {
+  const t = useText();
+  const navigation = useNavigation();
+  const name = useSession().user?.display_name;
+
+  return (
+    <View style={styles.hero}>
+      <View style={layout.between}>
+        <View style={layout.fill}>
+          <Text colour={colours.onPrimary}>{name ? t('home.hello', { name }) : t('common.appName')}</Text>
+          <Text variant="hero" level={1} colour={colours.onPrimary}>
+            {t('home.greeting')}
+          </Text>
+        </View>
+        <IconButton
+          icon="account"
+          label={t('tabs.Profile')}
+          colour={colours.onPrimary}
+          ground={colours.veil}
+          onPress={() => navigation.navigate('Profile')}
+        />
+      </View>
+      <Pressable
+        role="button"
+        onPress={() => navigation.navigate('Search')}
+        style={({ pressed }) => [styles.pill, pressed && layout.pressed]}
+      >
+        <Icon name="magnify" colour={colours.primary} />
+        <Text variant="strong" colour={colours.primary}>
+          {t('home.search')}
+        </Text>
+      </Pressable>
+    </View>
+  );
+}

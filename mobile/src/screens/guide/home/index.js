@@ -1,0 +1,40 @@
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FloatingButton } from '../../../components/FloatingButton';
+import { Screen } from '../../../components/Screen';
+import { SectionHeading } from '../../../components/Text';
+import { useText } from '../../../hooks/useText';
+import { refreshAll } from '../../../services/refresh';
+import { layout } from '../../../styles/layout';
+import { colours } from '../../../styles/theme';
+import { Hero } from './components/Hero';
+import { LatestUpdates } from './components/LatestUpdates';
+import { PermitCard } from './components/PermitCard';
+import { SectionTiles } from './components/SectionTiles';
+import { TripCard } from './components/TripCard';
+import { styles } from './index.styles';
+
+export default function Home({ navigation }) {
+  const t = useText();
+  const { top } = useSafeAreaInsets();
+  const emergency = (
+    <FloatingButton icon="ambulance" ground={colours.emergency} onPress={() => navigation.navigate('Emergency')}>
+      {t('common.emergency')}
+    </FloatingButton>
+  );
+
+  return (
+    <View style={[styles.underStatusBar, { paddingTop: top }]}>
+      <Screen bare floating={emergency} onRefresh={refreshAll}>
+        <Hero />
+        <View style={layout.padded}>
+          <TripCard />
+          <PermitCard />
+          <SectionHeading>{t('home.explore')}</SectionHeading>
+          <SectionTiles />
+          <LatestUpdates />
+        </View>
+      </Screen>
+    </View>
+  );
+}

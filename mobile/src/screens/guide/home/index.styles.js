@@ -1,0 +1,36 @@
+import { StyleSheet } from 'react-native';
+import { colours, radius, shadow, size, space } from '../../../styles/theme';
+
+export const styles = StyleSheet.create({
+  underStatusBar: { flex: 1, backgroundColor: colours.primary },
+  hero: {
+    gap: space.xl,
+    padding: space.xl,
+    paddingBottom: space.xxl,
+    backgroundColor: colours.primary,
+    borderBottomStartRadius: radius.hero,
+    borderBottomEndRadius: radius.hero,
+  },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: size.button + space.xs,
+    paddingHorizontal: space.xl,
+    borderRadius: radius.round,
+    backgroundColor: colours.card,
+    ...shadow.raised,
+  },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
+  cell: { padding: space.xs },
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: space.sm,
+    paddingVertical: space.md,
+    paddingHorizontal: space.xs,
+    borderRadius: radius.tile,
+    backgroundColor: colours.card,
+    ...shadow.card,
+  },
+});

@@ -1,0 +1,17 @@
+// Toasts and questions, asked for from anywhere and drawn by FeedbackHost.
+import { errorText } from '../i18n';
+
+let host;
+
+export function attachFeedbackHost(next) {
+  host = next;
+  return () => (host = undefined);
+}
+
+/** `action` is `{label, onPress}`, such as Undo. */
+export const toast = (text, action) => host?.showToast({ text, action });
+export const toastFailure = (failure) => toast(errorText(failure));
+
+/** Resolves to true if the user chose `action`, the label of the confirming button. */
+export const confirm = ({ title, body, action, danger }) =>
+  new Promise((resolve) => host.ask({ title, body, action, danger, resolve }));

@@ -1,0 +1,32 @@
+// Ways out of the app. None asks `canOpenURL` first: Android says no to `tel:` and the web says yes to anything.
+import { isWebAddress } from '@visitor-companion/rules/common/fields.js';
+import * as Clipboard from 'expo-clipboard';
+import { t } from '../i18n';
+import { confirm, toast } from './feedback';
+import { openUrl } from './openUrl';
+
+export async function copyText(text) {
+  const copied = await Clipboard.setStringAsync(text).catch(() => false);
+  toast(t(copied ? 'common.copied' : 'common.copyFailed'));
+}
+
+async function openOrOfferCopy(url, title, shown) {
+  if (await openUrl(url)) return;
+  if (await confirm({ title, body: `\u2066${shown}\u2069`, action: t('common.copy') })) await copyText(shown);
+}
+
+export const callNumber = (number) =>
+  openOrOfferCopy(`tel:${number.replace(/[^\d+]/g, '')}`, t('common.cannotCall'), number);
+
+export function writeEmail(address, { subject = '', body = '' } = {}) {
+  const to = encodeURIComponent(address).replace('%40', '@');
+  return openOrOfferCopy(
+    `mailto:${to}?subject=${encodeURIComponent(subject)}&body=${encodeURIComponent(body)}`,
+    t('common.cannotOpen'),
+    address,
+  );
+}
+
+/** Only http and https addresses are opened. */
+export const openWebsite = (url) =>
+  isWebAddress(url) ? openOrOfferCopy(url, t('common.cannotOpen'), url) : toast(t('common.cannotOpen'));

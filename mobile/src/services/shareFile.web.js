@@ -1,0 +1,5 @@
+export async function shareFile({ name, mimeType, content }) {
+  const href = URL.createObjectURL(new Blob([content], { type: mimeType }));
+  Object.assign(document.createElement('a'), { href, download: name }).click();
+  setTimeout(() => URL.revokeObjectURL(href), 60_000);
+}

@@ -1,0 +1,14 @@
+import { StyleSheet } from 'react-native';
+import { space } from './theme';
+
+/** Arrangements that most screens need. */
+export const layout = StyleSheet.create({
+  fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  wrap: { flexDirection: 'row', alignItems: 'center', flexWrap: 'wrap', gap: space.sm },
+  between: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: space.sm },
+  stack: { gap: space.md },
+  padded: { padding: space.lg, gap: space.md },
+  pressed: { opacity: 0.7 },
+});

@@ -1,0 +1,49 @@
+// The theme, as Paper and React Navigation want it.
+import { DefaultTheme } from '@react-navigation/native';
+import { Platform } from 'react-native';
+import { configureFonts, MD3LightTheme } from 'react-native-paper';
+import { colours, radius, tones } from './index';
+
+const surfaces = Object.fromEntries([1, 2, 3, 4, 5].map((level) => [`level${level}`, colours.card]));
+
+export const paperTheme = {
+  ...MD3LightTheme,
+  roundness: radius.control,
+  // Letter spacing breaks the joins of Arabic script.
+  fonts: configureFonts({ config: { letterSpacing: 0, ...(Platform.OS === 'web' && { fontFamily: 'System' }) } }),
+  colors: {
+    ...MD3LightTheme.colors,
+    primary: colours.primary,
+    onPrimary: colours.onPrimary,
+    primaryContainer: tones.info.tint,
+    onPrimaryContainer: tones.info.text,
+    secondary: colours.primary,
+    secondaryContainer: tones.info.tint,
+    onSecondaryContainer: tones.info.text,
+    background: colours.page,
+    onBackground: colours.text,
+    surface: colours.card,
+    onSurface: colours.text,
+    surfaceVariant: colours.muted,
+    onSurfaceVariant: colours.textSoft,
+    outline: colours.outline,
+    outlineVariant: colours.line,
+    error: colours.error,
+    inverseSurface: colours.text,
+    inversePrimary: tones.info.tint,
+    backdrop: colours.scrim,
+    elevation: { level0: 'transparent', ...surfaces },
+  },
+};
+
+export const navigationTheme = {
+  ...DefaultTheme,
+  colors: {
+    ...DefaultTheme.colors,
+    primary: colours.primary,
+    background: colours.page,
+    card: colours.card,
+    text: colours.text,
+    border: colours.line,
+  },
+};

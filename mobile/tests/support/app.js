@@ -1,0 +1,112 @@
+// Runs the whole app against the fake API.
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { createFakeApi } from '../../../testing/fakeApi/index.js';
+import App from '../../App';
+import { SCREENS } from '../../src/navigation/screens';
+import { closeAccount, saveChanges } from '../../src/services/account';
+import { http, setCredentials } from '../../src/services/api';
+import { navigationRef } from '../../src/services/navigationRef';
+import { queryClient } from '../../src/services/queryClient';
+import { refreshAll } from '../../src/services/refresh';
+import { pack } from '../../src/services/storage/records';
+import { store } from '../../src/store';
+import { offlineChanged } from '../../src/store/connectionSlice';
+import { preferencesChanged } from '../../src/store/preferencesSlice';
+import { sessionClosed } from '../../src/store/sessionSlice';
+import { device } from './device';
+
+export { createFakeApi, device };
+
+/** A handler may answer `{type, bytes}` for a file. */
+const adapterFor =
+  (api) =>
+  async ({ method, url, params = {}, data, headers, responseType }) => {
+    const form = data instanceof FormData ? Object.fromEntries(data.entries()) : undefined;
+    const { status, body } = await api.handle({
+      method: method.toUpperCase(),
+      path: url,
+      query: JSON.parse(JSON.stringify(params)),
+      body: typeof data === 'string' ? JSON.parse(data) : undefined,
+      form,
+      token: headers.Authorization?.replace('Bearer ', ''),
+      key: headers['Idempotency-Key'],
+    });
+    if (body?.bytes)
+      return { status, data: Uint8Array.from(body.bytes).buffer, headers: { 'content-type': body.type } };
+    const sent = responseType === 'arraybuffer' ? new TextEncoder().encode(JSON.stringify(body)) : body;
+    return { status, data: sent, headers: { 'content-type': 'application/json' } };
+  };
+
+let running;
+
+/** Ends the app as the system would. The device's storage stays. */
+async function closeApp() {
+  if (!running) return;
+  await act(async () => running.unmount());
+  running = undefined;
+  http.defaults.adapter = () => Promise.reject(new Error('The app is closed'));
+  await refreshAll();
+  await closeAccount();
+  setCredentials(null);
+  queryClient.clear();
+  [sessionClosed(), offlineChanged(false), preferencesChanged({ welcomed: false })].forEach(store.dispatch);
+}
+globalThis.closeTestApp = closeApp;
+
+function stateAt(name, params) {
+  const isTab = SCREENS.some((declared) => declared.name === name && declared.tab);
+  return {
+    routes: isTab ? [{ name: 'Tabs', state: { routes: [{ name, params }] } }] : [{ name: 'Tabs' }, { name, params }],
+  };
+}
+
+/**
+ * Starts the app, or starts it again, and resolves to the fake API and the signed-in user.
+ * `as` is an email to be signed in with; `at` and `params` are the first screen; `fresh` is a first launch, at Welcome.
+ */
+export async function launchApp({ api = createFakeApi(), as, at, params, language = 'en', fresh } = {}) {
+  await closeApp();
+  const { token, user } = as ? api.signIn(as) : {};
+  if (as) {
+    device.secrets.set('session-token', pack(token));
+    device.storage.set('session/user', pack(user));
+  }
+  if (!fresh) device.storage.set('preferences', pack({ language, welcomed: true }));
+  http.defaults.adapter = adapterFor(api);
+  running = render(<App initialState={at && stateAt(at, params)} />);
+  await waitFor(() => expect(navigationRef.isReady()).toBe(true));
+  await settle();
+  return { api, user };
+}
+
+/** Lets work that needs no timer finish. */
+export const settle = () => act(() => new Promise((resolve) => setTimeout(resolve, 0)));
+export const refresh = () => act(refreshAll);
+
+/** Queues changes as a screen would. */
+export async function save(...changes) {
+  await act(() => saveChanges(...changes));
+  await settle();
+}
+
+export async function goOffline(api) {
+  api.fail();
+  await act(async () => device.networkListeners.forEach((listener) => listener({ isConnected: false })));
+}
+
+export async function goOnline(api) {
+  api.mend();
+  await act(async () => device.networkListeners.forEach((listener) => listener({ isConnected: true })));
+  await refresh();
+}
+
+/** Presses the last control of that name, which is the one on top. */
+export async function press(name, role = 'button') {
+  fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
+  await settle();
+}
+
+export async function type(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await settle();
+}

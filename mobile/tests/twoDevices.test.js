@@ -1,0 +1,119 @@
+import fc from 'fast-check';
+import { createFakeApi } from '../../testing/fakeApi/index.js';
+import { anExpense, aPlanItem, aTrip } from '../../testing/samples.js';
+import { creation, dayOrder, deletion, update, withChanges } from '../src/services/account/changes';
+import { openSyncEngine } from '../src/services/account/syncEngine';
+
+const EMAIL = 'anna@example.test';
+const SECTIONS = ['trips', 'plan-items', 'expenses'];
+const byId = (records) => [...records].sort((a, b) => a.id.localeCompare(b.id));
+
+/** A device whose next calls and disk writes go wrong as `faults` says. */
+async function createDevice(api) {
+  const stored = { mirror: {}, queue: new Map() };
+  const phone = { faults: [], token: api.signIn(EMAIL).token };
+  const writing = (work) => async (value) => {
+    if (phone.faults[0] === 'crash') throw new Error(phone.faults.shift());
+    work(structuredClone(value));
+  };
+  const disk = {
+    load: async () =>
+      structuredClone({ mirror: stored.mirror, queue: [...stored.queue.values()].sort((a, b) => a.n - b.n) }),
+    saveMirror: writing((mirror) => (stored.mirror = mirror)),
+    put: writing((changes) => changes.forEach((change) => stored.queue.set(change.key, change))),
+    remove: writing((changes) => changes.forEach((change) => stored.queue.delete(change.key))),
+  };
+
+  async function send(method, path, body, { key, params }) {
+    const fault = phone.faults[0] === 'crash' ? undefined : phone.faults.shift();
+    if (fault === 'unreachable') throw new Error(fault);
+    const call = { method, path, body, key, query: params, token: fault === 'expired' ? 'old' : phone.token };
+    if (fault === 'duplicate') await api.handle(call);
+    const answer = await api.handle(call);
+    if (fault === 'lost reply') throw new Error(fault);
+    if (answer.status >= 400) throw Object.assign(new Error(), { status: answer.status }, answer.body.error);
+    return answer.body;
+  }
+
+  phone.restart = async () => {
+    await phone.engine?.close();
+    phone.engine = await openSyncEngine({ send, disk, onChange: (state) => (phone.state = state) });
+  };
+  phone.records = (section) => withChanges(section, phone.state.mirror[section]?.items ?? [], phone.state.queue);
+  await phone.restart();
+  return phone;
+}
+
+const steps = fc.array(
+  fc.record({
+    who: fc.nat(1),
+    action: fc.constantFrom('add', 'add', 'edit', 'edit', 'edit', 'delete', 'order', 'sync', 'sync', 'restart'),
+    section: fc.constantFrom('plan-items', 'expenses'),
+    pick: fc.nat(20),
+    faults: fc.array(fc.constantFrom('fine', 'fine', 'unreachable', 'lost reply', 'duplicate', 'expired', 'crash'), {
+      maxLength: 5,
+    }),
+  }),
+  { maxLength: 40, size: 'max' },
+);
+
+/** Each device edits its own field, so every last edit must survive. */
+const FIELDS = { 'plan-items': ['note', 'place_name_en'], expenses: ['note', 'amount'] };
+
+test('two devices end equal to the server, with no saved change lost or applied twice', () =>
+  fc.assert(
+    fc.asyncProperty(steps, async (script) => {
+      const api = createFakeApi();
+      const phones = [await createDevice(api), await createDevice(api)];
+      const trip = aTrip();
+      await phones[0].engine.save([creation('trips', trip)]);
+      for (const phone of phones) await phone.engine.sync(SECTIONS);
+      const expected = new Map();
+      const edits = new Map();
+
+      for (const [index, { who, action, section, pick, faults }] of script.entries()) {
+        const phone = phones[who];
+        const records = phone.records(section);
+        const { id } = records[pick % records.length] ?? {};
+        if (action === 'sync') {
+          phone.faults = [...faults];
+          await phone.engine.sync(SECTIONS).catch((error) => error.message === 'crash' && phone.restart());
+          phone.faults = [];
+        } else if (action === 'restart') {
+          await phone.restart();
+        } else if (action === 'add') {
+          const record = section === 'expenses' ? anExpense() : aPlanItem(trip);
+          await phone.engine.save([creation(section, record)]);
+          expected.set(record.id, record);
+        } else if (action === 'order') {
+          await phone.engine.save([
+            dayOrder(
+              trip.id,
+              trip.start_date,
+              phone
+                .records('plan-items')
+                .map((item) => item.id)
+                .reverse(),
+            ),
+          ]);
+        } else if (id && action === 'delete') {
+          await phone.engine.save([deletion(section, id)]);
+          expected.delete(id);
+        } else if (id) {
+          const body = { [FIELDS[section][who]]: String(1000 + index) };
+          await phone.engine.save([update(section, id, body)]);
+          if (expected.has(id)) Object.assign(expected.get(id), body);
+          edits.set(id, (edits.get(id) ?? 0) + 1);
+        }
+      }
+
+      for (const phone of [...phones, ...phones]) await phone.engine.sync(SECTIONS);
+      for (const phone of phones) {
+        expect(phone.state.queue).toEqual([]);
+        for (const section of SECTIONS) expect(byId(phone.records(section))).toEqual(byId(api.rows(section)));
+      }
+      expect(byId([...api.rows('plan-items'), ...api.rows('expenses')])).toMatchObject(byId(expected.values()));
+      for (const { id, version } of api.rows('expenses')) expect(version).toBe(1 + (edits.get(id) ?? 0));
+    }),
+    { seed: 27, numRuns: 200 },
+  ));
