@@ -1,0 +1,5 @@
+import { ensureWebBuild } from './buildWeb.js';
+import { ensureInstalled } from './install.js';
+
+await ensureInstalled();
+await ensureWebBuild();

@@ -1,0 +1,54 @@
+import { createHash } from 'node:crypto';
+import fs from 'node:fs/promises';
+import path from 'node:path';
+import { announce, EXPO_CLI, EXPO_ENV, fromRoot, ROOT, run } from './run.js';
+import { appSources } from './sources.js';
+
+const DIST = fromRoot('mobile/dist');
+const STAMP = path.join(DIST, '.built-from');
+
+async function fingerprint(sources) {
+  const hash = createHash('sha256');
+  hash.update(
+    JSON.stringify(
+      Object.entries(process.env)
+        .filter(([name]) => name.startsWith('EXPO_PUBLIC_'))
+        .sort(),
+    ),
+  );
+  for (const file of [...sources, fromRoot('package-lock.json')])
+    hash.update(path.relative(ROOT, file)).update(await fs.readFile(file));
+  return hash.digest('hex');
+}
+
+async function writeServiceWorker() {
+  const { generateSW } = await import('workbox-build');
+  await generateSW({
+    globDirectory: DIST,
+    globPatterns: ['**/*.{html,js,css,ttf,png,ico}'],
+    // A visitor does not download the console.
+    globIgnores: ['**/EditorNavigator-*.js'],
+    swDest: path.join(DIST, 'sw.js'),
+    navigateFallback: '/index.html',
+    navigateFallbackDenylist: [/^\/api\//],
+    maximumFileSizeToCacheInBytes: 8 * 2 ** 20,
+    inlineWorkboxRuntime: true,
+    clientsClaim: true,
+    sourcemap: false,
+  });
+}
+
+/** Builds the web app into mobile/dist, unless that was built from these very sources. */
+export async function ensureWebBuild() {
+  const sources = await appSources();
+  const wanted = await fingerprint(sources);
+  if ((await fs.readFile(STAMP, 'utf8').catch(() => '')) === wanted) return;
+  announce('Building the web app (about a minute)');
+  await (await import('./subsetIcons.js')).subsetIcons(sources);
+  await run(process.execPath, [EXPO_CLI, 'export', '--platform', 'web', '--output-dir', DIST], {
+    cwd: fromRoot('mobile'),
+    env: EXPO_ENV,
+  });
+  await writeServiceWorker();
+  await fs.writeFile(STAMP, wanted);
+}

@@ -1,0 +1,22 @@
+// These scripts run before anything is installed, so they import only Node's own modules at the top.
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { fileURLToPath } from 'node:url';
+
+export const ROOT = fileURLToPath(new URL('..', import.meta.url));
+export const fromRoot = (path) => fileURLToPath(new URL(`../${path}`, import.meta.url));
+
+export const EXPO_CLI = fromRoot('node_modules/expo/bin/cli');
+export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+
+export const announce = (step) => console.log(`\n▸ ${step}`);
+
+/** Runs a program in view, and rejects with its exit code if it fails. */
+export async function run(command, args, { cwd = ROOT, env } = {}) {
+  const shell = command === 'npm' && process.platform === 'win32';
+  const [code] = await once(
+    spawn(command, args, { cwd, env: { ...process.env, ...env }, stdio: 'inherit', shell }),
+    'exit',
+  );
+  if (code !== 0) throw new Error(`${[command, ...args].join(' ')} ended with code ${code}`);
+}
