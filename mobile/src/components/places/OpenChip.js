@@ -1,0 +1,26 @@
+import { openStatus } from '@visitor-companion/rules/places/hours.js';
+import { useNow } from '../../hooks/useNow';
+import { useText } from '../../hooks/useText';
+import { StatusChip } from '../StatusChip';
+
+const LOOKS = {
+  open: { tone: 'success', icon: 'clock-check-outline' },
+  closed: { tone: 'danger', icon: 'clock-remove-outline' },
+  unknown: { tone: 'neutral', icon: 'clock-outline' },
+};
+
+function ChipAt({ place, at }) {
+  const t = useText();
+  const { state, opens, closes } = openStatus(place, at);
+  function words() {
+    if (place.open_24_7) return t('places.alwaysOpen');
+    if (closes) return t('places.openUntil', { time: closes });
+    return opens ? t('places.opensAt', { time: opens }) : t(`places.states.${state}`);
+  }
+  return <StatusChip {...LOOKS[state]}>{words()}</StatusChip>;
+}
+
+const ChipNow = ({ place }) => <ChipAt place={place} at={useNow()} />;
+
+/** Whether a place is open `at` a Date. Without one it follows the clock. */
+export const OpenChip = ({ place, at }) => (at ? <ChipAt place={place} at={at} /> : <ChipNow place={place} />);

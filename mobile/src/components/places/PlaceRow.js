@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { useText } from '../../hooks/useText';
+import { formatKm, localised } from '../../i18n/format';
+import { layout } from '../../styles/layout';
+import { size, space } from '../../styles/theme';
+import { Card } from '../Card';
+import { IconCircle } from '../Icon';
+import { StatusChip } from '../StatusChip';
+import { Text } from '../Text';
+import { placeLook } from './looks';
+import { OpenChip } from './OpenChip';
+
+/** A place's open state, and whatever else a visitor should know before setting out. */
+export function PlaceChips({ place, at }) {
+  const t = useText();
+  return (
+    <View style={layout.wrap}>
+      <OpenChip place={place} at={at} />
+      {place.emergency_care ? <StatusChip tone="info">{t(`places.care.${place.emergency_care}`)}</StatusChip> : null}
+      {place.approximate ? <StatusChip tone="warning">{t('places.approximate')}</StatusChip> : null}
+    </View>
+  );
+}
+
+/** A place as a card, which opens its page unless given `onPress`. `km`, `at`, `actions` and children are optional. */
+export function PlaceRow({ place, km, at, onPress, actions, children }) {
+  const t = useText();
+  const navigation = useNavigation();
+  const { icon, tone } = placeLook(place);
+  return (
+    <Card
+      testID="place-row"
+      onPress={onPress ?? (() => navigation.navigate('Place', { id: place.id }))}
+      actions={actions}
+    >
+      <View style={styles.row}>
+        <IconCircle name={icon} tone={tone} size={size.touch} />
+        <View style={styles.words}>
+          <Text variant="strong">{localised(place, 'name')}</Text>
+          <View style={layout.between}>
+            <Text variant="small" soft style={layout.shrink}>
+              {t(`subcategories.${place.subcategory}`)}
+            </Text>
+            {typeof km === 'number' && (
+              <Text variant="label" tone="info">
+                {formatKm(km)}
+              </Text>
+            )}
+          </View>
+          <PlaceChips place={place} at={at} />
+        </View>
+      </View>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: space.md }, words: { flex: 1, gap: space.xs } });

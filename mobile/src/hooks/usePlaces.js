@@ -1,0 +1,26 @@
+import { createCatalogue } from '@visitor-companion/rules/places/catalogue.js';
+import strings from '../i18n/strings/places';
+import { useGuide } from './useGuide';
+
+const KINDS = Object.fromEntries(Object.entries(strings.subcategories).map(([kind, names]) => [kind, names.join(' ')]));
+
+// Every screen shares one catalogue, so an index is built once for each change of the section.
+const catalogues = new WeakMap();
+
+function catalogueOf(items, loading) {
+  if (!catalogues.has(items)) catalogues.set(items, Object.assign(createCatalogue(items, KINDS), { loading }));
+  return catalogues.get(items);
+}
+
+/**
+ * `loading` and the catalogue of rules/places/catalogue.js, the same object until the section changes:
+ *
+ *   byId                                               a Map, with retired places too
+ *   nearest(point, {section, filter, limit, maxKm})    [{place, km}]
+ *   search(query, {section, filter, limit, near})      [place]
+ *   listed(section), byName(language, section)         [place]
+ */
+export function usePlaces() {
+  const { items, loading } = useGuide('places');
+  return catalogueOf(items, loading);
+}
