@@ -1,0 +1,145 @@
+// What editors keep. The API, the console's forms and the importers all check against these.
+import { COUNTRIES } from '../common/countries.js';
+import {
+  choice,
+  date,
+  email,
+  flag,
+  instant,
+  integer,
+  line,
+  number,
+  record,
+  rule,
+  webAddress,
+} from '../common/fields.js';
+import { EMERGENCY_CARE, PLACE_SECTIONS, SUBCATEGORIES } from '../places/sections.js';
+import {
+  coordinate,
+  paragraphs,
+  phoneNumber,
+  photos,
+  placeIds,
+  rideTemplate,
+  riyals,
+  specialHours,
+  weeklyHours,
+} from './fields.js';
+
+const sourced = (shape) => record({ ...shape, source: line(300), checked_on: date() });
+const blankAs = (fallback) => (value) => (value === null ? fallback : value);
+
+const isOfSection = (subcategory, { parent: { section } }) =>
+  !PLACE_SECTIONS.includes(section) || SUBCATEGORIES[section].includes(subcategory);
+
+export const placeSchema = sourced({
+  section: choice(PLACE_SECTIONS).required(),
+  subcategory: rule(choice(Object.values(SUBCATEGORIES).flat()).required(), 'not_in_section', isOfSection),
+  name_en: line().required(),
+  name_ar: line(),
+  description: paragraphs(4000),
+  description_ar: paragraphs(4000),
+  lat: coordinate().required(),
+  lng: coordinate().required(),
+  approximate: flag(),
+  phone: phoneNumber(),
+  url: webAddress(),
+  booking_url: webAddress(),
+  open_24_7: flag(),
+  hours: weeklyHours(),
+  special_hours: specialHours(),
+  photos: photos(),
+  emergency_care: choice(EMERGENCY_CARE),
+  well_known: flag(),
+  active: flag(),
+});
+
+export const simOfferSchema = sourced({
+  operator: line(100).required(),
+  name: line(100),
+  kind: choice(['sim', 'esim']).required(),
+  data_gb: rule(number().max(10_000), 'not_positive', (gb) => gb > 0),
+  validity_days: integer(1, 730).required(),
+  price_qar: riyals().required(),
+  sim_fee_qar: riyals().transform(blankAs('0.00')),
+  local_minutes: integer(0, 100_000),
+  international_minutes: integer(0, 100_000),
+  abroad_only: flag(),
+  where_to_buy: paragraphs(1000),
+  where_to_buy_ar: paragraphs(1000),
+  url: webAddress(),
+  place_ids: placeIds(),
+  active: flag(),
+});
+
+export const updateSchema = record({
+  title_en: line().required(),
+  title_ar: line(),
+  body: paragraphs(20_000).required(),
+  body_ar: paragraphs(20_000),
+  published_at: instant().nonNullable(),
+  pinned: flag(),
+  source: line(300),
+});
+
+export const embassySchema = sourced({
+  country: choice(COUNTRIES, 'upper').required().meta({ format: 'country' }),
+  address: line(500),
+  lat: coordinate(),
+  lng: coordinate(),
+  approximate: flag(),
+  phone: phoneNumber(),
+  emergency_phone: phoneNumber(),
+  email: email(),
+  url: webAddress(),
+  hours: line(500),
+});
+
+export const rideSchema = sourced({
+  name: line(100).required(),
+  name_ar: line(100),
+  deep_link_template: rideTemplate(),
+  store_url: webAddress().required(),
+  store_url_ios: webAddress(),
+  store_url_android: webAddress(),
+  order: integer(0, 1000).transform(blankAs(0)),
+});
+
+export const emergencySchema = sourced({
+  kind: choice(['ambulance', 'police', 'fire']).required(),
+  number: phoneNumber().required(),
+  station_place_ids: placeIds(),
+});
+
+export const noteSchema = sourced({
+  key: rule(line(60, { letters: 'lower' }).required(), 'bad_key', (key) => /^[a-z][a-z\d_]*$/.test(key)),
+  text_en: paragraphs(2000).required(),
+  text_ar: paragraphs(2000),
+  url: webAddress(),
+  phone: phoneNumber(),
+});
+
+export const CONTENT_SCHEMAS = {
+  places: placeSchema,
+  'sim-offers': simOfferSchema,
+  updates: updateSchema,
+  embassies: embassySchema,
+  rides: rideSchema,
+  emergency: emergencySchema,
+  notes: noteSchema,
+};
+
+export const CONTENT_SECTIONS = Object.keys(CONTENT_SCHEMAS);
+
+/** The field that no two records of a section share. */
+export const UNIQUE_FIELDS = { embassies: 'country', emergency: 'kind', notes: 'key' };
+
+/** What a new record holds where nothing is given. Any other field is null. */
+const DEFAULTS = { active: true, sim_fee_qar: '0.00', order: 0 };
+
+export function blankRecord(section) {
+  const blank = (name, { type }) => DEFAULTS[name] ?? { boolean: false, array: [] }[type] ?? null;
+  return Object.fromEntries(
+    Object.entries(CONTENT_SCHEMAS[section].fields).map(([name, field]) => [name, blank(name, field)]),
+  );
+}
