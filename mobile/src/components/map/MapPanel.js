@@ -1,0 +1,65 @@
+import { boundsOf, hasPosition } from '@visitor-companion/rules/map/view.js';
+import { Suspense, useCallback, useEffect, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useOffline } from '../../hooks/useSession';
+import { layout } from '../../styles/layout';
+import { radius } from '../../styles/theme';
+import { PartBoundary } from '../PartBoundary';
+import { googleMap } from './googleIfKeyed';
+import { Sketch } from './Sketch';
+
+const NONE = [];
+const GOOGLE_PATIENCE_MS = 10_000;
+
+/** Google's map loads unseen under the sketch, since on a phone it reports no failure, only success. */
+function GoogleOverSketch({ Google, ...props }) {
+  const [state, setState] = useState('loading');
+  const loaded = useCallback(() => setState((last) => (last === 'loading' ? 'shown' : last)), []);
+  const failed = useCallback(() => setState('failed'), []);
+  useEffect(() => {
+    if (state !== 'loading') return undefined;
+    const timer = setTimeout(failed, GOOGLE_PATIENCE_MS);
+    return () => clearTimeout(timer);
+  }, [state, failed]);
+
+  return (
+    <>
+      {state !== 'failed' && (
+        <View aria-hidden={state !== 'shown'} style={StyleSheet.absoluteFill}>
+          <PartBoundary onFail={failed}>
+            <Suspense>
+              <Google {...props} onLoad={loaded} onFail={failed} />
+            </Suspense>
+          </PartBoundary>
+        </View>
+      )}
+      {state !== 'shown' && <Sketch {...props} />}
+    </>
+  );
+}
+
+/**
+ * The app's one map: Google's where this platform has a key and it loads, and otherwise an offline sketch.
+ *
+ *   markers         `{id, lat, lng, title, label?, colour?}`, the most important first. `label` is a number or
+ *                   a letter to write in the pin
+ *   lines           `{points, colour}`
+ *   you             a fix from `useLocation`
+ *   onPressMarker   is given the marker
+ *   height          for a map inside a page that scrolls. Without it the map fills its parent
+ */
+export function MapPanel({ markers: given = NONE, lines = NONE, you, onPressMarker, height }) {
+  const offline = useOffline();
+  const markers = useMemo(() => given.filter(hasPosition), [given]);
+  const bounds = boundsOf({ markers, lines, you });
+  const props = { markers, lines, you, bounds, onPressMarker, inPage: Boolean(height) };
+  const Google = offline ? undefined : googleMap();
+
+  return (
+    <View style={[styles.panel, height ? [styles.inPage, { height }] : layout.fill]}>
+      {Google ? <GoogleOverSketch Google={Google} {...props} /> : <Sketch {...props} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ panel: { overflow: 'hidden' }, inPage: { borderRadius: radius.card } });

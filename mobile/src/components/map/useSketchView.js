@@ -1,0 +1,59 @@
+import { fitView, panned, zoomed } from '@visitor-companion/rules/map/view.js';
+import { useRef, useState } from 'react';
+
+const SLOP = 6;
+const KEY_STEP = 64;
+const KEYS = { ArrowLeft: [1, 0], ArrowRight: [-1, 0], ArrowUp: [0, 1], ArrowDown: [0, -1] };
+
+/** Where the fingers are, and how far apart. */
+function grip({ nativeEvent }) {
+  const [first = nativeEvent, second = first] = nativeEvent.touches ?? [];
+  return {
+    x: (first.pageX + second.pageX) / 2,
+    y: (first.pageY + second.pageY) / 2,
+    spread: Math.hypot(first.pageX - second.pageX, first.pageY - second.pageY),
+  };
+}
+
+/** A sketch's view, which fits `bounds` until the visitor moves it, and the `handlers` that drag and pinch it. */
+export function useSketchView({ bounds, frame, inPage, subject }) {
+  const [moved, setMoved] = useState();
+  const held = useRef();
+  const fitted = fitView(bounds, frame);
+  // A new subject, such as another day of the plan, is fitted afresh.
+  const viewOf = (state) => (state?.subject === subject ? state.view : fitted);
+  const move = (change) => setMoved((last) => ({ subject, view: change(viewOf(last)) }));
+
+  function hold(event) {
+    held.current = grip(event);
+    return false;
+  }
+
+  const handlers = {
+    onStartShouldSetResponderCapture: hold,
+    onResponderStart: hold,
+    onResponderEnd: hold,
+    onResponderGrant: (event) => !hold(event),
+    onMoveShouldSetResponderCapture(event) {
+      if (!held.current) return false;
+      const now = grip(event);
+      const [across, down] = [Math.abs(now.x - held.current.x), Math.abs(now.y - held.current.y)];
+      // A drag that starts up or down scrolls the page that the map is in.
+      return now.spread > 0 || (inPage ? across > SLOP && across > down : across + down > SLOP);
+    },
+    onResponderMove(event) {
+      const [last, now] = [held.current, grip(event)];
+      held.current = now;
+      const factor = last.spread && now.spread ? now.spread / last.spread : 1;
+      move((view) => zoomed(panned(view, now.x - last.x, now.y - last.y), factor));
+    },
+    onResponderTerminationRequest: () => false,
+    onKeyDown(event) {
+      if (!KEYS[event.key]) return;
+      event.preventDefault();
+      move((view) => panned(view, ...KEYS[event.key].map((step) => step * KEY_STEP)));
+    },
+  };
+
+  return { view: viewOf(moved), moved: moved?.subject === subject, move, reset: () => setMoved(undefined), handlers };
+}
