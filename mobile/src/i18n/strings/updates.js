@@ -1,1 +1,6 @@
-export default {};
+export default {
+  notifications: {
+    turnOn: ['Turn on notifications', 'تفعيل الإشعارات'],
+    notNow: ['Not now', 'ليس الآن'],
+  },
+};

@@ -1,0 +1,14 @@
+import { pushTokenSchema } from '../../rules/account/devices.js';
+import * as devices from '../controllers/devices.controller.js';
+
+const registration = { method: 'post', status: 204, repeatable: true, body: pushTokenSchema, handle: devices.register };
+
+export default [
+  { ...registration, path: '/push-token', access: 'guest', summary: "Register a guest's device for official updates" },
+  {
+    ...registration,
+    path: '/me/push-token',
+    access: 'visitor',
+    summary: 'Register a device for official updates and, until sign-out, for permit news',
+  },
+];

@@ -1,0 +1,15 @@
+import { query } from '../database/connection.js';
+import { defineLimit } from './limits.service.js';
+
+const perClient = defineLimit('devices', 1000, 15);
+
+/** Without a session the device is a guest's, whoever it belonged to before. */
+export async function registerDevice({ token, language }, sessionId, client) {
+  await perClient.spend(client);
+  await query(
+    `INSERT INTO push_tokens (token, language, session_id)
+     VALUES ($1, $2, (SELECT id FROM sessions WHERE id = $3 FOR KEY SHARE))
+     ON CONFLICT (token) DO UPDATE SET language = excluded.language, session_id = excluded.session_id, registered_at = now()`,
+    [token, language, sessionId],
+  );
+}

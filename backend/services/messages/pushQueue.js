@@ -1,0 +1,56 @@
+import { inTransaction, query } from '../../database/connection.js';
+import { wakeSender } from './wake.js';
+
+// At six bytes a character, which is JSON's worst, these leave room under Expo's 4,096 bytes.
+const TITLE_LENGTH = 120;
+const BODY_LENGTH = 300;
+
+function shorten(text, length) {
+  const characters = [...(text ?? '')];
+  return characters.length > length ? `${characters.slice(0, length - 1).join('')}…` : characters.join('');
+}
+
+const fitted = (wording) =>
+  Object.fromEntries(
+    Object.entries(wording).map(([language, { title, body }]) => [
+      language,
+      { title: shorten(title, TITLE_LENGTH), body: shorten(body, BODY_LENGTH) },
+    ]),
+  );
+
+const store = ({ userId = null, updateId = null, wording, data = {} }, devices, values = []) =>
+  inTransaction(async () => {
+    const [{ id }] = await query(
+      'INSERT INTO push_messages (user_id, update_id, wording, data) VALUES ($1, $2, $3, $4) RETURNING id',
+      [userId, updateId, JSON.stringify(fitted(wording)), JSON.stringify(data)],
+    );
+    await query(`INSERT INTO push_deliveries (message_id, to_everyone, token) SELECT $1, $2, token FROM ${devices}`, [
+      id,
+      !userId,
+      ...values,
+    ]);
+    wakeSender();
+  });
+
+/**
+ * To each device that `userId` is signed in on. `wording` is `{en: {title, body}, ar: {title, body}}`, and
+ * `data` is `{screen, params}`, which a tap opens.
+ */
+export const queuePush = ({ userId, wording, data }) =>
+  store({ userId, wording, data }, 'push_tokens JOIN sessions ON sessions.id = session_id WHERE user_id = $3', [
+    userId,
+  ]);
+
+/** To every registered device. Deleting the update takes back whatever has not been sent. */
+export const queueAnnouncement = ({ updateId, wording, data }) => store({ updateId, wording, data }, 'push_tokens');
+
+/** Holds back, or lets go, the unsent pushes of updates whose release has just changed. */
+export async function followRelease(updateIds) {
+  await query(
+    `UPDATE push_deliveries SET due_at = CASE WHEN released THEN now() ELSE 'infinity' END
+     FROM push_messages JOIN official_updates ON official_updates.id = update_id
+     WHERE push_messages.id = message_id AND ticket_id IS NULL AND update_id = ANY ($1)`,
+    [updateIds],
+  );
+  wakeSender();
+}

@@ -1,0 +1,42 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { logFailure } from '../../utils/logger.js';
+import { sendNextMail } from './mailQueue.js';
+import { sendNextPushes } from './pushSender.js';
+import { queueEvents } from './wake.js';
+
+const LOOK_AGAIN_MS = 1000;
+
+// They run side by side, so that a dead mail server does not hold pushes up, nor the other way round.
+const CHANNELS = [sendNextMail, sendNextPushes];
+
+async function drain(sendNext, signal) {
+  while (!signal?.aborted) {
+    const pause = await sendNext();
+    if (pause === undefined) return;
+    // A timer can fire a moment early, which would find the turn still taken.
+    await sleep(pause && pause + 2);
+  }
+}
+
+/** Sends all that is due now. A message that fails stays queued for later. */
+export async function sendQueued() {
+  await Promise.all(CHANNELS.map((sendNext) => drain(sendNext)));
+}
+
+async function keepDraining(sendNext, signal) {
+  let rest;
+  const wake = () => rest.abort();
+  queueEvents.on('queued', wake);
+  signal.addEventListener('abort', wake);
+  while (!signal.aborted) {
+    rest = new AbortController();
+    await drain(sendNext, signal).catch((error) => logFailure('The message sender', error));
+    await sleep(LOOK_AGAIN_MS, null, { signal: rest.signal }).catch(() => {});
+  }
+  queueEvents.off('queued', wake);
+}
+
+/** Sends messages as they fall due. After `signal` it finishes those under way, and resolves. */
+export async function keepSending(signal) {
+  if (!signal.aborted) await Promise.all(CHANNELS.map((sendNext) => keepDraining(sendNext, signal)));
+}

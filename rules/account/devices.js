@@ -1,0 +1,7 @@
+import { LANGUAGES } from '../common/countries.js';
+import { choice, line, record, rule } from '../common/fields.js';
+
+export const pushTokenSchema = record({
+  token: rule(line(200).required(), 'bad_push_token', (token) => /^Expo(nent)?PushToken\[[\w-]+\]$/.test(token)),
+  language: choice(LANGUAGES),
+});
