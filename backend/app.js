@@ -1,11 +1,11 @@
 import compression from 'compression';
 import cors from 'cors';
 import express from 'express';
-import helmet from 'helmet';
 import morgan from 'morgan';
 import swaggerUi from 'swagger-ui-express';
 import { settings } from './config/settings.js';
 import { answerError } from './middlewares/error.middleware.js';
+import { securityHeaders } from './middlewares/headers.middleware.js';
 import { webApp } from './middlewares/web.middleware.js';
 import { describeApi } from './routes/openapi.js';
 import { buildRouter, loadRoutes } from './routes/router.js';
@@ -22,19 +22,6 @@ const logRequests = () =>
     },
   );
 
-const securityHeaders = () =>
-  helmet({
-    strictTransportSecurity: settings.production,
-    crossOriginResourcePolicy: { policy: 'cross-origin' },
-    contentSecurityPolicy: {
-      directives: {
-        imgSrc: ["'self'", 'data:', 'blob:'],
-        frameSrc: ['blob:'],
-        upgradeInsecureRequests: settings.production ? [] : null,
-      },
-    },
-  });
-
 function refuseUnknown() {
   throw notFound('route');
 }
@@ -45,7 +32,7 @@ export async function createApp() {
   const app = express().set('trust proxy', settings.trustProxy).set('etag', false);
 
   if (logger.isLevelEnabled('http')) app.use(logRequests());
-  app.use(securityHeaders(), compression());
+  app.use(await securityHeaders(), compression());
   // Calls carry a bearer token and no cookie, so another origin gains nothing by making them.
   app.use('/api', cors({ maxAge: 86_400 }), buildRouter(routes));
   app.get('/api/openapi.json', (_request, response) => response.json(reference));

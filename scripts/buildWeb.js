@@ -50,5 +50,9 @@ export async function ensureWebBuild() {
     env: EXPO_ENV,
   });
   await writeServiceWorker();
+  await fs.writeFile(
+    path.join(DIST, 'features.json'),
+    JSON.stringify({ googleMaps: Boolean(process.env.EXPO_PUBLIC_GOOGLE_MAPS_KEY_WEB) }),
+  );
   await fs.writeFile(STAMP, wanted);
 }

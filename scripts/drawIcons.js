@@ -19,3 +19,7 @@ await sharp(Buffer.from(picture(1, colours.primary)))
   .removeAlpha()
   .toFile(fromRoot('mobile/assets/icon.png'));
 await sharp(Buffer.from(picture(0.7, 'none'))).toFile(fromRoot('mobile/assets/mark.png'));
+
+// Android draws a notification's icon from its outline alone.
+const outline = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="-340 -340 680 680" width="96" height="96" fill="${colours.card}">${rose(45, 220, 36)}${rose(0, 320, 62)}</svg>`;
+await sharp(Buffer.from(outline)).toFile(fromRoot('mobile/assets/notification.png'));

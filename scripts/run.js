@@ -9,13 +9,16 @@ export const fromRoot = (path) => fileURLToPath(new URL(`../${path}`, import.met
 export const EXPO_CLI = fromRoot('node_modules/expo/bin/cli');
 export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
-export const announce = (step) => console.log(`\n▸ ${step}`);
+// The output of `npm pack` is read by programs, so progress goes to the error stream while it builds.
+const PROGRESS = process.env.npm_lifecycle_event === 'prepare' ? process.stderr : process.stdout;
+
+export const announce = (step) => PROGRESS.write(`\n▸ ${step}\n`);
 
 /** Runs a program in view, and rejects with its exit code if it fails. */
 export async function run(command, args, { cwd = ROOT, env } = {}) {
   const shell = command === 'npm' && process.platform === 'win32';
   const [code] = await once(
-    spawn(command, args, { cwd, env: { ...process.env, ...env }, stdio: 'inherit', shell }),
+    spawn(command, args, { cwd, env: { ...process.env, ...env }, stdio: ['inherit', PROGRESS, 'inherit'], shell }),
     'exit',
   );
   if (code !== 0) throw new Error(`${[command, ...args].join(' ')} ended with code ${code}`);

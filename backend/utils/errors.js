@@ -7,6 +7,7 @@ export class ApiError extends Error {
 }
 
 export const notFound = (what = 'record') => new ApiError(404, 'not_found', `There is no such ${what}.`);
+export const unavailable = () => new ApiError(503, 'unavailable', 'The database does not answer. Try again shortly.');
 export const conflict = (code, message) => new ApiError(409, code, message);
 
 export function invalid(fields) {

@@ -23,9 +23,9 @@ async function locate(scope, since) {
   return known ? { tick, id } : null;
 }
 
-async function readChanges({ section, userId, from, upTo, limit }) {
+async function readChanges({ section, userId, columns: names, from, upTo, limit }) {
   const { model } = SECTIONS[section];
-  const columns = Object.keys(model.getAttributes()).map((name) => `"${name}"`);
+  const columns = (names ?? Object.keys(model.getAttributes())).map((name) => `"${name}"`);
   const page = `(sync_tick, id::text COLLATE "C") > ($1, $2) AND sync_tick <= $3
     ORDER BY sync_tick, id::text COLLATE "C" LIMIT ${limit}`;
   const range = [from.tick, from.id, upTo];
@@ -42,12 +42,12 @@ async function readChanges({ section, userId, from, upTo, limit }) {
 
 /**
  * One page of what changed after `since`, up to the tick `upTo`. Where `since` is unknown the page
- * starts from the beginning and says `reset`, and the caller replaces what it holds.
+ * starts from the beginning and says `reset`, and the caller replaces what it holds. `columns` narrows the items.
  */
-export async function changesSince({ section, userId, since, upTo }) {
+export async function changesSince({ section, userId, since, upTo, columns }) {
   const { shownWhen, pageSize = PAGE_SIZE, present = (rows) => rows } = SECTIONS[section];
   const from = since ? await locate(userId ?? section, since) : START;
-  const changes = await readChanges({ section, userId, from: from ?? START, upTo, limit: pageSize + 1 });
+  const changes = await readChanges({ section, userId, columns, from: from ?? START, upTo, limit: pageSize + 1 });
   const page = changes.slice(0, pageSize);
   const more = changes.length > pageSize;
   const isGone = (change) => change.deleted || change[shownWhen] === false;
