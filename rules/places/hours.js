@@ -1,7 +1,18 @@
-import { addDays, MINUTES_PER_DAY, qatarDate, qatarMinutes, toMinutes, toTime, weekdayOf } from '../common/dates.js';
+import {
+  addDays,
+  MINUTES_PER_DAY,
+  qatarDate,
+  qatarMinutes,
+  toMinutes,
+  toTime,
+  weekdayOf,
+  WEEKDAYS,
+} from '../common/dates.js';
 
 /** A day's entry in `hours` is one pair or a list of pairs. */
 export const pairsOf = (entry) => (typeof entry?.[0] === 'string' ? [entry] : (entry ?? []));
+
+const specialOn = (place, date) => place.special_hours?.find(({ from, to }) => from <= date && date <= to);
 
 /**
  * The ranges that open on `date`, as sorted `[open, close]` minutes, or null when the hours are unknown.
@@ -9,7 +20,7 @@ export const pairsOf = (entry) => (typeof entry?.[0] === 'string' ? [entry] : (e
  */
 export function rangesOpeningOn(place, date) {
   if (place.open_24_7) return [[0, MINUTES_PER_DAY]];
-  const special = place.special_hours?.find(({ from, to }) => from <= date && date <= to);
+  const special = specialOn(place, date);
   const hours = special ? special.hours : place.hours;
   if (!hours) return null;
   return pairsOf(hours[weekdayOf(date)])
@@ -38,3 +49,11 @@ export function openStatusOn(place, date, minutes) {
 
 export const openStatus = (place, at) => openStatusOn(place, qatarDate(at), qatarMinutes(at));
 export const openState = (place, at) => openStatus(place, at).state;
+
+/** Seven days from `first`, each `{date, ranges, special}`. */
+export const weekAhead = (place, first) =>
+  WEEKDAYS.map((_, days) => addDays(first, days)).map((date) => ({
+    date,
+    ranges: rangesOpeningOn(place, date),
+    special: Boolean(specialOn(place, date)),
+  }));

@@ -1,0 +1,13 @@
+import { StyleSheet } from 'react-native';
+import { colours, radius, size, space } from '../../../styles/theme';
+
+export const styles = StyleSheet.create({
+  panel: { alignItems: 'center', padding: space.xxxl, borderRadius: radius.tile },
+  photos: { flexGrow: 0 },
+  strip: { gap: space.sm },
+  photo: { aspectRatio: 3 / 2, borderRadius: radius.tile, backgroundColor: colours.muted },
+  title: { gap: space.xs },
+  day: { alignItems: 'flex-start' },
+  ranges: { alignItems: 'flex-end' },
+  action: { flexGrow: 1, flexBasis: size.sidebar / 2 },
+});

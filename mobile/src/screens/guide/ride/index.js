@@ -1,0 +1,76 @@
+import { endName, inOrder } from '@visitor-companion/rules/rides/links.js';
+import { useState } from 'react';
+import { Card } from '../../../components/Card';
+import { Notice } from '../../../components/Notice';
+import { PlacePicker } from '../../../components/places/PlacePicker';
+import { LinkRow } from '../../../components/Rows';
+import { Screen } from '../../../components/Screen';
+import { EmptyState } from '../../../components/StateViews';
+import { SectionHeading, Text } from '../../../components/Text';
+import { useGuide } from '../../../hooks/useGuide';
+import { useText } from '../../../hooks/useText';
+import { localised } from '../../../i18n/format';
+import { ProviderCard } from './components/ProviderCard';
+import { useRideEnds } from './hooks/useRideEnds';
+
+export default function Ride({ route, navigation }) {
+  const t = useText();
+  const { items, loading } = useGuide('rides');
+  const { pickup, dropoff, chosenPickup, here, rough } = useRideEnds(route.params);
+  const [picking, setPicking] = useState();
+
+  function pick(place) {
+    const { lat, lng } = place ?? {};
+    const name = place && localised(place, 'name');
+    navigation.setParams(picking === 'dropoff' ? { lat, lng, name } : { fromLat: lat, fromLng: lng, fromName: name });
+    setPicking(undefined);
+  }
+
+  return (
+    <Screen loading={loading}>
+      <Card>
+        <LinkRow
+          icon="crosshairs-gps"
+          title={t('rides.pickup')}
+          hint={chosenPickup ? endName(chosenPickup) : t(here ? 'rides.here' : 'rides.setByProvider')}
+          onPress={() => setPicking('pickup')}
+        />
+        <LinkRow
+          icon="map-marker"
+          tone="success"
+          title={t('rides.dropoff')}
+          hint={dropoff ? endName(dropoff) : t('rides.chooseDestination')}
+          onPress={() => setPicking('dropoff')}
+        />
+      </Card>
+      {rough && <Notice tone="warning">{t('rides.checkPin')}</Notice>}
+      {items.length ? (
+        <>
+          <SectionHeading>{t('rides.providers')}</SectionHeading>
+          {inOrder(items).map((provider) => (
+            <ProviderCard key={provider.id} provider={provider} pickup={pickup} dropoff={dropoff} />
+          ))}
+          <Text variant="small" soft>
+            {t('rides.handOver')}
+          </Text>
+        </>
+      ) : (
+        <EmptyState
+          icon="taxi"
+          title={t('rides.none')}
+          action={{ label: t('sections.transit'), onPress: () => navigation.navigate('Transit') }}
+        />
+      )}
+      {picking && (
+        <PlacePicker
+          title={t(picking === 'pickup' ? 'rides.pickup' : 'rides.dropoff')}
+          near={pickup}
+          onPick={pick}
+          onClose={() => setPicking(undefined)}
+        >
+          {picking === 'pickup' && <LinkRow icon="crosshairs-gps" title={t('rides.here')} onPress={() => pick()} />}
+        </PlacePicker>
+      )}
+    </Screen>
+  );
+}

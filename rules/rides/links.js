@@ -1,0 +1,45 @@
+import { isInQatar } from '../common/geo.js';
+
+const PLACEHOLDER = /\{(\w+)\}/g;
+const SCHEME = /^([a-z][a-z\d+.-]*):/i;
+// These run code or read the device, where an app's own scheme only opens that app.
+const REFUSED_SCHEMES = ['javascript', 'vbscript', 'data', 'blob', 'file', 'content', 'intent', 'about'];
+const PICKUP_MAX_AGE_MS = 5 * 60_000;
+
+/** One end of a ride, `{lat, lng, name}`, or null unless both coordinates are real. */
+export const rideEnd = (lat, lng, name) =>
+  Number.isFinite(lat) && Number.isFinite(lng) && Math.abs(lat) <= 90 && Math.abs(lng) <= 180
+    ? { lat, lng, name }
+    : null;
+
+/** What to call an end. Uber ignores a drop-off that has no name. */
+export const endName = ({ lat, lng, name }) => name || `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+
+/** A rough or old position would send the driver to the wrong spot, so the provider's app is left to find its own. */
+export const isGoodPickup = (fix, at) =>
+  Boolean(fix) && !fix.approximate && isInQatar(fix) && at.getTime() - fix.at <= PICKUP_MAX_AGE_MS;
+
+const valuesOf = (role, end) =>
+  end ? { [`${role}_lat`]: end.lat, [`${role}_lng`]: end.lng, [`${role}_name`]: endName(end) } : {};
+
+/** A provider's deep link for a ride, without the parameters that have no value; null when it has none to open. */
+export function rideLink({ deep_link_template: template }, { pickup, dropoff }) {
+  const scheme = SCHEME.exec(template ?? '')?.[1].toLowerCase();
+  if (!scheme || REFUSED_SCHEMES.includes(scheme)) return null;
+
+  const values = new Map(Object.entries({ ...valuesOf('pickup', pickup), ...valuesOf('dropoff', dropoff) }));
+  const canFill = (text) => (text.match(PLACEHOLDER) ?? []).every((slot) => values.has(slot.slice(1, -1)));
+  const fill = (text) => text.replace(PLACEHOLDER, (_, name) => encodeURIComponent(values.get(name)));
+
+  const [address, ...rest] = template.split('?');
+  if (!canFill(address)) return address.slice(0, address.lastIndexOf('/', address.indexOf('{')) + 1) || `${scheme}:`;
+  const query = rest.join('?').split('&').filter(canFill).map(fill).join('&');
+  return query ? `${fill(address)}?${query}` : fill(address);
+}
+
+export const takesDropoff = ({ deep_link_template: template }) => Boolean(template?.includes('{dropoff_'));
+
+/** `system` is 'ios', 'android' or anything else. */
+export const storeLink = (provider, system) => provider[`store_url_${system}`] || provider.store_url;
+
+export const inOrder = (providers) => [...providers].sort((a, b) => (a.order ?? 0) - (b.order ?? 0));
