@@ -1,11 +1,13 @@
 // The content that a new database is seeded with and that the app carries for a first launch with no network.
 // Each section is a function of no arguments that returns items as `/sync` does, with unknown values left out.
+import { estimatedFeed } from '../transit/estimate.js';
 import { EMBASSIES } from './embassies.data.js';
 import { EMERGENCY_SERVICES } from './emergency.data.js';
 import { NOTES } from './notes.data.js';
 import { PLACES } from './places.data.js';
 import { RIDE_PROVIDERS } from './rides.data.js';
 import { SIM_OFFERS } from './simOffers.data.js';
+import { METRO, TRAM } from './transit.data.js';
 import { UPDATES } from './updates.data.js';
 
 const PLACE_DEFAULTS = {
@@ -27,4 +29,5 @@ export const STARTER = {
   updates: () => UPDATES,
   embassies: () => EMBASSIES.map((embassy) => ({ approximate: false, source: 'OpenStreetMap, Wikidata', ...embassy })),
   notes: () => NOTES,
+  transit: () => [METRO, TRAM].flatMap(estimatedFeed),
 };

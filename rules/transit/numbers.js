@@ -1,0 +1,55 @@
+// Lists of whole numbers as text that JSON need not escape. Each character carries five bits, lowest first.
+const LAST = 40;
+const MORE = 93;
+
+export function writeNumbers(numbers) {
+  let text = '';
+  for (let rest of numbers) {
+    for (; rest > 31; rest >>>= 5) text += String.fromCharCode(MORE + (rest & 31));
+    text += String.fromCharCode(LAST + rest);
+  }
+  return text;
+}
+
+export function readNumbers(text) {
+  const numbers = [];
+  for (let at = 0, value = 0, shift = 0; at < text.length; at += 1) {
+    const code = text.charCodeAt(at);
+    if (code >= MORE) {
+      value |= (code - MORE) << shift;
+      shift += 5;
+    } else {
+      numbers.push(value | ((code - LAST) << shift));
+      value = shift = 0;
+    }
+  }
+  return numbers;
+}
+
+/** Each number as its difference from the one before, with the sign in the lowest bit. */
+export const writeSteps = (numbers) =>
+  writeNumbers(
+    numbers.map((number, index) => {
+      const step = number - (index ? numbers[index - 1] : 0);
+      return step < 0 ? -2 * step - 1 : 2 * step;
+    }),
+  );
+
+export function readSteps(text) {
+  const numbers = readNumbers(text);
+  for (let index = 0, value = 0; index < numbers.length; index += 1) {
+    numbers[index] = value += (numbers[index] >>> 1) ^ -(numbers[index] & 1);
+  }
+  return numbers;
+}
+
+/** The first index below `count` at which `isReached` holds, given that it holds from there on; or `count`. */
+export function firstWhere(count, isReached) {
+  let low = 0;
+  for (let high = count; low < high;) {
+    const middle = (low + high) >> 1;
+    if (isReached(middle)) high = middle;
+    else low = middle + 1;
+  }
+  return low;
+}

@@ -1,0 +1,79 @@
+// The times of one pattern. A profile is `{arrivals, departures}`, in seconds after a trip's start, and many trips
+// share one. A trip is `{start, profile}`. `trips` has a list for each day type, in which none overtakes another.
+import { DAY_TYPES } from './days.js';
+import { readNumbers, writeNumbers } from './numbers.js';
+
+function writeProfile({ arrivals, departures }, unit, numbers) {
+  for (let position = 1; position < arrivals.length; position += 1) {
+    const run = (arrivals[position] - departures[position - 1]) / unit;
+    const dwell = (departures[position] - arrivals[position]) / unit;
+    if (dwell) numbers.push(2 * run + 1, dwell);
+    else numbers.push(2 * run);
+  }
+}
+
+/** Trips as `[gap, profile, repeats]`, so that a regular headway takes a few characters. */
+function toSeries(trips, unit, indexOf) {
+  const series = [];
+  trips.forEach(({ start, profile }, index) => {
+    const gap = (start - (index ? trips[index - 1].start : 0)) / unit;
+    const last = series[series.length - 1];
+    if (last?.[0] === gap && last[1] === indexOf.get(profile)) last[2] += 1;
+    else series.push([gap, indexOf.get(profile), 0]);
+  });
+  return series;
+}
+
+export function writeTimes(trips) {
+  const all = DAY_TYPES.flatMap((type) => trips[type]);
+  const profiles = [...new Set(all.map(({ profile }) => profile))];
+  const indexOf = new Map(profiles.map((profile, index) => [profile, index]));
+  const onTheMinute = (seconds) => seconds % 60 === 0;
+  const inMinutes =
+    all.every(({ start }) => onTheMinute(start)) &&
+    profiles.every(({ arrivals, departures }) => arrivals.every(onTheMinute) && departures.every(onTheMinute));
+  const unit = inMinutes ? 60 : 1;
+
+  const numbers = [unit, profiles.length];
+  for (const profile of profiles) writeProfile(profile, unit, numbers);
+  for (const type of DAY_TYPES) {
+    const series = toSeries(trips[type], unit, indexOf);
+    numbers.push(series.length);
+    for (const [gap, profile, repeats] of series) {
+      if (repeats) numbers.push(gap, 2 * profile + 1, repeats);
+      else numbers.push(gap, 2 * profile);
+    }
+  }
+  return writeNumbers(numbers);
+}
+
+export function readTimes(text, stopCount) {
+  const numbers = readNumbers(text);
+  let at = 0;
+  const unit = numbers[at++];
+
+  const profiles = [];
+  for (let left = numbers[at++]; left > 0; left -= 1) {
+    const arrivals = [0];
+    const departures = [0];
+    for (let position = 1, time = 0; position < stopCount; position += 1) {
+      const run = numbers[at++];
+      arrivals.push((time += (run >> 1) * unit));
+      departures.push(run & 1 ? (time += numbers[at++] * unit) : time);
+    }
+    profiles.push({ arrivals, departures });
+  }
+
+  const trips = {};
+  for (const type of DAY_TYPES) {
+    trips[type] = [];
+    for (let left = numbers[at++], start = 0; left > 0; left -= 1) {
+      const gap = numbers[at++] * unit;
+      const choice = numbers[at++];
+      for (let repeats = choice & 1 ? numbers[at++] : 0; repeats >= 0; repeats -= 1) {
+        trips[type].push({ start: (start += gap), profile: profiles[choice >> 1] });
+      }
+    }
+  }
+  return trips;
+}

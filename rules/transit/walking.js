@@ -1,0 +1,43 @@
+import { distanceKm } from '../common/geo.js';
+import { firstWhere } from './numbers.js';
+
+export const WALK_KM = 1.5;
+export const INTERCHANGE_KM = 0.2;
+
+// 5 km/h, along streets that are a quarter longer than the straight line.
+const MINUTES_PER_KM = 15;
+const LEAST_CHANGE_SECONDS = 120;
+// A little under the true figure, so that the box around a circle is never too small.
+const KM_PER_DEGREE = 111;
+
+export const walkSeconds = (km) => Math.round(km * MINUTES_PER_KM) * 60;
+
+/** `[{stop, km}]` for the stops with a service within `maxKm` of a point, nearest first. */
+export function stopsWithin(timetable, point, maxKm) {
+  const north = maxKm / KM_PER_DEGREE;
+  const east = north / Math.cos((point.lat * Math.PI) / 180);
+  const found = [];
+  for (const { stops } of timetable.feeds) {
+    let at = firstWhere(stops.length, (index) => stops[index].lat >= point.lat - north);
+    for (; at < stops.length && stops[at].lat <= point.lat + north; at += 1) {
+      const stop = stops[at];
+      if (stop.lng < point.lng - east || stop.lng > point.lng + east || !stop.calls.length) continue;
+      const km = distanceKm(point, stop);
+      if (km <= maxKm) found.push({ stop, km });
+    }
+  }
+  return found.sort((a, b) => a.km - b.km || a.stop.index - b.stop.index);
+}
+
+function findChanges(timetable, stop) {
+  const near = stopsWithin(timetable, stop, INTERCHANGE_KM);
+  for (const platform of stop.station?.platforms ?? []) {
+    const km = distanceKm(stop, platform);
+    if (km > INTERCHANGE_KM) near.push({ stop: platform, km });
+  }
+  for (const change of near) change.seconds = Math.max(LEAST_CHANGE_SECONDS, walkSeconds(change.km));
+  return near;
+}
+
+/** A stop's interchange, as `[{stop, km, seconds}]`: itself, the stops within 200 m and its station's platforms. */
+export const changesAt = (timetable, stop) => (stop.changes ??= findChanges(timetable, stop));
