@@ -1,1 +1,36 @@
-export default {};
+export default {
+  embassy: {
+    title: ['Embassy guide', 'دليل السفارات'],
+    yours: ['Your embassy', 'سفارتك'],
+    country: ['Country', 'الدولة'],
+    yourCountry: ['Your nationality', 'جنسيتك'],
+    choose: ['Choose your country', 'اختر دولتك'],
+    chooseHint: [
+      'See where its embassy is and how to reach it, even with no signal.',
+      'اعرف مكان سفارتها وطرق التواصل معها، حتى بلا اتصال.',
+    ],
+    of: ['Embassy of {{country}}', 'سفارة {{country}}'],
+    notListed: ['Not in the guide yet', 'ليست في الدليل بعد'],
+    missing: ['{{country}} is not in the guide yet', '{{country}} ليست في الدليل بعد'],
+    askGovernment: [
+      'It may still have an embassy in Qatar. Ask the government contact centre.',
+      'قد تكون لها سفارة في قطر. اسأل مركز الاتصال الحكومي.',
+    ],
+    noPhone: [
+      'The guide has no number for this embassy. Ask the government contact centre.',
+      'لا يوجد رقم لهذه السفارة في الدليل. اسأل مركز الاتصال الحكومي.',
+    ],
+    noPosition: ['Its position on the map is not known.', 'موقعها على الخريطة غير معروف.'],
+    checkFirst: ['Check the address before you go.', 'تحقق من العنوان قبل الذهاب.'],
+    address: ['Address', 'العنوان'],
+    phone: ['Phone', 'الهاتف'],
+    emergencyLine: ['Emergency line', 'خط الطوارئ'],
+    email: ['Email', 'البريد الإلكتروني'],
+    write: ['Write an email', 'كتابة رسالة'],
+    website: ['Website', 'الموقع الإلكتروني'],
+    visit: ['Open the website', 'فتح الموقع الإلكتروني'],
+    hours: ['Hours', 'ساعات العمل'],
+    source: ['Source: {{source}}', 'المصدر: {{source}}'],
+    checked: ['Source: {{source}}. Checked on {{date}}', 'المصدر: {{source}}. جرى التحقق في {{date}}'],
+  },
+};

@@ -1,1 +1,3 @@
-export default [];
+export default [
+  { name: 'Embassy', path: 'embassy', title: 'embassy.title', load: () => import('../../screens/guide/embassy') },
+];

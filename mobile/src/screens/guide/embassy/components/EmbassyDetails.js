@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import { hasPosition } from '@visitor-companion/rules/map/view.js';
+import { Button } from '../../../../components/Button';
+import { Card } from '../../../../components/Card';
+import { HelpLine } from '../../../../components/HelpLine';
+import { IconButton } from '../../../../components/IconButton';
+import { MapPanel } from '../../../../components/map/MapPanel';
+import { Notice } from '../../../../components/Notice';
+import { PhoneRow } from '../../../../components/PhoneRow';
+import { Detail } from '../../../../components/Rows';
+import { SectionHeading, Text } from '../../../../components/Text';
+import { useText } from '../../../../hooks/useText';
+import { countryName } from '../../../../i18n/countries';
+import { formatDate, leftToRight } from '../../../../i18n/format';
+import { callNumber, openWebsite, writeEmail } from '../../../../services/links';
+import { size, tones } from '../../../../styles/theme';
+
+const MAP_HEIGHT = size.button * 4;
+
+export function EmbassyDetails({ embassy }) {
+  const t = useText();
+  const navigation = useNavigation();
+  const { id, lat, lng, address, phone, emergency_phone: emergencyPhone, email, url, hours, source } = embassy;
+  const name = t('embassy.of', { country: countryName(embassy.country) });
+  const located = hasPosition(embassy);
+  const unknown = t('common.notKnown');
+
+  const link = (label, value, icon, verb, open) => (
+    <Detail
+      label={label}
+      action={value && <IconButton icon={icon} ground={tones.info.tint} label={verb} onPress={() => open(value)} />}
+    >
+      {value ? leftToRight(value) : unknown}
+    </Detail>
+  );
+
+  return (
+    <>
+      <SectionHeading>{name}</SectionHeading>
+      {located && <MapPanel markers={[{ id, lat, lng, title: name }]} height={MAP_HEIGHT} />}
+      {!located && <Notice tone="neutral">{t('embassy.noPosition')}</Notice>}
+      {located && embassy.approximate && (
+        <Notice tone="warning" title={t('map.unconfirmed')}>
+          {t('embassy.checkFirst')}
+        </Notice>
+      )}
+      {phone && (
+        <Button icon="phone" onPress={() => callNumber(phone)}>
+          {t('common.call')}
+        </Button>
+      )}
+      {located && (
+        <Button kind="secondary" icon="directions" onPress={() => navigation.navigate('Route', { lat, lng, name })}>
+          {t('common.directions')}
+        </Button>
+      )}
+      <Card tone="info">
+        <Detail label={t('embassy.address')}>{address ?? unknown}</Detail>
+        <PhoneRow label={t('embassy.phone')} number={phone} />
+        <PhoneRow label={t('embassy.emergencyLine')} number={emergencyPhone} />
+        {link(t('embassy.email'), email, 'email-outline', t('embassy.write'), writeEmail)}
+        {link(t('embassy.website'), url, 'open-in-new', t('embassy.visit'), openWebsite)}
+        <Detail label={t('embassy.hours')}>{hours ?? unknown}</Detail>
+      </Card>
+      {!phone && !emergencyPhone && (
+        <Card>
+          <Text soft>{t('embassy.noPhone')}</Text>
+          <HelpLine name="government_line" />
+        </Card>
+      )}
+      {source && (
+        <Text variant="caption" soft>
+          {embassy.checked_on
+            ? t('embassy.checked', { source, date: formatDate(embassy.checked_on) })
+            : t('embassy.source', { source })}
+        </Text>
+      )}
+    </>
+  );
+}

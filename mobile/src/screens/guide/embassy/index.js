@@ -1,0 +1,62 @@
+import { COUNTRIES } from '@visitor-companion/rules/common/countries.js';
+import { useMemo } from 'react';
+import { Card } from '../../../components/Card';
+import { SelectInput } from '../../../components/form/SelectField';
+import { HelpLine } from '../../../components/HelpLine';
+import { Screen } from '../../../components/Screen';
+import { EmptyState } from '../../../components/StateViews';
+import { SectionHeading, Text } from '../../../components/Text';
+import { useGuide } from '../../../hooks/useGuide';
+import { useNationality } from '../../../hooks/useNationality';
+import { useText } from '../../../hooks/useText';
+import { countryName, countryOptions } from '../../../i18n/countries';
+import { EmbassyDetails } from './components/EmbassyDetails';
+
+const HOST = 'QA';
+const FOREIGN = COUNTRIES.filter((code) => code !== HOST);
+
+export default function Embassy({ navigation, route }) {
+  const t = useText();
+  const { items, loading } = useGuide('embassies');
+  const own = useNationality();
+  const country = [route.params?.country?.toUpperCase(), own].find((code) => FOREIGN.includes(code));
+  const embassy = items.find((record) => record.country === country);
+
+  // The visitor's own country, then those in the guide, then the rest.
+  const options = useMemo(() => {
+    const listed = new Set(items.map((record) => record.country));
+    const all = countryOptions(FOREIGN);
+    const others = all.filter(({ value }) => value !== own);
+    return [
+      ...all.filter(({ value }) => value === own).map((option) => ({ ...option, hint: t('embassy.yourCountry') })),
+      ...others.filter(({ value }) => listed.has(value)),
+      ...others
+        .filter(({ value }) => !listed.has(value))
+        .map((option) => ({ ...option, hint: t('embassy.notListed') })),
+    ];
+  }, [items, own, t]);
+
+  return (
+    <Screen loading={loading}>
+      <SelectInput
+        label={t('embassy.country')}
+        options={options}
+        value={country}
+        onChange={(code) => navigation.setParams({ country: code })}
+      />
+      {!country && (
+        <EmptyState icon="flag" title={t('embassy.choose')}>
+          {t('embassy.chooseHint')}
+        </EmptyState>
+      )}
+      {embassy && <EmbassyDetails embassy={embassy} />}
+      {country && !embassy && (
+        <Card tone="neutral">
+          <SectionHeading>{t('embassy.missing', { country: countryName(country) })}</SectionHeading>
+          <Text soft>{t('embassy.askGovernment')}</Text>
+          <HelpLine name="government_line" />
+        </Card>
+      )}
+    </Screen>
+  );
+}

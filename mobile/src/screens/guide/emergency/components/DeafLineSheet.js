@@ -1,0 +1,56 @@
+import { SERVICE_KINDS } from '@visitor-companion/rules/emergency/numbers.js';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../../../components/Button';
+import { SERVICE_ICONS } from '../../../../components/CallButtons';
+import { ChoiceInput } from '../../../../components/form/ChoiceField';
+import { Notice } from '../../../../components/Notice';
+import { Sheet } from '../../../../components/Sheet';
+import { Text } from '../../../../components/Text';
+import { useText } from '../../../../hooks/useText';
+import { copyText } from '../../../../services/links';
+import { styles } from '../index.styles';
+import { writeSms } from '../sending';
+import { deafLineText } from '../wording';
+
+export function DeafLineSheet({ number, whereabouts, onClose }) {
+  const t = useText();
+  const [kind, setKind] = useState(SERVICE_KINDS[0]);
+  const [refused, setRefused] = useState(false);
+  const message = deafLineText(kind, whereabouts);
+  const services = SERVICE_KINDS.map((value) => ({ value, label: t(`calls.${value}`), icon: SERVICE_ICONS[value] }));
+
+  // A toast would lie under the sheet.
+  function copy() {
+    onClose();
+    return copyText(message);
+  }
+
+  const actions = (
+    <>
+      <Button kind="text" onPress={copy}>
+        {t('common.copy')}
+      </Button>
+      <Button icon="message-alert" onPress={async () => setRefused(!(await writeSms(number, message)))}>
+        {t('deaf.open')}
+      </Button>
+    </>
+  );
+
+  return (
+    <Sheet title={t('deaf.title', { number })} onClose={onClose} actions={actions}>
+      {refused && <Notice tone="danger">{t('deaf.cannotText', { number })}</Notice>}
+      <ChoiceInput label={t('deaf.service')} options={services} value={kind} onChange={setKind} />
+      <View style={styles.quote}>
+        {message.split('\n').map((line, index) => (
+          <Text key={index} variant="small" selectable>
+            {line}
+          </Text>
+        ))}
+      </View>
+      <Text variant="small" soft>
+        {t(whereabouts.fix ? 'deaf.thenSend' : 'deaf.addPosition')}
+      </Text>
+    </Sheet>
+  );
+}

@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { Button } from '../../../../components/Button';
+import { SERVICE_ICONS } from '../../../../components/CallButtons';
+import { Card } from '../../../../components/Card';
+import { Pin } from '../../../../components/map/Pin';
+import { OpenChip } from '../../../../components/places/OpenChip';
+import { StatusChip } from '../../../../components/StatusChip';
+import { Text } from '../../../../components/Text';
+import { useText } from '../../../../hooks/useText';
+import { formatKm, localised } from '../../../../i18n/format';
+import { callNumber } from '../../../../services/links';
+import { layout } from '../../../../styles/layout';
+import { styles } from '../index.styles';
+
+const CARE_LOOKS = {
+  all: { tone: 'info', icon: 'human-male-child' },
+  adults: { tone: 'warning', icon: 'human-male' },
+  children: { tone: 'warning', icon: 'baby-face-outline' },
+};
+
+/** An emergency department, a pharmacy, or the station of the service `kind`. */
+export function HelpPlace({ place, km, kind, marker, tone, phone }) {
+  const t = useText();
+  const navigation = useNavigation();
+  const { lat, lng, title: name } = marker;
+  const description = localised(place, 'description');
+  const action = (icon, words, onPress) => (
+    <Button small kind="tonal" icon={icon} label={`${words}: ${name}`} style={styles.grow} onPress={onPress}>
+      {words}
+    </Button>
+  );
+  const actions = (
+    <>
+      {phone &&
+        action('phone', place.phone ? t('common.call') : t('nearest.callNumber', { number: phone }), () =>
+          callNumber(phone),
+        )}
+      {action('map', t('map.title'), () => navigation.navigate('Map', { lat, lng, name }))}
+      {action('taxi', t('map.ride'), () => navigation.navigate('Ride', { lat, lng, name }))}
+    </>
+  );
+
+  return (
+    <Card tone={tone} actions={actions} onPress={() => navigation.navigate('Place', { id: place.id })}>
+      <View style={[layout.row, styles.top]}>
+        <Pin marker={marker} />
+        <Text variant="strong" style={layout.fill}>
+          {name}
+        </Text>
+        {km !== undefined && <Text variant="strong">{formatKm(km)}</Text>}
+      </View>
+      <View style={layout.wrap}>
+        {kind ? (
+          <StatusChip icon={SERVICE_ICONS[kind]}>{t(`subcategories.${kind}_station`)}</StatusChip>
+        ) : (
+          <OpenChip place={place} />
+        )}
+        {CARE_LOOKS[place.emergency_care] && (
+          <StatusChip {...CARE_LOOKS[place.emergency_care]}>{t(`nearest.care.${place.emergency_care}`)}</StatusChip>
+        )}
+        {place.approximate && (
+          <StatusChip tone="warning" icon="map-marker-question">
+            {t('map.unconfirmed')}
+          </StatusChip>
+        )}
+      </View>
+      {description ? (
+        <Text variant="small" soft>
+          {description}
+        </Text>
+      ) : null}
+    </Card>
+  );
+}

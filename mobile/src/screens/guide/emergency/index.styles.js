@@ -1,0 +1,24 @@
+import { StyleSheet } from 'react-native';
+import { colours, radius, size, space, tones } from '../../../styles/theme';
+
+export const MAP_HEIGHT = size.button * 6;
+
+export const styles = StyleSheet.create({
+  heading: { marginTop: space.sm },
+  spoken: { gap: space.sm, padding: space.md, borderRadius: radius.control, backgroundColor: tones.info.tint },
+  figures: { writingDirection: 'ltr', fontVariant: ['tabular-nums'] },
+  quote: { padding: space.md, borderRadius: radius.control, backgroundColor: colours.page },
+  top: { alignItems: 'flex-start' },
+  grow: { flexGrow: 1 },
+  plate: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    width: size.button * 2,
+    gap: 2,
+    padding: 2,
+    borderRadius: space.xs,
+    backgroundColor: colours.primary,
+  },
+  plateBox: { flexGrow: 1, borderRadius: 2, borderWidth: 1, borderColor: colours.onPrimary },
+  plateTop: { width: '100%' },
+});
