@@ -16,3 +16,22 @@ export function reorder(dayItems, ids) {
     .sort((a, b) => rankOf(a) - rankOf(b) || byPosition(a, b))
     .flatMap((item, position) => (item.position === position ? [] : [{ id: item.id, position }]));
 }
+
+/** The ids of `items`, with `id` put at `index`. */
+export function idsWith(items, id, index) {
+  const ids = items.map((item) => item.id).filter((other) => other !== id);
+  ids.splice(index, 0, id);
+  return ids;
+}
+
+/** Where a newcomer joins a day: before the first item with a later time, or else at the end. */
+export function slotFor(dayItems, time) {
+  const later = time ? dayItems.findIndex((item) => item.time > time) : -1;
+  return later < 0 ? dayItems.length : later;
+}
+
+/** The ids with the timed items in the order of their times. The others stay where they are. */
+export function idsByTime(dayItems) {
+  const timed = dayItems.filter((item) => item.time).sort((a, b) => compareText(a.time, b.time) || byPosition(a, b));
+  return dayItems.map((item) => (item.time ? timed.shift() : item).id);
+}

@@ -32,4 +32,12 @@ export const planItemSchema = record({
   stay_minutes: integer(1, MINUTES_PER_DAY),
 });
 
+/**
+ * Only the form asks for a place or a note. Were the server to, a device that clears the note would be refused
+ * because another had cleared the place.
+ */
+export const planItemFormSchema = planItemSchema.omit(['position']).shape({
+  note: text().test('place_or_note', 'place_or_note', (note, { parent }) => Boolean(note || parent.place_id)),
+});
+
 export const dayOrderSchema = record({ ids: list(id().required(), 1000).required() });

@@ -1,0 +1,52 @@
+import { addDays, daysBetween, toMinutes } from '../common/dates.js';
+import { compareText, inLanguage } from '../common/text.js';
+import { byPosition } from './order.js';
+import { isTripDay } from './trips.js';
+
+export const byDayAndPosition = (a, b) => compareText(a.day, b.day) || byPosition(a, b);
+
+export const itemsOf = (items, tripId) => items.filter((item) => item.trip_id === tripId);
+export const itemsOn = (items, tripId, day) =>
+  items.filter((item) => item.day === day && item.trip_id === tripId).sort(byPosition);
+
+/** The items that a change of dates has left behind. */
+export const itemsOutside = (trip, tripItems) =>
+  tripItems.filter((item) => !isTripDay(trip, item.day)).sort(byDayAndPosition);
+
+export function countsByDay(tripItems) {
+  const counts = new Map();
+  for (const { day } of tripItems) counts.set(day, (counts.get(day) ?? 0) + 1);
+  return counts;
+}
+
+/** The days by which to move the whole plan so that it starts with the trip, or 0 if that brings nothing back in. */
+export function shiftToFit(trip, tripItems) {
+  const outside = itemsOutside(trip, tripItems).length;
+  if (!outside) return 0;
+  const first = tripItems.reduce((earliest, { day }) => (day < earliest ? day : earliest), tripItems[0].day);
+  const last = addDays(first, daysBetween(trip.start_date, trip.end_date));
+  return tripItems.filter(({ day }) => day > last).length < outside ? daysBetween(first, trip.start_date) : 0;
+}
+
+/** What comes next at `minutes` after midnight. An item with no time is over once a later item's time has passed. */
+export function nextItem(dayItems, minutes) {
+  const passed = dayItems.map((item) => Boolean(item.time) && toMinutes(item.time) < minutes);
+  const lastPassed = passed.lastIndexOf(true);
+  return dayItems.find((item, index) => (item.time ? !passed[index] : index > lastPassed));
+}
+
+/** The fields by which an item refers to a place, or to none. */
+export const placeFields = (place) => ({
+  place_id: place?.id ?? null,
+  place_name_en: place?.name_en ?? null,
+  place_name_ar: place?.name_ar ?? null,
+});
+
+/** `{title, detail}`: the place's name and the note, or with no place the note's first line and the rest. */
+export function wordsOf(item, place, language) {
+  const name = place ? inLanguage(place, 'name', language) : inLanguage(item, 'place_name', language);
+  const note = item.note ?? '';
+  if (name) return { title: name, detail: note };
+  const [title, ...rest] = note.split(/\r\n|\r|\n/);
+  return { title, detail: rest.join('\n').trim() };
+}

@@ -1,0 +1,29 @@
+import { routeKm } from '../stops.js';
+import { shortestOrder } from './exact.js';
+import { builtUp, improved } from './local.js';
+import { EPSILON, lengthOf, problemOf } from './problem.js';
+
+export const EXACT_UP_TO = 8;
+
+function bestOrder(problem, exactUpTo) {
+  const { nodes, km, free } = problem;
+  const farthestFirst = [...free].sort((a, b) => km[0][b] - km[0][a]);
+  const isSmall = free.length <= exactUpTo;
+  const fresh = (isSmall ? [] : [farthestFirst, [...farthestFirst].reverse()]).map((turns) => builtUp(problem, turns));
+  const good = [nodes.map((_, index) => index), ...fresh.filter(Boolean)]
+    .map((order) => improved(problem, order))
+    .reduce((best, order) => (lengthOf(problem, order) < lengthOf(problem, best) - EPSILON ? order : best));
+  return (isSmall && shortestOrder(problem, lengthOf(problem, good))) || good;
+}
+
+/**
+ * The shortest order of a day's stops that keeps the first place and the order of the timed ones, and adds no
+ * warning: `{stops, km, savedKm}`. With more than `exactUpTo` free stops it is a good order, not surely the best.
+ */
+export function tidyDay(stops, exactUpTo = EXACT_UP_TO) {
+  const problem = problemOf(stops);
+  const nodes = problem && [...problem.leading, ...bestOrder(problem, exactUpTo).map((index) => problem.nodes[index])];
+  const tidied = nodes ? nodes.flatMap((node) => node.stops) : stops;
+  const km = routeKm(tidied);
+  return { stops: tidied, km, savedKm: routeKm(stops) - km };
+}
