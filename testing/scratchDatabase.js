@@ -23,7 +23,8 @@ async function administer(serverUrl, sql) {
 /** Settings for a server on a new, empty database: on the PostgreSQL at `serverUrl` if there is one, or else embedded. */
 export async function scratchDatabase(serverUrl = process.env.TEST_DATABASE_URL) {
   const dataDir = await fs.mkdtemp(path.join(os.tmpdir(), 'visitor-companion-'));
-  const env = { DATA_DIR: dataDir, PORT: '0', LOG_LEVEL: 'error' };
+  // Nothing can listen on port 0, so a test that sets up no fake push service reaches none.
+  const env = { DATA_DIR: dataDir, PORT: '0', LOG_LEVEL: 'error', EXPO_BASE_URL: 'http://127.0.0.1:0' };
   const name = `test_${randomUUID().replaceAll('-', '')}`;
   if (serverUrl) {
     await administer(serverUrl, `CREATE DATABASE ${name}`);

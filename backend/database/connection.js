@@ -34,6 +34,8 @@ export function defineModel(tableName, attributes) {
   return model;
 }
 
+export const columnsOf = (model, prefix = '') => Object.keys(model.getAttributes()).map((name) => `${prefix}"${name}"`);
+
 export async function openDatabase({ databaseUrl, dataDir }) {
   const shared = { dialect: 'postgres', logging: false };
   if (databaseUrl) {
@@ -75,11 +77,28 @@ export function afterCommit(work) {
 /** The rows of a statement whose values are `$1`, `$2`, … */
 export const query = (sql, values) => sequelize.query(sql, { bind: values, type: QueryTypes.SELECT });
 
+const statementNames = new Map();
+
+/**
+ * As `query`, for the few fixed statements that most requests run. Each is planned once for a connection, and goes
+ * straight to the driver. It must name its columns, since a migration would invalidate a prepared `*`.
+ */
+export async function prepared(text, values) {
+  if (!statementNames.has(text)) statementNames.set(text, `statement_${statementNames.size}`);
+  const joined = openTransaction()?.connection;
+  const connection = joined ?? (await sequelize.connectionManager.getConnection({}));
+  try {
+    return (await connection.query({ name: statementNames.get(text), text, values })).rows;
+  } finally {
+    if (!joined) sequelize.connectionManager.releaseConnection(connection);
+  }
+}
+
 /**
  * Holds a named lock until the transaction ends. A write to a synced table takes its scope's lock (the owner's id,
  * or the public section's name) before it reads or changes any row, so that two such writes never deadlock.
  */
-export const lockScope = (scope) => query('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [scope]);
+export const lockScope = (scope) => prepared('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [scope]);
 
 export const inScope = (scope, work) =>
   inTransaction(async () => {

@@ -50,6 +50,11 @@ export const sql = `
       NEW.version := OLD.version + 1;
     ELSIF TG_ARGV[1] = 'public' THEN
       DELETE FROM sync_deletions WHERE scope = row_scope AND section = row_scope AND id = NEW.id::text COLLATE "C";
+    ELSIF EXISTS (
+      SELECT FROM sync_deletions WHERE scope = row_scope AND section = TG_ARGV[0] AND id = NEW.id::text COLLATE "C"
+    ) THEN
+      -- What a visitor has deleted is not brought back by a write that arrives late.
+      RETURN NULL;
     END IF;
     RETURN NEW;
   END $$;

@@ -13,7 +13,8 @@ export function ownRecordRoutes({ section, noun, schema, records }) {
       access: 'visitor',
       summary: `Create ${noun} with the client's id. Sending it again changes nothing`,
       body: schema.shape({ id: id().required() }),
-      handle: ({ user, body }) => records.create(user.id, body),
+      repeatable: true,
+      handle: ({ user, body, key }) => records.create(user.id, body, key),
     },
     {
       method: 'put',

@@ -7,8 +7,8 @@
  *   upload     {field, megabytes, toDisk}, for a multipart file
  *   status     of a success, where it is not 200; a handler that returns nothing answers 204
  *   produces   the media type, where it is not JSON
- *   repeatable true where doing it twice is harmless and it must not run in one transaction
- *   handle     ({user, params, query, body, file, ip}, response) => the JSON answer
+ *   repeatable true where the handler itself makes a repeat harmless; others run once for an Idempotency-Key
+ *   handle     ({user, params, query, body, file, ip, key}, response) => the JSON answer
  */
 import express from 'express';
 import { line, record } from '../../rules/common/fields.js';
@@ -26,19 +26,19 @@ export async function loadRoutes() {
 }
 
 function idempotencyKey(route, request) {
-  const key = route.method !== 'get' && request.user && !route.repeatable && request.get('Idempotency-Key');
-  return key && validate(headerSchema, { 'Idempotency-Key': key })['Idempotency-Key'];
+  const key = route.method !== 'get' && request.user && request.get('Idempotency-Key');
+  return key ? validate(headerSchema, { 'Idempotency-Key': key })['Idempotency-Key'] : undefined;
 }
 
 const answer = (route) => async (request, response) => {
-  const input = { user: request.user, file: request.file, ip: request.ip };
+  const key = idempotencyKey(route, request);
+  const input = { user: request.user, file: request.file, ip: request.ip, key };
   for (const part of ['params', 'query', 'body']) {
     if (route[part]) input[part] = validate(route[part], request[part] ?? {});
   }
   response.set('Cache-Control', 'no-store');
-  const key = idempotencyKey(route, request);
   const handle = () => route.handle(input, response);
-  const result = await (key ? applyOnce(request.user.id, key, handle) : handle());
+  const result = await (key && !route.repeatable ? applyOnce(request.user.id, key, handle) : handle());
   if (response.headersSent) return;
   if (result === undefined) response.status(204).end();
   else response.status(route.status ?? 200).json(result);

@@ -1,6 +1,7 @@
-import { inScope, query } from '../database/connection.js';
+import { columnsOf, inScope, prepared, query } from '../database/connection.js';
 import { ApiError, notFound } from '../utils/errors.js';
 import { requireVersion, validate } from '../utils/validate.js';
+import { recordedAnswer } from './idempotency.service.js';
 import { SECTIONS } from './sync/sections.js';
 
 const MAX_RECORDS = 20_000;
@@ -12,7 +13,7 @@ const MAX_RECORDS = 20_000;
  */
 export function ownRecords({ section, schema, prepare, beforeRemove }) {
   const { model, present = (rows) => rows } = SECTIONS[section];
-  const show = async (row) => (await present([row.toJSON()]))[0];
+  const show = async (row) => (await present([row]))[0];
 
   async function find(userId, id) {
     const row = await model.findOne({ where: { id, user_id: userId } });
@@ -20,28 +21,52 @@ export function ownRecords({ section, schema, prepare, beforeRemove }) {
     return row;
   }
 
-  async function history(userId, id) {
-    const [facts] = await query(
-      `SELECT EXISTS (SELECT FROM ${model.tableName} WHERE id = $2::uuid) AS taken,
-        EXISTS (SELECT FROM sync_deletions WHERE scope = $1::uuid::text AND section = $3 AND id = $2::uuid::text) AS deleted,
-        (SELECT count(*)::int FROM ${model.tableName} WHERE user_id = $1::uuid) AS count`,
-      [userId, id, section],
+  const wasDeleted = async (userId, id) =>
+    (await query('SELECT 1 FROM sync_deletions WHERE scope = $1 AND section = $2 AND id = $3', [userId, section, id]))
+      .length > 0;
+
+  /** The new row; or none, where the id is taken or deleted, the key has been seen, or the account is full. */
+  async function insert(userId, values, key) {
+    const table = model.tableName;
+    const given = [...new Set(['id', ...Object.keys(schema.fields), ...Object.keys(values)])].map(
+      (name) => `"${name}"`,
     );
-    return facts;
+    const [row] = await prepared(
+      `WITH room AS (SELECT WHERE NOT EXISTS (SELECT FROM ${table} WHERE user_id = $1 OFFSET ${MAX_RECORDS - 1})),
+        claim AS (
+          INSERT INTO idempotency_keys SELECT $1, $2, json_build_object('id', $3::json -> 'id') FROM room WHERE $2::text IS NOT NULL
+          ON CONFLICT DO NOTHING RETURNING 1)
+      INSERT INTO ${table} (user_id, ${given}) SELECT $1, ${given} FROM room, json_populate_record(NULL::${table}, $3)
+      WHERE $2 IS NULL OR EXISTS (TABLE claim) ON CONFLICT (id) DO NOTHING RETURNING ${columnsOf(model)}`,
+      [userId, key ?? null, JSON.stringify(values)],
+    );
+    return row;
+  }
+
+  const insertPrepared = (userId, values, key) =>
+    inScope(userId, async () => {
+      if ((await model.count({ where: { id: values.id } })) || (await wasDeleted(userId, values.id))) return undefined;
+      return insert(userId, { ...values, ...(await prepare(values, { userId })) }, key);
+    });
+
+  /** The answer to a create that inserted nothing. */
+  async function earlierOutcome(userId, sentId, key) {
+    const id = (await recordedAnswer(userId, key))?.answer?.id ?? sentId;
+    const row = await model.findOne({ where: { id, user_id: userId } });
+    if (row) return show(row.toJSON());
+    if (await wasDeleted(userId, id)) return { id, deleted: true };
+    if ((await model.count({ where: { user_id: userId } })) < MAX_RECORDS) throw notFound();
+    throw new ApiError(413, 'too_many_records', `An account holds at most ${MAX_RECORDS} of these.`);
   }
 
   return {
     find,
 
-    create: (userId, values) =>
-      inScope(userId, async () => {
-        const { taken, deleted, count } = await history(userId, values.id);
-        if (taken) return show(await find(userId, values.id));
-        if (deleted) return { id: values.id, deleted: true };
-        if (count >= MAX_RECORDS)
-          throw new ApiError(413, 'too_many_records', `An account holds at most ${MAX_RECORDS} of these.`);
-        return show(await model.create({ ...values, ...(await prepare?.(values, { userId })), user_id: userId }));
-      }),
+    /** Takes the idempotency key itself, so that a create with nothing to prepare is one statement. */
+    async create(userId, values, key) {
+      const row = await (prepare ? insertPrepared : insert)(userId, values, key);
+      return row ? show(row) : earlierOutcome(userId, values.id, key);
+    },
 
     /** Rules that span fields are checked on the record as it would be, since `changes` holds only some. */
     update: (userId, id, { version, ...changes }) =>
@@ -49,12 +74,13 @@ export function ownRecords({ section, schema, prepare, beforeRemove }) {
         const existing = await find(userId, id);
         requireVersion(existing, version);
         const values = validate(schema, { ...existing.toJSON(), ...changes });
-        return show(await existing.update({ ...values, ...(await prepare?.(values, { userId, existing, changes })) }));
+        await existing.update({ ...values, ...(await prepare?.(values, { userId, existing, changes })) });
+        return show(existing.toJSON());
       }),
 
     remove: (userId, id) =>
       inScope(userId, async () => {
-        if ((await history(userId, id)).deleted) return;
+        if (await wasDeleted(userId, id)) return;
         const row = await find(userId, id);
         await beforeRemove?.(row);
         await row.destroy();

@@ -1,7 +1,8 @@
 import { createHash } from 'node:crypto';
 import jwt from 'jsonwebtoken';
 import { signingKey } from '../config/secret.js';
-import { query } from '../database/connection.js';
+import { columnsOf, prepared, query } from '../database/connection.js';
+import { User } from '../models/user.model.js';
 import { ApiError } from '../utils/errors.js';
 
 const LIFETIME = "interval '90 days'";
@@ -31,8 +32,8 @@ function readToken(token) {
 /** The user's row, with `session_id`, read afresh so that a sign-out or a lost role counts at once. */
 export async function userOfToken(token) {
   const { sub, sid } = readToken(token);
-  const [user] = await query(
-    `SELECT users.*, sessions.id AS session_id, expires_at < now() + ${LIFETIME} - interval '1 day' AS renew
+  const [user] = await prepared(
+    `SELECT ${columnsOf(User, 'users.')}, sessions.id AS session_id, expires_at < now() + ${LIFETIME} - interval '1 day' AS renew
      FROM sessions JOIN users ON users.id = user_id WHERE sessions.id = $1 AND expires_at > now()`,
     [sid],
   );

@@ -23,6 +23,12 @@ export default function ownRecordsContract(api) {
     expect((await synced('expenses')).items).toMatchObject([{ amount: '70', version: 3 }]);
   });
 
+  test('a key seen before creates nothing more', async () => {
+    const first = await visitor.post('/expenses', anExpense(), { key: 'once' });
+    expect((await visitor.post('/expenses', anExpense(), { key: 'once' })).body).toEqual(first.body);
+    expect((await synced('expenses')).items).toEqual([first.body]);
+  });
+
   test('an older version is a conflict, and a wrong field is named', async () => {
     const { id } = (await visitor.post('/trips', aTrip())).body;
     await visitor.put(`/trips/${id}`, { end_date: '2027-03-12', version: 1 });

@@ -1,6 +1,6 @@
 // A cursor is `<tick>`, meaning all up to that tick, or `<tick>.<id>` part-way through one. See the sync migration.
 import { compareText } from '../../../rules/common/text.js';
-import { query } from '../../database/connection.js';
+import { columnsOf, prepared, query } from '../../database/connection.js';
 import { SECTIONS } from './sections.js';
 
 const PAGE_SIZE = 5000;
@@ -9,7 +9,7 @@ const START = { tick: '0', id: AFTER_ALL_IDS };
 
 /** The newest tick of a scope, as text. */
 export async function newestTick(scope) {
-  const [{ tick }] = await query('SELECT coalesce(max(tick), 0)::text AS tick FROM sync_ticks WHERE scope = $1', [
+  const [{ tick }] = await prepared('SELECT coalesce(max(tick), 0)::text AS tick FROM sync_ticks WHERE scope = $1', [
     scope,
   ]);
   return tick;
@@ -19,18 +19,18 @@ export async function newestTick(scope) {
 async function locate(scope, since) {
   const [, tick, id = AFTER_ALL_IDS] = /^(\d{1,18})(?:\.(.+))?$/.exec(since) ?? [];
   if (tick === START.tick) return START;
-  const known = tick && (await query('SELECT 1 FROM sync_ticks WHERE scope = $1 AND tick = $2', [scope, tick])).length;
+  const known =
+    tick && (await prepared('SELECT 1 FROM sync_ticks WHERE scope = $1 AND tick = $2', [scope, tick])).length;
   return known ? { tick, id } : null;
 }
 
-async function readChanges({ section, userId, columns: names, from, upTo, limit }) {
+async function readChanges({ section, userId, columns, from, upTo, limit }) {
   const { model } = SECTIONS[section];
-  const columns = (names ?? Object.keys(model.getAttributes())).map((name) => `"${name}"`);
   const page = `(sync_tick, id::text COLLATE "C") > ($1, $2) AND sync_tick <= $3
     ORDER BY sync_tick, id::text COLLATE "C" LIMIT ${limit}`;
   const range = [from.tick, from.id, upTo];
   const rows = await query(
-    `SELECT ${columns}, sync_tick FROM ${model.tableName} WHERE ${userId ? 'user_id = $4 AND' : ''} ${page}`,
+    `SELECT ${columns ?? columnsOf(model)}, sync_tick FROM ${model.tableName} WHERE ${userId ? 'user_id = $4 AND' : ''} ${page}`,
     userId ? [...range, userId] : range,
   );
   const deletions = await query(
