@@ -25,6 +25,10 @@ export const sql = `
   );
   CALL sync_table('places', 'places', 'public');
 
+  -- Places name these by address. A JPEG does not compress, so it is stored as it is.
+  CREATE TABLE photos (id uuid PRIMARY KEY, bytes bytea NOT NULL, created_at timestamptz NOT NULL DEFAULT now());
+  ALTER TABLE photos ALTER bytes SET STORAGE EXTERNAL;
+
   CREATE TABLE emergency_services (
     id uuid PRIMARY KEY,
     kind text NOT NULL UNIQUE,

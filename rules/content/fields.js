@@ -4,6 +4,7 @@ import { isDate, isTime, WEEKDAYS } from '../common/dates.js';
 import { date, decimal, id, line, list, number, phone, record, rule, text } from '../common/fields.js';
 import { isInQatar } from '../common/geo.js';
 import { pairsOf } from '../places/hours.js';
+import { isAppLink } from '../rides/links.js';
 
 export const MAX_PHOTOS = 10;
 export const MAX_PHOTO_MEGABYTES = 15;
@@ -80,14 +81,6 @@ export const specialHours = () =>
   rule(list(period, 20), 'periods_overlap', (periods) => periods.length > 20 || noneOverlap(periods)).meta({
     format: 'special-hours',
   });
-
-// A template is opened on visitors' phones, so it may name an app or a site and nothing that runs, reads or dials.
-const UNSAFE_SCHEME = /^(\w*script|data|blob|file|filesystem|content|intent|about|view-source|jar|tel|telprompt|sms)$/i;
-
-function isAppLink(template) {
-  const [, scheme] = /^([a-z][a-z\d+.-]*):\/\/\S*$/i.exec(template) ?? [];
-  return Boolean(scheme) && !UNSAFE_SCHEME.test(scheme);
-}
 
 const hasKnownPlaceholders = (template) =>
   !/[{}]/.test(RIDE_PLACEHOLDERS.reduce((rest, name) => rest.split(name).join(''), template));

@@ -134,11 +134,10 @@ export const CONTENT_SECTIONS = Object.keys(CONTENT_SCHEMAS);
 /** The field that no two records of a section share. */
 export const UNIQUE_FIELDS = { embassies: 'country', emergency: 'kind', notes: 'key' };
 
-/** What a new record holds where nothing is given. Any other field is null. */
-const DEFAULTS = { active: true, sim_fee_qar: '0.00', order: 0 };
-
-export function blankRecord(section) {
-  const blank = (name, { type }) => DEFAULTS[name] ?? { boolean: false, array: [] }[type] ?? null;
+/** What a record that is added `at` some time holds where nothing is given. */
+export function blankRecord(section, at) {
+  const defaults = { active: true, sim_fee_qar: '0.00', order: 0, published_at: at.toISOString() };
+  const blank = (name, { type }) => defaults[name] ?? { boolean: false, array: [] }[type] ?? null;
   return Object.fromEntries(
     Object.entries(CONTENT_SCHEMAS[section].fields).map(([name, field]) => [name, blank(name, field)]),
   );

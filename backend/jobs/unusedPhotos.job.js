@@ -1,0 +1,3 @@
+export { removeUnusedPhotos as run } from '../services/content/photos.js';
+
+export const everySeconds = 60 * 60;

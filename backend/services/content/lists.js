@@ -1,0 +1,42 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { qatarDate } from '../../../rules/common/dates.js';
+import { inListOrder, LISTED_PLACE_COLUMNS, listEntry, listPage } from '../../../rules/content/listing.js';
+import { changesSince, newestTick } from '../sync/changes.js';
+import { SECTIONS } from '../sync/sections.js';
+
+// Places are too many to read for each search. Their entries are kept, and brought up to date as a phone's copy is,
+// so a change made by an import or by another process shows at once.
+const places = { byId: new Map(), ordered: [], cursor: undefined, turn: Promise.resolve() };
+
+async function catchUpWithPlaces() {
+  const upTo = await newestTick('places');
+  while (places.cursor !== upTo) {
+    const page = await changesSince({ section: 'places', since: places.cursor, upTo, columns: LISTED_PLACE_COLUMNS });
+    if (page.reset) places.byId.clear();
+    for (const id of page.deleted) places.byId.delete(id);
+    for (const place of page.items) places.byId.set(place.id, listEntry('places', place));
+    places.cursor = page.cursor;
+    places.ordered = undefined;
+    // The embedded database answers without yielding, and visitors' requests must get in between pages.
+    await nextTurn();
+  }
+  return (places.ordered ??= inListOrder([...places.byId.values()]));
+}
+
+async function entriesOf(section) {
+  if (section === 'places') return (places.turn = places.turn.then(catchUpWithPlaces, catchUpWithPlaces));
+  const rows = await SECTIONS[section].model.findAll({ raw: true });
+  return inListOrder(rows.map((row) => listEntry(section, row)));
+}
+
+const pageOf = async (section, query) => listPage(section, await entriesOf(section), query, qatarDate(new Date()));
+
+export const countContent = async (section, filter) => (await pageOf(section, { filter })).total;
+
+export async function listContent(section, query) {
+  const page = await pageOf(section, query);
+  if (section !== 'places') return page;
+  const ids = page.items.map(({ id }) => id);
+  const rows = await SECTIONS.places.model.findAll({ where: { id: ids }, raw: true });
+  return { ...page, items: rows.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id)) };
+}

@@ -1,0 +1,51 @@
+import { randomUUID } from 'node:crypto';
+import { fileTypeFromBuffer } from 'file-type';
+import { PHOTO_PATH } from '../../../rules/content/fields.js';
+import { inScope, query } from '../../database/connection.js';
+import { invalid, notFound } from '../../utils/errors.js';
+
+// Checked before the decoder sees the file, since that would also draw an SVG.
+const ACCEPTED = ['image/jpeg', 'image/png', 'image/webp'];
+const LONGEST_SIDE = 1600;
+const MAX_PIXELS = 210_000_000;
+
+/** An upright JPEG. sharp writes no metadata unless asked to, so the camera's position is gone. */
+async function redraw(bytes) {
+  if (!ACCEPTED.includes((await fileTypeFromBuffer(bytes))?.mime)) throw invalid({ photo: 'not_a_photo' });
+  const { default: sharp } = await import('sharp');
+  return sharp(bytes, { autoOrient: true, failOn: 'error', limitInputPixels: MAX_PIXELS })
+    .resize(LONGEST_SIDE, LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: 'white' })
+    .jpeg({ quality: 80, progressive: true })
+    .toBuffer()
+    .catch(() => Promise.reject(invalid({ photo: 'unreadable_photo' })));
+}
+
+export async function addPhoto(file) {
+  if (!file) throw invalid({ photo: 'required' });
+  const id = randomUUID();
+  await query('INSERT INTO photos (id, bytes) VALUES ($1, $2)', [id, await redraw(file.buffer)]);
+  return { id, path: PHOTO_PATH + id };
+}
+
+export async function photoBytes(id) {
+  const [photo] = await query('SELECT bytes FROM photos WHERE id = $1', [id]);
+  if (!photo) throw notFound('photo');
+  return photo.bytes;
+}
+
+export async function requirePhotos(paths) {
+  const ids = [...new Set(paths)].map((path) => path.slice(PHOTO_PATH.length));
+  const found = await query('SELECT id FROM photos WHERE id = ANY ($1::uuid[])', [ids]);
+  if (found.length < ids.length) throw invalid({ photos: 'bad_photo' });
+}
+
+/** A week's grace covers a form that is left open. The lock keeps a place from taking a photo as it goes. */
+export const removeUnusedPhotos = () =>
+  inScope('places', () =>
+    query(
+      `DELETE FROM photos WHERE created_at < now() - interval '7 days'
+        AND NOT EXISTS (SELECT FROM places, unnest(places.photos) AS path WHERE path = $1 || photos.id::text)`,
+      [PHOTO_PATH],
+    ),
+  );

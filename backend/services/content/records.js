@@ -1,0 +1,57 @@
+import { Op } from 'sequelize';
+import { blankRecord, CONTENT_SCHEMAS, UNIQUE_FIELDS } from '../../../rules/content/schemas.js';
+import { inScope } from '../../database/connection.js';
+import { conflict, invalid, notFound } from '../../utils/errors.js';
+import { requireVersion, validate } from '../../utils/validate.js';
+import { SECTIONS } from '../sync/sections.js';
+import { releaseDueUpdates } from '../updates.service.js';
+import { requirePhotos } from './photos.js';
+
+export async function findContent(section, id) {
+  const row = await SECTIONS[section].model.findByPk(id);
+  if (!row) throw notFound();
+  return row;
+}
+
+async function requireUnique(section, values, id = null) {
+  const field = UNIQUE_FIELDS[section];
+  if (!field || !values[field]) return;
+  const others = await SECTIONS[section].model.count({ where: { [field]: values[field], id: { [Op.ne]: id } } });
+  if (others > 0) throw invalid({ [field]: 'already_used' });
+}
+
+/** Writes checked values into `row`, which may be new. */
+async function store(section, row, values) {
+  await requireUnique(section, values, row.id);
+  if (values.photos) await requirePhotos(values.photos);
+  await row.set(values).save();
+  if (section === 'updates') await releaseDueUpdates();
+  return row.reload();
+}
+
+/** With the client's `id`, sending it again changes nothing. */
+export const createContent = (section, { id, ...values }) =>
+  inScope(section, async () => {
+    const { model } = SECTIONS[section];
+    validate(CONTENT_SCHEMAS[section], { ...blankRecord(section, new Date()), ...values });
+    return (id && (await model.findByPk(id))) || store(section, model.build(id ? { id } : {}), values);
+  });
+
+/** Rules that span fields are checked on the record as it would be, since `changes` holds only some. */
+export const updateContent = (section, id, { version, ...changes }) =>
+  inScope(section, async () => {
+    const row = await findContent(section, id);
+    requireVersion(row, version);
+    validate(CONTENT_SCHEMAS[section], { ...JSON.parse(JSON.stringify(row)), ...changes });
+    return store(section, row, changes);
+  });
+
+export const removeContent = (section, id, version) =>
+  inScope(section, async () => {
+    const row = await SECTIONS[section].model.findByPk(id);
+    if (!row) return;
+    if (section === 'emergency')
+      throw conflict('service_needed', 'Ambulance, police and fire each need a number. Change it instead.');
+    requireVersion(row, version);
+    await row.destroy();
+  });

@@ -1,0 +1,87 @@
+// How the console's lists are searched, filtered, ordered and paged. This runs on the server only: it loads the
+// countries' names in every language.
+import countries from 'i18n-iso-countries/entry-node.js';
+import { LANGUAGES } from '../common/countries.js';
+import { choice, integer, line, record } from '../common/fields.js';
+import { compareText, searchWords } from '../common/text.js';
+import { nextStates, PERMIT_STATES } from '../permit/states.js';
+import { PLACE_SECTIONS } from '../places/sections.js';
+import { isStale } from '../sim/freshness.js';
+
+export const PAGE_SIZE = 25;
+
+const countryNames = (code) => LANGUAGES.flatMap((language) => countries.getName(code, language, { select: 'all' }));
+const retired = (item) => !item.active;
+
+/** `texts` are what a search reads, and what the list is ordered by unless there is an `order`. */
+const LISTS = {
+  places: {
+    texts: (place) => [place.name_en, place.name_ar],
+    filters: {
+      no_hours: (place) => place.active && !place.open_24_7 && !place.hours,
+      retired,
+      ...Object.fromEntries(PLACE_SECTIONS.map((section) => [section, (place) => place.section === section])),
+    },
+  },
+  'sim-offers': {
+    texts: (offer) => [offer.operator, offer.name, offer.where_to_buy, offer.where_to_buy_ar],
+    order: (offer) => `${offer.active ? 0 : 1} ${offer.operator.toLowerCase()} ${offer.price_qar.padStart(10, '0')}`,
+    filters: { stale: (offer, today) => offer.active && isStale(offer, today), retired },
+  },
+  updates: {
+    texts: (update) => [update.title_en, update.title_ar, update.body, update.body_ar],
+    order: (update) => -new Date(update.published_at),
+    filters: { scheduled: (update) => !update.released, pinned: (update) => update.pinned },
+  },
+  embassies: {
+    texts: (embassy) => [...countryNames(embassy.country), embassy.country, embassy.address],
+    filters: { no_phone: (embassy) => !embassy.phone },
+  },
+  rides: { texts: (ride) => [ride.name, ride.name_ar], order: (ride) => ride.order },
+  emergency: { texts: (service) => [service.kind, service.number] },
+  notes: { texts: (note) => [note.key, note.text_en, note.text_ar] },
+};
+
+/** The only columns of a place that its list entry needs. */
+export const LISTED_PLACE_COLUMNS = ['id', 'name_en', 'name_ar', 'section', 'active', 'open_24_7', 'hours'];
+
+const filtersOf = (section) => LISTS[section].filters ?? {};
+
+export const listQuerySchema = (section) =>
+  record({ q: line(100), filter: choice(Object.keys(filtersOf(section))), cursor: integer(0, 10_000_000) });
+
+/** A record, prepared for `listPage`. */
+export function listEntry(section, item) {
+  const { texts, order } = LISTS[section];
+  const words = ` ${searchWords(texts(item).filter(Boolean).join(' ')).join(' ')}`;
+  return { item, words, key: order ? order(item) : words };
+}
+
+export const inListOrder = (entries) =>
+  entries.sort((a, b) => compareText(a.key, b.key) || compareText(a.item.id, b.item.id));
+
+/** Where a typed word may start. Search drops the Arabic article from whole words, but not from their first letters. */
+const startsOf = (part) => (part.startsWith('ال') ? [` ${part}`, ` ${part.slice(2)}`] : [` ${part}`]);
+
+/** One page of `entries`, which are in list order. `counts` has the number of matches under each filter. */
+export function listPage(section, entries, { q, filter, cursor }, today) {
+  const wanted = searchWords(q ?? '').map(startsOf);
+  const matches = entries
+    .filter(({ words }) => wanted.every((starts) => starts.some((start) => words.includes(start))))
+    .map(({ item }) => item);
+  const groups = { all: matches };
+  for (const [name, passes] of Object.entries(filtersOf(section)))
+    groups[name] = matches.filter((item) => passes(item, today));
+
+  const found = groups[filter ?? 'all'];
+  const end = (cursor ?? 0) + PAGE_SIZE;
+  return {
+    items: found.slice(end - PAGE_SIZE, end),
+    cursor: end < found.length ? String(end) : null,
+    total: found.length,
+    counts: Object.fromEntries(Object.entries(groups).map(([name, items]) => [name, items.length])),
+  };
+}
+
+/** The states in which an application waits for an editor. */
+export const WAITING_STATES = PERMIT_STATES.filter((state) => nextStates(state, 'editor').length > 0);
