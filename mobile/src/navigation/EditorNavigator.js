@@ -1,5 +1,60 @@
-import { ErrorState } from '../components/StateViews';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { ConsoleFrame, ConsoleHeader } from '../components/console/ConsoleFrame';
+import { EmptyState } from '../components/StateViews';
+import { useSession } from '../hooks/useSession';
+import { useText } from '../hooks/useText';
+import { addStrings, errorText } from '../i18n';
+import consoleStrings from '../i18n/strings/editor/console';
+import Overview from '../screens/editor/overview';
+import content from './editorPages/content';
+import imports from './editorPages/imports';
+import permits from './editorPages/permits';
+import transit from './editorPages/transit';
+import DECLARED from './screens/editor';
 
-export default function EditorNavigator() {
-  return <ErrorState error="editors_only" />;
+addStrings(consoleStrings);
+
+const Stack = createNativeStackNavigator();
+const PAGES = { EditorOverview: Overview, ...permits, ...content, ...transit, ...imports };
+const MENU = DECLARED.filter((screen) => screen.menu);
+const parentOf = (name) => DECLARED.find((screen) => screen.name === name).parent;
+
+export default function EditorNavigator({ navigation: root }) {
+  const t = useText();
+  const { user } = useSession();
+  const leave = () => root.popTo('Tabs');
+
+  if (user.role !== 'editor') {
+    const action = { label: t('editor.leave'), onPress: leave };
+    return <EmptyState icon="lock-outline" title={errorText('editors_only')} action={action} />;
+  }
+
+  /** A menu item replaces the stack, with the first page under it for the phone's back gesture. */
+  const menuAt = (name, navigation) => ({
+    items: MENU,
+    current: parentOf(name) ?? name,
+    onLeave: leave,
+    onOpen(wanted) {
+      const routes = [...new Set([MENU[0].name, wanted])].map((each) => ({ name: each }));
+      navigation.reset({ index: routes.length - 1, routes });
+    },
+  });
+
+  function header({ navigation, route, options }) {
+    const parent = parentOf(route.name);
+    const onBack = parent && (() => navigation.popTo(parent, undefined, { merge: true }));
+    return <ConsoleHeader title={options.title} menu={menuAt(route.name, navigation)} onBack={onBack} />;
+  }
+
+  const frame = ({ state, navigation, children }) => (
+    <ConsoleFrame menu={menuAt(state.routes[state.index].name, navigation)}>{children}</ConsoleFrame>
+  );
+
+  return (
+    <Stack.Navigator layout={frame} screenOptions={{ header }}>
+      {DECLARED.map(({ name, title }) => (
+        <Stack.Screen key={name} name={name} component={PAGES[name]} options={{ title: t(title) }} />
+      ))}
+    </Stack.Navigator>
+  );
 }

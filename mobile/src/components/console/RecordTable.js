@@ -1,0 +1,134 @@
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useText } from '../../hooks/useText';
+import { useWide } from '../../hooks/useWide';
+import { layout } from '../../styles/layout';
+import { colours, radius, shadow, size, space } from '../../styles/theme';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { IconButton } from '../IconButton';
+import { Text } from '../Text';
+
+const Value = ({ children }) =>
+  children && typeof children === 'object' ? (
+    children
+  ) : (
+    <Text variant="small" numberOfLines={2}>
+      {children ?? '–'}
+    </Text>
+  );
+
+const Name = ({ linked, children }) => (
+  <Text variant={linked ? 'label' : 'strong'} colour={linked ? colours.primary : undefined} numberOfLines={2}>
+    {children}
+  </Text>
+);
+
+const widthOf = ({ flex = 1 }) => [styles.cell, { flex }];
+
+function TableRow({ item, columns: [first, ...others], actions, actionsStyle, onOpen }) {
+  const name = first.value(item);
+  return (
+    <View role="row" style={[styles.row, styles.ruled]}>
+      <View role="cell" style={widthOf(first)}>
+        {onOpen ? (
+          <Pressable
+            role="button"
+            onPress={() => onOpen(item)}
+            style={({ pressed }) => [styles.opener, pressed && layout.pressed]}
+          >
+            <Name linked>{name}</Name>
+          </Pressable>
+        ) : (
+          <Name>{name}</Name>
+        )}
+      </View>
+      {others.map((column) => (
+        <View key={column.title} role="cell" style={widthOf(column)}>
+          <Value>{column.value(item)}</Value>
+        </View>
+      ))}
+      {actionsStyle && (
+        <View role="cell" style={actionsStyle}>
+          {actions.map(({ icon, label, onPress }) => (
+            <IconButton key={label} icon={icon} label={`${label}: ${name}`} onPress={onPress} />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
+
+function RecordCard({ item, columns: [first, ...others], actions, tone, onOpen }) {
+  const name = first.value(item);
+  const buttons = actions.map(({ icon, label, onPress }) => (
+    <Button key={label} kind="tonal" small icon={icon} label={`${label}: ${name}`} onPress={onPress}>
+      {label}
+    </Button>
+  ));
+  return (
+    <Card tone={tone} onPress={onOpen && (() => onOpen(item))} actions={buttons.length > 0 && buttons}>
+      <Name>{name}</Name>
+      {others.map(({ title, value }) => (
+        <View key={title} style={layout.row}>
+          <Text variant="small" soft style={layout.fill}>
+            {title}
+          </Text>
+          <View style={styles.cardValue}>
+            <Value>{value(item)}</Value>
+          </View>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+/**
+ * Records as a table, or as cards on a phone.
+ *
+ *   columns     [{title, value(item), flex}]. The first value is the record's name, as text; others may be elements
+ *   onOpen      (item), when its name or card is pressed
+ *   actionsOf   (item) => [{icon, label, onPress}];  toneOf   (item) => the colour of its card's stripe
+ */
+export function RecordTable({ label, items, columns, onOpen, actionsOf = () => [], toneOf }) {
+  const t = useText();
+  const wide = useWide();
+  const rows = items.map((item) => ({ item, columns, onOpen, actions: actionsOf(item), tone: toneOf?.(item) }));
+  if (!wide) return rows.map((row) => <RecordCard key={row.item.id} {...row} />);
+
+  const mostActions = Math.max(...rows.map(({ actions }) => actions.length));
+  const actionsStyle = mostActions > 0 && [styles.actions, { width: Math.max(mostActions, 2) * size.touch }];
+  const heading = (title, style) => (
+    <View key={title} role="columnheader" style={style}>
+      <Text variant="caption" soft>
+        {title}
+      </Text>
+    </View>
+  );
+  return (
+    <View role="table" aria-label={label} style={styles.table}>
+      <View role="row" style={styles.row}>
+        {columns.map((column) => heading(column.title, widthOf(column)))}
+        {actionsStyle && heading(t('editor.actions'), actionsStyle)}
+      </View>
+      {rows.map((row) => (
+        <TableRow key={row.item.id} {...row} actionsStyle={actionsStyle} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  table: { backgroundColor: colours.card, borderRadius: radius.card, ...shadow.card },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: size.touch,
+    paddingHorizontal: space.lg,
+  },
+  ruled: { borderTopWidth: 1, borderTopColor: colours.muted, paddingVertical: space.xs },
+  cell: { alignItems: 'flex-start' },
+  opener: { alignSelf: 'stretch', justifyContent: 'center', minHeight: size.touch },
+  actions: { flexDirection: 'row', justifyContent: 'flex-end' },
+  cardValue: { flex: 2, alignItems: 'flex-start' },
+});

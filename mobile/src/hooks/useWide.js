@@ -1,0 +1,8 @@
+import { useWindowDimensions } from 'react-native';
+import { size } from '../styles/theme';
+
+/** Whether there is room for the console's sidebar and tables. */
+export function useWide() {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale >= size.wide;
+}

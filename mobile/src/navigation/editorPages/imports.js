@@ -1,0 +1,2 @@
+/** The component of each screen in screens/editor/imports.js, by name. Their strings are added here, with `addStrings`. */
+export default {};

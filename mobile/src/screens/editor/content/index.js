@@ -1,0 +1,2 @@
+export { ContentForm } from './ContentForm';
+export { ContentList } from './ContentList';

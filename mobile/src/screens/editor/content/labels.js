@@ -1,0 +1,16 @@
+import { PLACE_SECTIONS } from '@visitor-companion/rules/places/sections.js';
+import { t } from '../../../i18n';
+
+export const fieldLabel = (field) => t(`editor.fields.${field}`);
+
+/** A hint written for the field in this section, or else for every field of that name. */
+export const fieldHint = (section, field) =>
+  t([`editor.hints.${section}.${field}`, `editor.hints.${field}`], { defaultValue: '' }) || undefined;
+
+export function choiceLabel(field, value) {
+  if (field === 'section') return t(`sections.${value}`);
+  return field === 'subcategory' ? t(`subcategories.${value}`) : t(`editor.choices.${value}`);
+}
+
+export const filterLabel = (name) =>
+  PLACE_SECTIONS.includes(name) ? t(`sections.${name}`) : t(`editor.filters.${name}`);

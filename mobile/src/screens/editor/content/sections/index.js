@@ -1,0 +1,14 @@
+import { embassies, emergency, notes, rides, updates } from './plain';
+import { places } from './places';
+import { simOffers } from './simOffers';
+
+/**
+ * How each section of content is shown. What its fields are, and so which controls they get, comes from its schema.
+ *
+ *   nameOf    (record) => its name
+ *   columns   after the name: {field, value(record), flex}. With no `value`, the field as it is
+ *   groups    the form's cards, each a list of rows of field names. A field of the schema that is in none comes last
+ *   inputs    for some fields, (values) => more props for the control; `hidden` leaves it out
+ *   copies    a record can be copied;  dated: marked as checked today from the list;  fixed: not added or deleted
+ */
+export const SECTIONS = { places, 'sim-offers': simOffers, updates, embassies, rides, emergency, notes };

@@ -1,0 +1,69 @@
+import { StatusChip } from '../../../../components/StatusChip';
+import { t } from '../../../../i18n';
+import { countryName } from '../../../../i18n/countries';
+import { formatInstant, localised } from '../../../../i18n/format';
+import { checkedColumn, phoneColumn } from './columns';
+
+const releaseOf = ({ released, pinned }) => (
+  <StatusChip tone={released ? 'success' : 'info'} icon={pinned ? 'pin' : undefined}>
+    {t(released ? 'editor.states.live' : 'editor.filters.scheduled')}
+  </StatusChip>
+);
+
+export const updates = {
+  nameOf: (update) => localised(update, 'title'),
+  columns: [
+    { field: 'published_at', value: (update) => formatInstant(update.published_at) },
+    { field: 'active', value: releaseOf, flex: 0.6 },
+  ],
+  groups: {
+    about: [
+      ['title_en', 'title_ar'],
+      ['body', 'body_ar'],
+    ],
+    publishing: [['published_at'], ['pinned']],
+  },
+};
+
+export const embassies = {
+  nameOf: (embassy) => countryName(embassy.country),
+  columns: [{ field: 'address', flex: 2 }, phoneColumn('phone'), phoneColumn('emergency_phone')],
+  groups: {
+    about: [['country'], ['address'], ['hours']],
+    position: [['lat', 'lng'], ['approximate']],
+    contact: [
+      ['phone', 'emergency_phone'],
+      ['email', 'url'],
+    ],
+  },
+};
+
+export const rides = {
+  nameOf: (provider) => localised(provider, 'name'),
+  columns: [
+    { field: 'deep_link_template', value: (ride) => ride.deep_link_template?.split('?')[0] },
+    { field: 'order' },
+  ],
+  groups: {
+    about: [['name', 'name_ar'], ['order']],
+    links: [['deep_link_template'], ['store_url'], ['store_url_ios', 'store_url_android']],
+  },
+};
+
+export const emergency = {
+  nameOf: (service) => t(`calls.${service.kind}`),
+  fixed: true,
+  columns: [
+    phoneColumn('number'),
+    { field: 'station_place_ids', value: (service) => service.station_place_ids.length },
+    checkedColumn,
+  ],
+  groups: { about: [['kind'], ['number'], ['station_place_ids']] },
+  inputs: { kind: () => ({ hidden: true }) },
+};
+
+export const notes = {
+  nameOf: (note) => t(`editor.notes.${note.key}`, { defaultValue: note.key }),
+  columns: [{ field: 'text', value: (note) => localised(note, 'text'), flex: 4 }, phoneColumn('phone')],
+  groups: { about: [['key'], ['text_en', 'text_ar']], contact: [['phone', 'url']] },
+};
