@@ -1,0 +1,24 @@
+import { weekdayOf } from '@visitor-companion/rules/common/dates.js';
+import { wordsOf } from '@visitor-companion/rules/plan/days.js';
+import { i18n, t } from '../../i18n';
+import { formatDate, formatDayAndMonth, formatDays, formatWeekday } from '../../i18n/format';
+
+export function itemWords(item, place) {
+  const { title, detail } = wordsOf(item, place, i18n.language);
+  return { title: title || t('plan.untitled'), detail };
+}
+
+/** 10 Mar – 14 Mar 2027 */
+export function formatTrip({ start_date: start, end_date: end }) {
+  const withYear = (date) => `${formatDayAndMonth(date)} ${date.slice(0, 4)}`;
+  if (start === end) return withYear(start);
+  return `${start.slice(0, 4) === end.slice(0, 4) ? formatDayAndMonth(start) : withYear(start)} – ${withYear(end)}`;
+}
+
+/** Thursday 11 March 2027 */
+export const formatFullDay = (day) => `${formatWeekday(weekdayOf(day))} ${formatDate(day)}`;
+
+export const formatStops = (count) => (count ? t('plan.stops', { count }) : t('plan.noStops'));
+
+export const formatShift = (days) =>
+  t(days > 0 ? 'plan.shift.later' : 'plan.shift.earlier', { days: formatDays(Math.abs(days)) });

@@ -1,0 +1,78 @@
+import { Pressable, View } from 'react-native';
+import Sortable from 'react-native-sortables';
+import { Icon } from '../../../../components/Icon';
+import { IconButton } from '../../../../components/IconButton';
+import { WarningNotice } from '../../../../components/plan/WarningNotice';
+import { StatusChip, SyncMark } from '../../../../components/StatusChip';
+import { Text } from '../../../../components/Text';
+import { useText } from '../../../../hooks/useText';
+import { formatMinutes } from '../../../../i18n/format';
+import { layout } from '../../../../styles/layout';
+import { colours, tones } from '../../../../styles/theme';
+import { styles } from '../index.styles';
+
+export const HOLD_MS = 250;
+
+/** Having a long-press handler is what stops a drag from ending in a press. */
+const lifted = () => {};
+
+function toneOf({ place, refused, warnings }) {
+  if (refused) return 'danger';
+  if (warnings.length) return 'warning';
+  return place ? 'info' : 'neutral';
+}
+
+export function StopCard({ actions, onMenu, ...card }) {
+  const t = useText();
+  const { id, day, title, detail, time, stay, retired, refused, warnings } = card;
+  const when = [time, stay && formatMinutes(stay)].filter(Boolean).join(' · ');
+  return (
+    <View style={[styles.stop, { borderStartColor: tones[toneOf(card)].solid }]}>
+      <View style={styles.stopHead}>
+        <View style={layout.fill}>
+          <Sortable.Handle>
+            <Pressable
+              role="button"
+              onPress={() => actions.edit(id)}
+              onLongPress={lifted}
+              delayLongPress={HOLD_MS}
+              style={({ pressed }) => [styles.stopWords, pressed && layout.pressed]}
+            >
+              <View style={styles.stopText}>
+                {when ? (
+                  <Text variant="label" tone="info">
+                    {when}
+                  </Text>
+                ) : null}
+                <Text testID="stop-title" variant="strong" numberOfLines={3}>
+                  {title}
+                </Text>
+                {detail ? (
+                  <Text variant="small" soft numberOfLines={3}>
+                    {detail}
+                  </Text>
+                ) : null}
+              </View>
+              <Icon name="drag-horizontal-variant" colour={colours.outline} />
+            </Pressable>
+          </Sortable.Handle>
+        </View>
+        <IconButton
+          icon="dots-vertical"
+          colour={colours.textSoft}
+          label={t('plan.menu.open', { name: title })}
+          onPress={() => onMenu(id)}
+        />
+      </View>
+      {(retired || refused || warnings.length > 0) && (
+        <View style={styles.stopFoot}>
+          {retired && <StatusChip icon="map-marker-off-outline">{t('plan.retired')}</StatusChip>}
+          <SyncMark record={{ refused }} />
+          {warnings.map((warning) => (
+            <WarningNotice key={warning.kind} warning={warning} day={day} onFix={(fix) => actions.fix(id, fix)} />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,41 @@
+import { View } from 'react-native';
+import { Button } from '../../../../components/Button';
+import { Notice } from '../../../../components/Notice';
+import { itemWords } from '../../../../components/plan/words';
+import { Sheet } from '../../../../components/Sheet';
+import { Text } from '../../../../components/Text';
+import { useText } from '../../../../hooks/useText';
+import { formatKm } from '../../../../i18n/format';
+import { layout } from '../../../../styles/layout';
+import { Badge } from './Badge';
+
+export function TidySheet({ proposal: { stops, km, savedKm }, onAccept, onClose }) {
+  const t = useText();
+  const located = stops.filter(({ place }) => place);
+  const actions = (
+    <>
+      <Button kind="text" onPress={onClose}>
+        {t('common.cancel')}
+      </Button>
+      <Button onPress={onAccept}>{t('plan.tidy.accept')}</Button>
+    </>
+  );
+  return (
+    <Sheet title={t('plan.tidy.action')} onClose={onClose} actions={actions}>
+      <Notice tone="success" title={t('plan.tidy.saves', { km: formatKm(savedKm) })}>
+        {t('plan.tidy.keeps', { km: formatKm(km), before: formatKm(km + savedKm) })}
+      </Notice>
+      {stops.map((stop) => (
+        <View key={stop.item.id} style={layout.row}>
+          <Badge number={located.indexOf(stop) + 1} />
+          <Text style={layout.fill} numberOfLines={2}>
+            {itemWords(stop.item, stop.place).title}
+          </Text>
+          <Text variant="label" tone="info">
+            {stop.item.time}
+          </Text>
+        </View>
+      ))}
+    </Sheet>
+  );
+}

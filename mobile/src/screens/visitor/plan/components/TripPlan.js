@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import { isDate } from '@visitor-companion/rules/common/dates.js';
+import { itemsOf } from '@visitor-companion/rules/plan/days.js';
+import { isTripDay, openingDay } from '@visitor-companion/rules/plan/trips.js';
+import { useCallback, useEffect, useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useAnimatedRef } from 'react-native-reanimated';
+import { FloatingButton } from '../../../../components/FloatingButton';
+import { Screen } from '../../../../components/Screen';
+import { useText } from '../../../../hooks/useText';
+import { refreshAll } from '../../../../services/refresh';
+import { layout } from '../../../../styles/layout';
+import { useDay } from '../hooks/useDay';
+import { useDayDrop } from '../hooks/useDayDrop';
+import { usePlanActions } from '../hooks/usePlanActions';
+import { styles } from '../index.styles';
+import { DayHeader } from './DayHeader';
+import { DayMap } from './DayMap';
+import { DayStrip } from './DayStrip';
+import { EmptyDay } from './EmptyDay';
+import { OutsideTray } from './OutsideTray';
+import { StopMenu } from './StopMenu';
+import { Timeline } from './Timeline';
+import { TripBar } from './TripBar';
+
+export function TripPlan({ trip, trips, items: allItems, wantedDay, today }) {
+  const t = useText();
+  const navigation = useNavigation();
+  const day = isDate(wantedDay) && isTripDay(trip, wantedDay) ? wantedDay : openingDay(trip, today);
+  const items = useMemo(() => itemsOf(allItems, trip.id), [allItems, trip.id]);
+  const { stops, rows } = useDay({ trip, items, day, today });
+  const actions = usePlanActions(trip.id);
+  const [drop, hoveredDay] = useDayDrop();
+  const [showMap, setShowMap] = useState(false);
+  const [menuId, setMenuId] = useState();
+  const menuItem = menuId && items.find(({ id }) => id === menuId);
+  const scrollRef = useAnimatedRef();
+  const chooseDay = useCallback((next) => navigation.setParams({ tripId: trip.id, day: next }), [navigation, trip.id]);
+  useEffect(() => scrollRef.current?.scrollTo({ y: 0, animated: false }), [day, scrollRef]);
+
+  const top = (
+    <View style={styles.top}>
+      <TripBar trip={trip} trips={trips} hasItems={items.length > 0} />
+      <DayStrip
+        trip={trip}
+        items={items}
+        day={day}
+        today={today}
+        hoveredDay={hoveredDay}
+        drop={drop}
+        onChoose={chooseDay}
+      />
+    </View>
+  );
+  const add = (
+    <FloatingButton icon="plus" onPress={() => navigation.navigate('PlanItemForm', { tripId: trip.id, day })}>
+      {t('plan.add')}
+    </FloatingButton>
+  );
+
+  return (
+    <GestureHandlerRootView style={layout.fill}>
+      <Screen top={top} floating={add} scrollRef={scrollRef} onRefresh={refreshAll}>
+        <OutsideTray trip={trip} items={items} actions={actions} onMenu={setMenuId} />
+        <DayHeader trip={trip} day={day} stops={stops} actions={actions} showMap={showMap} onShowMap={setShowMap} />
+        {showMap && <DayMap rows={rows} onPressStop={setMenuId} />}
+        {rows.length ? (
+          <Timeline
+            key={day}
+            day={day}
+            rows={rows}
+            actions={actions}
+            drop={drop}
+            scrollRef={scrollRef}
+            onMenu={setMenuId}
+          />
+        ) : (
+          <EmptyDay day={day} items={items} onAdd={(places) => actions.addPlaces(day, places)} />
+        )}
+      </Screen>
+      {menuItem && <StopMenu item={menuItem} trip={trip} items={items} actions={actions} onClose={() => setMenuId()} />}
+    </GestureHandlerRootView>
+  );
+}

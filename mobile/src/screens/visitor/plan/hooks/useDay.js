@@ -1,0 +1,34 @@
+import { itemsOn } from '@visitor-companion/rules/plan/days.js';
+import { legsOf, stopsOf } from '@visitor-companion/rules/plan/stops.js';
+import { dayWarnings } from '@visitor-companion/rules/plan/warnings.js';
+import { useMemo } from 'react';
+import { itemWords } from '../../../../components/plan/words';
+import { usePlaces } from '../../../../hooks/usePlaces';
+
+/** A day's `stops`, and for each a row: what the timeline draws, and nothing that changes without showing. */
+export function useDay({ trip, items, day, today }) {
+  const { byId } = usePlaces();
+  return useMemo(() => {
+    const stops = stopsOf(itemsOn(items, trip.id, day), byId);
+    const legs = legsOf(stops);
+    const warnings = dayWarnings(stops, { trip, today });
+    let places = 0;
+    const rows = stops.map(({ item, place }, index) => ({
+      id: item.id,
+      number: place && ++places,
+      leg: legs[index],
+      card: {
+        id: item.id,
+        day,
+        ...itemWords(item, place),
+        time: item.time ?? null,
+        stay: item.stay_minutes ?? null,
+        place,
+        retired: Boolean(item.place_id) && !place,
+        refused: item.refused,
+        warnings: warnings[index],
+      },
+    }));
+    return { stops, rows };
+  }, [byId, day, items, today, trip]);
+}

@@ -1,0 +1,88 @@
+import { useNavigation } from '@react-navigation/native';
+import { placeFields } from '@visitor-companion/rules/plan/days.js';
+import { idsByTime, idsWith } from '@visitor-companion/rules/plan/order.js';
+import { useMemo } from 'react';
+import { formatShift } from '../../../../components/plan/words';
+import { t } from '../../../../i18n';
+import { formatDay } from '../../../../i18n/format';
+import { currentRecords, saveChanges } from '../../../../services/account';
+import { dayOrder, deletion } from '../../../../services/account/changes';
+import { confirm, toast, toastFailure } from '../../../../services/feedback';
+import { adding, changing, contentsOf, currentDay, currentItem, shifting } from '../../../../services/planChanges';
+
+const indexOf = (item) => currentDay(item).findIndex(({ id }) => id === item.id);
+
+/** An action on an item as it is now. One that a sync has just removed is left alone. */
+const onItem =
+  (act) =>
+  async (id, ...rest) => {
+    const item = currentItem(id);
+    if (item) await act(item, ...rest);
+  };
+
+function actionsFor(tripId, navigation) {
+  /** `reverse` gives the changes that take these back, and is called only if the visitor asks. */
+  async function undoably(changes, message, reverse) {
+    await saveChanges(...changes);
+    const undo = () =>
+      currentRecords('trips').some(({ id }) => id === tripId) && saveChanges(...reverse()).catch(toastFailure);
+    toast(message, { label: t('plan.undo'), onPress: undo });
+  }
+
+  const order = (day, ids) => saveChanges(dayOrder(tripId, day, ids));
+
+  function orderUndoably(day, ids, message) {
+    const before = currentDay({ trip_id: tripId, day }).map(({ id }) => id);
+    return undoably([dayOrder(tripId, day, ids)], message, () => [dayOrder(tripId, day, before)]);
+  }
+
+  function change(item, field, value, message) {
+    const index = indexOf(item);
+    const reverse = (now) => (now ? changing(now, { [field]: item[field] }, index) : []);
+    return undoably(changing(item, { [field]: value }), message, () => reverse(currentItem(item.id)));
+  }
+
+  const moveToDay = (item, day) => change(item, 'day', day, t('plan.moved', { day: formatDay(day) }));
+  const edit = (id) => navigation.navigate('PlanItemForm', { id, tripId });
+
+  return {
+    edit,
+    order,
+    orderUndoably,
+    moveToDay: onItem(moveToDay),
+    moveBy: onItem((item, steps) =>
+      order(item.day, idsWith(currentDay(item), item.id, Math.max(0, indexOf(item) + steps))),
+    ),
+    duplicate: onItem((item) => saveChanges(...adding(contentsOf(item), indexOf(item) + 1))),
+
+    // A deleted id never comes back, so Undo adds the same contents under a new one.
+    remove: onItem((item) => {
+      const index = indexOf(item);
+      return undoably([deletion('plan-items', item.id)], t('plan.deleted'), () => adding(contentsOf(item), index));
+    }),
+
+    fix: onItem((item, fix) => {
+      if (fix.day) return moveToDay(item, fix.day);
+      if (fix.time) return change(item, 'time', fix.time, t('plan.retimed', { time: fix.time }));
+      return fix.sort ? orderUndoably(item.day, idsByTime(currentDay(item)), t('plan.sorted')) : edit(item.id);
+    }),
+
+    addPlaces(day, places) {
+      const changes = places.flatMap((place) => adding({ trip_id: tripId, day, ...placeFields(place) }));
+      return undoably(changes, t('plan.form.saved', { day: formatDay(day) }), () =>
+        changes.map(({ id }) => deletion('plan-items', id)),
+      );
+    },
+
+    async shift(days) {
+      if (await confirm({ title: t('plan.shift.action'), body: formatShift(days), action: t('plan.shift.confirm') }))
+        await undoably(shifting(tripId, days), t('plan.shift.done'), () => shifting(tripId, -days));
+    },
+  };
+}
+
+/** What can be done to a trip's plan. The object stays the same, so it redraws no row. */
+export function usePlanActions(tripId) {
+  const navigation = useNavigation();
+  return useMemo(() => actionsFor(tripId, navigation), [tripId, navigation]);
+}

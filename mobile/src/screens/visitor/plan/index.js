@@ -1,0 +1,28 @@
+import { Screen } from '../../../components/Screen';
+import { EmptyState } from '../../../components/StateViews';
+import { usePlaces } from '../../../hooks/usePlaces';
+import { useRecords } from '../../../hooks/useRecords';
+import { useText } from '../../../hooks/useText';
+import { useTrip } from '../../../hooks/useTrip';
+import { refreshAll } from '../../../services/refresh';
+import { TripPlan } from './components/TripPlan';
+
+/** `tripId` and `day` choose what is shown. Without them it is the current or next trip, or else the last. */
+export default function Plan({ navigation, route: { params = {} } }) {
+  const t = useText();
+  const { trip: current, trips, today, loading } = useTrip();
+  const { items } = useRecords('plan-items');
+  const places = usePlaces();
+  const trip = trips.find(({ id }) => id === params.tripId) ?? current ?? trips[trips.length - 1];
+  if (trip && !places.loading)
+    return <TripPlan key={trip.id} trip={trip} trips={trips} items={items} wantedDay={params.day} today={today} />;
+
+  const action = { label: t('plan.empty.action'), onPress: () => navigation.navigate('TripForm') };
+  return (
+    <Screen loading={loading || places.loading} onRefresh={refreshAll}>
+      <EmptyState icon="calendar-heart" title={t('plan.empty.title')} action={action}>
+        {t('plan.empty.body')}
+      </EmptyState>
+    </Screen>
+  );
+}

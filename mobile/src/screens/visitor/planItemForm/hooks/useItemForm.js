@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import { placeFields } from '@visitor-companion/rules/plan/days.js';
+import { planItemFormSchema } from '@visitor-companion/rules/plan/schemas.js';
+import { showPlan } from '../../../../components/plan/showPlan';
+import { useLeaveGuard } from '../../../../hooks/useLeaveGuard';
+import { useSchemaForm } from '../../../../hooks/useSchemaForm';
+import { useText } from '../../../../hooks/useText';
+import { formatDay } from '../../../../i18n/format';
+import { saveChanges } from '../../../../services/account';
+import { changedFields } from '../../../../services/account/changes';
+import { toast } from '../../../../services/feedback';
+import { navigationRef } from '../../../../services/navigationRef';
+import { adding, changing } from '../../../../services/planChanges';
+
+/** Only what was changed here is sent, so that another device's changes survive. A refused item is sent whole. */
+function changesFor(item, opening, values) {
+  if (!item) return adding(values);
+  const fields = item.refused ? values : changedFields(opening, values);
+  // A place's id and names go together, even where one of them happens to be the same.
+  if ('place_id' in fields) for (const field of Object.keys(placeFields())) fields[field] = values[field];
+  return Object.keys(fields).length ? changing(item, fields) : [];
+}
+
+export function useItemForm({ opening, item, params }) {
+  const t = useText();
+  const navigation = useNavigation();
+  const form = useSchemaForm(planItemFormSchema, { defaultValues: opening });
+  useLeaveGuard(form);
+
+  function set(fields) {
+    for (const [field, value] of Object.entries(fields)) form.setValue(field, value, { shouldDirty: true });
+    form.clearErrors();
+  }
+
+  const save = form.submit(async (values) => {
+    await saveChanges(...changesFor(item, opening, values));
+    const view = () => showPlan(navigationRef, { tripId: values.trip_id, day: values.day });
+    if (params.tripId) return view();
+    navigation.goBack();
+    toast(t('plan.form.saved', { day: formatDay(values.day) }), { label: t('plan.form.view'), onPress: view });
+  });
+
+  return { form, set, save };
+}

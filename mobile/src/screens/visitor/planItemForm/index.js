@@ -1,0 +1,44 @@
+import { useEffect, useState } from 'react';
+import { Screen } from '../../../components/Screen';
+import { EmptyState, ErrorState } from '../../../components/StateViews';
+import { usePlaces } from '../../../hooks/usePlaces';
+import { useRecords } from '../../../hooks/useRecords';
+import { useText } from '../../../hooks/useText';
+import { useTrip } from '../../../hooks/useTrip';
+import { ItemForm } from './components/ItemForm';
+import { openingValues } from './openingValues';
+
+/** Takes `{id}` to edit an item, or `{placeId, note, day}`, each optional, to add one. The plan adds `tripId`. */
+export default function PlanItemForm({ navigation, route: { params = {} } }) {
+  const t = useText();
+  const { trips, today, loading: loadingTrips } = useTrip();
+  const { items, loading: loadingItems } = useRecords('plan-items');
+  const places = usePlaces();
+  const item = items.find(({ id }) => id === params.id);
+  const loading = loadingTrips || loadingItems || places.loading;
+  const missing = Boolean(params.id) && !item;
+  useEffect(() => {
+    if (params.id) navigation.setOptions({ title: t('plan.form.editTitle') });
+  }, [navigation, params.id, t]);
+
+  // Once open, the form outlives whatever a sync takes away, so that nothing typed is lost.
+  const key = JSON.stringify(params);
+  const [opened, setOpened] = useState();
+  if (opened?.key === key)
+    return <ItemForm key={key} opening={opened.values} item={item} params={params} trips={trips} today={today} />;
+  const values = !loading && !missing && openingValues({ item, params, trips, today, placesById: places.byId });
+  if (values) setOpened({ key, values });
+
+  const action = { label: t('plan.empty.action'), onPress: () => navigation.navigate('TripForm', { forItem: 'yes' }) };
+  return (
+    <Screen loading={loading}>
+      {missing ? (
+        <ErrorState error="not_found" />
+      ) : (
+        <EmptyState icon="calendar-plus" title={t('plan.form.noTrip')} action={action}>
+          {t('plan.form.noTripHint')}
+        </EmptyState>
+      )}
+    </Screen>
+  );
+}

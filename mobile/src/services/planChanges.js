@@ -1,0 +1,41 @@
+// The changes to queue for what a visitor does to a plan. Each reads the plan as it is at that moment.
+import { addDays } from '@visitor-companion/rules/common/dates.js';
+import { itemsOf, itemsOn } from '@visitor-companion/rules/plan/days.js';
+import { idsWith, nextPosition, slotFor } from '@visitor-companion/rules/plan/order.js';
+import { planItemFormSchema } from '@visitor-companion/rules/plan/schemas.js';
+import { currentRecords } from './account';
+import { creation, dayOrder, update } from './account/changes';
+
+export const currentItem = (id) => currentRecords('plan-items').find((item) => item.id === id);
+export const currentDay = ({ trip_id, day }) => itemsOn(currentRecords('plan-items'), trip_id, day);
+
+/** What an item holds, without its id or its place in the order. */
+export const contentsOf = (item) =>
+  Object.fromEntries(Object.keys(planItemFormSchema.fields).map((field) => [field, item[field] ?? null]));
+
+/** An item arrives last on its day, so only another place takes a new order. */
+const placing = ({ trip_id, day, time }, id, others, index = slotFor(others, time)) =>
+  index < others.length ? [dayOrder(trip_id, day, idsWith(others, id, index))] : [];
+
+/** A new item, at `index` of its day or else where its time puts it. */
+export function adding(contents, index) {
+  const change = creation('plan-items', contents);
+  return [change, ...placing(contents, change.id, currentDay(contents), index)];
+}
+
+/** New `fields` for an item. On another day it goes to `index`, or else where its time puts it. */
+export function changing(item, fields, index) {
+  const after = { ...item, ...fields };
+  if (after.day === item.day && after.trip_id === item.trip_id) return [update('plan-items', item.id, fields)];
+  const others = currentDay(after);
+  return [
+    update('plan-items', item.id, { ...fields, position: nextPosition(others) }),
+    ...placing(after, item.id, others, index),
+  ];
+}
+
+/** Every item of a trip, `days` later. */
+export const shifting = (tripId, days) =>
+  itemsOf(currentRecords('plan-items'), tripId).map(({ id, day }) =>
+    update('plan-items', id, { day: addDays(day, days) }),
+  );
