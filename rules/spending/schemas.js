@@ -1,18 +1,41 @@
-import currencies from 'currency-codes/data.js';
-import { choice, date, id, positiveDecimal, record, text } from '../common/fields.js';
+import { choice, date, id, positiveDecimal, record, rule, text } from '../common/fields.js';
+import { CURRENCIES, decimalsOf, fitsCurrency, QAR } from './currencies.js';
+import { readTypedNumber } from './typedNumber.js';
 
 export const EXPENSE_CATEGORIES = ['stay', 'transport', 'food', 'shopping', 'fun', 'other'];
 
+const amount = rule(positiveDecimal().required(), 'too_many_decimals', (value, { parent }) =>
+  fitsCurrency(value, parent.currency),
+);
+const rate = rule(
+  positiveDecimal().required(),
+  'qar_rate_is_one',
+  (value, { parent }) => parent.currency !== QAR || /^0*1(\.0+)?$/.test(value),
+);
+
 /** `sim_offer_id` marks the purchase of a SIM offer. */
 export const expenseSchema = record({
-  amount: positiveDecimal().required(),
+  amount,
   currency: choice(
-    currencies.map(({ code }) => code),
+    CURRENCIES.map(({ code }) => code),
     'upper',
   ).required(),
-  rate_to_qar: positiveDecimal().required(),
+  rate_to_qar: rate,
   category: choice(EXPENSE_CATEGORIES).required(),
   spent_on: date().required(),
   note: text(500),
   sim_offer_id: id(),
+});
+
+/** What `readTypedNumber` makes of a form's amount and rate. */
+export const readTypedExpense = (typed) => ({
+  amount: readTypedNumber(typed.amount, { decimals: decimalsOf(typed.currency) }),
+  rate_to_qar: readTypedNumber(typed.rate_to_qar),
+});
+
+/** The same rules for a form, where numbers come as people type them. One with two readings stays an error. */
+export const typedExpenseSchema = expenseSchema.transform((typed) => {
+  const { amount: paid, rate_to_qar: paidAt } = readTypedExpense(typed);
+  const valueOf = ({ value, error }) => error ?? value;
+  return { ...typed, amount: valueOf(paid), rate_to_qar: valueOf(paidAt) };
 });

@@ -1,0 +1,61 @@
+// What an offer gives and costs. Prices have two decimals, so sums in whole dirhams (a hundredth of a riyal) are exact.
+import { compareText } from '../common/text.js';
+
+export const toDirhams = (qar) => Math.round(Number(qar ?? 0) * 100);
+export const toQar = (dirhams) => `${Math.floor(dirhams / 100)}.${String(dirhams % 100).padStart(2, '0')}`;
+
+export const isOnSale = (offer) => offer.active !== false;
+/** Infinity for an unlimited offer. */
+export const dataOf = (offer) => offer.data_gb ?? Infinity;
+/** Offers with the same key can follow each other on one SIM. */
+export const simKey = (offer) => `${offer.kind} ${offer.operator.toLowerCase()}`;
+
+const dirhamsWithSim = (offer) => toDirhams(offer.price_qar) + toDirhams(offer.sim_fee_qar);
+export const hasSimFee = (offer) => toDirhams(offer.sim_fee_qar) > 0;
+/** What a new customer pays. The prices per day and per GB are of this too. */
+export const priceWithSim = (offer) => toQar(dirhamsWithSim(offer));
+export const pricePerDay = (offer) => toQar(Math.round(dirhamsWithSim(offer) / offer.validity_days));
+/** Null where the data is unlimited, or there is none. */
+export const pricePerGb = (offer) => (offer.data_gb ? toQar(Math.round(dirhamsWithSim(offer) / offer.data_gb)) : null);
+
+/** Whether this one pack is enough for `{days, gb, arrived}`. */
+export const coversTrip = (offer, { days, gb, arrived }) =>
+  offer.validity_days >= days && dataOf(offer) >= gb && !(arrived && offer.abroad_only);
+
+/** Each gives a number that is lowest for the offer to show first. */
+const RANKS = {
+  price: dirhamsWithSim,
+  data: (offer) => -dataOf(offer),
+  validity: (offer) => -offer.validity_days,
+  value: (offer) => (dataOf(offer) ? dirhamsWithSim(offer) / dataOf(offer) : Infinity),
+};
+export const OFFER_ORDERS = Object.keys(RANKS);
+
+export function sortOffers(offers, order) {
+  const rank = RANKS[order];
+  // Two infinite ranks subtract to NaN, which falls through as a tie does.
+  return [...offers].sort(
+    (a, b) => rank(a) - rank(b) || dirhamsWithSim(a) - dirhamsWithSim(b) || compareText(a.id, b.id),
+  );
+}
+
+/** `kind` and `operator` keep only those; `covering` is a need that one pack must meet. */
+export const filterOffers = (offers, { kind, operator, covering }) =>
+  offers.filter(
+    (offer) =>
+      isOnSale(offer) &&
+      (!kind || offer.kind === kind) &&
+      (!operator || offer.operator === operator) &&
+      (!covering || coversTrip(offer, covering)),
+  );
+
+/** Lists of items, one for each SIM that `offerOf(item)` names. */
+export function groupBySim(items, offerOf = (offer) => offer) {
+  const groups = new Map();
+  for (const item of items) {
+    const key = simKey(offerOf(item));
+    if (groups.has(key)) groups.get(key).push(item);
+    else groups.set(key, [item]);
+  }
+  return [...groups.values()];
+}
