@@ -16,6 +16,12 @@ function kept(make) {
   };
 }
 
+/** A test of what never changes about a place, so that each answer to it can have an index of its own. */
+export const kindTest =
+  ({ subcategory, alwaysOpen }) =>
+  (place) =>
+    (!subcategory || place.subcategory === subcategory) && (!alwaysOpen || place.open_24_7);
+
 function sortedByName(places, language) {
   const keyOf = kept((word) => searchWords(word).join(' '));
   return places
@@ -33,16 +39,21 @@ export function createCatalogue(places, kinds = {}) {
     places.filter((place) => place.active !== false && (!section || place.section === section)),
   );
   const ids = kept(() => new Map(places.map((place) => [place.id, place])));
-  const positions = kept((section) => indexPositions(listed(section)));
+  const positions = kept((section) =>
+    kept((subcategory) =>
+      kept((alwaysOpen) => indexPositions(listed(section).filter(kindTest({ subcategory, alwaysOpen })))),
+    ),
+  );
   const words = kept((section) => indexWords(listed(section), kinds));
   const names = kept((section) => kept((language) => sortedByName(listed(section), language)));
   const kindWords = kept(() => Object.values(kinds).join(' '));
   const isKind = kept((part) => hasParts(kindWords(), [part]));
 
-  /** `[{place, km}]`, nearest first. Options: `limit`, `maxKm`. */
-  const nearest = (point, options = {}) => positions(options.section)(point, options);
+  /** `[{place, km}]`, nearest first. Options: `limit`, `maxKm`, and those of `kindTest`. */
+  const nearest = (point, options = {}) =>
+    positions(options.section)(options.subcategory ?? null)(Boolean(options.alwaysOpen))(point, options);
 
-  /** The same as `nearest`, among `candidates` only. */
+  /** The nearest of `candidates`, which are places of `section`. */
   function nearestOf(candidates, point, { section, filter, limit = Infinity, maxKm = Infinity }) {
     if (candidates.length > FEW_MATCHES) {
       const among = new Set(candidates);

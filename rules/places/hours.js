@@ -57,3 +57,19 @@ export const weekAhead = (place, first) =>
     ranges: rangesOpeningOn(place, date),
     special: Boolean(specialOn(place, date)),
   }));
+
+// Places are never changed in place, so one that the list has looked at keeps its ranges until the date changes.
+let known = { date: null };
+
+/** A test of whether a place is open `at` an instant, for going through many. */
+export function openTest(at) {
+  const [date, minutes] = [qatarDate(at), qatarMinutes(at)];
+  if (known.date !== date) known = { date, ranges: new WeakMap() };
+  const { ranges } = known;
+  const covers = (range) => range[0] <= minutes && minutes < range[1];
+  return (place) => {
+    let today = ranges.get(place);
+    if (!today) ranges.set(place, (today = openRangesOn(place, date) ?? []));
+    return today.some(covers);
+  };
+}

@@ -1,18 +1,8 @@
-import { qatarDate, qatarMinutes } from '../common/dates.js';
 import { CENTRAL_DOHA, distanceKm } from '../common/geo.js';
-import { LIST_LIMIT } from './catalogue.js';
-import { openStatusOn } from './hours.js';
+import { kindTest, LIST_LIMIT } from './catalogue.js';
+import { openTest } from './hours.js';
 
 export const LIST_RADIUS_KM = 25;
-
-/** A test of a place against a list's chips. `openAt` is a Date. */
-export function placeFilter({ subcategory, alwaysOpen, openAt }) {
-  const [date, minutes] = openAt ? [qatarDate(openAt), qatarMinutes(openAt)] : [];
-  return (place) =>
-    (!subcategory || place.subcategory === subcategory) &&
-    (!alwaysOpen || place.open_24_7) &&
-    (!openAt || openStatusOn(place, date, minutes).state === 'open');
-}
 
 /** Where a list measures from: the visitor, or central Doha when nothing of the section is in their range. */
 export function listOrigin(catalogue, section, position) {
@@ -29,14 +19,20 @@ function firstByName(catalogue, { section, query, language, filter }) {
   return rows;
 }
 
-/** A section's rows, `[{place, km}]`: filtered first, then the nearest in range of `origin`, or with none by name. */
-export function listPlaces(catalogue, { section, origin, query = '', language = 'en', ...chips }) {
-  const filter = placeFilter(chips);
-  if (!origin) return firstByName(catalogue, { section, query, language, filter });
-  const options = { section, filter, limit: LIST_LIMIT, maxKm: LIST_RADIUS_KM };
-  return query
-    ? catalogue.nearestOf(catalogue.matching(query, section), origin, options)
-    : catalogue.nearest(origin, options);
+/**
+ * A section's rows, `[{place, km}]`: filtered first, then the nearest in range of `origin`, or with none by name.
+ * `openAt` is a Date.
+ */
+export function listPlaces(catalogue, { section, origin, query = '', language = 'en', subcategory, alwaysOpen, openAt }) {
+  const isOpen = openAt && openTest(openAt);
+  const [limit, maxKm] = [LIST_LIMIT, LIST_RADIUS_KM];
+  if (origin && !query) return catalogue.nearest(origin, { section, subcategory, alwaysOpen, filter: isOpen, limit, maxKm });
+
+  const isOfKind = kindTest({ subcategory, alwaysOpen });
+  const filter = (place) => isOfKind(place) && (!isOpen || isOpen(place));
+  return origin
+    ? catalogue.nearestOf(catalogue.matching(query, section), origin, { section, filter, limit, maxKm })
+    : firstByName(catalogue, { section, query, language, filter });
 }
 
 /** How many places of each subcategory are in range of `origin`. One that has places only further away counts 0. */

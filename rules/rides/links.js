@@ -1,10 +1,14 @@
 import { isInQatar } from '../common/geo.js';
 
 const PLACEHOLDER = /\{(\w+)\}/g;
-const SCHEME = /^([a-z][a-z\d+.-]*):/i;
-// These run code or read the device, where an app's own scheme only opens that app.
-const REFUSED_SCHEMES = ['javascript', 'vbscript', 'data', 'blob', 'file', 'content', 'intent', 'about'];
+// A template is opened on visitors' phones, so it may name an app or a site and nothing that runs, reads or dials.
+const UNSAFE_SCHEME = /^(\w*script|data|blob|file|filesystem|content|intent|about|view-source|jar|tel|telprompt|sms)$/i;
 const PICKUP_MAX_AGE_MS = 5 * 60_000;
+
+export function isAppLink(template) {
+  const [, scheme] = /^([a-z][a-z\d+.-]*):\/\/\S*$/i.exec(template) ?? [];
+  return Boolean(scheme) && !UNSAFE_SCHEME.test(scheme);
+}
 
 /** One end of a ride, `{lat, lng, name}`, or null unless both coordinates are real. */
 export const rideEnd = (lat, lng, name) =>
@@ -24,15 +28,14 @@ const valuesOf = (role, end) =>
 
 /** A provider's deep link for a ride, without the parameters that have no value; null when it has none to open. */
 export function rideLink({ deep_link_template: template }, { pickup, dropoff }) {
-  const scheme = SCHEME.exec(template ?? '')?.[1].toLowerCase();
-  if (!scheme || REFUSED_SCHEMES.includes(scheme)) return null;
+  if (!isAppLink(template)) return null;
 
   const values = new Map(Object.entries({ ...valuesOf('pickup', pickup), ...valuesOf('dropoff', dropoff) }));
   const canFill = (text) => (text.match(PLACEHOLDER) ?? []).every((slot) => values.has(slot.slice(1, -1)));
   const fill = (text) => text.replace(PLACEHOLDER, (_, name) => encodeURIComponent(values.get(name)));
 
   const [address, ...rest] = template.split('?');
-  if (!canFill(address)) return address.slice(0, address.lastIndexOf('/', address.indexOf('{')) + 1) || `${scheme}:`;
+  if (!canFill(address)) return address.slice(0, address.lastIndexOf('/', address.indexOf('{')) + 1);
   const query = rest.join('?').split('&').filter(canFill).map(fill).join('&');
   return query ? `${fill(address)}?${query}` : fill(address);
 }
