@@ -10,7 +10,8 @@ const JOINED_ARTICLE = /^(لل|وال|بال)(?=..)/;
 export function queryParts(query) {
   const words = searchWords(query)
     .map((word) => word.replace(ARABIC_ARTICLE, ''))
-    .filter(Boolean);
+    // An alef alone is the article half typed.
+    .filter((word) => word && word !== 'ا');
   const telling = words.filter((word) => !ARTICLES.includes(word));
   return telling.length ? telling : words;
 }

@@ -1,7 +1,6 @@
 import { LIST_RADIUS_KM } from '@visitor-companion/rules/places/list.js';
 import { PLACE_SECTIONS } from '@visitor-companion/rules/places/sections.js';
 import { useLayoutEffect, useState } from 'react';
-import { View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { LocationPrompt } from '../../../components/LocationPrompt';
 import { MapPanel } from '../../../components/map/MapPanel';
@@ -14,10 +13,10 @@ import { useText } from '../../../hooks/useText';
 import { localised } from '../../../i18n/format';
 import { refreshGuide } from '../../../services/guide';
 import { locate } from '../../../services/location';
-import { layout } from '../../../styles/layout';
-import { Filters } from './components/Filters';
+import { Filters, HoursFilters } from './components/Filters';
 import { ListEnd } from './components/ListEnd';
 import { usePlaceList } from './hooks/usePlaceList';
+import { styles } from './index.styles';
 
 const NO_FILTERS = { query: '', subcategory: null, openNow: false, alwaysOpen: false };
 const refresh = () => Promise.all([refreshGuide(['places']), locate()]);
@@ -29,12 +28,13 @@ function SectionList({ section, navigation }) {
   const { rows, counts, now, location, origin, fromDoha, loading } = usePlaceList(section, filters);
   useLayoutEffect(() => navigation.setOptions({ title: t(`sections.${section}`) }), [navigation, section, t]);
 
+  const change = (some) => setFilters({ ...filters, ...some });
   const top = (
     <Filters
       section={section}
       filters={filters}
       counts={counts}
-      onChange={(change) => setFilters({ ...filters, ...change })}
+      onChange={change}
       onMap={onMap}
       onToggleMap={() => setOnMap(!onMap)}
     />
@@ -43,18 +43,17 @@ function SectionList({ section, navigation }) {
   if (onMap && rows.length)
     return (
       <Screen top={top} fixed>
-        <View style={layout.fill}>
-          <MapPanel
-            markers={rows.map(({ place }) => ({
-              id: place.id,
-              lat: place.lat,
-              lng: place.lng,
-              title: localised(place, 'name'),
-            }))}
-            you={fromDoha ? undefined : location.fix}
-            onPressMarker={({ id }) => navigation.navigate('Place', { id })}
-          />
-        </View>
+        <HoursFilters filters={filters} onChange={change} style={styles.overMap} />
+        <MapPanel
+          markers={rows.map(({ place }) => ({
+            id: place.id,
+            lat: place.lat,
+            lng: place.lng,
+            title: localised(place, 'name'),
+          }))}
+          you={fromDoha ? undefined : location.fix}
+          onPressMarker={({ id }) => navigation.navigate('Place', { id })}
+        />
       </Screen>
     );
 
@@ -68,6 +67,7 @@ function SectionList({ section, navigation }) {
       onRefresh={refresh}
       list={{ ...placeRows(rows, now), ListFooterComponent: end }}
     >
+      <HoursFilters filters={filters} onChange={change} />
       {section === 'transact' && (
         <Card>
           <LinkRow

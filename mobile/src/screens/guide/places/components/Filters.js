@@ -35,14 +35,20 @@ export function Filters({ section, filters, counts, onChange, onMap, onToggleMap
           onChange={(kind) => onChange({ subcategory: kind })}
         />
       </ChipBar>
-      <View style={[layout.wrap, styles.toggles]}>
-        <Chip icon="clock-check-outline" selected={openNow} onPress={() => onChange({ openNow: !openNow })}>
-          {t('places.openNow')}
-        </Chip>
-        <Chip icon="weather-night" selected={alwaysOpen} onPress={() => onChange({ alwaysOpen: !alwaysOpen })}>
-          {t('places.allHours')}
-        </Chip>
-      </View>
     </>
+  );
+}
+
+export function HoursFilters({ filters: { openNow, alwaysOpen }, onChange, style }) {
+  const t = useText();
+  return (
+    <View style={[layout.wrap, style]}>
+      <Chip icon="clock-check-outline" selected={openNow} onPress={() => onChange({ openNow: !openNow })}>
+        {t('places.openNow')}
+      </Chip>
+      <Chip icon="weather-night" selected={alwaysOpen} onPress={() => onChange({ alwaysOpen: !alwaysOpen })}>
+        {t('places.allHours')}
+      </Chip>
+    </View>
   );
 }
