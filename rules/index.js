@@ -1,2 +1,5 @@
 // The functions that other programs rely on. The app and the server import each file directly.
 export { openState } from './places/hours.js';
+export { nextDepartures } from './transit/departures.js';
+export { planRoute } from './transit/planner.js';
+export { loadTimetable } from './transit/timetable.js';

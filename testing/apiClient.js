@@ -36,7 +36,7 @@ export function apiClient(send, codeFor) {
 }
 
 /** A client of the real server described by `server()`, which returns `{url, dataDir}`. */
-export function httpClient(server) {
+export function httpClient(server, codeFor = (email) => newestCode(server().dataDir, email)) {
   function send({ method, path, query, body, form, token, key }) {
     const call = request(server().url)[method.toLowerCase()](`/api${path}`).query(query);
     if (token) call.auth(token, { type: 'bearer' });
@@ -47,5 +47,5 @@ export function httpClient(server) {
     }
     return body === undefined ? call : call.send(body);
   }
-  return apiClient(send, (email) => newestCode(server().dataDir, email));
+  return apiClient(send, codeFor);
 }

@@ -36,6 +36,10 @@ export async function startCluster() {
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
     crashAndRestart: () => run('pg_ctl', 'restart', '-m', 'immediate', ...options),
+    async whileDown(work) {
+      run('pg_ctl', 'stop', '-m', 'fast');
+      await work().finally(() => run('pg_ctl', 'start', ...options));
+    },
     stop() {
       run('pg_ctl', 'stop', '-m', 'immediate');
       fs.rmSync(folder, { recursive: true });

@@ -4,12 +4,13 @@
  *   method, path, summary
  *   access     'guest', 'visitor' or 'editor'
  *   params, query, body   schemas from rules/
- *   upload     {field, megabytes, toDisk}, for a multipart file
+ *   upload     {field, megabytes, toDisk}, for a multipart file; one on disk is removed when the handler ends
  *   status     of a success, where it is not 200; a handler that returns nothing answers 204
  *   produces   the media type, where it is not JSON
  *   repeatable true where the handler itself makes a repeat harmless; others run once for an Idempotency-Key
  *   handle     ({user, params, query, body, file, ip, key}, response) => the JSON answer
  */
+import fs from 'node:fs/promises';
 import express from 'express';
 import { line, record } from '../../rules/common/fields.js';
 import { GUARDS } from '../middlewares/access.middleware.js';
@@ -30,7 +31,7 @@ function idempotencyKey(route, request) {
   return key ? validate(headerSchema, { 'Idempotency-Key': key })['Idempotency-Key'] : undefined;
 }
 
-const answer = (route) => async (request, response) => {
+async function answer(route, request, response) {
   const key = idempotencyKey(route, request);
   const input = { user: request.user, file: request.file, ip: request.ip, key };
   for (const part of ['params', 'query', 'body']) {
@@ -42,13 +43,16 @@ const answer = (route) => async (request, response) => {
   if (response.headersSent) return;
   if (result === undefined) response.status(204).end();
   else response.status(route.status ?? 200).json(result);
-};
+}
+
+const answerAndTidy = (route) => (request, response) =>
+  answer(route, request, response).finally(() => request.file?.path && fs.rm(request.file.path, { force: true }));
 
 export function buildRouter(routes) {
   const router = express.Router();
   for (const route of routes) {
     const readers = [route.body ? readJson : [], route.upload ? readUpload(route.upload) : []];
-    router[route.method](route.path, GUARDS[route.access], readers, answer(route));
+    router[route.method](route.path, GUARDS[route.access], readers, answerAndTidy(route));
   }
   return router;
 }
