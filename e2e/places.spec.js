@@ -1,3 +1,4 @@
+import sharp from 'sharp';
 import { WEEKDAYS } from '../rules/common/dates.js';
 import { CENTRAL_DOHA } from '../rules/common/geo.js';
 import { STARTER } from '../rules/starter/index.js';
@@ -8,7 +9,8 @@ const WEST_BAY = { lat: 25.3244, lng: 51.5391 };
 const rows = (page) => page.getByTestId('place-row').filter({ visible: true });
 const row = (page, name) => rows(page).filter({ hasText: name });
 const inSection = (section) => STARTER.places().filter((place) => place.section === section);
-const linesOf = async (page) => (await rows(page).allInnerTexts()).map((text) => text.split('\n').filter((line) => /\w/.test(line)));
+const linesOf = async (page) =>
+  (await rows(page).allInnerTexts()).map((text) => text.split('\n').filter((line) => /\w/.test(line)));
 
 test('acceptance 5: with location, Eat is sorted by distance and each row shows km', async ({ page }) => {
   await standAt(page, WEST_BAY);
@@ -67,7 +69,12 @@ test.describe('opening hours, on a phone set to London time', () => {
     await addCafes(backend, {
       Daytime: everyDay(['10:00', '18:00']),
       Thursday: { thu: ['18:00', '02:00'] },
-      Split: { fri: [['08:00', '11:00'], ['13:30', '22:00']] },
+      Split: {
+        fri: [
+          ['08:00', '11:00'],
+          ['13:30', '22:00'],
+        ],
+      },
       Unlisted: null,
     });
     for (const [time, name, state] of [
@@ -135,4 +142,25 @@ test('from search to a hotel’s booking page and a ride there, with the store i
   await button(page, 'Where I am').click();
   await page.reload();
   await expect(button(page, /^Pickup/)).toContainText('Where I am');
+});
+
+test.describe('photos', () => {
+  test.use({ ownBackend: true });
+
+  test('an editor’s photos are shown on the place’s page', async ({ page, backend }) => {
+    const editor = await backend.signInEditor();
+    const photos = [];
+    for (const background of ['teal', 'orange']) {
+      const bytes = await sharp({ create: { width: 300, height: 200, channels: 3, background } })
+        .png()
+        .toBuffer();
+      const { body } = await editor.post('/editor/photos', undefined, { form: { file: { name: 'view.png', bytes } } });
+      photos.push(body.path);
+    }
+    const beach = { section: 'relax', subcategory: 'beach', name_en: 'Trial beach', ...CENTRAL_DOHA, photos };
+    const { body: place } = await editor.post('/editor/places', beach);
+    await openApp(page, `/place/${place.id}`);
+    await expect(page.getByRole('img', { name: 'Photo 1 of 2' })).toHaveJSProperty('naturalWidth', 300);
+    await expectAccessible(page);
+  });
 });

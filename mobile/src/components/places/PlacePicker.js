@@ -1,4 +1,5 @@
 import { distanceKm } from '@visitor-companion/rules/common/geo.js';
+import { PLACE_SECTIONS } from '@visitor-companion/rules/places/sections.js';
 import { useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { usePlaces } from '../../hooks/usePlaces';
@@ -6,6 +7,7 @@ import { useText } from '../../hooks/useText';
 import { formatKm, localised } from '../../i18n/format';
 import { layout } from '../../styles/layout';
 import { space } from '../../styles/theme';
+import { ChipBar, ChipChoice } from '../Chips';
 import { LinkRow } from '../Rows';
 import { SearchBox } from '../SearchBox';
 import { Sheet } from '../Sheet';
@@ -13,13 +15,16 @@ import { EmptyState, Loading } from '../StateViews';
 import { placeLook } from './looks';
 
 /**
- * A sheet to choose a place in, of any section unless one is given. With `near`, rows show their distance from that
- * point. Enter picks the first match. Children are further choices, shown above the places until something is typed.
+ * A sheet to choose a place in, of any section unless one is given; `bySection` adds chips to change it. With `near`,
+ * rows show their distance from that point. Enter picks the first match. Children are further choices, shown above
+ * the places until something is typed.
  */
-export function PlacePicker({ title, near, section, onPick, onClose, children }) {
+export function PlacePicker({ title, near, section: firstSection, bySection, onPick, onClose, children }) {
   const t = useText();
   const { search, loading } = usePlaces();
   const [query, setQuery] = useState('');
+  const [section, setSection] = useState(firstSection);
+  const sections = PLACE_SECTIONS.map((value) => ({ value, label: t(`sections.${value}`) }));
   const found = search(query, { section, near });
   const hintOf = (place) =>
     [t(`subcategories.${place.subcategory}`), near && formatKm(distanceKm(near, place))].filter(Boolean).join(' · ');
@@ -34,6 +39,11 @@ export function PlacePicker({ title, near, section, onPick, onClose, children })
         onSubmitEditing={() => query.trim() && found[0] && onPick(found[0])}
         style={styles.search}
       />
+      {bySection && (
+        <ChipBar>
+          <ChipChoice options={[{ label: t('places.all') }, ...sections]} value={section} onChange={setSection} />
+        </ChipBar>
+      )}
       <FlatList
         data={found}
         keyboardShouldPersistTaps="handled"
