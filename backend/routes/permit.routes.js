@@ -1,5 +1,60 @@
-import { draftSchema } from '../../rules/permit/schemas.js';
+import { PDF_MEGABYTES, PDF_TYPE } from '../../rules/permit/document.js';
+import { applicationRefSchema, draftSchema, replacementSchema, statusSchema } from '../../rules/permit/schemas.js';
+import * as permit from '../controllers/permit.controller.js';
 import { drafts } from '../services/permit.service.js';
-import { ownRecordRoutes } from './ownRecords.js';
+import { idParams, ownRecordRoutes } from './ownRecords.js';
 
-export default ownRecordRoutes({ section: 'permits', noun: 'a permit draft', schema: draftSchema, records: drafts });
+const byVisitor = { method: 'post', access: 'visitor', body: applicationRefSchema };
+const reading = { method: 'get', access: 'visitor', params: idParams };
+// `repeatable`: an answer kept under the editor's idempotency key would outlive the deletion of the applicant's data.
+const byEditor = {
+  access: 'editor',
+  params: idParams,
+  upload: { field: 'pdf', megabytes: PDF_MEGABYTES },
+  repeatable: true,
+};
+
+export default [
+  ...ownRecordRoutes({ section: 'permits', noun: 'a permit draft', schema: draftSchema, records: drafts }),
+  {
+    ...byVisitor,
+    path: '/permit/submit',
+    summary: 'Submit a draft, as it was at `version`. Sending it again changes nothing',
+    handle: permit.submit,
+  },
+  {
+    ...byVisitor,
+    path: '/permit/withdraw',
+    summary: 'Withdraw a draft or a submitted application. Sending it again changes nothing',
+    handle: permit.withdraw,
+  },
+  {
+    ...reading,
+    path: '/permit/:id',
+    summary: 'An application with its events: for its owner, and for editors once submitted',
+    handle: permit.show,
+  },
+  {
+    ...reading,
+    path: '/permit/:id/pdf',
+    summary: 'The permit of an approved application',
+    produces: PDF_TYPE,
+    handle: permit.download,
+  },
+  {
+    ...byEditor,
+    method: 'post',
+    path: '/editor/permits/:id/status',
+    summary: 'Take an application under review, reject it with a reason, or approve it with a number and a PDF',
+    body: statusSchema,
+    handle: permit.setStatus,
+  },
+  {
+    ...byEditor,
+    method: 'put',
+    path: '/editor/permits/:id/pdf',
+    summary: "Replace an approved application's PDF, and its number if one is given",
+    body: replacementSchema,
+    handle: permit.replacePdf,
+  },
+];

@@ -1,6 +1,7 @@
 import { NATIONALITIES } from '../common/countries.js';
 import { addMonths, isDate } from '../common/dates.js';
-import { choice, date, line, record, rule, text } from '../common/fields.js';
+import { choice, date, id, line, record, rule, text, version } from '../common/fields.js';
+import { PERMIT_STATES } from './states.js';
 
 export const PASSPORT_VALID_MONTHS = 6;
 export const earliestExpiry = (arrival) => addMonths(arrival, PASSPORT_VALID_MONTHS);
@@ -51,3 +52,20 @@ export const applicationSchema = draftSchema.shape({
   ),
   stay_address: fields.stay_address.required(),
 });
+
+/** Names an application and, if the sender wishes, the version that they saw. */
+export const applicationRefSchema = record({ id: id().required(), version: version() });
+
+const permitNumber = () => line(60);
+const neededFor = (state, field) => field.when('state', { is: state, then: (schema) => schema.required() });
+
+/** An editor's "Set status". An approval also carries the file `pdf`. */
+export const statusSchema = record({
+  state: choice(PERMIT_STATES).required(),
+  reason_rejected: neededFor('rejected', text(2000)),
+  permit_number: neededFor('approved', permitNumber()),
+  version: version(),
+});
+
+/** Goes with the file `pdf`. With no `permit_number` the earlier one stays. */
+export const replacementSchema = record({ permit_number: permitNumber(), version: version() });

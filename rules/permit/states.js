@@ -11,3 +11,7 @@ export const OPEN_STATES = Object.keys(MOVES);
 export const isOpen = (state) => OPEN_STATES.includes(state);
 export const canMove = (from, to, actor) => MOVES[from]?.[to] === actor;
 export const nextStates = (from, actor) => PERMIT_STATES.filter((to) => canMove(from, to, actor));
+
+/** Whether a submit that names `version` has already been applied, as after a second tap or a lost reply. */
+export const isRepeatedSubmit = ({ state, submitted_version }, version) =>
+  version ? version === submitted_version && state !== 'withdrawn' : state === 'submitted';

@@ -8,7 +8,7 @@ import {
   SimOffer,
 } from '../../models/content.model.js';
 import { Expense } from '../../models/expense.model.js';
-import { PermitApplication } from '../../models/permit.model.js';
+import { PermitApplication, withEvents } from '../../models/permit.model.js';
 import { TransitPart } from '../../models/transit.model.js';
 import { PlanItem, Trip } from '../../models/trip.model.js';
 
@@ -32,7 +32,7 @@ export const SECTIONS = {
     present: (rows) => rows.map(({ data, ...row }) => ({ ...data, ...row })),
   },
 
-  permits: { model: PermitApplication },
+  permits: { model: PermitApplication, present: withEvents },
 
   trips: { model: Trip },
   'plan-items': { model: PlanItem },

@@ -1,0 +1,63 @@
+// Mail and push pass through other companies' servers and show on lock screens. They name the reference alone: no
+// answer from the application, and not a rejection's reason, which may quote one. The Arabic is model-translated.
+import { settings } from '../config/settings.js';
+import { inTransaction } from '../database/connection.js';
+import { PermitApplication } from '../models/permit.model.js';
+import { User } from '../models/user.model.js';
+import { queueMail, queuePush } from './messages/index.js';
+
+/** For each change, `[title, body]` in each language. */
+const NEWS = {
+  submitted: {
+    en: ['Permit application received', 'We will tell you each time its status changes.'],
+    ar: ['استلمنا طلب التصريح', 'سنبلغك كلما تغيّرت حالته.'],
+  },
+  under_review: {
+    en: ['Your permit application is under review', 'There is nothing to do for now. We will tell you the decision.'],
+    ar: ['طلب التصريح قيد المراجعة', 'لا يلزمك شيء الآن. سنبلغك بالقرار.'],
+  },
+  approved: {
+    en: ['Your permit is approved', 'Open the app before you travel, so that a copy is kept on your phone.'],
+    ar: ['تمت الموافقة على تصريحك', 'افتح التطبيق قبل سفرك لتُحفظ نسخة على هاتفك.'],
+  },
+  rejected: {
+    en: ['Your permit application was rejected', 'Open the app to read the reason. You can apply again.'],
+    ar: ['رُفض طلب التصريح', 'افتح التطبيق لقراءة السبب. يمكنك التقديم من جديد.'],
+  },
+  withdrawn: {
+    en: ['You withdrew your permit application', 'You can apply again at any time.'],
+    ar: ['سحبت طلب التصريح', 'يمكنك التقديم من جديد في أي وقت.'],
+  },
+  replaced: {
+    en: ['Your permit document was replaced', 'Open the app to get the new copy, and discard any earlier one.'],
+    ar: ['استُبدلت وثيقة تصريحك', 'افتح التطبيق للحصول على النسخة الجديدة، وتخلّص من أي نسخة سابقة.'],
+  },
+};
+
+const WAITING = {
+  en: (count) => [`Permit applications waiting: ${count}`, 'Open the editor console to take them under review.'],
+  ar: (count) => [`طلبات تصاريح بانتظار المراجعة: ${count}`, 'افتح لوحة المحرر لبدء مراجعتها.'],
+};
+
+function mail(user, [subject, body], path) {
+  const text = [body, settings.publicUrl && `${settings.publicUrl}${path}`, settings.operatorName];
+  return queueMail({ userId: user.id, to: user.email, subject, text: text.filter(Boolean).join('\n\n') });
+}
+
+/** `change` is the new state, or 'replaced' for a new PDF. */
+export async function tellApplicant({ user_id: userId, reference }, change) {
+  const user = await User.findByPk(userId);
+  const [title, body] = NEWS[change][user.language];
+  await mail(user, [reference ? `${title} (${reference})` : title, body], '/permit');
+  const wording = Object.entries(NEWS[change]).map(([language, [title, body]]) => [language, { title, body }]);
+  await queuePush({ userId, wording: Object.fromEntries(wording), data: { screen: 'Permit' } });
+}
+
+/** Mails every editor, if any application has yet to be taken under review. */
+export const remindEditors = () =>
+  inTransaction(async () => {
+    const count = await PermitApplication.count({ where: { state: 'submitted' } });
+    if (!count) return;
+    for (const editor of await User.findAll({ where: { role: 'editor' } }))
+      await mail(editor, WAITING[editor.language](count), '/editor');
+  });

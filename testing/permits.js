@@ -1,0 +1,80 @@
+import { aDraft, inDays } from './samples.js';
+
+/** A whole one-page PDF that shows `words`, as a file for a multipart `form`. */
+export function aPdf(words = 'Specimen permit') {
+  const page = `BT /F1 20 Tf 40 520 Td (${words}) Tj ET`;
+  const objects = [
+    '<</Type/Catalog/Pages 2 0 R>>',
+    '<</Type/Pages/Kids[3 0 R]/Count 1>>',
+    '<</Type/Page/Parent 2 0 R/MediaBox[0 0 420 595]/Contents 4 0 R/Resources<</Font<</F1 5 0 R>>>>>>',
+    `<</Length ${page.length}>>\nstream\n${page}\nendstream`,
+    '<</Type/Font/Subtype/Type1/BaseFont/Helvetica>>',
+  ];
+  let file = '%PDF-1.4\n';
+  let table = 'xref\n0 6\n0000000000 65535 f \n';
+  objects.forEach((object, index) => {
+    table += `${String(file.length).padStart(10, '0')} 00000 n \n`;
+    file += `${index + 1} 0 obj\n${object}\nendobj\n`;
+  });
+  file += `${table}trailer\n<</Size 6/Root 1 0 R>>\nstartxref\n${file.length}\n%%EOF\n`;
+  return { name: 'permit.pdf', bytes: new TextEncoder().encode(file) };
+}
+
+export const REJECTION = 'The stay address could not be confirmed.';
+export const PERMIT_NUMBER = 'SPECIMEN-0001';
+
+/** An editor's "Set status", with all that the state needs. */
+export function setStatus(editor, id, state, more) {
+  const path = `/editor/permits/${id}/status`;
+  if (state === 'approved')
+    return editor.post(path, undefined, { form: { state, permit_number: PERMIT_NUMBER, pdf: aPdf(), ...more } });
+  return editor.post(path, { state, ...(state === 'rejected' && { reason_rejected: REJECTION }), ...more });
+}
+
+export const replacePdf = (editor, id, form) => editor.put(`/editor/permits/${id}/pdf`, undefined, { form });
+
+const WAYS = {
+  draft: [],
+  submitted: ['submit'],
+  withdrawn: ['submit', 'withdraw'],
+  under_review: ['submit', 'under_review'],
+  approved: ['submit', 'under_review', 'approved'],
+  rejected: ['submit', 'under_review', 'rejected'],
+};
+
+/** A new application of `owner`, brought to `state` through the API. The last three states need an `editor`. */
+export async function anApplication(state, owner, editor, fields) {
+  const draft = aDraft(fields);
+  let answer = await owner.post('/permit/drafts', draft);
+  for (const step of WAYS[state]) {
+    answer = await (['submit', 'withdraw'].includes(step)
+      ? owner.post(`/permit/${step}`, { id: draft.id })
+      : setStatus(editor, draft.id, step));
+  }
+  if (answer.body.state !== state) throw new Error(`Could not reach ${state}: ${JSON.stringify(answer.body)}`);
+  return answer.body;
+}
+
+function withCheckDigit(field) {
+  const value = (letter) => (letter === '<' ? 0 : parseInt(letter, 36));
+  return field + ([...field].reduce((sum, letter, at) => sum + value(letter) * [7, 3, 1][at % 3], 0) % 10);
+}
+
+/** A passport's two machine-readable lines. Dates are `YYYY-MM-DD`. */
+export function passportLines({
+  names = 'ERIKSSON<<ANNA<MARIA',
+  country = 'SWE',
+  number = 'L898902C3',
+  born = '1974-08-12',
+  expiry = inDays(900),
+} = {}) {
+  const short = (date) => withCheckDigit(date.slice(2).replaceAll('-', ''));
+  const [document, birth, end] = [
+    withCheckDigit(number.padEnd(9, '<')),
+    short(born),
+    `${short(expiry)}${'<'.repeat(14)}0`,
+  ];
+  const code = country.padEnd(3, '<');
+  const overall = withCheckDigit(document + birth + end).at(-1);
+  return `${`P<${code}${names}`.padEnd(44, '<').slice(0, 44)}\n${document}${code}${birth}F${end}${overall}`;
+}
