@@ -27,5 +27,5 @@ export function nextDepartures(timetable, stopId, at, { limit = Infinity, tomorr
   return found
     .sort((a, b) => a.seconds - b.seconds || compareText(a.service.line_id, b.service.line_id))
     .slice(0, limit)
-    .map(({ service, seconds }) => ({ ...service, time: clockOf(seconds), wait: minutesOf(seconds - now) }));
+    .map(({ service, seconds }) => ({ time: clockOf(seconds), wait: minutesOf(seconds - now), ...service }));
 }

@@ -70,8 +70,8 @@ function secondRide(pattern, to, { type, shift }, { now, deadline }, changeOnto)
     if (!onto || shift + trips[latest].start + trips[latest].profile.departures[from] < onto.time) continue;
     if (!canBoard(pattern, from)) continue;
     const index = firstLeaving(trips, from, onto.time - shift);
-    // Of two places to catch the same trip, the one with less walking.
-    if (found && index === latest && onto.change.km >= found.change.km) continue;
+    // Of two places to catch the same trip, the one with less walking, or else the later, which never doubles back.
+    if (found && index === latest && onto.change.km > found.change.km) continue;
     latest = index;
     found = { ride: { pattern, trip: trips[index], shift, from, to }, change: onto.change };
   }

@@ -1,0 +1,116 @@
+// The planner's rules as docs/transit.md states them, by trying every trip and every pair of trips. A network is
+// `{stops, trips}`, and a trip is `{line, dayTypes, calls: [{stop, arrival, departure, noBoarding, noAlighting}]}`.
+import { qatarMinutes, toTime } from '../../rules/common/dates.js';
+import { distanceKm } from '../../rules/common/geo.js';
+
+// Under Jest, each look-up of a global is slow.
+const { min, max } = Math;
+const DAY = 86_400;
+const NEVER = Infinity;
+const TYPES = ['weekday', 'weekday', 'weekday', 'weekday', 'weekday', 'friday', 'saturday'];
+const walk = (a, b) => Math.round(distanceKm(a, b) * 15) * 60;
+
+function remembered(work) {
+  const known = new Map();
+  return (key) => (known.has(key) ? known : known.set(key, work(key))).get(key);
+}
+
+const clock = remembered((seconds) => toTime(Math.floor(seconds / 60)));
+
+export function exhaustiveSearch({ stops, trips }) {
+  const visits = new Map(stops.map((stop) => [stop, []]));
+  for (const trip of trips) trip.calls.forEach(({ stop }, position) => visits.get(stop).push({ trip, position }));
+  const served = stops.filter((stop) => visits.get(stop).length);
+  const interchange = remembered((stop) =>
+    served.filter((other) => distanceKm(stop, other) <= 0.2 || (stop.station && stop.station === other.station)),
+  );
+
+  const changes = remembered((stop) =>
+    interchange(stop).map((other) => ({ other, seconds: max(120, walk(other, stop)) })),
+  );
+
+  /** Each visit to a stop yesterday and today, with the seconds that put it on today's clock. */
+  function visitsAround(stop, at) {
+    const weekday = new Date(at.getTime() + 3 * 3_600_000).getUTCDay();
+    return [-1, 0].flatMap((day) =>
+      visits
+        .get(stop)
+        .filter(({ trip }) => trip.dayTypes.includes(TYPES[(weekday + day + 7) % 7]))
+        .map(({ trip, position }) => ({ trip, position, shift: day * DAY })),
+    );
+  }
+
+  const boardings = (stop, at, time) =>
+    visitsAround(stop, at).filter(({ trip: { calls }, position, shift }) => {
+      return position < calls.length - 1 && !calls[position].noBoarding && calls[position].departure + shift >= time;
+    });
+
+  /** By stop, the arrivals in one ride: all of yesterday's trips, and the earliest of today's. */
+  function firstArrivals(origins, from, at) {
+    const arrivals = new Map();
+    for (const origin of origins) {
+      for (const { trip, position, shift } of boardings(origin, at, qatarMinutes(at) * 60 + walk(from, origin))) {
+        for (const { stop, arrival, noAlighting } of trip.calls.slice(position + 1)) {
+          if (noAlighting) continue;
+          if (!arrivals.has(stop)) arrivals.set(stop, [{ time: NEVER, shift: 0 }]);
+          const known = arrivals.get(stop);
+          if (shift) known.push({ time: arrival + shift, shift });
+          else if (arrival < known[0].time) known[0].time = arrival;
+        }
+      }
+    }
+    return (stop) => arrivals.get(stop) ?? [];
+  }
+
+  function earliest(origins, targets, from, to, at) {
+    const now = qatarMinutes(at) * 60;
+    const arrivalsAt = firstArrivals(origins, from, at);
+    const readyAt = remembered((stop) =>
+      changes(stop).flatMap(({ other, seconds }) =>
+        arrivalsAt(other).map(({ time, shift }) => ({ time, shift, walk: seconds })),
+      ),
+    );
+    const best = { arrival: NEVER, overnight: NEVER };
+    for (const target of targets) {
+      const rest = walk(target, to);
+      for (const { time } of arrivalsAt(target)) best.arrival = min(best.arrival, time + rest);
+      for (const { trip, position, shift } of visitsAround(target, at)) {
+        const end = trip.calls[position].arrival + shift + rest;
+        if (trip.calls[position].noAlighting || end > best.arrival || end < now) continue;
+        for (const call of trip.calls.slice(0, position).filter(({ noBoarding }) => !noBoarding)) {
+          for (const first of readyAt(call.stop)) {
+            const wait = call.departure + shift - first.time;
+            const kind = shift > first.shift && wait > 3600 ? 'overnight' : 'arrival';
+            if (wait >= first.walk) best[kind] = min(best[kind], end);
+          }
+        }
+      }
+    }
+    return best;
+  }
+
+  return {
+    departures: (stop, at) =>
+      boardings(stop, at, qatarMinutes(at) * 60)
+        .map(({ trip, position, shift }) => `${clock(trip.calls[position].departure + shift)} ${trip.line}`)
+        .sort(),
+
+    /** The arrival or the reason; null where a wait through the night would arrive first, which the planner declines. */
+    outcome(from, to, at) {
+      const [starts, ends] = [from, to].map((point) =>
+        served
+          .filter((stop) => distanceKm(point, stop) <= 1.5)
+          .sort((a, b) => distanceKm(point, a) - distanceKm(point, b)),
+      );
+      if (!starts.length || !ends.length) return 'no_stop_nearby';
+      const nearest = (list) => list.filter((stop) => interchange(list[0]).includes(stop));
+      let best = earliest(nearest(starts), nearest(ends), from, to, at);
+      if (min(best.arrival, best.overnight) === NEVER) best = earliest(starts, ends, from, to, at);
+      if (best.overnight < NEVER && best.overnight <= best.arrival) return null;
+
+      const canWalk = distanceKm(from, to) <= (best.arrival === NEVER ? 1.5 : 3);
+      const arrival = min(best.arrival, canWalk ? qatarMinutes(at) * 60 + walk(from, to) : NEVER);
+      return arrival === NEVER ? 'no_journey' : clock(arrival);
+    },
+  };
+}
