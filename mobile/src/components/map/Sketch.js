@@ -2,6 +2,7 @@ import { scaleBar, toPlane } from '@visitor-companion/rules/map/view.js';
 import { useState } from 'react';
 import { Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useText } from '../../hooks/useText';
+import { leftToRight } from '../../i18n/format';
 import { layout } from '../../styles/layout';
 import { colours, radius, shadow, size, space } from '../../styles/theme';
 import { OptionSheet } from '../form/SelectField';
@@ -9,7 +10,7 @@ import { Text } from '../Text';
 import { Pin } from './Pin';
 import { controlBoxes, LONGEST_BAR, SketchControls } from './SketchControls';
 import { SketchGround } from './SketchGround';
-import { useSketchLayout } from './useSketchLayout';
+import { countBox, useSketchLayout } from './useSketchLayout';
 import { useSketchView } from './useSketchView';
 
 /** Pixels per km at which one street is told from the next. */
@@ -84,6 +85,18 @@ export function Sketch({ markers, lines, you, bounds, inPage, onPressMarker }) {
             </Pressable>
           );
         })}
+        {pins
+          .filter((pin) => pin.markers.length > 1)
+          .map((pin) => {
+            const box = countBox(pin);
+            return (
+              <View key={pin.markers[0].id} aria-hidden style={[boxAt(box, box.width, box.height), styles.label]}>
+                <Text variant="caption" colour={colours.onPrimary} allowFontScaling={false} style={styles.count}>
+                  {leftToRight(`+${Math.min(pin.markers.length - 1, 99)}`)}
+                </Text>
+              </View>
+            );
+          })}
         {here && <View accessible role="img" aria-label={t('map.you')} style={[boxAt(here, space.lg), styles.you]} />}
         <SketchControls {...steering} bar={bar} onList={markers.length > 1 && (() => setListed(markers))} />
       </View>
@@ -106,6 +119,14 @@ const styles = StyleSheet.create({
   placed: { position: 'absolute', start: '50%', top: '50%', alignItems: 'center', justifyContent: 'center' },
   label: { pointerEvents: 'none' },
   name: { paddingHorizontal: space.xs, borderRadius: space.xs, overflow: 'hidden', backgroundColor: colours.card },
+  count: {
+    paddingHorizontal: 3,
+    borderRadius: space.sm,
+    overflow: 'hidden',
+    fontSize: 10,
+    lineHeight: 14,
+    backgroundColor: colours.textSoft,
+  },
   faint: { fontWeight: '400' },
   you: {
     pointerEvents: 'none',

@@ -8,13 +8,24 @@ import { colours, size, space, type } from '../../styles/theme';
 import { PIN } from './Pin';
 
 const WIDEST_LABEL = 150;
-const LETTER_WIDTH = type.caption.fontSize * 0.58;
+/** Pixels per km below which landmarks would only crowd the markers. */
+const LANDMARK_SCALE = 20;
+
+/** A little over what the system's fonts need. */
+function widthOf(text) {
+  const count = (letters) => text.match(letters)?.length ?? 0;
+  const ems = 0.57 * text.length + 0.3 * count(/[mwMW]/g) + 0.15 * count(/[A-Z]/g) - 0.22 * count(/[ijlrtf .,()ال]/g);
+  return ems * type.caption.fontSize + space.md;
+}
 
 const square = (at, side) => ({ ...at, width: side, height: side });
 
+/** Where a pin that stands for several markers says how many more. */
+export const countBox = ({ x, y }) => ({ x: x + PIN / 2, y: y - PIN / 2, width: PIN, height: space.lg });
+
 /** A label keeps to this box whatever the font, and is cut short if it must be. */
 function labelAt(at, key, text, clear) {
-  const wanted = text.length * LETTER_WIDTH + space.sm;
+  const wanted = widthOf(text);
   const lines = wanted > WIDEST_LABEL ? 2 : 1;
   const width = lines > 1 ? Math.min(WIDEST_LABEL, wanted * 0.65) : wanted;
   return { ...at, key, text, clear, lines, width, height: lines * type.caption.lineHeight };
@@ -46,7 +57,7 @@ export function useSketchLayout({ markers, you, view, frame, covered }) {
   };
   const yours = here && isInFrame(here) ? [here] : [];
 
-  const bearings = landmarks
+  const bearings = (view.scale < LANDMARK_SCALE ? [] : landmarks)
     .map((place) => ({
       ...labelAt(toFrame(view, toPlane(place)), `near ${place.id}`, localised(place, 'name'), space.xs),
       faint: true,
@@ -59,7 +70,11 @@ export function useSketchLayout({ markers, you, view, frame, covered }) {
       ...pins.map(({ x, y, markers: [{ id, title = '' }] }) => labelAt({ x, y }, `pin ${id}`, title, PIN / 2 + 1)),
       ...bearings,
     ],
-    [...covered, ...[...pins, ...yours].map((at) => square(at, PIN))],
+    [
+      ...covered,
+      ...[...pins, ...yours].map((at) => square(at, PIN)),
+      ...pins.filter((pin) => pin.markers.length > 1).map(countBox),
+    ],
     frame,
   );
 

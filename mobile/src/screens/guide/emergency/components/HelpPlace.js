@@ -25,7 +25,7 @@ export function HelpPlace({ place, km, kind, marker, tone, phone }) {
   const navigation = useNavigation();
   const { lat, lng, title: name } = marker;
   const description = localised(place, 'description');
-  const action = (icon, words, onPress) => (
+  const action = (words, onPress, icon) => (
     <Button small kind="tonal" icon={icon} label={`${words}: ${name}`} style={styles.grow} onPress={onPress}>
       {words}
     </Button>
@@ -33,11 +33,13 @@ export function HelpPlace({ place, km, kind, marker, tone, phone }) {
   const actions = (
     <>
       {phone &&
-        action('phone', place.phone ? t('common.call') : t('nearest.callNumber', { number: phone }), () =>
-          callNumber(phone),
+        action(
+          place.phone ? t('common.call') : t('nearest.callNumber', { number: phone }),
+          () => callNumber(phone),
+          'phone',
         )}
-      {action('map', t('map.title'), () => navigation.navigate('Map', { lat, lng, name }))}
-      {action('taxi', t('map.ride'), () => navigation.navigate('Ride', { lat, lng, name }))}
+      {action(t('map.title'), () => navigation.navigate('Map', { lat, lng, name }))}
+      {action(t('map.ride'), () => navigation.navigate('Ride', { lat, lng, name }))}
     </>
   );
 
