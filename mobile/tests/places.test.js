@@ -9,7 +9,10 @@ const named = (name) => STARTER.places().find((place) => place.name_en === name)
 const rows = () => screen.queryAllByTestId('place-row');
 const standAt = (position) => Object.assign(device.location, { permission: 'granted', position });
 const SOUQ = { lat: 25.28, lng: 51.53, name: 'Souq Waqif' };
-const STORES = { ios: 'https://apps.apple.com/app/id368677368', android: 'https://play.google.com/store/apps/details?id=com.ubercab' };
+const STORES = {
+  ios: 'https://apps.apple.com/app/id368677368',
+  android: 'https://play.google.com/store/apps/details?id=com.ubercab',
+};
 
 test('a list is by name until location is enabled, and its chips and search work offline', async () => {
   device.location.position = WEST_BAY;
@@ -63,7 +66,11 @@ test('a hotel is called, and booked inside the app with nothing but its address'
   const { source, onShouldStartLoadWithRequest: mayLoad } = (await screen.findByTestId('web-page')).props;
   expect(source).toEqual({ uri: 'https://book.example/doha' });
   expect(screen.getByText('book.example')).toBeTruthy();
-  expect(['https://pay.example', 'intent://x', 'file:///a'].map((url) => mayLoad({ url }))).toEqual([true, false, false]);
+  expect(['https://pay.example', 'intent://x', 'file:///a'].map((url) => mayLoad({ url }))).toEqual([
+    true,
+    false,
+    false,
+  ]);
 });
 
 test('a place leads to directions, a ride and the plan', async () => {
@@ -78,6 +85,12 @@ test('a place leads to directions, a ride and the plan', async () => {
     expect(navigationRef.getCurrentRoute()).toMatchObject({ name, params });
     await press('Back');
   }
+});
+
+test('Transact leads to the spending log', async () => {
+  await launchApp({ at: 'Places', params: { section: 'transact' } });
+  await press(/^Spending log/);
+  expect(navigationRef.getCurrentRoute().name).toBe('Spending');
 });
 
 test('a ride opens the provider with both ends, or its store page when it is not installed', async () => {
