@@ -3,3 +3,5 @@ export { openState } from './places/hours.js';
 export { nextDepartures } from './transit/departures.js';
 export { planRoute } from './transit/planner.js';
 export { loadTimetable } from './transit/timetable.js';
+export { cheapestSimPlans } from './sim/advice.js';
+export { spendingTotals } from './spending/totals.js';

@@ -1,6 +1,7 @@
 // Ways out of the app. None asks `canOpenURL` first: Android says no to `tel:` and the web says yes to anything.
 import { isWebAddress } from '@visitor-companion/rules/common/fields.js';
 import * as Clipboard from 'expo-clipboard';
+import { Share } from 'react-native';
 import { t } from '../i18n';
 import { confirm, toast } from './feedback';
 import { openUrl } from './openUrl';
@@ -30,3 +31,7 @@ export function writeEmail(address, { subject = '', body = '' } = {}) {
 /** Only http and https addresses are opened. */
 export const openWebsite = (url) =>
   isWebAddress(url) ? openOrOfferCopy(url, t('common.cannotOpen'), url) : toast(t('common.cannotOpen'));
+
+/** Opens the share sheet. Where there is none, as in some browsers, the text is copied. */
+export const shareText = (message) =>
+  Share.share({ message }).catch((error) => error?.name !== 'AbortError' && copyText(message));
