@@ -1,1 +1,37 @@
-export function keepPermitCopies() {}
+import { currentRecords } from '../services/account';
+import { copyQuery } from '../services/permit/copies';
+import { queryClient } from '../services/queryClient';
+import { store } from '../store';
+
+const RETRY_MS = 60_000;
+
+function wantedCopies() {
+  const { session, connection } = store.getState();
+  if (!session.user || session.expired || connection.offline) return [];
+  return currentRecords('permits').filter((application) => application.permit_pdf_sha256);
+}
+
+/** Fetches each approved permit unasked, and again when an editor replaces it. */
+export function keepPermitCopies() {
+  const fetchAll = () => wantedCopies().forEach((application) => queryClient.prefetchQuery(copyQuery(application)));
+  let wanted;
+  function fetchIfChanged() {
+    const before = wanted;
+    wanted = wantedCopies()
+      .map((application) => application.id + application.permit_pdf_sha256)
+      .join();
+    if (wanted !== before) fetchAll();
+  }
+  const stopStore = store.subscribe(fetchIfChanged);
+  const stopRecords = queryClient
+    .getQueryCache()
+    .subscribe(({ query }) => query.queryKey[0] === 'account' && fetchIfChanged());
+  const timer = setInterval(fetchAll, RETRY_MS);
+  fetchIfChanged();
+
+  return () => {
+    stopStore();
+    stopRecords();
+    clearInterval(timer);
+  };
+}

@@ -1,1 +1,30 @@
-export default [];
+export default [
+  {
+    name: 'Permit',
+    path: 'permit',
+    title: 'permit.title',
+    load: () => import('../../screens/visitor/permit'),
+    tab: 'passport',
+  },
+  {
+    name: 'PermitWizard',
+    path: 'permit/apply',
+    title: 'permit.application',
+    load: () => import('../../screens/visitor/permitWizard'),
+    signedIn: true,
+  },
+  {
+    name: 'EarlierPermit',
+    path: 'permit/earlier/:id',
+    title: 'permit.application',
+    load: () => import('../../screens/visitor/permit/earlier'),
+    signedIn: true,
+  },
+  {
+    name: 'PermitDocument',
+    path: 'permit/document/:id',
+    title: 'permit.title',
+    load: () => import('../../screens/visitor/permitDocument'),
+    signedIn: true,
+  },
+];

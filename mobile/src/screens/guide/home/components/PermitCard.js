@@ -1,1 +1,34 @@
-export const PermitCard = () => null;
+import { useNavigation } from '@react-navigation/native';
+import { qatarDate } from '@visitor-companion/rules/common/dates.js';
+import { Card } from '../../../../components/Card';
+import { ApplicationCard } from '../../../../components/permit/ApplicationCard';
+import { LinkRow } from '../../../../components/Rows';
+import { useApplications } from '../../../../hooks/useApplications';
+import { useNow } from '../../../../hooks/useNow';
+import { useText } from '../../../../hooks/useText';
+
+/** The current application, and any earlier permit whose journey is not over. */
+export function PermitCard() {
+  const t = useText();
+  const navigation = useNavigation();
+  const today = qatarDate(useNow());
+  const { current, earlier, loading } = useApplications();
+  const openTab = () => navigation.navigate('Permit');
+
+  if (loading) return null;
+  if (!current)
+    return (
+      <Card tone="info">
+        <LinkRow title={t('permit.intro.heading')} hint={t('permit.invitation')} onPress={openTab} />
+      </Card>
+    );
+  const inUse = earlier.filter(({ state, departure_date: departure }) => state === 'approved' && departure >= today);
+  return [...inUse, current].map((application) => (
+    <ApplicationCard
+      key={application.id}
+      application={application}
+      title={t('permit.title')}
+      onPress={application === current ? openTab : () => navigation.navigate('EarlierPermit', { id: application.id })}
+    />
+  ));
+}

@@ -1,0 +1,57 @@
+import { Button } from '../../../components/Button';
+import { ApplicationCard } from '../../../components/permit/ApplicationCard';
+import { DraftChoice } from '../../../components/permit/DraftChoice';
+import { Screen } from '../../../components/Screen';
+import { SectionHeading } from '../../../components/Text';
+import { useApplications } from '../../../hooks/useApplications';
+import { useText } from '../../../hooks/useText';
+import { leftToRight } from '../../../i18n/format';
+import { applyAgain } from '../../../services/permit/actions';
+import { refreshAll } from '../../../services/refresh';
+import { Introduction } from './components/Introduction';
+import { Status } from './components/Status';
+import { useLiveStatus } from './hooks/useLiveStatus';
+
+export default function Permit({ navigation }) {
+  const t = useText();
+  const { current, earlier, rival, loading } = useApplications();
+  useLiveStatus(current);
+  if (rival) return <DraftChoice rival={rival} current={current} />;
+
+  const openWizard = () => navigation.navigate('PermitWizard');
+  const startAgain = () => applyAgain(current).then(openWizard);
+  const again = { label: t('permit.again'), onPress: startAgain };
+  const main = {
+    none: { label: t('permit.start'), onPress: openWizard },
+    draft: { label: t('permit.resume'), onPress: openWizard },
+    approved: { label: t('permit.view'), onPress: () => navigation.navigate('PermitDocument', { id: current.id }) },
+    rejected: again,
+    withdrawn: again,
+  }[current?.state ?? 'none'];
+
+  return (
+    <Screen
+      key={current?.id}
+      loading={loading}
+      onRefresh={refreshAll}
+      footer={main && <Button onPress={main.onPress}>{main.label}</Button>}
+    >
+      {current && <Status application={current} />}
+      {current?.state === 'approved' && (
+        <Button kind="secondary" onPress={startAgain}>
+          {t('permit.anotherTrip')}
+        </Button>
+      )}
+      {(!current || current.state === 'draft') && <Introduction headed={!current} />}
+      {earlier.length > 0 && <SectionHeading>{t('permit.earlier')}</SectionHeading>}
+      {earlier.map((application) => (
+        <ApplicationCard
+          key={application.id}
+          application={application}
+          title={application.reference ? leftToRight(application.reference) : t('permit.states.draft')}
+          onPress={() => navigation.navigate('EarlierPermit', { id: application.id })}
+        />
+      ))}
+    </Screen>
+  );
+}

@@ -1,0 +1,34 @@
+import { earliestExpiry } from '@visitor-companion/rules/permit/schemas.js';
+import { isDate } from '@visitor-companion/rules/common/dates.js';
+import { Pressable, View } from 'react-native';
+import { Notice } from '../../../../components/Notice';
+import { Text } from '../../../../components/Text';
+import { useText } from '../../../../hooks/useText';
+import { errorText } from '../../../../i18n';
+import { formatDate } from '../../../../i18n/format';
+import { useAttention } from '../hooks/useAttention';
+import { styles } from '../index.styles';
+
+/** The values that the errors' words need. */
+export const faultValues = ({ arrival_date: arrival }) => ({
+  date: isDate(arrival) ? formatDate(earliestExpiry(arrival)) : '',
+});
+
+/** Lists `faults`, pairs of field and code, each leading to its field. It takes the focus at each new `attempt`. */
+export function Faults({ faults, answers, attempt, onPick }) {
+  const t = useText();
+  const summary = useAttention(attempt);
+  if (!faults.length) return null;
+  const links = faults.map(([field, code]) => (
+    <Pressable key={field} role="button" onPress={() => onPick(field)} style={styles.fault}>
+      <Text variant="small" tone="danger" style={styles.link}>
+        {`${t(`permit.fields.${field}`)}: ${errorText(code, faultValues(answers))}`}
+      </Text>
+    </Pressable>
+  ));
+  return (
+    <View ref={summary} tabIndex={-1} style={styles.unringed}>
+      <Notice tone="danger" title={errorText('invalid')} actions={links} />
+    </View>
+  );
+}

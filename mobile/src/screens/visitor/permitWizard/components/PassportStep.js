@@ -1,0 +1,42 @@
+import { Button } from '../../../../components/Button';
+import { TextField } from '../../../../components/form/TextField';
+import { useText } from '../../../../hooks/useText';
+import { useStepForm } from '../hooks/useStepForm';
+import { faultValues } from './Faults';
+import { FillFromPassport } from './FillFromPassport';
+import { StepPage, useFieldProps } from './StepPage';
+import { TypedDateField } from './TypedDateField';
+
+export function PassportStep({ wizard }) {
+  const t = useText();
+  const form = useStepForm(wizard);
+  const field = useFieldProps(form);
+
+  return (
+    <StepPage wizard={wizard} form={form}>
+      <TextField
+        {...field('passport_number')}
+        hint={t('permit.wizard.numberHint')}
+        leftToRight
+        keyboardType="ascii-capable"
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('passport_expiry')}
+      />
+      <TypedDateField
+        {...field('passport_expiry')}
+        exampleYear={Number(wizard.today.slice(0, 4)) + 5}
+        errorValues={faultValues(wizard.answers)}
+        onSubmitEditing={form.submit(wizard.next)}
+      />
+      {form.formState.errors.passport_expiry?.message === 'expiry_too_soon' && (
+        <Button small kind="secondary" onPress={() => wizard.goToField('arrival_date')}>
+          {t('permit.wizard.fixArrival')}
+        </Button>
+      )}
+      <FillFromPassport wizard={wizard} />
+    </StepPage>
+  );
+}

@@ -1,0 +1,57 @@
+import { useIsFocused } from '@react-navigation/native';
+import { isOpen } from '@visitor-companion/rules/permit/states.js';
+import { useEffect, useState } from 'react';
+import { Notice } from '../../../components/Notice';
+import { DraftChoice } from '../../../components/permit/DraftChoice';
+import { Screen } from '../../../components/Screen';
+import { useApplications } from '../../../hooks/useApplications';
+import { useText } from '../../../hooks/useText';
+import { wizardProgress } from '../../../services/permit/progress';
+import { PassportStep } from './components/PassportStep';
+import { PersonalStep } from './components/PersonalStep';
+import { Review } from './components/Review';
+import { TravelStep } from './components/TravelStep';
+import { useWizard } from './hooks/useWizard';
+
+const PAGES = { personal: PersonalStep, passport: PassportStep, travel: TravelStep, review: Review };
+
+function Steps({ draft, saved, previous }) {
+  const t = useText();
+  const wizard = useWizard(draft, saved);
+  const Page = PAGES[wizard.step];
+  const reminder = previous?.reason_rejected && (
+    <Notice tone="warning" title={t('permit.lastReason')}>
+      {previous.reason_rejected}
+    </Notice>
+  );
+  return <Page wizard={{ ...wizard, reminder }} />;
+}
+
+/** Reads where this device left off. It does so again after a choice between two drafts, which may move it. */
+function Resumed(props) {
+  const [saved, setSaved] = useState();
+  useEffect(
+    () =>
+      void wizardProgress()
+        .read()
+        .then((progress) => setSaved(progress ?? {})),
+    [],
+  );
+  return saved ? <Steps {...props} saved={saved} /> : <Screen loading />;
+}
+
+export default function PermitWizard({ navigation }) {
+  const { current, earlier, rival, loading } = useApplications();
+  const draft = current?.state === 'draft' ? current : undefined;
+  const sent = !rival && !draft && isOpen(current?.state);
+  const focused = useIsFocused();
+
+  // Submitted, here or on another device: the status is the receipt.
+  useEffect(() => {
+    if (sent && focused) navigation.navigate('Tabs', { screen: 'Permit' }, { pop: true });
+  }, [sent, focused, navigation]);
+
+  if (loading || sent) return <Screen loading />;
+  if (rival) return <DraftChoice rival={rival} current={current} />;
+  return <Resumed draft={draft} previous={draft ? earlier[0] : current} />;
+}

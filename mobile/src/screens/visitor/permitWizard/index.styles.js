@@ -1,0 +1,21 @@
+import { StyleSheet } from 'react-native';
+import { colours, radius, size, space } from '../../../styles/theme';
+
+export const styles = StyleSheet.create({
+  progress: {
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    backgroundColor: colours.card,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colours.line,
+  },
+  track: { height: space.xs, borderRadius: radius.round, backgroundColor: colours.muted },
+  done: { height: '100%', borderRadius: radius.round, backgroundColor: colours.primary },
+  fields: { gap: space.lg },
+  dateParts: { flexDirection: 'row', gap: space.sm },
+  year: { flex: 1.5 },
+  fault: { minHeight: size.touch, width: '100%', justifyContent: 'center' },
+  link: { textDecorationLine: 'underline' },
+  unringed: { outlineWidth: 0, outlineStyle: 'solid' },
+});
