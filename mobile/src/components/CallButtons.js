@@ -46,6 +46,7 @@ export function CallButtons({ kinds = SERVICE_KINDS }) {
           <Pressable
             key={kind}
             role="button"
+            aria-label={`${t(`calls.${kind}`)} ${number}`}
             onPress={() => call(number)}
             style={({ pressed }) => [styles.button, pressed && layout.pressed]}
           >

@@ -11,12 +11,11 @@ import { TwoLanguages } from '../../../../components/TwoLanguages';
 import { useNow } from '../../../../hooks/useNow';
 import { useText } from '../../../../hooks/useText';
 import { formatAge } from '../../../../i18n/format';
-import { copyText } from '../../../../services/links';
+import { copyText, shareText } from '../../../../services/links';
 import { locate } from '../../../../services/location';
 import { layout } from '../../../../styles/layout';
 import { colours } from '../../../../styles/theme';
 import { styles } from '../index.styles';
-import { shareText } from '../sending';
 import { accuracyWords, landmarkWords, positionText } from '../wording';
 
 function Figures({ label, children }) {

@@ -5,15 +5,17 @@ import { Button } from '../../../../components/Button';
 import { SERVICE_ICONS } from '../../../../components/CallButtons';
 import { ChoiceInput } from '../../../../components/form/ChoiceField';
 import { Notice } from '../../../../components/Notice';
+import { LinkRow } from '../../../../components/Rows';
 import { Sheet } from '../../../../components/Sheet';
 import { Text } from '../../../../components/Text';
+import { useNote } from '../../../../hooks/useGuide';
 import { useText } from '../../../../hooks/useText';
 import { copyText } from '../../../../services/links';
 import { styles } from '../index.styles';
-import { writeSms } from '../sending';
+import { writeSms } from '../writeSms';
 import { deafLineText } from '../wording';
 
-export function DeafLineSheet({ number, whereabouts, onClose }) {
+function MessageSheet({ number, whereabouts, onClose }) {
   const t = useText();
   const [kind, setKind] = useState(SERVICE_KINDS[0]);
   const [refused, setRefused] = useState(false);
@@ -52,5 +54,24 @@ export function DeafLineSheet({ number, whereabouts, onClose }) {
         {t(whereabouts.fix ? 'deaf.thenSend' : 'deaf.addPosition')}
       </Text>
     </Sheet>
+  );
+}
+
+/** The row that opens a prepared text to the line for deaf callers. */
+export function DeafLine({ whereabouts }) {
+  const t = useText();
+  const number = useNote('deaf_line')?.phone;
+  const [writing, setWriting] = useState(false);
+  if (!number) return null;
+  return (
+    <>
+      <LinkRow
+        icon="message-alert"
+        title={t('deaf.title', { number })}
+        hint={t('deaf.hint')}
+        onPress={() => setWriting(true)}
+      />
+      {writing && <MessageSheet number={number} whereabouts={whereabouts} onClose={() => setWriting(false)} />}
+    </>
   );
 }

@@ -1,10 +1,5 @@
-import { Platform, Share } from 'react-native';
-import { copyText } from '../../../services/links';
+import { Platform } from 'react-native';
 import { openUrl } from '../../../services/openUrl';
-
-/** A browser with no share sheet gets the text on its clipboard. */
-export const shareText = (message) =>
-  Share.share({ message }).catch((error) => error?.name !== 'AbortError' && copyText(message));
 
 // A browser may be on either system, and both read its form.
 const BODY = { ios: '&body=', android: '?body=', web: '?&body=' };
