@@ -17,15 +17,17 @@ import { placeLook } from './looks';
 /**
  * A sheet to choose a place in, of any section unless one is given; `bySection` adds chips to change it. With `near`,
  * rows show their distance from that point. Enter picks the first match. Children are further choices, shown above
- * the places until something is typed.
+ * the places until something is typed; `matchesFor(query)` gives those that follow the query, or null.
  */
-export function PlacePicker({ title, near, section: firstSection, bySection, onPick, onClose, children }) {
+export function PlacePicker({ title, near, section: firstSection, bySection, matchesFor, onPick, onClose, children }) {
   const t = useText();
   const { search, loading } = usePlaces();
   const [query, setQuery] = useState('');
   const [section, setSection] = useState(firstSection);
   const sections = PLACE_SECTIONS.map((value) => ({ value, label: t(`sections.${value}`) }));
   const found = search(query, { section, near });
+  const others = matchesFor?.(query);
+  const nothing = others ? null : <EmptyState icon="magnify" title={t('common.noMatches')} />;
   const hintOf = (place) =>
     [t(`subcategories.${place.subcategory}`), near && formatKm(distanceKm(near, place))].filter(Boolean).join(' · ');
 
@@ -48,8 +50,15 @@ export function PlacePicker({ title, near, section: firstSection, bySection, onP
         data={found}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={layout.padded}
-        ListHeaderComponent={!query && children ? <>{children}</> : null}
-        ListEmptyComponent={loading ? <Loading /> : <EmptyState icon="magnify" title={t('common.noMatches')} />}
+        ListHeaderComponent={
+          (!query && children) || others ? (
+            <>
+              {!query && children}
+              {others}
+            </>
+          ) : null
+        }
+        ListEmptyComponent={loading ? <Loading /> : nothing}
         renderItem={({ item }) => (
           <LinkRow
             {...placeLook(item)}
