@@ -12,12 +12,12 @@ const dateAt = (ms) => new Date(ms).toISOString().slice(0, 10);
 const twoDigits = (number) => String(number).padStart(2, '0');
 
 export function isDate(text) {
-  if (!/^(19|20|21)\d\d-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/.test(text)) return false;
+  if (typeof text !== 'string' || !/^(19|20|21)\d\d-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/.test(text)) return false;
   const [year, month, day] = text.split('-').map(Number);
   return dateAt(Date.UTC(year, month - 1, day)) === text;
 }
 
-export const isTime = (text) => /^([01]\d|2[0-3]):[0-5]\d$/.test(text);
+export const isTime = (text) => typeof text === 'string' && /^([01]\d|2[0-3]):[0-5]\d$/.test(text);
 export const qatarDate = (at) => dateAt(at.getTime() + QATAR_OFFSET);
 export const qatarMinutes = (at) => Math.floor(((at.getTime() + QATAR_OFFSET) % DAY) / MINUTE);
 export const qatarInstant = (date, minutes = 0) => new Date(midnight(date) + minutes * MINUTE - QATAR_OFFSET);

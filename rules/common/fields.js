@@ -29,9 +29,11 @@ const isStorable = (value) => !/[\0\ud800-\udfff]/.test(value.replace(SURROGATE_
 export const rule = (schema, code, passes) =>
   schema.test({ name: code, message: code, skipAbsent: true, test: passes });
 
+/** Drops yup's own coercion, which calls `toString` on whatever it is given. */
+const exact = (schema) => Object.assign(schema, { transforms: [] });
+
 function string(clean) {
-  const schema = yup
-    .string()
+  const schema = exact(yup.string())
     .nullable()
     .transform((_, raw) => (typeof raw === 'string' ? clean(raw) || null : raw));
   return rule(schema, 'bad_character', isStorable);
@@ -85,8 +87,7 @@ export const positiveDecimal = () => rule(decimal(), 'not_positive', (value) => 
 
 /** A JSON number, or plain decimal text from a form. yup alone would read `1e3` and `0x10`. */
 export const number = () =>
-  yup
-    .number()
+  exact(yup.number())
     .nullable()
     .typeError('bad_number')
     .transform((_, raw) => {
@@ -97,7 +98,7 @@ export const number = () =>
     });
 
 export const integer = (min, max) => number().integer().min(min).max(max);
-export const flag = () => yup.boolean().transform((_, raw) => raw);
+export const flag = () => exact(yup.boolean());
 export const list = (item, max) => yup.array(item).max(max);
 export const record = (shape) => yup.object(shape).default(undefined);
 

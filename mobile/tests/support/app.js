@@ -2,6 +2,7 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { createFakeApi } from '../../../testing/fakeApi/index.js';
 import App from '../../App';
+import { t } from '../../src/i18n';
 import { SCREENS } from '../../src/navigation/screens';
 import { closeAccount, saveChanges } from '../../src/services/account';
 import { http, setCredentials } from '../../src/services/api';
@@ -109,4 +110,13 @@ export async function press(name, role = 'button') {
 export async function type(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
   await settle();
+}
+
+/** Answers the system's picker for a DateField with `YYYY-MM-DD` or `HH:MM`. */
+export async function pick(label, value) {
+  await press(new RegExp(`^${label}`));
+  const picked = new Date(value.includes(':') ? `2027-01-15T${value}:00` : `${value}T12:00:00`);
+  const picker = screen.queryByTestId('system-picker');
+  await act(async () => (picker?.props ?? device.androidPicker).onValueChange({}, picked));
+  if (picker) await press(t('common.done'));
 }

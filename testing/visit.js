@@ -1,0 +1,39 @@
+import { aDraft, anExpense, aPlanItem, aTrip } from './samples.js';
+import { OWN_SECTIONS } from '../rules/sync/sections.js';
+
+export const SMALL_PDF = Buffer.from('%PDF-1.4\n1 0 obj<</Type/Catalog>>endobj\ntrailer<</Root 1 0 R>>\n%%EOF\n');
+
+/** The writes of one visit, in order, each `[who, method, path, body, options]`: a plan, an expense and an approved permit. */
+export function visitWrites() {
+  const [trip, expense, draft] = [aTrip(), anExpense({ rate_to_qar: '3.640000000000000001' }), aDraft()];
+  const status = `/editor/permits/${draft.id}/status`;
+  const form = { state: 'approved', permit_number: 'TEST-1', pdf: { name: 'permit.pdf', bytes: SMALL_PDF } };
+  const writes = [
+    ['visitor', 'post', '/trips', trip],
+    ['visitor', 'post', '/plan-items', aPlanItem(trip, { note: 'عشاء, "late"\n\\' })],
+    ['visitor', 'post', '/expenses', expense],
+    ['visitor', 'put', `/expenses/${expense.id}`, { amount: '80' }],
+    ['visitor', 'post', '/permit/drafts', draft],
+    ['visitor', 'post', '/permit/submit', { id: draft.id }],
+    ['editor', 'post', status, { state: 'under_review' }],
+    ['editor', 'post', status, undefined, { form }],
+  ];
+  return { writes, permitId: draft.id };
+}
+
+/** Makes those writes, and resolves to the permit's id. */
+export async function makeVisit(people) {
+  const { writes, permitId } = visitWrites();
+  for (const [who, method, ...call] of writes) {
+    const { status, body } = await people[who][method](...call);
+    if (status !== 200) throw new Error(`${call[0]}: ${status} ${JSON.stringify(body)}`);
+  }
+  return permitId;
+}
+
+export async function recordsOf(visitor) {
+  const sections = await Promise.all(
+    OWN_SECTIONS.map(async (section) => [section, (await visitor.get(`/sync/${section}`)).body.items]),
+  );
+  return Object.fromEntries(sections);
+}
