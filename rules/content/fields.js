@@ -34,12 +34,12 @@ export function riyals() {
   const amount = decimal().transform((value) =>
     typeof value === 'string' ? value.replace(AMOUNT, withDirhams) : value,
   );
-  const checks = {
-    negative: (value) => !value.startsWith('-'),
-    too_precise: (value) => !/^\d+\.\d{3,}$/.test(value),
-    too_large: (value) => !(Number(value) > 100_000),
-  };
-  return Object.entries(checks).reduce((schema, [code, passes]) => rule(schema, code, passes), amount);
+  const checks = [
+    ['negative', (value) => !value.startsWith('-')],
+    ['too_precise', (value) => !/^\d+\.\d{3,}$/.test(value)],
+    ['too_large', (value) => !(Number(value) > 100_000)],
+  ];
+  return checks.reduce((schema, [code, passes]) => rule(schema, code, passes), amount);
 }
 
 function positionFault(lat, lng) {

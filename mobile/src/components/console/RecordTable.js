@@ -1,4 +1,4 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useText } from '../../hooks/useText';
 import { useWide } from '../../hooks/useWide';
 import { layout } from '../../styles/layout';
@@ -22,6 +22,11 @@ const Name = ({ linked, children }) => (
     {children}
   </Text>
 );
+
+/** The browser's own tooltip. Paper's would put a second, nameless tab stop before each button. */
+const withTooltip = (text) => (element) => {
+  if (Platform.OS === 'web') element?.setAttribute('title', text);
+};
 
 const widthOf = ({ flex = 1 }) => [styles.cell, { flex }];
 
@@ -50,7 +55,9 @@ function TableRow({ item, columns: [first, ...others], actions, actionsStyle, on
       {actionsStyle && (
         <View role="cell" style={actionsStyle}>
           {actions.map(({ icon, label, onPress }) => (
-            <IconButton key={label} icon={icon} label={`${label}: ${name}`} onPress={onPress} />
+            <View key={label} ref={withTooltip(label)}>
+              <IconButton icon={icon} label={`${label}: ${name}`} onPress={onPress} />
+            </View>
           ))}
         </View>
       )}

@@ -94,6 +94,10 @@ export default {
       ],
       store_url: ['Opens when the app is not installed.', 'تُفتح إذا لم يكن التطبيق مثبّتًا.'],
       number: ['Visitors dial exactly this in an emergency.', 'يتصل الزوار بهذا الرقم كما هو في الطوارئ.'],
+      station_place_ids: [
+        'Every place whose type is this kind of station counts, linked or not.',
+        'يُحتسب كل مكان من نوع هذا المركز، سواء رُبط أم لا.',
+      ],
       key: [
         'The app finds a note by its key, and shows none under a key that it does not know.',
         'يجد التطبيق الملاحظة بمفتاحها، ولا يعرض ملاحظة بمفتاح لا يعرفه.',

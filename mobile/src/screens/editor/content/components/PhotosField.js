@@ -28,7 +28,13 @@ function Photo({ path, number, disabled, onFirst, onRemove }) {
   const t = useText();
   return (
     <View>
-      <Image source={SERVER_URL + path} alt={t('editor.photo', { number })} cachePolicy="memory" style={styles.photo} />
+      <Image
+        source={SERVER_URL + path}
+        accessible
+        accessibilityLabel={t('editor.photo', { number })}
+        cachePolicy="memory"
+        style={styles.photo}
+      />
       <View style={layout.between}>
         <IconButton
           icon={number === 1 ? 'star' : 'star-outline'}

@@ -7,35 +7,32 @@ import { SystemPicker } from '../../../../components/form/SystemPicker';
 import { IconButton } from '../../../../components/IconButton';
 import { Text } from '../../../../components/Text';
 import { useText } from '../../../../hooks/useText';
+import { useWide } from '../../../../hooks/useWide';
 import { formatWeekday } from '../../../../i18n/format';
 import { layout } from '../../../../styles/layout';
-import { colours } from '../../../../styles/theme';
 import { styles } from '../index.styles';
 
 const replacing = (items, index, item) => items.map((other, at) => (at === index ? item : other));
 
-function Range({ name, pair, error, onChange, onRemove }) {
+function Range({ name, pair, error, onChange, children }) {
   const t = useText();
   // A picker has no 24:00, and closing at 00:00 means the same.
   const picker = (index, label) => (
-    <SystemPicker
-      mode="time"
-      label={t(label, { name })}
-      error={!pair[index] && error}
-      value={pair[index] === '24:00' ? '00:00' : pair[index]}
-      onChange={(time) => onChange(replacing(pair, index, time ?? ''))}
-    />
+    <View style={[layout.row, styles.time]}>
+      <SystemPicker
+        mode="time"
+        label={t(label, { name })}
+        error={!pair[index] && error}
+        value={pair[index] === '24:00' ? '00:00' : pair[index]}
+        onChange={(time) => onChange(replacing(pair, index, time ?? ''))}
+      />
+    </View>
   );
   return (
-    <View style={layout.row}>
+    <View style={layout.wrap}>
       {picker(0, 'editor.hours.opens')}
       {picker(1, 'editor.hours.closes')}
-      <IconButton
-        icon="close"
-        colour={colours.textSoft}
-        label={t('editor.hours.remove', { name })}
-        onPress={onRemove}
-      />
+      {children}
     </View>
   );
 }
@@ -43,10 +40,20 @@ function Range({ name, pair, error, onChange, onRemove }) {
 /** The ranges of each day of `hours`, which may be null. `prefix` tells its controls from those of another week on the page. */
 export function WeekEditor({ hours, prefix, error, onChange }) {
   const t = useText();
+  const wide = useWide();
   return WEEKDAYS.map((day) => {
     const pairs = pairsOf(hours?.[day]);
     const name = [prefix, formatWeekday(day)].filter(Boolean).join(' ');
     const setPairs = (next) => onChange(hoursOf((other) => (other === day ? next : pairsOf(hours?.[other]))));
+    const rangeName = (index) => (index > 0 ? `${name} ${index + 1}` : name);
+    // A phone has no room beside the times, so there one button beside the day removes its last range.
+    const remover = (index) => (
+      <IconButton
+        icon="minus"
+        label={t('editor.hours.remove', { name: rangeName(index) })}
+        onPress={() => setPairs(pairs.filter((_, at) => at !== index))}
+      />
+    );
     return (
       <View key={day} style={styles.day}>
         <View style={styles.dayHead}>
@@ -64,6 +71,7 @@ export function WeekEditor({ hours, prefix, error, onChange }) {
               onPress={() => onChange(hoursOf(() => pairs))}
             />
           )}
+          {!wide && pairs.length > 0 && remover(pairs.length - 1)}
           <IconButton
             icon="plus"
             label={t('editor.hours.add', { name })}
@@ -75,12 +83,13 @@ export function WeekEditor({ hours, prefix, error, onChange }) {
           {pairs.map((pair, index) => (
             <Range
               key={index}
-              name={index > 0 ? `${name} ${index + 1}` : name}
+              name={rangeName(index)}
               pair={pair}
               error={error}
               onChange={(next) => setPairs(replacing(pairs, index, next))}
-              onRemove={() => setPairs(pairs.filter((_, at) => at !== index))}
-            />
+            >
+              {wide && remover(index)}
+            </Range>
           ))}
         </View>
       </View>

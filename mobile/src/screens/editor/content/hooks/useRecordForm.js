@@ -73,7 +73,7 @@ export function useRecordForm({ section, existing, original, onDone }) {
   }
 
   async function remove(name) {
-    const body = t('active' in saved ? 'editor.deleteOrRetire' : 'editor.deleteBody');
+    const body = t(schema.fields.active ? 'editor.deleteOrRetire' : 'editor.deleteBody');
     if (await confirm({ title: t('editor.deleteTitle', { name }), body, action: t('common.delete'), danger: true }))
       await finish(
         () => calls.remove(saved),

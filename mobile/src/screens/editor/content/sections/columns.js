@@ -12,4 +12,8 @@ export const activeColumn = {
 };
 
 export const checkedColumn = { field: 'checked_on', value: ({ checked_on }) => checked_on && formatDate(checked_on) };
-export const phoneColumn = (field) => ({ field, value: (record) => record[field] && leftToRight(record[field]) });
+export const phoneColumn = (field) => ({
+  field,
+  flex: 1.3,
+  value: (record) => record[field] && leftToRight(record[field]),
+});

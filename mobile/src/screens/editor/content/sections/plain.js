@@ -64,6 +64,6 @@ export const emergency = {
 
 export const notes = {
   nameOf: (note) => t(`editor.notes.${note.key}`, { defaultValue: note.key }),
-  columns: [{ field: 'text', value: (note) => localised(note, 'text'), flex: 4 }, phoneColumn('phone')],
+  columns: [{ field: 'text', value: (note) => localised(note, 'text'), flex: 3 }, phoneColumn('phone')],
   groups: { about: [['key'], ['text_en', 'text_ar']], contact: [['phone', 'url']] },
 };
