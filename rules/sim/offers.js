@@ -1,6 +1,8 @@
 // What an offer gives and costs. Prices have two decimals, so sums in whole dirhams (a hundredth of a riyal) are exact.
 import { compareText } from '../common/text.js';
 
+export const MAX_COMPARED = 3;
+
 export const toDirhams = (qar) => Math.round(Number(qar ?? 0) * 100);
 export const toQar = (dirhams) => `${Math.floor(dirhams / 100)}.${String(dirhams % 100).padStart(2, '0')}`;
 

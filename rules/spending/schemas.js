@@ -1,5 +1,5 @@
 import { choice, date, id, positiveDecimal, record, rule, text } from '../common/fields.js';
-import { CURRENCIES, decimalsOf, fitsCurrency, QAR } from './currencies.js';
+import { CURRENCIES, decimalsOf, fitsCurrency, QAR, withCurrencyDecimals } from './currencies.js';
 import { readTypedNumber } from './typedNumber.js';
 
 export const EXPENSE_CATEGORIES = ['stay', 'transport', 'food', 'shopping', 'fun', 'other'];
@@ -27,8 +27,7 @@ export const expenseSchema = record({
   sim_offer_id: id(),
 });
 
-/** What `readTypedNumber` makes of a form's amount and rate. */
-export const readTypedExpense = (typed) => ({
+const readTypedExpense = (typed) => ({
   amount: readTypedNumber(typed.amount, { decimals: decimalsOf(typed.currency) }),
   rate_to_qar: readTypedNumber(typed.rate_to_qar),
 });
@@ -39,3 +38,12 @@ export const typedExpenseSchema = expenseSchema.transform((typed) => {
   const valueOf = ({ value, error }) => error ?? value;
   return { ...typed, amount: valueOf(paid), rate_to_qar: valueOf(paidAt) };
 });
+
+/** For a form's `amount` or `rate_to_qar` that could be read two ways, the readings to offer. Otherwise none. */
+export function readingsOf(typed, field) {
+  const { choices = [] } = readTypedExpense(typed)[field];
+  if (field !== 'amount') return choices;
+  return choices
+    .filter((choice) => fitsCurrency(choice, typed.currency))
+    .map((choice) => withCurrencyDecimals(choice, typed.currency));
+}

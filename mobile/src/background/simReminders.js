@@ -1,1 +1,51 @@
-export function keepSimReminders() {}
+import { qatarDate } from '@visitor-companion/rules/common/dates.js';
+import { packsInUse } from '@visitor-companion/rules/sim/purchases.js';
+import { i18n, t } from '../i18n';
+import { formatDay } from '../i18n/format';
+import { simName } from '../i18n/simOffers';
+import { accountKey, currentRecords } from '../services/account';
+import { guideKey, openGuide } from '../services/guide';
+import { setReminders } from '../services/notifications';
+import { queryClient } from '../services/queryClient';
+import { store } from '../store';
+
+const heldItems = (key) => queryClient.getQueryData(key)?.items;
+
+const remindersFor = (purchases, offers) =>
+  packsInUse(purchases, offers, qatarDate(new Date()))
+    .filter(({ remindAt }) => remindAt)
+    .map(({ expenseId, remindAt, lastDay, offers: [offer] }) => ({
+      id: expenseId,
+      at: remindAt,
+      title: t('connect.reminder.title'),
+      body: t('connect.reminder.body', { sim: simName(offer), day: formatDay(lastDay) }),
+      data: { screen: 'Connect' },
+    }));
+
+/** Keeps the phone's reminders in step with the expenses, so they go when an expense does, and at sign-out. */
+export function keepSimReminders() {
+  let seen = [];
+  let scheduled;
+
+  function follow() {
+    const offers = heldItems(guideKey('sim-offers'));
+    const inputs = [offers, heldItems(accountKey('expenses')), store.getState().queue, i18n.language];
+    if (inputs.every((input, index) => input === seen[index])) return;
+    seen = inputs;
+
+    const purchases = currentRecords('expenses').filter((expense) => expense.sim_offer_id);
+    if (purchases.length && !offers) return void openGuide('sim-offers');
+    const reminders = remindersFor(purchases, offers ?? []);
+    if (JSON.stringify(reminders) === scheduled) return;
+    scheduled = JSON.stringify(reminders);
+    setReminders('sim', reminders);
+  }
+
+  const stops = [store.subscribe(follow), queryClient.getQueryCache().subscribe(follow)];
+  i18n.on('languageChanged', follow);
+  follow();
+  return () => {
+    stops.forEach((stop) => stop());
+    i18n.off('languageChanged', follow);
+  };
+}

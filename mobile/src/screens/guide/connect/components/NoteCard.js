@@ -1,0 +1,34 @@
+import { View } from 'react-native';
+import { Button } from '../../../../components/Button';
+import { Card } from '../../../../components/Card';
+import { Icon } from '../../../../components/Icon';
+import { SectionHeading, Text } from '../../../../components/Text';
+import { useNote } from '../../../../hooks/useGuide';
+import { useText } from '../../../../hooks/useText';
+import { localised } from '../../../../i18n/format';
+import { openWebsite } from '../../../../services/links';
+import { layout } from '../../../../styles/layout';
+import { colours } from '../../../../styles/theme';
+
+/** A note that editors keep, if there is one under `noteKey`. */
+export function NoteCard({ noteKey, icon, title }) {
+  const t = useText();
+  const note = useNote(noteKey);
+  if (!note) return null;
+  const link = note.url && (
+    <Button small kind="secondary" icon="open-in-new" onPress={() => openWebsite(note.url)}>
+      {t('connect.readMore')}
+    </Button>
+  );
+  return (
+    <Card actions={link || undefined}>
+      <View style={layout.row}>
+        <Icon name={icon} colour={colours.primary} />
+        <SectionHeading style={layout.fill}>{title}</SectionHeading>
+      </View>
+      <Text variant="small" soft>
+        {localised(note, 'text')}
+      </Text>
+    </Card>
+  );
+}

@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import { packsInUse } from '@visitor-companion/rules/sim/purchases.js';
+import { useMemo } from 'react';
+import { View } from 'react-native';
+import { Card } from '../../../../components/Card';
+import { MeterBar } from '../../../../components/MeterBar';
+import { NotificationPrompt } from '../../../../components/NotificationPrompt';
+import { Text } from '../../../../components/Text';
+import { useGuide } from '../../../../hooks/useGuide';
+import { useRecords } from '../../../../hooks/useRecords';
+import { useText } from '../../../../hooks/useText';
+import { formatDay } from '../../../../i18n/format';
+import { offerName, simName } from '../../../../i18n/simOffers';
+import { styles } from '../index.styles';
+
+const LAST_DAYS = 2;
+
+function Run({ run: { expenseId, offers, firstDay, lastDay, days, daysLeft, remindAt }, today }) {
+  const t = useText();
+  const navigation = useNavigation();
+  const tone = remindAt && daysLeft <= LAST_DAYS ? 'warning' : 'success';
+  return (
+    <Card tone={tone} onPress={() => navigation.navigate('ExpenseForm', { id: expenseId })}>
+      <View style={styles.priced}>
+        <View style={styles.pricedWords}>
+          <Text variant="caption" soft>
+            {t('connect.bought.yours', { sim: simName(offers[0]) })}
+          </Text>
+          <Text variant="strong">{offers.map(offerName).join(' + ')}</Text>
+        </View>
+        <Text variant="heading" tone={tone}>
+          {t('connect.bought.daysLeft', { count: daysLeft })}
+        </Text>
+      </View>
+      <MeterBar share={daysLeft / days} tone={tone} />
+      <Text variant="small" soft>
+        {firstDay > today
+          ? t('connect.bought.starts', { first: formatDay(firstDay), last: formatDay(lastDay) })
+          : t('connect.bought.ends', { last: formatDay(lastDay) })}
+      </Text>
+    </Card>
+  );
+}
+
+/** The days left on what the visitor bought, or with `offerId` on that offer. */
+export function PacksInUse({ offerId, today }) {
+  const t = useText();
+  const expenses = useRecords('expenses').items;
+  const offers = useGuide('sim-offers').items;
+  const all = useMemo(() => packsInUse(expenses, offers, today), [expenses, offers, today]);
+  const runs = all.filter((run) => !offerId || run.offers.some(({ id }) => id === offerId));
+  if (!runs.length) return null;
+  return (
+    <>
+      {runs.map((run) => (
+        <Run key={run.expenseId} run={run} today={today} />
+      ))}
+      <NotificationPrompt topic="sim">{t('connect.reminder.offer')}</NotificationPrompt>
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import { cheapestSimPlans } from '@visitor-companion/rules/sim/advice.js';
+import { isOnSale } from '@visitor-companion/rules/sim/offers.js';
+import { Card } from '../../../components/Card';
+import { Notice } from '../../../components/Notice';
+import { IconRow, LinkRow } from '../../../components/Rows';
+import { Screen } from '../../../components/Screen';
+import { useGuide } from '../../../hooks/useGuide';
+import { useText } from '../../../hooks/useText';
+import { refreshAll } from '../../../services/refresh';
+import { NeedCard } from './components/NeedCard';
+import { NoteCard } from './components/NoteCard';
+import { PacksInUse } from './components/PacksInUse';
+import { PlanCard } from './components/PlanCard';
+import { useNeedAnswers } from './hooks/useNeed';
+
+export default function Connect({ navigation }) {
+  const t = useText();
+  const { items, loading } = useGuide('sim-offers');
+  const answers = useNeedAnswers();
+  const { need, stay } = answers;
+  const plans = cheapestSimPlans(items, need);
+  const count = items.filter(isOnSale).length;
+
+  return (
+    <Screen loading={loading} onRefresh={refreshAll}>
+      <PacksInUse today={stay.today} />
+      <NeedCard {...answers} />
+      {plans.map((plan) => (
+        <PlanCard key={plan.operator + plan.kind} plan={plan} cheapest={plans[0]} need={need} today={stay.today} />
+      ))}
+      {!plans.length && (
+        <Notice tone="warning" title={t('connect.advice.nothingFits')}>
+          {t(count ? 'connect.advice.askForLess' : 'connect.offers.noneHint')}
+        </Notice>
+      )}
+      <IconRow icon="information-outline">{t('connect.sellsNothing')}</IconRow>
+      <Card>
+        <LinkRow
+          icon="sim"
+          title={t('connect.offers.all')}
+          hint={t('connect.offers.allHint', { total: count })}
+          onPress={() => navigation.navigate('SimOffers', { days: need.days, gb: need.gb, arrived: need.arrived })}
+        />
+        <LinkRow
+          icon="image-outline"
+          title={t('connect.moment.title')}
+          hint={t('connect.moment.hint')}
+          onPress={() => navigation.navigate('ShareMoment')}
+        />
+      </Card>
+      <NoteCard noteKey="coverage_5g" icon="signal" title={t('connect.coverage')} />
+      <NoteCard noteKey="video_calls" icon="video-outline" title={t('connect.videoCalls')} />
+    </Screen>
+  );
+}

@@ -1,0 +1,37 @@
+import { CURRENCIES, QAR } from '@visitor-companion/rules/spending/currencies.js';
+import { currenciesUsed, lastRate } from '@visitor-companion/rules/spending/log.js';
+import { useMemo } from 'react';
+import { useWatch } from 'react-hook-form';
+import { SelectField } from '../../../../components/form/SelectField';
+import { useText } from '../../../../hooks/useText';
+import { countryName } from '../../../../i18n/countries';
+
+/** The visitor's own currencies come first. ISO's names are English, so the country's name helps in Arabic. */
+function currencyOptions(expenses) {
+  const first = [QAR, ...currenciesUsed(expenses)];
+  const rank = ({ code }) => (first.includes(code) ? first.indexOf(code) : first.length);
+  return [...CURRENCIES]
+    .sort((a, b) => rank(a) - rank(b) || (a.code < b.code ? -1 : 1))
+    .map(({ code, currency, countries }) => {
+      // A code starts with its country's, unless it is shared or no money at all.
+      const country = code.slice(0, 2);
+      const hint = code.startsWith('X') || countryName(country) === country ? '' : countryName(country);
+      return { value: code, label: `${code} · ${currency}`, hint, keywords: `${hint} ${countries.join(' ')}` };
+    });
+}
+
+/** Choosing another currency brings the rate last entered for it. */
+export function CurrencyField({ form, expenses }) {
+  const t = useText();
+  const current = useWatch({ control: form.control, name: 'currency' });
+  const options = useMemo(() => currencyOptions(expenses), [expenses]);
+
+  function choose(currency) {
+    if (currency === current) return;
+    form.setValue('currency', currency, { shouldDirty: true });
+    form.setValue('rate_to_qar', lastRate(expenses, currency), { shouldDirty: true });
+    if (form.formState.isSubmitted) form.trigger();
+  }
+
+  return <SelectField form={form} name="currency" label={t('spending.currency')} options={options} onChange={choose} />;
+}

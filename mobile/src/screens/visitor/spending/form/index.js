@@ -1,0 +1,114 @@
+import { check } from '@visitor-companion/rules/common/check.js';
+import { QAR } from '@visitor-companion/rules/spending/currencies.js';
+import { EXPENSE_CATEGORIES, typedExpenseSchema } from '@visitor-companion/rules/spending/schemas.js';
+import { expenseInQar } from '@visitor-companion/rules/spending/totals.js';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { Button } from '../../../../components/Button';
+import { ChoiceField } from '../../../../components/form/ChoiceField';
+import { DateField } from '../../../../components/form/DateField';
+import { TextField } from '../../../../components/form/TextField';
+import { FailureNotice } from '../../../../components/Notice';
+import { Screen } from '../../../../components/Screen';
+import { EmptyState } from '../../../../components/StateViews';
+import { Text } from '../../../../components/Text';
+import { useGuide } from '../../../../hooks/useGuide';
+import { useRecords } from '../../../../hooks/useRecords';
+import { useText } from '../../../../hooks/useText';
+import { errorText } from '../../../../i18n';
+import { formatQar } from '../../../../i18n/format';
+import { CurrencyField } from '../components/CurrencyField';
+import { NumberField } from '../components/NumberField';
+import { useExpenseForm } from '../hooks/useExpenseForm';
+import { CATEGORY_ICONS } from '../index.styles';
+
+function Fields(start) {
+  const t = useText();
+  const { expense, expenses, offer } = start;
+  const { form, save, remove, done } = useExpenseForm(start);
+  const typed = useWatch({ control: form.control });
+  const { value } = check(typedExpenseSchema, typed);
+  const categories = EXPENSE_CATEGORIES.map((category) => ({
+    value: category,
+    label: t(`spending.categories.${category}`),
+    icon: CATEGORY_ICONS[category],
+  }));
+
+  const footer = (
+    <>
+      <FailureNotice error={form.failure ?? expense?.refused} />
+      {value && typed.currency !== QAR && (
+        <Text variant="strong" tone="info" centred>
+          {t('spending.inQar', { price: formatQar(expenseInQar(value)) })}
+        </Text>
+      )}
+      <Button disabled={done} onPress={save}>
+        {t('common.save')}
+      </Button>
+    </>
+  );
+
+  return (
+    <Screen footer={footer} accountBanner={!expense?.refused}>
+      <NumberField form={form} name="amount" label={t('spending.amount')} autoFocus={!expense && !offer} />
+      <CurrencyField form={form} expenses={expenses} />
+      {(typed.currency !== QAR || typed.rate_to_qar !== '1') && (
+        <NumberField
+          form={form}
+          name="rate_to_qar"
+          label={t('spending.rate')}
+          hint={t('spending.rateHint', { currency: typed.currency })}
+        />
+      )}
+      <ChoiceField form={form} name="category" label={t('spending.category')} options={categories} />
+      <DateField
+        form={form}
+        name="spent_on"
+        label={t('spending.date')}
+        hint={typed.sim_offer_id && t('spending.packStart')}
+      />
+      <TextField form={form} name="note" label={t('spending.note')} />
+      {expense && (
+        <Button kind="danger" icon="trash-can-outline" onPress={remove}>
+          {t('common.delete')}
+        </Button>
+      )}
+    </Screen>
+  );
+}
+
+/** `id` edits an expense; `simOfferId` records the purchase of that offer, on `day` or else today. */
+export default function ExpenseForm({ navigation, route }) {
+  const t = useText();
+  const { id, simOfferId, day } = route.params ?? {};
+  const expenses = useRecords('expenses');
+  const offers = useGuide('sim-offers');
+  const expense = expenses.items.find((other) => other.id === id);
+  // If another device deletes the expense meanwhile, the form stays, and Save adds it again.
+  const [wasFound, setWasFound] = useState(false);
+  if (expense && !wasFound) setWasFound(true);
+
+  if (simOfferId && offers.loading) return <Screen loading />;
+  if (id && !expense && !wasFound)
+    return (
+      <Screen loading={expenses.loading}>
+        <EmptyState
+          icon="wallet-outline"
+          title={errorText('not_found')}
+          action={{ label: t('spending.title'), onPress: () => navigation.popTo('Spending') }}
+        />
+      </Screen>
+    );
+
+  const offer = offers.items.find((other) => other.id === simOfferId);
+  return (
+    <Fields
+      key={id ?? simOfferId}
+      expense={expense}
+      offer={offer}
+      day={day}
+      expenses={expenses.items}
+      offers={offers.items}
+    />
+  );
+}

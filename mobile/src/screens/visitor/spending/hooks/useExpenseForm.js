@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import { isDate, qatarDate } from '@visitor-companion/rules/common/dates.js';
+import { priceToPay } from '@visitor-companion/rules/sim/purchases.js';
+import { QAR, withCurrencyDecimals } from '@visitor-companion/rules/spending/currencies.js';
+import { currenciesUsed, lastRate } from '@visitor-companion/rules/spending/log.js';
+import { typedExpenseSchema } from '@visitor-companion/rules/spending/schemas.js';
+import { useEffect, useState } from 'react';
+import { useLeaveGuard } from '../../../../hooks/useLeaveGuard';
+import { useSchemaForm } from '../../../../hooks/useSchemaForm';
+import { t } from '../../../../i18n';
+import { fullOfferName } from '../../../../i18n/simOffers';
+import { saveChanges } from '../../../../services/account';
+import { changedFields, creation, deletion, update } from '../../../../services/account/changes';
+import { confirm } from '../../../../services/feedback';
+
+function firstValues({ expense, offer, day, expenses, offers }) {
+  if (expense) {
+    const { amount, currency, rate_to_qar, category, spent_on, note, sim_offer_id } = expense;
+    const shown = withCurrencyDecimals(amount, currency);
+    return { amount: shown, currency, rate_to_qar, category, spent_on, note: note ?? '', sim_offer_id };
+  }
+  const currency = offer ? QAR : (currenciesUsed(expenses)[0] ?? QAR);
+  const spent_on = isDate(day) ? day : qatarDate(new Date());
+  const blank = { currency, rate_to_qar: lastRate(expenses, currency), spent_on };
+  if (!offer) return { ...blank, amount: '', category: 'food', note: '' };
+  const amount = priceToPay(offer, expenses, offers);
+  return { ...blank, amount, category: 'other', note: fullOfferName(offer), sim_offer_id: offer.id };
+}
+
+function changeFor(expense, opened, values) {
+  if (!expense) return creation('expenses', values);
+  // A refused record is sent whole, which replaces the change that was turned down.
+  if (expense.refused) return update('expenses', expense.id, values);
+  const changed = changedFields({ ...opened, note: opened.note || null }, values);
+  // An amount and its rate mean something only with their currency, which another device may have changed.
+  const { amount, currency, rate_to_qar } = values;
+  if (changed.currency || (currency !== expense.currency && (changed.amount || changed.rate_to_qar)))
+    Object.assign(changed, { amount, currency, rate_to_qar });
+  return Object.keys(changed).length ? update('expenses', expense.id, changed) : null;
+}
+
+/** The form for `expense`, for the purchase of `offer`, or else for a new expense. It closes once saved or deleted. */
+export function useExpenseForm(start) {
+  const { expense } = start;
+  const navigation = useNavigation();
+  const [opened] = useState(() => firstValues(start));
+  const [errors] = useState(() =>
+    Object.fromEntries(Object.entries(expense?.refused?.fields ?? {}).map(([field, message]) => [field, { message }])),
+  );
+  const [done, setDone] = useState(false);
+  const form = useSchemaForm(typedExpenseSchema, { defaultValues: opened, errors });
+  useLeaveGuard({ formState: { isDirty: form.formState.isDirty && !done } });
+  useEffect(() => {
+    if (done) navigation.goBack();
+  }, [done, navigation]);
+
+  const save = form.submit(async (values) => {
+    const change = changeFor(expense, opened, values);
+    if (change) await saveChanges(change);
+    setDone(true);
+  });
+
+  async function remove() {
+    if (!(await confirm({ title: t('spending.deleteTitle'), action: t('common.delete'), danger: true }))) return;
+    await saveChanges(deletion('expenses', expense.id));
+    setDone(true);
+  }
+
+  return { form, save, remove, done };
+}

@@ -1,0 +1,36 @@
+import { newestFirst } from '@visitor-companion/rules/spending/log.js';
+import { useMemo } from 'react';
+import { FloatingButton } from '../../../components/FloatingButton';
+import { Screen } from '../../../components/Screen';
+import { EmptyState } from '../../../components/StateViews';
+import { useRecords } from '../../../hooks/useRecords';
+import { useText } from '../../../hooks/useText';
+import { syncAccount } from '../../../services/account';
+import { ExpenseRow } from './components/ExpenseRow';
+import { TotalsCard } from './components/TotalsCard';
+
+export default function Spending({ navigation }) {
+  const t = useText();
+  const { items, loading } = useRecords('expenses');
+  const list = {
+    data: useMemo(() => newestFirst(items), [items]),
+    renderItem: ({ item }) => (
+      <ExpenseRow expense={item} onPress={() => navigation.navigate('ExpenseForm', { id: item.id })} />
+    ),
+    ListEmptyComponent: (
+      <EmptyState icon="wallet-outline" title={t('spending.none')}>
+        {t('spending.noneHint')}
+      </EmptyState>
+    ),
+  };
+  const add = (
+    <FloatingButton icon="plus" onPress={() => navigation.navigate('ExpenseForm')}>
+      {t('spending.add')}
+    </FloatingButton>
+  );
+  return (
+    <Screen loading={loading} list={list} floating={add} onRefresh={() => syncAccount(['expenses'])}>
+      <TotalsCard expenses={items} />
+    </Screen>
+  );
+}
