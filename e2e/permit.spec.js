@@ -179,26 +179,39 @@ test('the wizard can be finished by keyboard alone', async ({ page, backend }) =
     }
     throw new Error(`Tab does not reach ${control}`);
   }
-  async function enter(control, ...texts) {
+  async function enter(control, text = '\n') {
     await tabTo(control);
-    if (!texts.length) await keyboard.press('Enter');
-    for (const text of texts) await keyboard.type(text);
+    await keyboard.type(text);
+  }
+  /** Enter in one field leads to the next. */
+  async function goOnTo(label, text) {
+    await keyboard.press('Enter');
+    await expect(field(page, label)).toBeFocused();
+    await keyboard.type(text);
   }
   // A date input takes its parts in the browser's own order. The 11th of November reads the same in either.
   const year = Number(inDays(0).slice(0, 4)) + 1;
 
   await openApp(page, '/permit/apply', { as: visitor });
-  await enter(field(page, 'Given names'), 'Ana\n', 'D’Souza');
+  await enter(field(page, 'Given names'), 'Ana');
+  await goOnTo('Surname', 'D’Souza');
   await enter(button(page, 'Use DSouza'));
-  await enter(field(page, 'Date of birth: Day'), '2\n', '8\n', '1990');
+  await enter(field(page, 'Date of birth: Day'), '2');
+  await goOnTo('Date of birth: Month', '8');
+  await goOnTo('Date of birth: Year', '1990');
   await enter(button(page, 'Nationality: Choose'));
   await enter(page.getByRole('dialog').getByLabel('Search'), 'portu\n');
   await enter(button(page, 'Continue'));
-  await enter(field(page, 'Passport number'), ' ab 012345 \n', '1\n', '1\n', `${year + 5}\n`);
+  await enter(field(page, 'Passport number'), ' ab 012345 ');
+  await goOnTo('Passport expiry date: Day', '1');
+  await goOnTo('Passport expiry date: Month', '1');
+  await goOnTo('Passport expiry date: Year', `${year + 5}\n`);
   await enter(field(page, 'Arrival date'), `1111${year}`);
   await enter(field(page, 'Departure date'), `1212${year}`);
   await enter(field(page, 'Address in Qatar'), 'La Cigale Hotel');
   await enter(button(page, 'Continue'));
+  await expect(button(page, 'Change: Surname')).toBeVisible();
+  await expect(button(page, 'Submit')).not.toBeInViewport();
   await enter(button(page, 'Submit'));
   await expect(shown(page, 'Submitted')).toBeVisible();
   expect(await applicationsOf(visitor)).toMatchObject([

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { startActivityAsync } from 'expo-intent-launcher';
+import { centre } from 'expo-notifications';
 import { Platform } from 'react-native';
 import { apiClient } from '../../testing/apiClient.js';
 import { anApplication, aPdf, passportLines, PERMIT_NUMBER, REJECTION, replacePdf } from '../../testing/permits.js';
@@ -172,6 +173,8 @@ describe('afterwards', () => {
     await open('Permit');
     await see('You arrive in 30 days');
     await see('Sent just now');
+    await press(/^Turn on/);
+    expect(centre.permission).toBe('granted');
     await press('Report a mistake');
     await press('Write an email');
     expect(device.opened).toEqual([expect.stringMatching(`^mailto:help@example.test\\?subject=.*${reference}`)]);

@@ -15,7 +15,7 @@ export const styles = StyleSheet.create({
   fields: { gap: space.lg },
   dateParts: { flexDirection: 'row', gap: space.sm },
   year: { flex: 1.5 },
-  fault: { minHeight: size.touch, width: '100%', justifyContent: 'center' },
+  fault: { minHeight: size.touch, justifyContent: 'center' },
   link: { textDecorationLine: 'underline' },
   unringed: { outlineWidth: 0, outlineStyle: 'solid' },
 });

@@ -6,6 +6,7 @@ import { Text } from '../../../../components/Text';
 import { useText } from '../../../../hooks/useText';
 import { errorText } from '../../../../i18n';
 import { formatDate } from '../../../../i18n/format';
+import { layout } from '../../../../styles/layout';
 import { useAttention } from '../hooks/useAttention';
 import { styles } from '../index.styles';
 
@@ -28,7 +29,7 @@ export function Faults({ faults, answers, attempt, onPick }) {
   ));
   return (
     <View ref={summary} tabIndex={-1} style={styles.unringed}>
-      <Notice tone="danger" title={errorText('invalid')} actions={links} />
+      <Notice tone="danger" title={errorText('invalid')} actions={<View style={layout.fill}>{links}</View>} />
     </View>
   );
 }

@@ -24,7 +24,7 @@ export function Frame({ wizard: { step, focus, back, reminder }, action, failure
       </Text>
     </View>
   );
-  const footer = (
+  const buttons = (
     <>
       {failure}
       <View style={layout.row}>
@@ -39,10 +39,13 @@ export function Frame({ wizard: { step, focus, back, reminder }, action, failure
       </View>
     </>
   );
+  // Submit comes after the answers. In the footer, a double tap on Continue would send them unread.
+  const last = number === STEPS.length;
   return (
-    <Screen top={top} footer={footer} scrollRef={scrollRef}>
+    <Screen top={top} footer={!last && buttons} scrollRef={scrollRef}>
       {reminder}
       {children}
+      {last && buttons}
     </Screen>
   );
 }

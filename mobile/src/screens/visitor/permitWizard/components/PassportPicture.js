@@ -1,31 +1,53 @@
-import { View } from 'react-native';
-import Svg, { Circle, Line, Path, Rect } from 'react-native-svg';
-import { colours, size, tones } from '../../../../styles/theme';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../../../components/Icon';
+import { layout } from '../../../../styles/layout';
+import { colours, radius, size, space, tones } from '../../../../styles/theme';
 
-const PRINT = [
-  [18, 120],
-  [30, 145],
-  [42, 105],
-  [54, 130],
-];
+const PRINT_WIDTHS = ['70%', '100%', '50%'];
+const LETTERS = Array.from({ length: 22 }, (_, index) => index);
+
+const MachineLine = () => (
+  <View style={styles.line}>
+    {LETTERS.map((index) => (
+      <View key={index} style={styles.letter} />
+    ))}
+  </View>
+);
 
 /** A photo page with its two machine-readable lines picked out. */
 export function PassportPicture() {
   return (
-    <View aria-hidden>
-      <Svg width="100%" height={size.button * 2} viewBox="0 0 160 104">
-        <Rect x={1} y={1} width={158} height={102} rx={8} fill={colours.page} stroke={colours.outline} />
-        <Rect x={12} y={12} width={38} height={48} rx={4} fill={colours.muted} />
-        <Circle cx={31} cy={31} r={9} fill={colours.outline} />
-        <Path d="M15 60a16 16 0 0 1 32 0z" fill={colours.outline} />
-        {PRINT.map(([y, end]) => (
-          <Line key={y} x1={62} x2={end} y1={y} y2={y} stroke={colours.line} strokeWidth={4} strokeLinecap="round" />
-        ))}
-        <Rect x={7} y={69} width={146} height={28} rx={4} fill={tones.info.tint} stroke={colours.primary} />
-        {[78, 88].map((y) => (
-          <Line key={y} x1={13} x2={147} y1={y} y2={y} stroke={colours.primary} strokeWidth={4} strokeDasharray="3 2" />
-        ))}
-      </Svg>
+    <View aria-hidden style={styles.page}>
+      <View style={layout.row}>
+        <Icon name="account-box" size={size.button} colour={colours.outline} />
+        <View style={styles.prints}>
+          {PRINT_WIDTHS.map((width) => (
+            <View key={width} style={[styles.print, { width }]} />
+          ))}
+        </View>
+      </View>
+      <View style={styles.lines}>
+        <MachineLine />
+        <MachineLine />
+      </View>
     </View>
   );
 }
+
+const framed = { gap: space.xs, borderWidth: 1, borderRadius: radius.control };
+
+const styles = StyleSheet.create({
+  page: {
+    ...framed,
+    alignSelf: 'center',
+    width: size.button * 3.5,
+    padding: space.sm,
+    borderColor: colours.outline,
+    backgroundColor: colours.page,
+  },
+  prints: { flex: 1, gap: space.sm },
+  print: { height: space.xs, borderRadius: radius.round, backgroundColor: colours.line },
+  lines: { ...framed, padding: space.sm, borderColor: colours.primary, backgroundColor: tones.info.tint },
+  line: { flexDirection: 'row', justifyContent: 'space-between' },
+  letter: { width: space.xs, height: space.xs, backgroundColor: colours.primary },
+});

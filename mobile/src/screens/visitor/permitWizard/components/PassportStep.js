@@ -4,7 +4,7 @@ import { useText } from '../../../../hooks/useText';
 import { useStepForm } from '../hooks/useStepForm';
 import { faultValues } from './Faults';
 import { FillFromPassport } from './FillFromPassport';
-import { StepPage, useFieldProps } from './StepPage';
+import { LEADS_ON, StepPage, useFieldProps } from './StepPage';
 import { TypedDateField } from './TypedDateField';
 
 export function PassportStep({ wizard }) {
@@ -22,7 +22,7 @@ export function PassportStep({ wizard }) {
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
-        enterKeyHint="next"
+        {...LEADS_ON}
         onSubmitEditing={() => form.setFocus('passport_expiry')}
       />
       <TypedDateField

@@ -9,7 +9,7 @@ import { useText } from '../../../../hooks/useText';
 import { countryOptions } from '../../../../i18n/countries';
 import { useStepForm } from '../hooks/useStepForm';
 import { FillFromPassport } from './FillFromPassport';
-import { StepPage, useFieldProps } from './StepPage';
+import { LEADS_ON, StepPage, useFieldProps } from './StepPage';
 import { TypedDateField } from './TypedDateField';
 
 function NameField({ wizard, then, ...props }) {
@@ -20,7 +20,7 @@ function NameField({ wizard, then, ...props }) {
       <TextField
         autoCapitalize="words"
         autoCorrect={false}
-        enterKeyHint="next"
+        {...LEADS_ON}
         onSubmitEditing={() => props.form.setFocus(then)}
         {...props}
       />

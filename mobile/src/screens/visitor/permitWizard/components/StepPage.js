@@ -40,3 +40,6 @@ export function useFieldProps(form) {
   const t = useText();
   return (name) => ({ form, name, label: t(`permit.fields.${name}`) });
 }
+
+/** For an input whose Enter key moves to the next one, with the keyboard staying up. */
+export const LEADS_ON = { enterKeyHint: 'next', blurOnSubmit: false };

@@ -6,6 +6,7 @@ import { Text } from '../../../../components/Text';
 import { useText } from '../../../../hooks/useText';
 import { layout } from '../../../../styles/layout';
 import { styles } from '../index.styles';
+import { LEADS_ON } from './StepPage';
 
 const BIRTHDAY_HINT = Platform.OS === 'web' ? 'bday' : 'birthdate';
 
@@ -49,7 +50,7 @@ function TypedDateInput({ ref, label, error, value, onChange, exampleYear, birth
             {...box('day')}
             ref={dayBox}
             maxLength={2}
-            enterKeyHint="next"
+            {...LEADS_ON}
             onSubmitEditing={() => monthBox.current.focus()}
           />
         </View>
@@ -59,7 +60,7 @@ function TypedDateInput({ ref, label, error, value, onChange, exampleYear, birth
             {...box('month')}
             ref={monthBox}
             maxLength={3}
-            enterKeyHint="next"
+            {...LEADS_ON}
             onSubmitEditing={() => yearBox.current.focus()}
           />
         </View>
