@@ -7,7 +7,7 @@ export default {
       sim: ['{{operator}} SIM', 'شريحة {{operator}}'],
       esim: ['{{operator}} eSIM', 'شريحة {{operator}} الإلكترونية'],
     },
-    gb: ['{{gb}} GB', '{{gb}} غيغابايت'],
+    gb: ['{{gb}}\u00a0GB', '{{gb}}\u00a0غيغابايت'],
     unlimited: ['Unlimited', 'بلا حدود'],
     perGb: ['{{price}} a GB', '{{price}} للغيغابايت'],
     perDay: ['{{price}} a day', '{{price}} لليوم'],
@@ -121,7 +121,7 @@ export default {
       days: ['Validity · the line is your {{need}}', 'الصلاحية · الخط عند حاجتك: {{need}}'],
       price: ['Price with the SIM', 'السعر مع الشريحة'],
       priceAgainst: [
-        'Price with the SIM · the line is the best for your trip, {{best}}',
+        'Price with SIM · the line is your best plan, {{best}}',
         'السعر مع الشريحة · الخط عند الأفضل لرحلتك: {{best}}',
       ],
       perGb: ['For each GB', 'لكل غيغابايت'],
