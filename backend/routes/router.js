@@ -8,6 +8,7 @@
  *   status     of a success, where it is not 200; a handler that returns nothing answers 204
  *   produces   the media type, where it is not JSON
  *   repeatable true where the handler itself makes a repeat harmless; others run once for an Idempotency-Key
+ *   answerAgain  a handler for a key seen before, where the first answer holds another person's data and so is not kept
  *   handle     ({user, params, query, body, file, ip, key}, response) => the JSON answer
  */
 import fs from 'node:fs/promises';
@@ -39,7 +40,8 @@ async function answer(route, request, response) {
   }
   response.set('Cache-Control', 'no-store');
   const handle = () => route.handle(input, response);
-  const result = await (key && !route.repeatable ? applyOnce(request.user.id, key, handle) : handle());
+  const again = route.answerAgain && (() => route.answerAgain(input));
+  const result = await (key && !route.repeatable ? applyOnce(request.user.id, key, handle, again) : handle());
   if (response.headersSent) return;
   if (result === undefined) response.status(204).end();
   else response.status(route.status ?? 200).json(result);

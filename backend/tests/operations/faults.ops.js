@@ -40,7 +40,7 @@ async function startLoad(server, current) {
 
   const visitors = await Promise.all(Array.from({ length: VISITORS }, () => server.signIn()));
   const finished = Promise.all(visitors.map((visitor) => keepVisiting(client.as(visitor))));
-  finished.catch(() => {});
+  finished.catch(() => (load.running = false));
 
   load.makeProgress = (writes) => {
     const goal = load.acknowledged + writes;
