@@ -5,4 +5,7 @@ const aDevice = () => ({ body: { token: 'ExponentPushToken[access]', language: '
 export default {
   'POST /push-token': [anyone(204), aDevice],
   'POST /me/push-token': [signedIn(204), aDevice],
+  'GET /me/export': [signedIn()],
+  'POST /me/deletion': [signedIn()],
+  'DELETE /me/deletion': [signedIn()],
 };

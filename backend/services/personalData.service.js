@@ -1,0 +1,34 @@
+import { OWN_SECTIONS } from '../../rules/sync/sections.js';
+import { inScope, query } from '../database/connection.js';
+import { loadPdf, withEvents } from '../models/permit.model.js';
+import { presentUser } from '../models/user.model.js';
+import { SECTIONS } from './sync/sections.js';
+
+async function withHistoryAndPdfs(applications) {
+  const whole = await withEvents(applications);
+  for (const application of whole) application.pdf_base64 = (await loadPdf(application.id))?.toString('base64') ?? null;
+  return whole;
+}
+
+/** Editors' decisions say nothing of the applicant here, since that is somebody else's data. */
+const OTHER_LISTS = {
+  sessions: 'SELECT expires_at FROM sessions WHERE user_id = $1',
+  devices: `SELECT token, language, registered_at FROM push_tokens JOIN sessions ON sessions.id = session_id WHERE user_id = $1`,
+  queued_mail: 'SELECT subject, text, queued_at FROM queued_mail WHERE user_id = $1 ORDER BY id',
+  notifications: 'SELECT wording FROM push_messages WHERE user_id = $1 ORDER BY id',
+  decisions_as_editor: 'SELECT from_state, to_state, at FROM permit_events WHERE editor_id = $1 ORDER BY at',
+};
+
+/** All that is held about a person, as of one moment. Nothing in it lets anyone sign in. */
+export const exportPersonalData = (user) =>
+  inScope(user.id, async () => {
+    const data = { exported_at: new Date(), user: presentUser(user) };
+    for (const section of OWN_SECTIONS)
+      data[section.replace('-', '_')] = await SECTIONS[section].model.findAll({
+        where: { user_id: user.id },
+        raw: true,
+      });
+    data.permits = await withHistoryAndPdfs(data.permits);
+    for (const [name, sql] of Object.entries(OTHER_LISTS)) data[name] = await query(sql, [user.id]);
+    return data;
+  });

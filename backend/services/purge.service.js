@@ -1,0 +1,79 @@
+import { GRACE_DAYS } from '../../rules/account/deletion.js';
+import { keyedHash } from '../config/secret.js';
+import { inTransaction, lockScope, query } from '../database/connection.js';
+import { removeLocalMail } from './messages/localMail.js';
+import { purgedHash } from './session.service.js';
+
+const USERS_AT_A_TIME = 100;
+
+/** An editor's retried write gets its stored answer again, which is an application with its editors' addresses. */
+const forgetEditorsAnswers = (ids) =>
+  query(
+    `UPDATE idempotency_keys SET answer = NULL FROM permit_applications application
+     WHERE answer ->> 'id' = application.id::text AND idempotency_keys.user_id <> application.user_id
+       AND application.id IN (
+         SELECT id FROM permit_applications WHERE user_id = ANY ($1)
+         UNION SELECT application_id FROM permit_events WHERE editor_id = ANY ($1)
+       )`,
+    [ids],
+  );
+
+const removeDevices = (ids) =>
+  query(
+    `WITH removed AS (
+       DELETE FROM push_tokens WHERE session_id IN (SELECT id FROM sessions WHERE user_id = ANY ($1)) RETURNING token
+     ) DELETE FROM push_deliveries WHERE token IN (SELECT token FROM removed)`,
+    [ids],
+  );
+
+async function removeByAddress(emails) {
+  await query('DELETE FROM sign_in_codes WHERE email = ANY ($1)', [emails]);
+  await query('DELETE FROM queued_mail WHERE recipient = ANY ($1)', [emails]);
+  await query("DELETE FROM rate_limits WHERE split_part(key, ':', 2) = ANY ($1)", [
+    emails.map((email) => keyedHash(email)),
+  ]);
+  // Before the commit: were it after, a crash between the two would leave files that nothing comes back for.
+  await removeLocalMail(emails);
+}
+
+/** Removes everything of these people, each `{id, email}`, and keeps only a hash of each id. It joins an open transaction. */
+export const eraseUsers = (users) =>
+  inTransaction(async () => {
+    if (!users.length) return;
+    const ids = users.map(({ id }) => id).sort();
+    for (const id of ids) await lockScope(id);
+    await forgetEditorsAnswers(ids);
+    await removeDevices(ids);
+
+    // Their own records go by cascade. The sync triggers would write each one's id, and theirs, into the books.
+    const [{ paused }] = await query("SELECT coalesce(current_setting('sync.paused', true), '') AS paused");
+    await query("SELECT set_config('sync.paused', 'on', true)");
+    await query('DELETE FROM users WHERE id = ANY ($1)', [ids]);
+    await query("SELECT set_config('sync.paused', $1, true)", [paused]);
+    await query('DELETE FROM sync_deletions WHERE scope = ANY ($1)', [ids]);
+    await query('DELETE FROM sync_ticks WHERE scope = ANY ($1)', [ids]);
+
+    await query('INSERT INTO purged_accounts SELECT unnest($1::text[]) ON CONFLICT DO NOTHING', [ids.map(purgedHash)]);
+    await removeByAddress(users.map(({ email }) => email));
+  });
+
+const DUE = `deletion_requested_at <= now() - interval '${GRACE_DAYS * 24} hours'`;
+
+/** Erases every account whose time for cancelling has passed, and resolves to their number. */
+export async function purgeDueAccounts(signal) {
+  let purged = 0;
+  while (!signal?.aborted) {
+    const ids = (await query(`SELECT id FROM users WHERE ${DUE} ORDER BY id LIMIT ${USERS_AT_A_TIME}`)).map(
+      ({ id }) => id,
+    );
+    if (!ids.length) break;
+    purged += await inTransaction(async () => {
+      // Looked at again under the locks, since a cancellation may have come in its last moment.
+      for (const id of ids) await lockScope(id);
+      const users = await query(`SELECT id, email FROM users WHERE id = ANY ($1) AND ${DUE}`, [ids]);
+      await eraseUsers(users);
+      return users.length;
+    });
+  }
+  return purged;
+}
