@@ -1,11 +1,22 @@
 import { useSelector } from 'react-redux';
 import { Button } from '../../../components/Button';
-import { LanguageButton } from '../../../components/LanguageButton';
+import { Card } from '../../../components/Card';
+import { LinkRow } from '../../../components/Rows';
 import { Screen } from '../../../components/Screen';
+import { SectionHeading } from '../../../components/Text';
 import { useSession } from '../../../hooks/useSession';
 import { useText } from '../../../hooks/useText';
 import { confirm } from '../../../services/feedback';
 import { signOut } from '../../../services/session';
+import { AccountCard, GuestCard } from './components/AccountCard';
+import { DeviceSettings } from './components/DeviceSettings';
+import { OwnData } from './components/OwnData';
+
+export { Credits } from './pages/Credits';
+export { DeleteAccount } from './pages/DeleteAccount';
+export { Details } from './pages/Details';
+export { Password } from './pages/Password';
+export { Privacy } from './pages/Privacy';
 
 export default function Profile({ navigation }) {
   const t = useText();
@@ -24,14 +35,21 @@ export default function Profile({ navigation }) {
 
   return (
     <Screen>
-      <LanguageButton kind="secondary" />
-      {user?.role === 'editor' && <Button onPress={() => navigation.navigate('Editor')}>{t('profile.console')}</Button>}
-      {user ? (
-        <Button kind="danger" onPress={leave}>
-          {t('profile.signOut')}
-        </Button>
-      ) : (
-        <Button onPress={() => navigation.navigate('SignIn')}>{t('auth.signIn')}</Button>
+      {user ? <AccountCard user={user} /> : <GuestCard />}
+      <SectionHeading>{t('profile.thisDevice')}</SectionHeading>
+      <DeviceSettings />
+      <SectionHeading>{t('profile.privacy')}</SectionHeading>
+      <Card>
+        <LinkRow icon="shield-lock-outline" title={t('privacy.title')} onPress={() => navigation.navigate('Privacy')} />
+        <LinkRow icon="book-open-variant" title={t('credits.title')} onPress={() => navigation.navigate('Credits')} />
+      </Card>
+      {user && (
+        <>
+          <OwnData user={user} />
+          <Button kind="secondary" icon="logout" onPress={leave}>
+            {t('profile.signOut')}
+          </Button>
+        </>
       )}
     </Screen>
   );

@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { useText } from '../hooks/useText';
+import { formatInstant, localised } from '../i18n/format';
+import { layout } from '../styles/layout';
+import { Card } from './Card';
+import { StatusChip } from './StatusChip';
+import { Text } from './Text';
+
+/** When an official update came out, and whether it is pinned. */
+export function UpdateByline({ update }) {
+  const t = useText();
+  return (
+    <View style={layout.wrap}>
+      {update.pinned && (
+        <StatusChip tone="warning" icon="pin">
+          {t('updates.pinned')}
+        </StatusChip>
+      )}
+      <Text variant="caption" soft>
+        {formatInstant(update.published_at)}
+      </Text>
+    </View>
+  );
+}
+
+export function UpdateCard({ update }) {
+  const navigation = useNavigation();
+  return (
+    <Card tone={update.pinned ? 'warning' : 'info'} onPress={() => navigation.navigate('Update', { id: update.id })}>
+      <Text variant="strong">{localised(update, 'title')}</Text>
+      <Text variant="small" soft numberOfLines={2}>
+        {localised(update, 'body')}
+      </Text>
+      <UpdateByline update={update} />
+    </Card>
+  );
+}

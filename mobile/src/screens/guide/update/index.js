@@ -1,0 +1,55 @@
+import { isWebAddress } from '@visitor-companion/rules/common/fields.js';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { Screen } from '../../../components/Screen';
+import { EmptyState, ErrorState } from '../../../components/StateViews';
+import { Text } from '../../../components/Text';
+import { UpdateByline } from '../../../components/UpdateCard';
+import { useText } from '../../../hooks/useText';
+import { localised } from '../../../i18n/format';
+import { openWebsite } from '../../../services/links';
+import { useUpdate } from './hooks/useUpdate';
+
+function Source({ source }) {
+  const t = useText();
+  return isWebAddress(source) ? (
+    <Button kind="secondary" small icon="open-in-new" onPress={() => openWebsite(source)}>
+      {t('updates.openSource')}
+    </Button>
+  ) : (
+    <Text variant="small" soft>
+      {t('updates.source', { source })}
+    </Text>
+  );
+}
+
+export default function Update({ navigation, route }) {
+  const t = useText();
+  const { update, loading, error, retry } = useUpdate(route.params?.id);
+
+  if (!update) {
+    const seeAll = { label: t('updates.all'), onPress: () => navigation.popTo('Updates') };
+    return (
+      <Screen loading={loading}>
+        {error ? (
+          <ErrorState error={error} onRetry={retry} />
+        ) : (
+          <EmptyState icon="bullhorn-outline" title={t('updates.gone')} action={seeAll} />
+        )}
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen>
+      <Card>
+        <UpdateByline update={update} />
+        <Text variant="section" level={2} selectable>
+          {localised(update, 'title')}
+        </Text>
+        <Text selectable>{localised(update, 'body')}</Text>
+        {update.source ? <Source source={update.source} /> : null}
+      </Card>
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import { newPasswordSchema } from '@visitor-companion/rules/account/schemas.js';
+import { useState } from 'react';
+import { CheckInput } from '../../../../components/form/ChoiceField';
+import { TextField } from '../../../../components/form/TextField';
+import { Text } from '../../../../components/Text';
+import { useSchemaForm } from '../../../../hooks/useSchemaForm';
+import { useSession } from '../../../../hooks/useSession';
+import { useText } from '../../../../hooks/useText';
+import { api } from '../../../../services/api';
+import { rememberUser } from '../../../../services/session';
+import { FormPage } from '../components/FormPage';
+
+export function Password() {
+  const t = useText();
+  const { user } = useSession();
+  const [shown, setShown] = useState(false);
+  const form = useSchemaForm(newPasswordSchema, { defaultValues: { password: '' } });
+  const save = form.submit(async (values) => {
+    await api.put('/me/password', values);
+    await rememberUser({ ...user, has_password: true });
+  });
+
+  return (
+    <FormPage form={form} onSave={save} done={t('profile.passwordSaved')}>
+      <Text soft>{t('profile.passwordWhy')}</Text>
+      <TextField
+        form={form}
+        name="password"
+        label={t('profile.newPassword')}
+        hint={t('errors.password_too_short')}
+        leftToRight
+        secureTextEntry={!shown}
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoComplete="new-password"
+        onSubmitEditing={save}
+      />
+      <CheckInput label={t('profile.showPassword')} value={shown} onChange={setShown} />
+    </FormPage>
+  );
+}

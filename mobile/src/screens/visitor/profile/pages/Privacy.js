@@ -1,0 +1,32 @@
+import { Button } from '../../../../components/Button';
+import { Card } from '../../../../components/Card';
+import { Screen } from '../../../../components/Screen';
+import { useText } from '../../../../hooks/useText';
+import { Topic } from '../components/Topic';
+
+const ICONS = {
+  account: 'account-outline',
+  permit: 'passport',
+  plans: 'calendar-text-outline',
+  position: 'crosshairs-gps',
+  device: 'cellphone',
+  others: 'shield-lock-outline',
+};
+
+export function Privacy({ navigation }) {
+  const t = useText();
+  return (
+    <Screen>
+      {Object.entries(ICONS).map(([topic, icon]) => (
+        <Card key={topic}>
+          <Topic icon={icon} title={t(`privacy.topics.${topic}.title`)}>
+            {t(`privacy.topics.${topic}.text`)}
+          </Topic>
+        </Card>
+      ))}
+      <Button kind="secondary" onPress={() => navigation.navigate('DeleteAccount')}>
+        {t('privacy.manage')}
+      </Button>
+    </Screen>
+  );
+}
