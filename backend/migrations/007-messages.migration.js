@@ -48,10 +48,11 @@ export const sql = `
   CREATE INDEX ON push_deliveries (due_at) WHERE ticket_id IS NOT NULL;
 
   -- One row: when any process may next call the push service.
-  CREATE TABLE push_turn (id boolean PRIMARY KEY DEFAULT true CHECK (id), free_at timestamptz NOT NULL, failures integer NOT NULL DEFAULT 0);
+  CREATE TABLE push_turn (
+    id boolean PRIMARY KEY DEFAULT true CHECK (id),
+    free_at timestamptz NOT NULL,
+    failures integer NOT NULL DEFAULT 0
+  );
 
   CREATE TABLE announced_updates (id uuid PRIMARY KEY);
-
-  -- For the purge: an answer that was kept for an editor may be somebody else's application.
-  CREATE INDEX ON idempotency_keys ((answer ->> 'id'));
 `;

@@ -6,18 +6,6 @@ import { purgedHash } from './session.service.js';
 
 const USERS_AT_A_TIME = 100;
 
-/** An editor's retried write gets its stored answer again, which is an application with its editors' addresses. */
-const forgetEditorsAnswers = (ids) =>
-  query(
-    `UPDATE idempotency_keys SET answer = NULL FROM permit_applications application
-     WHERE answer ->> 'id' = application.id::text AND idempotency_keys.user_id <> application.user_id
-       AND application.id IN (
-         SELECT id FROM permit_applications WHERE user_id = ANY ($1)
-         UNION SELECT application_id FROM permit_events WHERE editor_id = ANY ($1)
-       )`,
-    [ids],
-  );
-
 const removeDevices = (ids) =>
   query(
     `WITH removed AS (
@@ -42,7 +30,6 @@ export const eraseUsers = (users) =>
     if (!users.length) return;
     const ids = users.map(({ id }) => id).sort();
     for (const id of ids) await lockScope(id);
-    await forgetEditorsAnswers(ids);
     await removeDevices(ids);
 
     // Their own records go by cascade. The sync triggers would write each one's id, and theirs, into the books.

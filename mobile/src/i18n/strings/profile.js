@@ -78,8 +78,8 @@ export default {
     pending: ['Due to be deleted', 'بانتظار الحذف'],
     requestedOn: ['Deletion requested on {{time}}', 'طُلب الحذف في {{time}}'],
     dueAfter: [
-      'Your data will be deleted after {{due}}, Qatar time. A confirmation goes to {{email}}.',
-      'ستُحذف بياناتك بعد {{due}} بتوقيت قطر. يُرسل التأكيد إلى {{email}}.',
+      'Your data will be deleted after {{due}}, Qatar time. We also confirm this by email.',
+      'ستُحذف بياناتك بعد {{due}} بتوقيت قطر. وسنؤكد ذلك بالبريد أيضًا.',
     ],
     imminent: ['Your data will be deleted within a day.', 'ستُحذف بياناتك خلال يوم.'],
     keep: ['Keep my account', 'الإبقاء على حسابي'],

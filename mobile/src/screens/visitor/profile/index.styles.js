@@ -17,5 +17,4 @@ export const styles = StyleSheet.create({
   // Wide enough that on a small phone, or with large text, the button drops below instead of crushing the words.
   settingWords: { flexGrow: 1, flexShrink: 1, flexBasis: size.button * 2 },
   topic: { flexDirection: 'row', gap: space.md },
-  topicWords: { flex: 1, gap: space.xs },
 });

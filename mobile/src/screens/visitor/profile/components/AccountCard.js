@@ -5,29 +5,23 @@ import { Card } from '../../../../components/Card';
 import { Icon } from '../../../../components/Icon';
 import { StatusChip } from '../../../../components/StatusChip';
 import { LinkRow } from '../../../../components/Rows';
-import { Text } from '../../../../components/Text';
 import { useText } from '../../../../hooks/useText';
 import { countryName } from '../../../../i18n/countries';
 import { leftToRight } from '../../../../i18n/format';
-import { layout } from '../../../../styles/layout';
 import { colours, size } from '../../../../styles/theme';
 import { styles } from '../index.styles';
+import { Topic } from './Topic';
 
 function Person({ name, children }) {
-  return (
-    <View style={styles.person}>
-      <View style={styles.avatar}>
-        <Icon name="account" size={size.iconLarge} colour={colours.onPrimary} />
-      </View>
-      <View style={layout.fill}>
-        <Text variant="section" level={2}>
-          {name}
-        </Text>
-        <Text variant="small" soft>
-          {children}
-        </Text>
-      </View>
+  const avatar = (
+    <View style={styles.avatar}>
+      <Icon name="account" size={size.iconLarge} colour={colours.onPrimary} />
     </View>
+  );
+  return (
+    <Topic picture={avatar} title={name} variant="section" style={styles.person}>
+      {children}
+    </Topic>
   );
 }
 

@@ -5,11 +5,11 @@ import { Notice } from '../../../../components/Notice';
 import { Text } from '../../../../components/Text';
 import { useNow } from '../../../../hooks/useNow';
 import { useText } from '../../../../hooks/useText';
-import { formatDays, formatInstant, leftToRight } from '../../../../i18n/format';
+import { formatDays, formatInstant } from '../../../../i18n/format';
 import { confirm, toast } from '../../../../services/feedback';
 import { cancelDeletion, downloadOwnData, requestDeletion } from '../../../../services/ownData';
 
-function DeletionPending({ user: { email, deletion_requested_at: requested } }) {
+function DeletionPending({ requested }) {
   const t = useText();
   const cancellable = canCancelDeletion(requested, useNow());
   const keep = (
@@ -25,7 +25,7 @@ function DeletionPending({ user: { email, deletion_requested_at: requested } }) 
       title={t('deletion.requestedOn', { time: formatInstant(requested) })}
       actions={cancellable && keep}
     >
-      {cancellable ? t('deletion.dueAfter', { due, email: leftToRight(email) }) : t('deletion.imminent')}
+      {cancellable ? t('deletion.dueAfter', { due }) : t('deletion.imminent')}
     </Notice>
   );
 }
@@ -56,7 +56,7 @@ export function OwnData({ user }) {
         {t('profile.download')}
       </Button>
       {user.deletion_requested_at ? (
-        <DeletionPending user={user} />
+        <DeletionPending requested={user.deletion_requested_at} />
       ) : (
         <Button kind="danger" icon="delete-outline" onPress={askForDeletion}>
           {t('deletion.request')}

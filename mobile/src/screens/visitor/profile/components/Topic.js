@@ -1,16 +1,14 @@
 import { View } from 'react-native';
-import { IconCircle } from '../../../../components/Icon';
 import { Text } from '../../../../components/Text';
-import { size, space } from '../../../../styles/theme';
-import { styles } from '../index.styles';
+import { layout } from '../../../../styles/layout';
 
-/** A heading and a few sentences beside an icon. */
-export function Topic({ icon, title, children }) {
+/** A heading and a few words beside a `picture`. `style` arranges the two. */
+export function Topic({ picture, title, variant = 'strong', style, children }) {
   return (
-    <View style={styles.topic}>
-      <IconCircle name={icon} size={size.touch - space.xs} />
-      <View style={styles.topicWords}>
-        <Text variant="strong" level={2}>
+    <View style={style}>
+      {picture}
+      <View style={layout.fill}>
+        <Text variant={variant} level={2}>
           {title}
         </Text>
         <Text variant="small" soft>

@@ -1,8 +1,11 @@
 import { Button } from '../../../../components/Button';
 import { Card } from '../../../../components/Card';
+import { IconCircle } from '../../../../components/Icon';
 import { Screen } from '../../../../components/Screen';
 import { useText } from '../../../../hooks/useText';
+import { size } from '../../../../styles/theme';
 import { Topic } from '../components/Topic';
+import { styles } from '../index.styles';
 
 const ICONS = {
   account: 'account-outline',
@@ -19,7 +22,11 @@ export function Privacy({ navigation }) {
     <Screen>
       {Object.entries(ICONS).map(([topic, icon]) => (
         <Card key={topic}>
-          <Topic icon={icon} title={t(`privacy.topics.${topic}.title`)}>
+          <Topic
+            picture={<IconCircle name={icon} size={size.touch} />}
+            style={styles.topic}
+            title={t(`privacy.topics.${topic}.title`)}
+          >
             {t(`privacy.topics.${topic}.text`)}
           </Topic>
         </Card>
