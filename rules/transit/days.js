@@ -1,12 +1,10 @@
 // Times in a timetable are seconds after the midnight that starts a service day, and may pass 24 hours.
-import { addDays, qatarDate, qatarMinutes, toTime, weekdayOf } from '../common/dates.js';
+import { qatarDate, qatarMinutes, toTime, WEEKDAYS, weekdayOf } from '../common/dates.js';
 
-export const SECONDS_PER_DAY = 86_400;
+const SECONDS_PER_DAY = 86_400;
 export const DAY_TYPES = ['weekday', 'friday', 'saturday'];
 
 const WEEKEND = { fri: 'friday', sat: 'saturday' };
-
-export const dayTypeOf = (date) => WEEKEND[weekdayOf(date)] ?? 'weekday';
 
 /** A service that leaves in this minute has not left yet. */
 export const secondsOf = (at) => qatarMinutes(at) * 60;
@@ -15,9 +13,9 @@ export const clockOf = (seconds) => toTime(minutesOf(seconds));
 
 /** The service days that can run from `at`, each with the `shift` that puts its times on today's clock. */
 export function serviceDays(at, tomorrow) {
-  const today = qatarDate(at);
+  const today = WEEKDAYS.indexOf(weekdayOf(qatarDate(at)));
   return (tomorrow ? [-1, 0, 1] : [-1, 0]).map((days) => ({
-    type: dayTypeOf(addDays(today, days)),
+    type: WEEKEND[WEEKDAYS[(today + days + 7) % 7]] ?? 'weekday',
     shift: days * SECONDS_PER_DAY,
   }));
 }

@@ -84,6 +84,12 @@ function packPatterns(patterns) {
   return parts;
 }
 
+/** The latest time in a feed. After it, yesterday's trips need no search. */
+function lastArrival(groups) {
+  const later = (time, { start, profile: { arrivals } }) => Math.max(time, start + arrivals[arrivals.length - 1]);
+  return groups.flatMap(({ trips }) => Object.values(trips)).reduce((time, trips) => trips.reduce(later, time), 0);
+}
+
 /**
  * A feed as the items of `/sync/transit`. The order of the input does not change the result.
  *
@@ -100,11 +106,20 @@ export function packFeed({ feed, stops, lines, trips, ...facts }) {
   const sortedStops = [...stops].sort((a, b) => a.lat - b.lat || byId(a, b));
   const sortedLines = [...lines].sort(byId);
   const stopIndex = indexOf(sortedStops);
-  const patterns = groupTrips(trips, indexOf(sortedLines), stopIndex).flatMap(toPatterns);
-  const parts = [...packStops(sortedStops, stopIndex), ...packPatterns(patterns)];
+  const groups = groupTrips(trips, indexOf(sortedLines), stopIndex);
+  const parts = [...packStops(sortedStops, stopIndex), ...packPatterns(groups.flatMap(toPatterns))];
 
   return [
-    { id: headId(feed), feed, format: FORMAT, ...facts, stops: stops.length, parts: parts.length, lines: sortedLines },
+    {
+      id: headId(feed),
+      feed,
+      format: FORMAT,
+      ...facts,
+      last_arrival: lastArrival(groups),
+      stops: stops.length,
+      parts: parts.length,
+      lines: sortedLines,
+    },
     ...parts.map((part, index) => ({ id: `${feed}/${index}`, feed, ...part })),
   ];
 }

@@ -10,12 +10,13 @@ const LONGEST_NIGHT_WAIT_SECONDS = 3600;
 
 /** The interchange of the stop nearest to a point, as `[{stop, km}]`; empty where no stop is in range. */
 function nearestInterchange(timetable, point) {
-  const nearest = stopsWithin(timetable, point, INTERCHANGE_KM)[0] ?? stopsWithin(timetable, point, WALK_KM)[0];
-  if (!nearest) return [];
+  const close = stopsWithin(timetable, point, INTERCHANGE_KM);
+  const found = close.length ? close : stopsWithin(timetable, point, WALK_KM);
+  if (!found.length) return found;
+  const nearest = found.reduce((best, next) => (next.km < best.km ? next : best));
   return changesAt(timetable, nearest.stop)
-    .map(({ stop }) => ({ stop, km: distanceKm(point, stop) }))
-    .filter(({ km }) => km <= WALK_KM)
-    .sort((a, b) => a.km - b.km);
+    .map(({ to }) => ({ stop: to, km: distanceKm(point, to) }))
+    .filter(({ km }) => km <= WALK_KM);
 }
 
 const waitsOvernight = ({ rides: [first, second] }) =>
@@ -23,9 +24,9 @@ const waitsOvernight = ({ rides: [first, second] }) =>
 
 /** A night's last train is no use if its connection is the morning's first, so the search moves on past it. */
 function findJourney(timetable, starts, ends, now, days) {
-  const targets = ends.map(({ stop, km }) => ({ stop, seconds: walkSeconds(km) }));
+  const targets = ends.map(({ stop, km }) => ({ stop, km, seconds: walkSeconds(km) }));
   for (let notBefore = now; ;) {
-    const origins = starts.map(({ stop, km }) => ({ stop, time: Math.max(notBefore, now + walkSeconds(km)) }));
+    const origins = starts.map(({ stop, km }) => ({ stop, km, time: Math.max(notBefore, now + walkSeconds(km)) }));
     const journey = earliestJourney(timetable, origins, targets, days);
     if (!journey || !waitsOvernight(journey)) return journey;
     notBefore = leavesAt(journey.rides[0]) + 1;
@@ -86,7 +87,7 @@ export function planRoute(timetable, from, to, at, { tomorrow = false } = {}) {
   if (!starts.length || !ends.length) return { reason: 'no_stop_nearby' };
 
   const now = secondsOf(at);
-  const days = serviceDays(at, tomorrow);
+  const days = serviceDays(at, tomorrow).filter(({ shift }) => shift + timetable.lastArrival >= now);
   const inRange = (point) => stopsWithin(timetable, point, WALK_KM);
   const journey =
     findJourney(timetable, starts, ends, now, days) ?? findJourney(timetable, inRange(from), inRange(to), now, days);

@@ -46,6 +46,7 @@ function readPattern(packed, head, lines, stops) {
   const pattern = {
     line: lines[packed.line],
     stops: [],
+    indexes,
     limits: packed.limits ? readNumbers(packed.limits) : null,
     signs: packed.signs ?? [],
     estimated: Boolean(head.estimated || packed.estimated),
@@ -54,6 +55,7 @@ function readPattern(packed, head, lines, stops) {
   };
   for (let position = 0; position < indexes.length; position += 1) {
     const stop = stops[indexes[position]];
+    indexes[position] = stop.index;
     pattern.stops.push(stop);
     stop.calls.push(pattern, position);
   }
@@ -61,7 +63,7 @@ function readPattern(packed, head, lines, stops) {
 
 /** A timetable from the items of `/sync/transit`, in any order. A feed that lacks a part is left out. */
 export function loadTimetable(items) {
-  const timetable = { feeds: [], stops: [], stopById: new Map(), lineById: new Map() };
+  const timetable = { feeds: [], stops: [], stopById: new Map(), lineById: new Map(), lastArrival: 0 };
   const itemById = new Map(items.map((item) => [item.id, item]));
   const heads = items
     .filter(({ format }) => format === FORMAT)
@@ -77,6 +79,7 @@ export function loadTimetable(items) {
     const stopParts = parts.filter((part) => part.ids);
     const stops = readStops(timetable, feed, stopParts);
     for (const { patterns = [] } of parts) for (const packed of patterns) readPattern(packed, head, lines, stops);
+    timetable.lastArrival = Math.max(timetable.lastArrival, head.last_arrival ?? Infinity);
     timetable.feeds.push({ name: feed, stops });
   }
   return timetable;

@@ -12,21 +12,25 @@ const KM_PER_DEGREE = 111;
 
 export const walkSeconds = (km) => Math.round(km * MINUTES_PER_KM) * 60;
 
-/** `[{stop, km}]` for the stops with a service within `maxKm` of a point, nearest first. */
+/** `[{stop, km}]` for the stops with a service within `maxKm` of a point. */
 export function stopsWithin(timetable, point, maxKm) {
-  const north = maxKm / KM_PER_DEGREE;
-  const east = north / Math.cos((point.lat * Math.PI) / 180);
+  const height = maxKm / KM_PER_DEGREE;
+  const width = height / Math.cos((point.lat * Math.PI) / 180);
+  const south = point.lat - height;
+  const north = point.lat + height;
+  const west = point.lng - width;
+  const east = point.lng + width;
   const found = [];
   for (const { stops } of timetable.feeds) {
-    let at = firstWhere(stops.length, (index) => stops[index].lat >= point.lat - north);
-    for (; at < stops.length && stops[at].lat <= point.lat + north; at += 1) {
+    for (let at = firstWhere(stops.length, (index) => stops[index].lat >= south); at < stops.length; at += 1) {
       const stop = stops[at];
-      if (stop.lng < point.lng - east || stop.lng > point.lng + east || !stop.calls.length) continue;
+      if (stop.lat > north) break;
+      if (stop.lng < west || stop.lng > east || !stop.calls.length) continue;
       const km = distanceKm(point, stop);
       if (km <= maxKm) found.push({ stop, km });
     }
   }
-  return found.sort((a, b) => a.km - b.km || a.stop.index - b.stop.index);
+  return found;
 }
 
 function findChanges(timetable, stop) {
@@ -35,9 +39,14 @@ function findChanges(timetable, stop) {
     const km = distanceKm(stop, platform);
     if (km > INTERCHANGE_KM) near.push({ stop: platform, km });
   }
-  for (const change of near) change.seconds = Math.max(LEAST_CHANGE_SECONDS, walkSeconds(change.km));
-  return near;
+  return near.map(({ stop: to, km }) => ({
+    from: stop,
+    to,
+    index: to.index,
+    km,
+    seconds: Math.max(LEAST_CHANGE_SECONDS, walkSeconds(km)),
+  }));
 }
 
-/** A stop's interchange, as `[{stop, km, seconds}]`: itself, the stops within 200 m and its station's platforms. */
+/** `[{from, to, km, seconds}]` for a stop's interchange: itself, the stops within 200 m and its station's platforms. */
 export const changesAt = (timetable, stop) => (stop.changes ??= findChanges(timetable, stop));

@@ -1,2 +1,8 @@
-/** The component of each screen in screens/editor/transit.js, by name. Their strings are added here, with `addStrings`. */
-export default {};
+import { addStrings } from '../../i18n';
+import strings from '../../i18n/strings/editor/transit';
+import FeedImport from '../../screens/editor/feedImport';
+import Feeds from '../../screens/editor/feeds';
+
+addStrings(strings);
+
+export default { EditorTransit: Feeds, EditorTransitImport: FeedImport };

@@ -1,0 +1,46 @@
+import { DAY_TYPES } from '@visitor-companion/rules/transit/days.js';
+import { StatCard, StatCards } from '../../../../components/console/StatCard';
+import { Card } from '../../../../components/Card';
+import { Notice } from '../../../../components/Notice';
+import { Detail } from '../../../../components/Rows';
+import { SectionHeading } from '../../../../components/Text';
+import { useText } from '../../../../hooks/useText';
+import { formatDate, leftToRight } from '../../../../i18n/format';
+
+const ICONS = { stops: 'bus-stop', lines: 'transit-connection-variant' };
+
+export function FeedReport({ report }) {
+  const t = useText();
+  const effect = report.unchanged ? 'unchanged' : report.replaces ? 'replaces' : 'adds';
+  return (
+    <>
+      <SectionHeading>{t('feeds.preview')}</SectionHeading>
+      <Notice tone={effect === 'replaces' ? 'warning' : 'info'}>
+        {t(`feeds.effects.${effect}`, { name: report.name })}
+      </Notice>
+      <StatCards>
+        {Object.entries(ICONS).map(([part, icon]) => (
+          <StatCard
+            key={part}
+            icon={icon}
+            label={t(`feeds.counts.${part}`)}
+            value={report[part].total}
+            hint={t('feeds.changes', report[part])}
+          />
+        ))}
+      </StatCards>
+      <Card>
+        {DAY_TYPES.map((type) => (
+          <Detail key={type} label={t(`feeds.days.${type}`)}>
+            {t('feeds.tripsOn', { trips: report.days[type].trips, date: formatDate(report.days[type].date) })}
+          </Detail>
+        ))}
+      </Card>
+      {report.warnings.map(({ code, value }) => (
+        <Notice key={code} tone="warning">
+          {t(`feeds.warnings.${code}`, { value: leftToRight(value) })}
+        </Notice>
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,128 @@
+import { FEED_MEGABYTES, feedImportSchema } from '@visitor-companion/rules/transit/schemas.js';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { DateField } from '../../../components/form/DateField';
+import { FieldFrame } from '../../../components/form/Field';
+import { PressableBox } from '../../../components/form/PressableBox';
+import { TextField } from '../../../components/form/TextField';
+import { FailureNotice } from '../../../components/Notice';
+import { Screen } from '../../../components/Screen';
+import { Text } from '../../../components/Text';
+import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
+import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { useText } from '../../../hooks/useText';
+import { errorText } from '../../../i18n';
+import { toast } from '../../../services/feedback';
+import { pickFile } from '../../../services/pickFile';
+import { layout } from '../../../styles/layout';
+import { FeedErrors } from './components/FeedErrors';
+import { FeedReport } from './components/FeedReport';
+import { useFeedUpload } from './hooks/useFeedUpload';
+import { styles } from './index.styles';
+
+const ZIP_TYPES = ['application/zip', 'application/x-zip-compressed'];
+
+function Progress({ stage, percent }) {
+  const t = useText();
+  const label = t(`feeds.stages.${stage}`);
+  return (
+    <>
+      <Text variant="label">{t('feeds.progress', { label, percent })}</Text>
+      <View
+        role="progressbar"
+        aria-label={label}
+        aria-valuenow={percent}
+        aria-valuemin={0}
+        aria-valuemax={100}
+        style={styles.track}
+      >
+        <View style={[styles.bar, { width: `${percent}%` }]} />
+      </View>
+    </>
+  );
+}
+
+export default function FeedImport({ route, navigation }) {
+  const t = useText();
+  const form = useSchemaForm(feedImportSchema, { defaultValues: { name: route.params?.name ?? '', week: null } });
+  const { send, progress } = useFeedUpload();
+  const [file, setFile] = useState();
+  const [outcome, setOutcome] = useState();
+  useLeaveGuard(form);
+
+  // A preview is of one file, name and week. Changing any of them takes it away.
+  const choices = JSON.stringify(useWatch({ control: form.control }));
+  const { report, failure } = outcome && outcome.choices === choices && outcome.file === file ? outcome : {};
+  const tooLarge = file?.size > FEED_MEGABYTES * 2 ** 20;
+  const fileProblem = tooLarge ? 'feed_too_large' : form.formState.isSubmitted && !file && 'feed_file_needed';
+
+  const run = form.submit(async (values) => {
+    if (!file || tooLarge) return;
+    try {
+      // What is imported is the week that was previewed, even if a new week has begun since.
+      const answer = await send({ ...values, week: report?.week ?? values.week }, file, !report);
+      if (answer.dry_run) return setOutcome({ choices, file, report: answer });
+      toast(t('feeds.imported', { name: answer.name }));
+      navigation.popTo('EditorTransit');
+    } catch (error) {
+      setOutcome({ choices, file, failure: error });
+    }
+  });
+
+  const footer = progress ? (
+    <Progress {...progress} />
+  ) : (
+    <View style={layout.wrap}>
+      <Button icon={report ? 'check' : 'eye-outline'} disabled={report?.unchanged} onPress={run}>
+        {t(report ? 'feeds.confirm' : 'feeds.preview')}
+      </Button>
+    </View>
+  );
+
+  return (
+    <Screen footer={footer}>
+      <Card>
+        <View style={styles.fields}>
+          <FieldFrame
+            label={t('feeds.file')}
+            hint={t('feeds.fileHint')}
+            error={fileProblem && errorText(fileProblem)}
+            style={styles.field}
+          >
+            <View style={layout.row}>
+              <PressableBox
+                label={t('feeds.file')}
+                shown={file?.name}
+                icon="folder-zip-outline"
+                error={fileProblem}
+                onPress={async () => setFile((await pickFile(ZIP_TYPES)) ?? file)}
+              />
+            </View>
+          </FieldFrame>
+          <TextField
+            form={form}
+            name="name"
+            label={t('feeds.name')}
+            hint={t('feeds.nameHint')}
+            autoCapitalize="none"
+            style={styles.field}
+          />
+          <DateField
+            form={form}
+            name="week"
+            label={t('feeds.week')}
+            hint={t('feeds.weekHint')}
+            clearable
+            style={styles.field}
+          />
+        </View>
+      </Card>
+      <FailureNotice error={failure} />
+      {failure?.details?.errors && <FeedErrors errors={failure.details.errors} />}
+      {report && <FeedReport report={report} />}
+    </Screen>
+  );
+}

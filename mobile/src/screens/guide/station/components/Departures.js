@@ -1,0 +1,35 @@
+import { View } from 'react-native';
+import { Card } from '../../../../components/Card';
+import { Text } from '../../../../components/Text';
+import { LineBadge } from '../../../../components/transit/LineBadge';
+import { timeText, towardsText } from '../../../../components/transit/looks';
+import { EstimateNote } from '../../../../components/transit/Notes';
+import { useText } from '../../../../hooks/useText';
+import { formatMinutes } from '../../../../i18n/format';
+import { layout } from '../../../../styles/layout';
+import { styles } from '../index.styles';
+
+export function Departures({ departures, lineById }) {
+  const t = useText();
+  return (
+    <>
+      <Card>
+        {departures.map((departure, index) => (
+          <View key={index} accessible testID="departure" style={[layout.between, index > 0 && styles.ruled]}>
+            <View style={styles.service}>
+              <Text variant="label">{towardsText(departure)}</Text>
+              <LineBadge line={lineById.get(departure.line_id)} />
+            </View>
+            <View style={styles.when}>
+              <Text variant="strong">{timeText(departure.time, departure.estimated)}</Text>
+              <Text variant="small" soft>
+                {departure.wait ? t('transit.in', { time: formatMinutes(departure.wait) }) : t('transit.now')}
+              </Text>
+            </View>
+          </View>
+        ))}
+      </Card>
+      {departures.some(({ estimated }) => estimated) && <EstimateNote />}
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { Card } from '../../../../components/Card';
+import { IconCircle } from '../../../../components/Icon';
+import { Text } from '../../../../components/Text';
+import { LineBadges } from '../../../../components/transit/LineBadge';
+import { MODE_ICONS } from '../../../../components/transit/looks';
+import { useText } from '../../../../hooks/useText';
+import { formatKm, localised } from '../../../../i18n/format';
+import { layout } from '../../../../styles/layout';
+import { size } from '../../../../styles/theme';
+import { styles } from '../index.styles';
+
+const MOST_LINES = 8;
+
+export function StationRow({ stop, lines, mode, km }) {
+  const t = useText();
+  const navigation = useNavigation();
+  return (
+    <Card testID="station-row" onPress={() => navigation.navigate('Station', { id: stop.id })}>
+      <View style={styles.row}>
+        <IconCircle name={MODE_ICONS[mode]} size={size.touch} />
+        <View style={styles.words}>
+          <View style={layout.between}>
+            <Text variant="strong" style={layout.fill}>
+              {localised(stop, 'name')}
+            </Text>
+            {km !== undefined && (
+              <Text variant="label" tone="info">
+                {formatKm(km)}
+              </Text>
+            )}
+          </View>
+          <LineBadges lines={lines.slice(0, MOST_LINES)} />
+          {lines.length > MOST_LINES && (
+            <Text variant="caption" soft>
+              {t('transit.moreLines', { more: lines.length - MOST_LINES })}
+            </Text>
+          )}
+        </View>
+      </View>
+    </Card>
+  );
+}

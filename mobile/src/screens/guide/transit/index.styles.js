@@ -1,0 +1,10 @@
+import { StyleSheet } from 'react-native';
+import { colours, size, space } from '../../../styles/theme';
+
+export const MAP_HEIGHT = size.button * 5;
+
+export const styles = StyleSheet.create({
+  search: { paddingHorizontal: space.lg, paddingTop: space.md, backgroundColor: colours.card },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  words: { flex: 1, gap: space.xs },
+});

@@ -1,0 +1,86 @@
+import { screen, within } from '@testing-library/react-native';
+import { createFakeApi, device, goOffline, launchApp, press, refresh, type } from './support/app';
+
+const AIRPORT = { fromLat: 25.25704, fromLng: 51.61486, fromName: 'Airport' };
+const SOUQ = { lat: 25.2875, lng: 51.5333, name: 'The souq' };
+
+/** Sets the date alone, so that timers still run. */
+function setClock(time) {
+  const timers = ['setTimeout', 'clearTimeout', 'setInterval', 'clearInterval', 'setImmediate', 'clearImmediate'];
+  const others = [
+    'nextTick',
+    'queueMicrotask',
+    'requestAnimationFrame',
+    'cancelAnimationFrame',
+    'performance',
+    'hrtime',
+  ];
+  jest.useFakeTimers({ now: new Date(`${time}+03:00`), doNotFake: [...timers, ...others], advanceTimers: true });
+}
+beforeEach(() => setClock('2027-03-10T10:00'));
+afterEach(() => jest.useRealTimers());
+
+const standAt = (position) => Object.assign(device.location, { permission: 'granted', position });
+
+test('stations are listed nearest first with the fares, and one shows its departures offline', async () => {
+  standAt({ lat: 25.2829, lng: 51.5256 });
+  const { api } = await launchApp({ at: 'Transit' });
+  await screen.findByText('0.0 km');
+  expect(screen.getAllByTestId('station-row')[0]).toHaveTextContent(/Msheireb.*Gold Line.*Green Line.*Red Line/);
+  expect(await screen.findByText(/costs QAR 2/)).toBeVisible();
+
+  await goOffline(api);
+  await type('Search stations', 'سوق');
+  expect(screen.getAllByTestId('station-row')).toHaveLength(1);
+  await press(/Souq Waqif/);
+  const departures = await screen.findAllByTestId('departure');
+  expect(departures[0]).toHaveTextContent(/Towards Al Aziziyah.*Gold Line.*about 10:01.*in 1 min/);
+  expect(within(departures[1]).getByText('Towards Ras Bu Abboud')).toBeVisible();
+});
+
+test('a route is told step by step', async () => {
+  await launchApp({ at: 'Route', params: { ...AIRPORT, ...SOUQ } });
+  const steps = await screen.findAllByTestId('route-step');
+  [
+    /Board at Hamad International Airport T1.*Red Line.*Towards Lusail QNB.*about 10:01 · 5 stops · 16 min/,
+    /Change at Msheireb/,
+    /Board at Msheireb.*Gold Line.*Towards Ras Bu Abboud/,
+    /Get off at Souq Waqif/,
+    /Walk to The souq.*0.3 km/,
+  ].forEach((words, index) => expect(steps[index]).toHaveTextContent(words));
+  expect(screen.getByText('Arrive at about 10:26')).toBeVisible();
+});
+
+test('without location the visitor chooses a start, which may be a station', async () => {
+  device.location.permission = 'denied';
+  await launchApp({ at: 'Route', params: SOUQ });
+  await press('Choose a starting point');
+  await type(/^Search/, 'al wakra');
+  await press(/Al Wakra.*Metro station/);
+  expect(await screen.findByText('Board at Al Wakra')).toBeVisible();
+});
+
+test("Friday's late start is said plainly", async () => {
+  setClock('2027-03-12T07:00');
+  await launchApp({ at: 'Route', params: { ...AIRPORT, ...SOUQ } });
+  expect(await screen.findByText(/The next journey starts at about 09:39, in 2 h 39 min/)).toBeVisible();
+});
+
+test('a suspended line is named as the reason, and Ride takes the destination', async () => {
+  const api = createFakeApi();
+  api.put('transit', { id: 'metro/head', suspended: ['red'] });
+  await launchApp({ api, at: 'Route', params: { ...AIRPORT, ...SOUQ } });
+  await refresh();
+  expect(await screen.findByText(/at most one change.*Red Line is suspended/)).toBeVisible();
+  await press('Book a ride');
+  expect(await screen.findByRole('button', { name: /Drop-off.*The souq/ })).toBeVisible();
+});
+
+test('a station that is gone, and a guide with no timetable, each say what to do', async () => {
+  const api = createFakeApi();
+  for (const { id } of api.rows('transit')) api.drop('transit', id);
+  await launchApp({ api, at: 'Station', params: { id: 'msheireb' } });
+  await refresh();
+  await press('Show all stations');
+  expect(await screen.findByText('No timetable is available')).toBeVisible();
+});
