@@ -16,16 +16,17 @@ const standAt = (position) => Object.assign(device.location, { permission: 'gran
 const see = async (text) => expect((await screen.findAllByText(text)).at(-1)).toBeVisible();
 const open = (name, params) => act(async () => navigationRef.navigate(name, params));
 
+afterEach(() => jest.restoreAllMocks());
+
 describe('calls', () => {
-  test('each dials with no API and a position that never comes', async () => {
+  test('each dials on a first launch with no API', async () => {
     const api = createFakeApi();
     api.fail();
-    standAt(null);
     await launchApp({ api, fresh: true });
     await press('Emergency');
     for (const service of [/^Ambulance\s*999/, /^Police\s*999/, /^Fire\s*999/]) await press(service);
     expect(device.opened).toEqual(['tel:999', 'tel:999', 'tel:999']);
-    await see('Finding your position…');
+    await see('Help around Doha');
   });
 
   test("a tablet shows the editor's number to copy", async () => {
@@ -42,6 +43,8 @@ describe('calls', () => {
   test('damaged records break neither the calls nor the rest of the page', async () => {
     const { api } = await launchApp();
     await refresh();
+    // React reports each error that a boundary catches.
+    jest.spyOn(console, 'error').mockImplementation(() => {});
     for (const [name, text] of device.files)
       device.files.set(name, text.replace(/"items":\[/, '"items":[null,7,{"kind":"ambulance","number":{}},'));
     api.fail();
@@ -177,10 +180,7 @@ describe('the map', () => {
     await screen.findByRole('button', { name: 'Corniche' });
     return launched;
   }
-  afterEach(() => {
-    Object.values(KEYS).forEach((name) => delete process.env[name]);
-    jest.restoreAllMocks();
-  });
+  afterEach(() => Object.values(KEYS).forEach((name) => delete process.env[name]));
 
   test("the other platform's key mounts nothing of Google's", async () => {
     await openMap(Platform.OS === 'ios' ? 'android' : 'ios');

@@ -85,6 +85,7 @@ export function Sketch({ markers, lines, you, bounds, inPage, onPressMarker }) {
             </Pressable>
           );
         })}
+        {here && <View accessible role="img" aria-label={t('map.you')} style={[boxAt(here, space.lg), styles.you]} />}
         {pins
           .filter((pin) => pin.markers.length > 1)
           .map((pin) => {
@@ -97,7 +98,6 @@ export function Sketch({ markers, lines, you, bounds, inPage, onPressMarker }) {
               </View>
             );
           })}
-        {here && <View accessible role="img" aria-label={t('map.you')} style={[boxAt(here, space.lg), styles.you]} />}
         <SketchControls {...steering} bar={bar} onList={markers.length > 1 && (() => setListed(markers))} />
       </View>
       {listed && (
