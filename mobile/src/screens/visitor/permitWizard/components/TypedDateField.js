@@ -10,6 +10,21 @@ import { LEADS_ON } from './StepPage';
 
 const BIRTHDAY_HINT = Platform.OS === 'web' ? 'bday' : 'birthdate';
 
+/** A month may be typed as a passport prints it: AUG. */
+const LENGTHS = { day: 2, month: 3, year: 4 };
+
+function Part({ part, ...props }) {
+  const t = useText();
+  return (
+    <View style={part === 'year' ? styles.year : layout.fill}>
+      <Text variant="caption" soft>
+        {t(`permit.dateParts.${part}`)}
+      </Text>
+      <TextInput maxLength={LENGTHS[part]} {...props} />
+    </View>
+  );
+}
+
 /** A date that is known by heart or read off a page. The value is `year-month-day`, with each part as it was typed. */
 function TypedDateInput({ ref, label, error, value, onChange, exampleYear, birthday, onSubmitEditing }) {
   const t = useText();
@@ -28,6 +43,7 @@ function TypedDateInput({ ref, label, error, value, onChange, exampleYear, birth
   const box = (part) => ({
     'aria-label': `${label}: ${t(`permit.dateParts.${part}`)}`,
     'aria-invalid': Boolean(error),
+    part,
     value: typed[part],
     onChange: (text) => change(part, text),
     inputMode: 'numeric',
@@ -35,45 +51,13 @@ function TypedDateInput({ ref, label, error, value, onChange, exampleYear, birth
     leftToRight: true,
     outlineStyle: error ? fieldStyles.wrong : undefined,
   });
-  const caption = (part) => (
-    <Text variant="caption" soft>
-      {t(`permit.dateParts.${part}`)}
-    </Text>
-  );
 
   return (
     <FieldFrame label={label} error={error} hint={t('permit.wizard.dateHint', { year: exampleYear })}>
       <View style={styles.dateParts}>
-        <View style={layout.fill}>
-          {caption('day')}
-          <TextInput
-            {...box('day')}
-            ref={dayBox}
-            maxLength={2}
-            {...LEADS_ON}
-            onSubmitEditing={() => monthBox.current.focus()}
-          />
-        </View>
-        <View style={layout.fill}>
-          {caption('month')}
-          <TextInput
-            {...box('month')}
-            ref={monthBox}
-            maxLength={3}
-            {...LEADS_ON}
-            onSubmitEditing={() => yearBox.current.focus()}
-          />
-        </View>
-        <View style={styles.year}>
-          {caption('year')}
-          <TextInput
-            {...box('year')}
-            ref={yearBox}
-            maxLength={4}
-            enterKeyHint="done"
-            onSubmitEditing={onSubmitEditing}
-          />
-        </View>
+        <Part {...box('day')} {...LEADS_ON} ref={dayBox} onSubmitEditing={() => monthBox.current.focus()} />
+        <Part {...box('month')} {...LEADS_ON} ref={monthBox} onSubmitEditing={() => yearBox.current.focus()} />
+        <Part {...box('year')} enterKeyHint="done" ref={yearBox} onSubmitEditing={onSubmitEditing} />
       </View>
     </FieldFrame>
   );
