@@ -6,12 +6,12 @@ import { idParams, ownRecordRoutes } from './ownRecords.js';
 
 const byVisitor = { method: 'post', access: 'visitor', body: applicationRefSchema };
 const reading = { method: 'get', access: 'visitor', params: idParams };
-// `repeatable`: an answer kept under the editor's idempotency key would outlive the deletion of the applicant's data.
+// `answerAgain`: an answer kept under the editor's idempotency key would outlive the deletion of the applicant's data.
 const byEditor = {
   access: 'editor',
   params: idParams,
   upload: { field: 'pdf', megabytes: PDF_MEGABYTES },
-  repeatable: true,
+  answerAgain: permit.show,
 };
 
 export default [

@@ -121,6 +121,14 @@ export default function permitContract(api) {
     expect((await owner.get(`/permit/${id}/pdf`)).status).toBe(404);
   });
 
+  test('a decision sent again under its key is applied once', async () => {
+    const { id } = await anApplication('submitted', owner);
+    const send = () => editor.post(`/editor/permits/${id}/status`, { state: 'under_review' }, { key: id });
+    const { body } = await send();
+    expect(await send()).toMatchObject({ status: 200, body });
+    expect((await read(id)).events).toHaveLength(2);
+  });
+
   test('a replaced PDF reaches the owner, and is on the timeline', async () => {
     const { id, permit_pdf_sha256: firstDigest } = await anApplication('approved', owner, editor);
     const { cursor } = (await owner.get('/sync/permits')).body;
