@@ -1,6 +1,6 @@
-import { toTime } from '@visitor-companion/rules/common/dates.js';
+import { toTime, weekdayOf } from '@visitor-companion/rules/common/dates.js';
 import { useText } from '../../hooks/useText';
-import { formatDay, formatMinutes, leftToRight } from '../../i18n/format';
+import { formatDay, formatDayAndMonth, formatMinutes, formatWeekday, leftToRight } from '../../i18n/format';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
 
@@ -23,7 +23,7 @@ export function WarningNotice({ warning: { kind, ranges = [], before, short = 0,
   return (
     <Notice tone="warning" actions={action}>
       {t(`plan.warnings.${kind}`, {
-        day: formatDay(day),
+        day: `${formatWeekday(weekdayOf(day))} ${formatDayAndMonth(day)}`,
         hours: formatRanges(ranges),
         before,
         short: formatMinutes(short),

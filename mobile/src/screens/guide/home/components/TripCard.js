@@ -1,18 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { daysBetween, qatarMinutes } from '@visitor-companion/rules/common/dates.js';
-import { itemsOf, itemsOn, nextItem } from '@visitor-companion/rules/plan/days.js';
+import { itemsOn, nextItem } from '@visitor-companion/rules/plan/days.js';
 import { openingDay, tripLength } from '@visitor-companion/rules/plan/trips.js';
 import { View } from 'react-native';
 import { Card } from '../../../../components/Card';
 import { Icon, IconCircle } from '../../../../components/Icon';
 import { showPlan } from '../../../../components/plan/showPlan';
-import { formatStops, formatTrip, itemWords } from '../../../../components/plan/words';
+import { formatTrip, itemWords } from '../../../../components/plan/words';
 import { Text } from '../../../../components/Text';
 import { useNow } from '../../../../hooks/useNow';
 import { useRecords } from '../../../../hooks/useRecords';
 import { useText } from '../../../../hooks/useText';
 import { useTrip } from '../../../../hooks/useTrip';
 import { layout } from '../../../../styles/layout';
+import { space } from '../../../../styles/theme';
 
 function useSummary(trip, today) {
   const t = useText();
@@ -24,7 +25,7 @@ function useSummary(trip, today) {
       icon: 'airplane-landing',
       above: t('plan.home.nextTrip'),
       title: t('plan.home.daysLeft', { count: daysLeft }),
-      below: `${formatTrip(trip)} · ${formatStops(itemsOf(items, trip.id).length)}`,
+      below: formatTrip(trip),
     };
 
   const todays = itemsOn(items, trip.id, today);
@@ -43,7 +44,7 @@ function Summary({ trip, today }) {
   const { icon, above, title, below } = useSummary(trip, today);
   return (
     <Card tone="info" onPress={() => showPlan(navigation, { tripId: trip.id, day: openingDay(trip, today) })}>
-      <View style={layout.row}>
+      <View style={[layout.row, { gap: space.md }]}>
         <IconCircle name={icon} />
         <View style={layout.fill}>
           <Text variant="caption" soft>

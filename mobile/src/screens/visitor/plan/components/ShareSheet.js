@@ -1,7 +1,6 @@
 import { planAsCalendar } from '@visitor-companion/rules/plan/asCalendar.js';
 import { planAsText } from '@visitor-companion/rules/plan/asText.js';
 import { itemsOf } from '@visitor-companion/rules/plan/days.js';
-import { Share } from 'react-native';
 import { formatFullDay, formatTrip } from '../../../../components/plan/words';
 import { LinkRow } from '../../../../components/Rows';
 import { Sheet } from '../../../../components/Sheet';
@@ -11,7 +10,7 @@ import { useText } from '../../../../hooks/useText';
 import { i18n } from '../../../../i18n';
 import { formatMinutes } from '../../../../i18n/format';
 import { toastFailure } from '../../../../services/feedback';
-import { copyText } from '../../../../services/links';
+import { shareText } from '../../../../services/links';
 import { shareFile } from '../../../../services/shareFile';
 
 export function ShareSheet({ trip, onClose }) {
@@ -26,10 +25,7 @@ export function ShareSheet({ trip, onClose }) {
     stay: formatMinutes,
   };
 
-  async function asText() {
-    const message = planAsText(items, byId, words);
-    await Share.share({ message }).catch((error) => error.name !== 'AbortError' && copyText(message));
-  }
+  const asText = async () => shareText(planAsText(items, byId, words));
 
   async function asCalendar() {
     const content = planAsCalendar(items, byId, words, new Date());

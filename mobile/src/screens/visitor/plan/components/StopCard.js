@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 import { Icon } from '../../../../components/Icon';
@@ -22,7 +23,7 @@ function toneOf({ place, refused, warnings }) {
   return place ? 'info' : 'neutral';
 }
 
-export function StopCard({ actions, onMenu, ...card }) {
+export const StopCard = memo(function StopCard({ card, actions, onMenu }) {
   const t = useText();
   const { id, day, title, detail, time, stay, retired, refused, warnings } = card;
   const when = [time, stay && formatMinutes(stay)].filter(Boolean).join(' · ');
@@ -75,4 +76,4 @@ export function StopCard({ actions, onMenu, ...card }) {
       )}
     </View>
   );
-}
+});

@@ -45,6 +45,7 @@ export const Timeline = memo(function Timeline({ day, rows, actions, drop, scrol
         enableActiveItemSnap={false}
         activeItemScale={1.02}
         activeItemShadowOpacity={0}
+        inactiveItemOpacity={1}
         overDrag="vertical"
         itemsLayoutTransitionMode="reorder"
         onDragStart={() => drop.start(day)}

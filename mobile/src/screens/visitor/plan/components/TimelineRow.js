@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { replaceEqualDeep } from '@tanstack/react-query';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../../../../components/Icon';
@@ -13,10 +12,7 @@ import { styles } from '../index.styles';
 import { Badge } from './Badge';
 import { StopCard } from './StopCard';
 
-/** Rows are made afresh on each change, so they are compared by what they hold. */
-const byContents = (Component) => memo(Component, (before, after) => replaceEqualDeep(before, after) === before);
-
-const Leg = byContents(function Leg({ leg: { from, km, mode, minutes }, to }) {
+const Leg = memo(function Leg({ leg: { from, km, mode, minutes }, to }) {
   const t = useText();
   const navigation = useNavigation();
   const name = localised(to, 'name');
@@ -44,9 +40,7 @@ const Leg = byContents(function Leg({ leg: { from, km, mode, minutes }, to }) {
   );
 });
 
-const Card = byContents(StopCard);
-
-export const TimelineRow = byContents(function TimelineRow({ number, leg, card, first, last, actions, onMenu }) {
+export const TimelineRow = memo(function TimelineRow({ number, leg, card, first, last, actions, onMenu }) {
   return (
     <View testID="plan-stop">
       {!first && (
@@ -63,7 +57,7 @@ export const TimelineRow = byContents(function TimelineRow({ number, leg, card, 
           <Badge number={number} />
           <View style={[styles.line, last && styles.unseen]} />
         </View>
-        <Card {...card} actions={actions} onMenu={onMenu} />
+        <StopCard card={card} actions={actions} onMenu={onMenu} />
       </View>
     </View>
   );

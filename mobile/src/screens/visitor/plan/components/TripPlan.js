@@ -37,7 +37,7 @@ export function TripPlan({ trip, trips, items: allItems, wantedDay, today }) {
   const menuItem = menuId && items.find(({ id }) => id === menuId);
   const scrollRef = useAnimatedRef();
   const chooseDay = useCallback((next) => navigation.setParams({ tripId: trip.id, day: next }), [navigation, trip.id]);
-  useEffect(() => scrollRef.current?.scrollTo({ y: 0, animated: false }), [day, scrollRef]);
+  useEffect(() => void scrollRef.current?.scrollTo({ y: 0, animated: false }), [day, scrollRef]);
 
   const top = (
     <View style={styles.top}>

@@ -1,13 +1,24 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { itemsOn } from '@visitor-companion/rules/plan/days.js';
 import { legsOf, stopsOf } from '@visitor-companion/rules/plan/stops.js';
 import { dayWarnings } from '@visitor-companion/rules/plan/warnings.js';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { itemWords } from '../../../../components/plan/words';
 import { usePlaces } from '../../../../hooks/usePlaces';
+
+/** Gives back the earlier object for whatever has not changed in a row, so that only the rest is drawn again. */
+function createRowMemory() {
+  let known = new Map();
+  return (rows) => {
+    known = new Map(rows.map((row) => [row.id, replaceEqualDeep(known.get(row.id), row)]));
+    return [...known.values()];
+  };
+}
 
 /** A day's `stops`, and for each a row: what the timeline draws, and nothing that changes without showing. */
 export function useDay({ trip, items, day, today }) {
   const { byId } = usePlaces();
+  const [remembered] = useState(createRowMemory);
   return useMemo(() => {
     const stops = stopsOf(itemsOn(items, trip.id, day), byId);
     const legs = legsOf(stops);
@@ -29,6 +40,6 @@ export function useDay({ trip, items, day, today }) {
         warnings: warnings[index],
       },
     }));
-    return { stops, rows };
-  }, [byId, day, items, today, trip]);
+    return { stops, rows: remembered(rows) };
+  }, [byId, day, items, remembered, today, trip]);
 }
