@@ -4,7 +4,6 @@ import countries from 'i18n-iso-countries/entry-node.js';
 import { LANGUAGES } from '../common/countries.js';
 import { choice, integer, line, record } from '../common/fields.js';
 import { compareText, searchWords } from '../common/text.js';
-import { nextStates, PERMIT_STATES } from '../permit/states.js';
 import { PLACE_SECTIONS } from '../places/sections.js';
 import { isStale } from '../sim/freshness.js';
 
@@ -82,6 +81,3 @@ export function listPage(section, entries, { q, filter, cursor }, today) {
     counts: Object.fromEntries(Object.entries(groups).map(([name, items]) => [name, items.length])),
   };
 }
-
-/** The states in which an application waits for an editor. */
-export const WAITING_STATES = PERMIT_STATES.filter((state) => nextStates(state, 'editor').length > 0);

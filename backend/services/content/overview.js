@@ -1,4 +1,4 @@
-import { WAITING_STATES } from '../../../rules/content/listing.js';
+import { WAITING_STATES } from '../../../rules/permit/queue.js';
 import { PermitApplication } from '../../models/permit.model.js';
 import { countContent } from './lists.js';
 

@@ -1,0 +1,23 @@
+import { EXPORT_COLUMNS, filterCounts, QUEUE_PAGE_SIZE, readSelection } from '../../rules/permit/queue.js';
+import { countByState, readPage } from '../models/permitQueue.model.js';
+import { toCsv } from '../utils/csv.js';
+
+const EXPORT_BATCH = 1000;
+
+export async function listPermits(asked) {
+  const selection = readSelection(asked);
+  const page = await readPage(selection, asked.cursor, QUEUE_PAGE_SIZE);
+  const counts = filterCounts(await countByState(selection));
+  return { ...page, total: counts[selection.filter], counts };
+}
+
+/** The list as CSV, part by part, so that a long export holds neither much memory nor the database. */
+export async function* exportPermits(asked) {
+  const selection = readSelection(asked);
+  let cursor;
+  do {
+    const page = await readPage(selection, cursor, EXPORT_BATCH);
+    yield toCsv(EXPORT_COLUMNS, page.items, { header: !cursor });
+    cursor = page.cursor;
+  } while (cursor);
+}

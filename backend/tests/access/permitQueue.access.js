@@ -1,0 +1,6 @@
+import { editorsOnly } from '../support/access.js';
+
+export default {
+  'GET /editor/permits': [editorsOnly()],
+  'GET /editor/export/permits': [editorsOnly()],
+};

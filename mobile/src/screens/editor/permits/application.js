@@ -1,0 +1,62 @@
+import { qatarDate } from '@visitor-companion/rules/common/dates.js';
+import { fullName } from '@visitor-companion/rules/permit/answers.js';
+import { View } from 'react-native';
+import { Card } from '../../../components/Card';
+import { QueryState } from '../../../components/console/QueryState';
+import { STATE_LOOKS, StateChip } from '../../../components/permit/StateChip';
+import { Timeline } from '../../../components/permit/Timeline';
+import { Screen } from '../../../components/Screen';
+import { SectionHeading, Text } from '../../../components/Text';
+import { useEditorQuery } from '../../../hooks/useEditorQuery';
+import { useNow } from '../../../hooks/useNow';
+import { useText } from '../../../hooks/useText';
+import { useWide } from '../../../hooks/useWide';
+import { formatAge } from '../../../i18n/format';
+import { layout } from '../../../styles/layout';
+import { ArrivalMark } from './components/ArrivalMark';
+import { CopyableAnswers } from './components/CopyableAnswers';
+import { Decision } from './components/Decision';
+import { styles } from './index.styles';
+
+function Details({ application }) {
+  const t = useText();
+  const now = useNow();
+  const wide = useWide();
+  return (
+    <>
+      <Card tone={STATE_LOOKS[application.state].tone}>
+        <Text variant="section" level={2} selectable>
+          {fullName(application)}
+        </Text>
+        <View style={layout.wrap}>
+          <StateChip state={application.state} />
+          <ArrivalMark application={application} today={qatarDate(now)} />
+          <Text variant="small" soft>
+            {t('permit.sentAgo', { age: formatAge(application.submitted_at, now) })}
+          </Text>
+        </View>
+      </Card>
+      <View style={wide ? styles.columns : layout.stack}>
+        <View style={wide && styles.narrow}>
+          <CopyableAnswers application={application} />
+        </View>
+        <View style={wide ? styles.broad : layout.stack}>
+          <Decision key={application.id} application={application} />
+          <Card>
+            <SectionHeading>{t('permit.timeline')}</SectionHeading>
+            <Timeline application={application} />
+          </Card>
+        </View>
+      </View>
+    </>
+  );
+}
+
+export default function Application({ route }) {
+  const query = useEditorQuery(`/permit/${encodeURIComponent(route.params?.id)}`);
+  return (
+    <Screen onRefresh={query.refetch}>
+      <QueryState query={query}>{(application) => <Details application={application} />}</QueryState>
+    </Screen>
+  );
+}

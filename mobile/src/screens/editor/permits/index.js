@@ -1,0 +1,93 @@
+import { qatarDate } from '@visitor-companion/rules/common/dates.js';
+import { fullName } from '@visitor-companion/rules/permit/answers.js';
+import { imminentDays, QUEUE_FILTERS, QUEUE_ORDERS, usualOrder } from '@visitor-companion/rules/permit/queue.js';
+import { View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { ChipChoice } from '../../../components/Chips';
+import { PagedList } from '../../../components/console/PagedList';
+import { answerText } from '../../../components/permit/Answers';
+import { STATE_LOOKS, StateChip } from '../../../components/permit/StateChip';
+import { Text } from '../../../components/Text';
+import { useEditorList } from '../../../hooks/useEditorQuery';
+import { useNow } from '../../../hooks/useNow';
+import { useText } from '../../../hooks/useText';
+import { formatAge, leftToRight } from '../../../i18n/format';
+import { layout } from '../../../styles/layout';
+import { ArrivalMark } from './components/ArrivalMark';
+import { styles } from './index.styles';
+import { exportList } from './permitsApi';
+
+const FILTERS = Object.keys(QUEUE_FILTERS);
+const ORDERS = Object.keys(QUEUE_ORDERS);
+
+export default function Queue({ navigation, route: { params = {} } }) {
+  const t = useText();
+  const now = useNow();
+  const today = qatarDate(now);
+  const state = FILTERS.includes(params.state) ? params.state : 'waiting';
+  const order = ORDERS.includes(params.order) ? params.order : usualOrder(state);
+  const list = useEditorList('/editor/permits', { state, order });
+  const { counts, total } = list.data ?? {};
+  const setState = (value) => navigation.setParams({ state: value });
+
+  const filters = FILTERS.map((value) => ({
+    value,
+    count: counts?.[value],
+    label: t([`queue.filters.${value}`, `permit.states.${value}`]),
+  }));
+  const answer = (field) => ({ title: t(`permit.fields.${field}`), value: (item) => answerText(item, field) });
+  const arrival = (item) => (
+    <View style={styles.arrival}>
+      <Text variant="small">{answerText(item, 'arrival_date')}</Text>
+      <ArrivalMark application={item} today={today} />
+    </View>
+  );
+
+  return (
+    <PagedList
+      list={list}
+      label={t('queue.title')}
+      searchLabel={t('queue.search')}
+      filter={{ options: filters, value: state, onChange: setState }}
+      buttons={
+        <Button
+          kind="secondary"
+          small
+          icon="tray-arrow-down"
+          disabled={!total}
+          onPress={() => exportList({ state, order, q: list.search.trim() || undefined })}
+        >
+          {t('queue.export')}
+        </Button>
+      }
+      emptyHint={t('queue.empty')}
+      columns={[
+        { title: t('queue.applicant'), value: fullName, flex: 1.5 },
+        { title: t('permit.reference'), value: (item) => leftToRight(item.reference) },
+        answer('passport_number'),
+        answer('nationality'),
+        { title: t('queue.sent'), value: (item) => formatAge(item.submitted_at, now) },
+        { ...answer('arrival_date'), value: arrival, flex: 1.4 },
+        { title: t('queue.state'), value: (item) => <StateChip state={item.state} />, flex: 1.2 },
+      ]}
+      onOpen={({ id }) => navigation.navigate('EditorPermit', { id })}
+      toneOf={(item) => (imminentDays(item, today) === undefined ? STATE_LOOKS[item.state].tone : 'danger')}
+    >
+      <View role="radiogroup" aria-label={t('queue.order')} style={layout.wrap}>
+        <Text variant="label" soft>
+          {t('queue.order')}
+        </Text>
+        <ChipChoice
+          options={ORDERS.map((value) => ({ value, label: t(`queue.orders.${value}`) }))}
+          value={order}
+          onChange={(value) => navigation.setParams({ order: value })}
+        />
+      </View>
+      {list.search !== '' && total === 0 && counts.all > 0 && (
+        <Button kind="tonal" small icon="magnify" onPress={() => setState('all')}>
+          {t('queue.elsewhere', { total: counts.all })}
+        </Button>
+      )}
+    </PagedList>
+  );
+}
