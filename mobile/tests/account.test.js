@@ -3,6 +3,7 @@ import { centre } from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 import { anExpense } from '../../testing/samples.js';
 import { creation } from '../src/services/account/changes';
+import { readMedicalCard, saveMedicalCard } from '../src/services/medicalCard';
 import { navigationRef } from '../src/services/navigationRef';
 import { askForNotifications, setReminders } from '../src/services/notifications';
 import { createFakeApi, device, goOffline, goOnline, launchApp, press, save, type } from './support/app';
@@ -137,6 +138,15 @@ describe('profile', () => {
     await press('Save');
     await screen.findByText('Change your password');
     expect(api.state.users).toMatchObject([{ display_name: 'Anna', nationality: 'SE', password: 'a long password' }]);
+  });
+
+  test('signing out asks first when it would remove a medical card', async () => {
+    const { user } = await launchApp({ as: ANNA, at: 'Profile' });
+    await saveMedicalCard(user, { allergies: 'Penicillin' });
+    await press('Sign out');
+    await screen.findByText('Sign out and remove your medical card?');
+    await press('Cancel');
+    expect(await readMedicalCard(user)).toMatchObject({ allergies: 'Penicillin' });
   });
 
   test('the download has changes that were still waiting', async () => {

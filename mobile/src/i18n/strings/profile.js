@@ -49,6 +49,11 @@ export default {
     download: ['Download my data', 'تنزيل بياناتي'],
     console: ['Editor console', 'لوحة المحرر'],
     signOut: ['Sign out', 'تسجيل الخروج'],
+    cardTitle: ['Sign out and remove your medical card?', 'هل تريد الخروج وحذف بطاقتك الطبية؟'],
+    cardBody: [
+      'Your medical card is kept only on this device. Signing out removes it for good.',
+      'بطاقتك الطبية محفوظة على هذا الجهاز فقط. تسجيل الخروج يحذفها نهائيًا.',
+    ],
     unsentTitle: ['Sign out and lose unsent changes?', 'هل تريد الخروج وفقدان التغييرات غير المرسلة؟'],
     unsentBody: [
       'Some changes have not reached the server. Signing out removes them from this device for good.',
@@ -113,8 +118,15 @@ export default {
       position: {
         title: ['Your location stays on this device', 'موقعك يبقى على هذا الجهاز'],
         text: [
-          'It sorts places by distance and plans routes, and is never sent to our server. A ride app gets it only when you open that app from here.',
-          'يُستخدم لترتيب الأماكن حسب البعد وتخطيط المسارات، ولا يُرسل إلى خادمنا أبدًا. ولا يصل إلى تطبيق سيارات الأجرة إلا حين تفتحه من هنا.',
+          'It sorts places by distance and plans routes, and is never sent to our server. Others get it only when you share it, or open a ride app from here.',
+          'يُستخدم لترتيب الأماكن حسب البعد وتخطيط المسارات، ولا يُرسل إلى خادمنا أبدًا. ولا يصل إلى غيرك إلا حين تشاركه أو تفتح تطبيق سيارات أجرة من هنا.',
+        ],
+      },
+      medical: {
+        title: ['So does your medical card', 'وكذلك بطاقتك الطبية'],
+        text: [
+          'It is for showing to whoever helps you, and is never sent to our server.',
+          'هي لتعرضها على من يساعدك، ولا تُرسل إلى خادمنا أبدًا.',
         ],
       },
       device: {
@@ -136,8 +148,8 @@ export default {
   credits: {
     title: ['Credits', 'المصادر'],
     intro: [
-      'The guide is built on open data from these projects. The first places remain under the Open Database License.',
-      'يقوم الدليل على بيانات مفتوحة من هذه المشاريع. وتبقى الأماكن الأولى خاضعة لرخصة قاعدة البيانات المفتوحة.',
+      'The guide and its offline map are built on open data from these projects. The first places remain under the Open Database License.',
+      'يقوم الدليل وخريطته التي تعمل دون اتصال على بيانات مفتوحة من هذه المشاريع. وتبقى الأماكن الأولى خاضعة لرخصة قاعدة البيانات المفتوحة.',
     ],
     others: [
       "Train times are estimated from Qatar Rail's station sheets. Emergency departments are from Hamad Medical Corporation's list, and SIM prices from the operators' tariffs.",

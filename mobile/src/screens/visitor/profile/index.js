@@ -7,6 +7,7 @@ import { SectionHeading } from '../../../components/Text';
 import { useSession } from '../../../hooks/useSession';
 import { useText } from '../../../hooks/useText';
 import { confirm } from '../../../services/feedback';
+import { readMedicalCard } from '../../../services/medicalCard';
 import { signOut } from '../../../services/session';
 import { AccountCard, GuestCard } from './components/AccountCard';
 import { DeviceSettings } from './components/DeviceSettings';
@@ -24,13 +25,16 @@ export default function Profile({ navigation }) {
   const unsent = useSelector((state) => state.queue.length > 0);
 
   async function leave() {
+    const losses = [unsent && t('profile.unsentBody'), (await readMedicalCard(user)) && t('profile.cardBody')].filter(
+      Boolean,
+    );
     const question = {
-      title: t('profile.unsentTitle'),
-      body: t('profile.unsentBody'),
+      title: t(unsent ? 'profile.unsentTitle' : 'profile.cardTitle'),
+      body: losses.join('\n\n'),
       action: t('profile.signOut'),
       danger: true,
     };
-    if (!unsent || (await confirm(question))) await signOut();
+    if (!losses.length || (await confirm(question))) await signOut();
   }
 
   return (

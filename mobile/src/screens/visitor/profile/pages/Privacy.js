@@ -12,6 +12,7 @@ const ICONS = {
   permit: 'passport',
   plans: 'calendar-text-outline',
   position: 'crosshairs-gps',
+  medical: 'medical-bag',
   device: 'cellphone',
   others: 'shield-lock-outline',
 };
