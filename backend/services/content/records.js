@@ -3,6 +3,7 @@ import { blankRecord, CONTENT_SCHEMAS, UNIQUE_FIELDS } from '../../../rules/cont
 import { inScope } from '../../database/connection.js';
 import { conflict, invalid, notFound } from '../../utils/errors.js';
 import { requireVersion, validate } from '../../utils/validate.js';
+import { movePage } from '../imports/staging.js';
 import { SECTIONS } from '../sync/sections.js';
 import { releaseDueUpdates } from '../updates.service.js';
 import { requirePhotos } from './photos.js';
@@ -40,6 +41,7 @@ export const createContent = (section, { id, ...values }) =>
 /** Rules that span fields are checked on the record as it would be, since `changes` holds only some. */
 export const updateContent = (section, id, { version, ...changes }) =>
   inScope(section, async () => {
+    await movePage(section, id);
     const row = await findContent(section, id);
     requireVersion(row, version);
     validate(CONTENT_SCHEMAS[section], { ...JSON.parse(JSON.stringify(row)), ...changes });
@@ -48,6 +50,7 @@ export const updateContent = (section, id, { version, ...changes }) =>
 
 export const removeContent = (section, id, version) =>
   inScope(section, async () => {
+    await movePage(section, id);
     const row = await SECTIONS[section].model.findByPk(id);
     if (!row) return;
     if (section === 'emergency')

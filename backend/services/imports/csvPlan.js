@@ -1,0 +1,82 @@
+import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
+import { CONTENT_SCHEMAS, UNIQUE_FIELDS } from '../../../rules/content/schemas.js';
+import { fieldChecker } from './checker.js';
+import { sectionOf } from './columns.js';
+import { IDENTITY, matchRows } from './csvMatch.js';
+import { cellText, readRows } from './csvRows.js';
+
+/** A place's section follows from its subcategory, and `24/7` under hours sets the flag. */
+function implied({ cells, read }, values) {
+  const section = sectionOf(read.subcategory?.value);
+  const setsFlag = 'hours' in values ? read.hours.allDay || !('open_24_7' in cells) : false;
+  return { ...(section && !cells.section && { section }), ...(setsFlag && { open_24_7: Boolean(read.hours.allDay) }) };
+}
+
+function recordMaker({ section, columns, blank, photos, problems }) {
+  const checkFields = fieldChecker(section);
+  const required = Object.entries(CONTENT_SCHEMAS[section].fields)
+    .filter(([, field]) => !field.spec.optional)
+    .map(([name]) => name);
+
+  return (source) => {
+    const { row, cells, read, held } = source;
+    const faults = {};
+    const values = {};
+    for (const [name, text] of Object.entries(cells)) {
+      // A cell that still says what was exported leaves its field exactly as it is.
+      if (held && (name === 'id' || (text && text === cellText(columns[name].print(held[name]))))) continue;
+      if (read[name].error) faults[name] = read[name].error;
+      else values[name] = read[name].value;
+    }
+    const base = held ?? { ...blank, id: null };
+    if (section === 'places') Object.assign(values, implied(source, values));
+    const changed = Object.keys(values).filter((name) => !isDeepStrictEqual(values[name], base[name]));
+    const names = held ? changed : [...new Set([...required, ...changed])];
+    const { value, fields = {} } = names.length ? checkFields({ ...base, ...values }, names) : {};
+
+    const unread = 'lat' in faults || 'lng' in faults ? ['lat', 'lng'] : [];
+    for (const [path, code] of Object.entries(fields)) {
+      const [name] = path.split(/[[.]/);
+      if (!unread.includes(name)) faults[name] ??= code;
+    }
+    if (faults.lat && faults.lat === faults.lng && !unread.length && faults.lat !== 'required') delete faults.lng;
+    if (faults.subcategory && !cells.section) delete faults.section;
+    if (value?.photos?.some((path) => !photos.has(path))) faults.photos = 'bad_photo';
+    for (const [column, code] of Object.entries(faults)) problems.add(code, { row, column, value: cells[column] });
+    if (Object.keys(faults).length) return undefined;
+    return { row, held, record: { ...base, ...value, id: base.id ?? value.id ?? randomUUID() } };
+  };
+}
+
+function requireUnique(field, entries, held, problems) {
+  const owners = new Map(held.map((record) => [record[field], record.id]));
+  for (const { row, record } of entries) {
+    if (!owners.has(record[field])) owners.set(record[field], record.id);
+    else if (owners.get(record[field]) !== record.id)
+      problems.add('already_used', { row, column: field, value: record[field] });
+  }
+}
+
+/** `{entries}`, each `{row, held, record}`: what a row's record is now, if it exists, and what it would be. */
+export async function planCsv(text, context) {
+  const { section, held, problems, notes } = context;
+  const { header, rows } = await readRows(text, context);
+  const [naming] = IDENTITY[section].exact;
+  if (!header.names.includes('id') && !header.names.includes(naming))
+    problems.fail('missing_column', { row: header.row, column: naming, value: header.names.join() });
+  matchRows(section, rows, header.names, held);
+
+  const makeRecord = recordMaker(context);
+  const entries = [];
+  for (const source of rows) {
+    const where = { row: source.row, column: naming, value: source.cells[naming] };
+    if (source.doubtful) problems.add('several_matches', where);
+    else if (!source.repeats || !(source.cells.id || source.read[naming]?.value)) entries.push(makeRecord(source));
+    else if (isDeepStrictEqual(source.cells, source.repeats.cells)) notes.add('repeated_rows');
+    else problems.add('repeated_row', where);
+  }
+  if (UNIQUE_FIELDS[section]) requireUnique(UNIQUE_FIELDS[section], entries.filter(Boolean), held, problems);
+  problems.stopIfAny();
+  return { entries };
+}

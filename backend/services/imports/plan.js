@@ -1,0 +1,66 @@
+import { compareText } from '../../../rules/common/text.js';
+import { blankRecord } from '../../../rules/content/schemas.js';
+import { gatherProblems } from '../../utils/fileProblems.js';
+import { columnsOf } from './columns.js';
+import { planCsv } from './csvPlan.js';
+import { gatherNotes, PROBLEMS } from './messages.js';
+import { planOsm } from './osmPlan.js';
+
+const MOST_PREVIEWED = 50;
+
+export const nameOf = ({ name_en, operator, name, country }) =>
+  name_en ?? country ?? [operator, name].filter(Boolean).join(' ');
+
+function textOf(bytes, problems) {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    return problems.fail('not_utf8');
+  }
+}
+
+/**
+ * What importing `bytes` would do to the `held` records: `{report, records, links}`, where `records` are the added and
+ * changed ones, whole and in the order of their ids. Throws FileRefused.
+ */
+export async function planImport({ section, bytes, held, links = [], photos = [], at }) {
+  const problems = gatherProblems(PROBLEMS);
+  const notes = gatherNotes();
+  const text = textOf(bytes, problems);
+  // UTF-16 with no byte-order mark can pass for UTF-8.
+  if (text.slice(0, 100).includes('\0')) problems.fail('not_utf8');
+  const format = /^\s*(\{|\[\s*[{\]])/.test(text) ? 'overpass' : 'csv';
+  if (/^\s*<[?!a-z]/i.test(text) || (format === 'overpass' && section !== 'places')) problems.fail('not_csv');
+
+  const columns = columnsOf(section);
+  const blank = blankRecord(section, at);
+  const context = { section, columns, blank, held, links, photos: new Set(photos), problems, notes };
+  const planned = await (format === 'csv' ? planCsv : planOsm)(text, context);
+
+  const changesIn = ({ held: before, record }) =>
+    Object.entries(columns)
+      .filter(([column]) => before[column] !== record[column])
+      .map(([column, { print }]) => ({ column, from: print(before[column]), to: print(record[column]) }))
+      .filter(({ from, to }) => from !== to);
+  const added = planned.entries.filter((entry) => !entry.held);
+  const changed = planned.entries.filter((entry) => entry.held && changesIn(entry).length > 0);
+  const listed = (entries) =>
+    entries
+      .slice(0, MOST_PREVIEWED)
+      .map((entry) => ({ row: entry.row, name: nameOf(entry.record), changes: entry.held && changesIn(entry) }));
+
+  return {
+    report: {
+      format,
+      added: added.length,
+      changed: changed.length,
+      unchanged: planned.entries.length - added.length - changed.length,
+      preview: { added: listed(added), changed: listed(changed) },
+      warnings: notes.list(),
+    },
+    records: [...added, ...changed]
+      .map(({ held: before, record }) => ({ ...record, version: (before?.version ?? 0) + 1, updated_at: at }))
+      .sort((a, b) => compareText(a.id, b.id)),
+    links: planned.links ?? [],
+  };
+}

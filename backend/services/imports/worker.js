@@ -1,0 +1,48 @@
+// Plans an import, or writes an export, off the server's thread. Records come and go as pages of JSON text.
+import fs from 'node:fs/promises';
+import { parentPort, workerData } from 'node:worker_threads';
+import { compareText } from '../../../rules/common/text.js';
+import { toCsv } from '../../utils/csv.js';
+import { FileRefused } from '../../utils/fileProblems.js';
+import { columnsOf } from './columns.js';
+import { nameOf, planImport } from './plan.js';
+
+const { section, path, pageSize, photos } = workerData;
+const [held, links] = [workerData.held, workerData.links].map((pages = []) =>
+  pages.flatMap((page) => JSON.parse(page)),
+);
+
+const pagesOf = (items, lastIdOf) =>
+  Array.from({ length: Math.ceil(items.length / pageSize) }, (_, number) => {
+    const page = items.slice(number * pageSize, (number + 1) * pageSize);
+    return { lastId: lastIdOf(page), items: JSON.stringify(page) };
+  });
+
+async function plan() {
+  const planned = await planImport({ section, bytes: await fs.readFile(path), held, links, photos, at: new Date() });
+  const pages = [...pagesOf(planned.records, (page) => page.at(-1).id), ...pagesOf(planned.links, () => null)];
+  return { report: planned.report, pages };
+}
+
+function exported() {
+  const columns = Object.entries(columnsOf(section));
+  const rows = held
+    .map((record) => ({ record, order: `${record.section} ${record.subcategory} ${nameOf(record).toLowerCase()}` }))
+    .sort((a, b) => compareText(a.order, b.order))
+    .map(({ record }) => Object.fromEntries(columns.map(([name, { print }]) => [name, print(record[name])])));
+  return {
+    bytes: Buffer.from(
+      toCsv(
+        columns.map(([name]) => name),
+        rows,
+      ),
+    ),
+  };
+}
+
+try {
+  parentPort.postMessage(path ? await plan() : exported());
+} catch (error) {
+  if (!(error instanceof FileRefused)) throw error;
+  parentPort.postMessage({ refusal: error.refusal });
+}

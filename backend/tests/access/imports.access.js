@@ -1,0 +1,14 @@
+import { editorsOnly } from '../support/access.js';
+
+const FILES = {
+  places: 'name_en,subcategory,lat,lng\nTest Pharmacy,pharmacy,25.3,51.5',
+  'sim-offers': 'operator,kind,validity_days,price_qar\nTestel,sim,7,60',
+  embassies: 'country\nBV',
+};
+
+export default Object.fromEntries(
+  Object.entries(FILES).flatMap(([section, bytes]) => [
+    [`POST /editor/import/${section}`, [editorsOnly(), () => ({ form: { file: { name: 'file.csv', bytes } } })]],
+    [`GET /editor/export/${section}`, [editorsOnly()]],
+  ]),
+);

@@ -1,0 +1,266 @@
+import fs from 'node:fs';
+import fc from 'fast-check';
+import { IMPORT_ROWS, IMPORT_SECTIONS } from '../../rules/content/imports.js';
+import { blankRecord, CONTENT_SCHEMAS } from '../../rules/content/schemas.js';
+import { STARTER } from '../../rules/starter/index.js';
+import { columnsOf } from '../services/imports/columns.js';
+import { PROBLEMS } from '../services/imports/messages.js';
+import { OSM_KINDS } from '../services/imports/osmKinds.js';
+import { planImport } from '../services/imports/plan.js';
+import { FileRefused } from '../utils/fileProblems.js';
+
+const at = new Date(0);
+const plan = (section, file, more) => planImport({ section, bytes: Buffer.from(file), held: [], at, ...more });
+const withoutIds = ({ records }) => records.map(({ id: _, ...record }) => JSON.stringify(record)).sort();
+const errorsOf = (...args) => plan(...args).catch(({ refusal }) => refusal.errors);
+const starter = (section) => STARTER[section]().map((item) => ({ ...blankRecord(section, at), ...item, version: 1 }));
+
+describe('CSV', () => {
+  const HEADER = 'name_en,name_ar,subcategory,lat,lng,phone,hours,checked_on';
+  const CLEAN = `${HEADER}\nOwl,البومة,fast_food,25.285,51.5,+97440000000,Sa-Th 09:00-22:00; Fr off,2026-10-22\n`;
+
+  test.each(
+    Object.entries({
+      'a byte-order mark': `\ufeff${CLEAN}`,
+      'a title and empty rows': `Our places,,,\r\n,,,\r\n${CLEAN.replaceAll('\n', '\r\n,,,\r\n\r\n')}`,
+      'another case and other headings': CLEAN.replace(
+        HEADER,
+        'Name,NAME AR,Type,Latitude,Longitude,Phone,Hours,checkedOn',
+      ),
+      'semicolons and decimal commas': `${HEADER.replaceAll(',', ';')}\nOwl;البومة;Fast food;25,285;51,5;97440000000;"Sa-Th 09:00-22:00; Fr off";22.10.2026`,
+      tabs: CLEAN.replaceAll(',', '\t'),
+      'a repeated row': CLEAN + CLEAN.split('\n')[1],
+      'an American date': CLEAN.replace('2026-10-22', '10/22/2026 0:00'),
+      'a spelt date': CLEAN.replace('2026-10-22', '22-Oct-26'),
+    }),
+  )('with %s gives the records of a clean file', async (_, file) => {
+    const clean = await plan('places', CLEAN);
+    expect(clean.records).toMatchObject([{ section: 'eat', name_ar: 'البومة', lat: 25.285, checked_on: '2026-10-22' }]);
+    expect(withoutIds(await plan('places', file))).toEqual(withoutIds(clean));
+  });
+
+  test.each([
+    ['not_utf8', undefined, Buffer.from('name_en\nCafé', 'latin1')],
+    ['not_utf8', undefined, Buffer.from('name_en\nCafe', 'utf16le')],
+    ['lost_letters', 'name_ar', CLEAN.replace('البومة', '??????')],
+    ['unclear_date', 'checked_on', CLEAN.replace('2026-10-22', '03/04/2026')],
+    ['bad_phone', 'phone', CLEAN.replace('+97440000000', '9.744E+10')],
+    ['bad_hours', 'hours', CLEAN.replace('Fr off', 'PH off')],
+    ['not_a_choice', 'subcategory', CLEAN.replace('fast_food', 'diner')],
+    ['outside_qatar', 'lat', CLEAN.replace('25.285', '48.1')],
+    ['bad_number', 'lat', CLEAN.replace('25.285', 'north')],
+    ['extra_cells', undefined, CLEAN.replace('Owl', 'Owl, The')],
+    ['bad_csv', undefined, CLEAN.replace('Owl', '"Owl')],
+    ['repeated_row', 'name_en', CLEAN + CLEAN.split('\n')[1].replace('Fr off', 'Th off')],
+    ['bad_photo', 'photos', `name,type,lat,lng,photos\nOwl,cafe,25.3,51.5,/api/photos/${STARTER.places()[0].id}`],
+    ['no_header', undefined, 'Owl,cafe'],
+    ['no_rows', undefined, HEADER],
+    ['not_csv', undefined, '<?xml version="1.0"?><osm/>'],
+    ['bad_json', undefined, '{"elements": ['],
+    ['incomplete_extract', undefined, '{"elements": [], "remark": "runtime error: Query timed out"}'],
+  ])('is refused as %s', async (code, column, file) => {
+    expect((await errorsOf('places', file)).map((error) => [error.code, error.column])).toEqual([[code, column]]);
+  });
+
+  test('a price that could be thousands is a question, and a country has one embassy', async () => {
+    const offers = 'operator;kind;validity_days;price_qar\nTestel;eSIM;7;1,250';
+    expect(await errorsOf('sim-offers', offers)).toMatchObject([{ row: 2, code: 'unclear_number' }]);
+    const held = starter('embassies');
+    expect(await errorsOf('embassies', `id,country\n${held[0].id},${held[1].country}`, { held })).toMatchObject([
+      { code: 'already_used' },
+    ]);
+  });
+
+  test('without ids, branches stay apart, a nudged place is the same, and a doubtful row is refused', async () => {
+    const file = (...lats) => ['name,type,lat,lng', ...lats.map((lat) => `ATM,atm,${lat},51.5`)].join('\n');
+    const { records: held } = await plan('places', file(25.3, 25.3001));
+    expect((await plan('places', file(25.3002, 25.3, 25.4), { held })).report).toMatchObject({
+      added: 1,
+      changed: 1,
+      unchanged: 1,
+    });
+    expect(await errorsOf('places', 'name,phone\nATM,123', { held })).toMatchObject([{ code: 'several_matches' }]);
+  });
+
+  test('a blank cell clears its field, and a missing column leaves it alone', async () => {
+    const { records: held } = await plan('places', CLEAN);
+    const { records } = await plan('places', 'name,phone,hours\nowl,,24/7', { held });
+    expect(records).toEqual([{ ...held[0], name_en: 'owl', phone: null, hours: null, open_24_7: true, version: 2 }]);
+  });
+
+  test('too many rows are refused', async () => {
+    const file = `country\n${'x\n'.repeat(IMPORT_ROWS + 1)}`;
+    await expect(plan('embassies', file)).rejects.toMatchObject({ refusal: { limit: '200000 rows' } });
+  });
+});
+
+describe('OpenStreetMap', () => {
+  const extract = (...elements) => JSON.stringify({ elements });
+  const node = (id, tags, { lat, lng } = { lat: 25.9, lng: 51.3 }) => ({ type: 'node', id, lat, lon: lng, tags });
+  const way = (id, tags, { lat, lng }) => ({ type: 'way', id, center: { lat, lon: lng }, tags });
+  const counts = ({ report }) => Object.fromEntries(report.warnings.map(({ code, count }) => [code, count]));
+  const held = starter('places');
+  const place = (name) => held.find(({ name_en }) => name_en === name);
+  const near = (name, degrees) => ({ lat: place(name).lat + degrees, lng: place(name).lng });
+
+  test('elements are sorted into sections, and what cannot be used is counted', async () => {
+    const planned = await plan(
+      'places',
+      extract(
+        node(1, { amenity: 'pharmacy', name: 'صيدلية', opening_hours: '24/7', phone: '4000 0000;4000 0001' }),
+        node(2, { tourism: 'hotel', stars: '5', name: 'Grand', opening_hours: 'sunrise-sunset', website: 'a.test' }),
+        node(3, { amenity: 'atm', operator: 'Testbank', phone: 'ask' }),
+        node(4, { amenity: 'cafe' }),
+        node(5, { amenity: 'bench' }),
+        node(6, { amenity: 'cafe', name: 'Abroad' }, { lat: 26.2, lng: 50.6 }),
+      ),
+    );
+    expect(planned.records.sort((a, b) => a.source.localeCompare(b.source))).toMatchObject([
+      { section: 'health', name_ar: 'صيدلية', open_24_7: true, phone: '+97440000000', source: 'OpenStreetMap node/1' },
+      { subcategory: 'luxury', hours: null, url: 'https://a.test' },
+      { name_en: 'Testbank ATM', phone: null },
+    ]);
+    expect(counts(planned)).toEqual({ unknown_hours: 1, dropped_values: 1, unnamed: 1, other_kind: 1, no_position: 1 });
+  });
+
+  test('starter places are not doubled: gaps are filled, and a deleted one stays deleted', async () => {
+    const file = extract(
+      way(485014418, { amenity: 'police', name: 'Another name', phone: '40000000' }, near('Capital Police Station', 0)),
+      way(
+        1,
+        { tourism: 'hotel', name: 'Sheraton Grand Doha Resort', phone: '40000000' },
+        near('Sheraton Grand Doha', 0.002),
+      ),
+      way(2, { shop: 'mall', name: 'Mall of Qatar' }, near('Mall of Qatar', 0.01)),
+      node(3, { shop: 'mall', name: 'Mall of Qatar' }, near('Mall of Qatar', 0.011)),
+      node(4, { amenity: 'pharmacy', name: 'Boots' }, near('Boots, Villaggio Mall', 0.001)),
+      node(5, { amenity: 'pharmacy', name: 'Other Pharmacy' }, near('Boots, Villaggio Mall', 0)),
+    );
+    const left = held.filter((record) => record !== place('Boots, Villaggio Mall'));
+    const first = await plan('places', file, { held: left });
+    const changes = first.report.preview.changed.map(({ name, changes }) => [
+      name,
+      changes.map(({ column }) => column),
+    ]);
+    expect(first.report.preview.added).toMatchObject([{ name: 'Other Pharmacy' }]);
+    expect(Object.fromEntries(changes)).toEqual({
+      'Capital Police Station': ['phone'],
+      'Mall of Qatar': ['lat', 'approximate'],
+    });
+    expect(counts(first)).toMatchObject({ deleted_before: 1, mapped_twice: 1 });
+
+    const now = [...new Map([...left, ...first.records].map((record) => [record.id, record])).values()];
+    expect(await plan('places', file, { held: now, links: first.links })).toMatchObject({ records: [], links: [] });
+  });
+
+  test('a node that is redrawn as an outline is the same place', async () => {
+    const tags = { amenity: 'cafe', name: 'Owl' };
+    const { records, links } = await plan('places', extract(node(1, tags)));
+    const redrawn = await plan('places', extract(way(7, tags, { lat: 25.9002, lng: 51.3 })), { held: records, links });
+    expect(redrawn.records).toMatchObject([{ id: records[0].id, lat: 25.9002 }]);
+  });
+
+  test('the query in the manual asks for exactly the kinds that are read', () => {
+    const manual = fs.readFileSync(new URL('../../docs/importing.md', import.meta.url), 'utf8');
+    const asked = [...manual.matchAll(/nwr\[(\w+)~"\^\((.+)\)\$"\]/g)].map(([, key, values]) => [
+      key,
+      values.split('|'),
+    ]);
+    expect(asked).toEqual(Object.entries(OSM_KINDS).map(([key, kinds]) => [key, Object.keys(kinds)]));
+  });
+});
+
+describe('generated files give valid records that a second import leaves alone, or a named refusal', () => {
+  const ODD = [
+    '',
+    ' ',
+    '"',
+    "'=1",
+    '\0',
+    'a\ud800',
+    '__proto__',
+    'constructor',
+    '1e999',
+    '-1',
+    '1,250',
+    '٢٥٫٣',
+    '24/7',
+    'yes',
+    '2027-02-30',
+    '1/2/3',
+    'x'.repeat(5000),
+    '2027-01-01..2026-01-01 off',
+    '2027-01-01..2027-01-02 24/7',
+    'Mo 25:00-99:00',
+    '00:00-24:00',
+  ];
+  const odd = fc.oneof(fc.constantFrom(...ODD), fc.string({ unit: 'binary' }));
+  const options = { seed: 9, numRuns: Number(process.env.FUZZ_RUNS ?? 150) };
+
+  async function holds(section, file, held) {
+    const first = await plan(section, file, { held }).catch((error) => error);
+    if (first instanceof FileRefused)
+      return first.refusal.errors.forEach(({ code }) => expect(PROBLEMS).toHaveProperty(code));
+    if (first instanceof Error) throw first;
+    for (const record of first.records) CONTENT_SCHEMAS[section].validateSync(record);
+    expect(JSON.stringify([first.records, first.links])).not.toMatch(/(?<!\\)(\\\\)*\\u(0000|d[89a-f])/);
+    const now = [...new Map([...held, ...first.records].map((record) => [record.id, record])).values()];
+    expect(await plan(section, file, { held: now, links: first.links })).toMatchObject({ records: [], links: [] });
+  }
+
+  test.each(IMPORT_SECTIONS)('CSV of %s', (section) => {
+    const records = starter(section).slice(0, 6);
+    const columns = columnsOf(section);
+    const names = Object.keys(columns);
+    const row = fc
+      .tuple(fc.constantFrom(...records), fc.dictionary(fc.constantFrom(...names), odd, { maxKeys: 1 }))
+      .map(
+        ([record, spoilt]) =>
+          (name) =>
+            spoilt[name] ?? columns[name].print(record[name]),
+      );
+    const table = fc
+      .tuple(fc.subarray(names, { maxLength: 3 }), fc.array(row, { maxLength: 3 }))
+      .map(([absent, rows]) =>
+        [(name) => name, ...rows]
+          .map((cell) =>
+            names.filter((name) => !absent.includes(name)).map((name) => `"${cell(name).replaceAll('"', '""')}"`),
+          )
+          .join('\n'),
+      );
+    const file = fc.oneof(
+      { weight: 6, arbitrary: table },
+      fc.uint8Array(),
+      fc.tuple(table, fc.nat(600), odd).map(([text, cut, end]) => text.slice(0, cut) + end),
+    );
+    return fc.assert(
+      fc.asyncProperty(file, (bytes) => holds(section, bytes, records.slice(0, 3))),
+      options,
+    );
+  });
+
+  test('Overpass JSON', () => {
+    const value = fc.oneof(odd, fc.jsonValue({ maxDepth: 1 }));
+    const spoil = (...keys) => fc.dictionary(fc.constantFrom(...keys), value, { maxKeys: 1 });
+    const element = fc
+      .tuple(
+        fc.record({
+          type: fc.constantFrom('node', 'way'),
+          id: fc.nat(4),
+          lat: fc.constantFrom(25.3192, 25.3193),
+          lon: fc.constant(51.5368),
+        }),
+        fc.record({ tourism: fc.constant('hotel'), name: fc.constantFrom('Sheraton', 'Sheraton Grand', 'Owl') }),
+        spoil('name', 'name:ar', 'tourism', 'phone', 'website', 'opening_hours', 'description', 'stars'),
+        spoil('lat', 'center', 'bounds', 'tags', 'id', 'other', 'another'),
+      )
+      .map(([base, tags, oddTags, oddParts]) => ({ ...base, tags: { ...tags, ...oddTags }, ...oddParts }));
+    const file = fc
+      .array(fc.oneof({ weight: 9, arbitrary: element }, value), { maxLength: 4 })
+      .map((elements) => JSON.stringify({ elements }));
+    return fc.assert(
+      fc.asyncProperty(file, (bytes) => holds('places', bytes, starter('places').slice(0, 5))),
+      options,
+    );
+  });
+});
