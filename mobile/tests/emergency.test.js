@@ -198,10 +198,15 @@ describe('the map', () => {
   });
 
   test("Google's is given up if it has not loaded in ten seconds", async () => {
-    const timers = jest.spyOn(globalThis, 'setTimeout');
-    await openMap(Platform.OS);
+    // A Jest spy on setTimeout would make Testing Library take the timers for fake ones.
+    const { setTimeout } = globalThis;
+    let giveUp;
+    globalThis.setTimeout = (work, delay, ...rest) => {
+      if (delay === 10_000) giveUp = work;
+      return setTimeout(work, delay, ...rest);
+    };
+    await openMap(Platform.OS).finally(() => (globalThis.setTimeout = setTimeout));
     await screen.findByTestId('google-map', HIDDEN_TOO);
-    const [giveUp] = timers.mock.calls.find(([work, delay]) => delay === 10_000 && work.name !== 'handleTimeout');
     await act(async () => giveUp());
     expect(google()).toBeNull();
     expect(sketch()).toBeVisible();
