@@ -12,6 +12,9 @@ jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 // A phone's FormData keeps a file as the object that it was given.
 globalThis.FormData = class extends Map {
   append = this.set;
+  get [Symbol.toStringTag]() {
+    return 'FormData';
+  }
 };
 
 let api;

@@ -1,18 +1,21 @@
 import { qatarDate } from '@visitor-companion/rules/common/dates.js';
 import { fullName } from '@visitor-companion/rules/permit/answers.js';
 import { imminentDays, QUEUE_FILTERS, QUEUE_ORDERS, usualOrder } from '@visitor-companion/rules/permit/queue.js';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { ChipChoice } from '../../../components/Chips';
 import { PagedList } from '../../../components/console/PagedList';
+import { Icon } from '../../../components/Icon';
 import { answerText } from '../../../components/permit/Answers';
 import { STATE_LOOKS, StateChip } from '../../../components/permit/StateChip';
 import { Text } from '../../../components/Text';
 import { useEditorList } from '../../../hooks/useEditorQuery';
 import { useNow } from '../../../hooks/useNow';
 import { useText } from '../../../hooks/useText';
+import { useWide } from '../../../hooks/useWide';
 import { formatAge, leftToRight } from '../../../i18n/format';
 import { layout } from '../../../styles/layout';
+import { size } from '../../../styles/theme';
 import { ArrivalMark } from './components/ArrivalMark';
 import { styles } from './index.styles';
 import { exportList } from './permitsApi';
@@ -23,6 +26,8 @@ const ORDERS = Object.keys(QUEUE_ORDERS);
 export default function Queue({ navigation, route: { params = {} } }) {
   const t = useText();
   const now = useNow();
+  const wide = useWide();
+  const roomy = useWindowDimensions().width >= size.wide + size.sidebar;
   const today = qatarDate(now);
   const state = FILTERS.includes(params.state) ? params.state : 'waiting';
   const order = ORDERS.includes(params.order) ? params.order : usualOrder(state);
@@ -54,29 +59,28 @@ export default function Queue({ navigation, route: { params = {} } }) {
           kind="secondary"
           small
           icon="tray-arrow-down"
+          label={t('queue.export')}
           disabled={!total}
           onPress={() => exportList({ state, order, q: list.search.trim() || undefined })}
         >
-          {t('queue.export')}
+          {wide ? t('queue.export') : 'CSV'}
         </Button>
       }
       emptyHint={t('queue.empty')}
       columns={[
         { title: t('queue.applicant'), value: fullName, flex: 1.5 },
-        { title: t('permit.reference'), value: (item) => leftToRight(item.reference) },
+        (roomy || !wide) && { title: t('permit.reference'), value: (item) => leftToRight(item.reference) },
         answer('passport_number'),
-        answer('nationality'),
+        roomy && answer('nationality'),
         { title: t('queue.sent'), value: (item) => formatAge(item.submitted_at, now) },
         { ...answer('arrival_date'), value: arrival, flex: 1.4 },
         { title: t('queue.state'), value: (item) => <StateChip state={item.state} />, flex: 1.2 },
-      ]}
+      ].filter(Boolean)}
       onOpen={({ id }) => navigation.navigate('EditorPermit', { id })}
       toneOf={(item) => (imminentDays(item, today) === undefined ? STATE_LOOKS[item.state].tone : 'danger')}
     >
       <View role="radiogroup" aria-label={t('queue.order')} style={layout.wrap}>
-        <Text variant="label" soft>
-          {t('queue.order')}
-        </Text>
+        <Icon name="sort" />
         <ChipChoice
           options={ORDERS.map((value) => ({ value, label: t(`queue.orders.${value}`) }))}
           value={order}

@@ -15,11 +15,14 @@ import { styles } from '../index.styles';
 
 const LIMIT = { megabytes: PDF_MEGABYTES };
 
-/** A PDF under the name and passport of the person whom it must be for. */
+/** A PDF with the name and passport of the person whom it must be for, last so that they are beside the button. */
 export function NamedPreview({ file, application }) {
   const t = useText();
   return (
     <View style={styles.document}>
+      <View style={styles.page}>
+        <PdfPreview file={file} title={t('queue.file')} />
+      </View>
       <View style={styles.holder}>
         <Text variant="caption" tone="info">
           {t('queue.checkName')}
@@ -31,9 +34,6 @@ export function NamedPreview({ file, application }) {
           {['passport_number', 'date_of_birth'].map((field) => answerText(application, field)).join(' · ')}
         </Text>
       </View>
-      <View style={styles.page}>
-        <PdfPreview file={file} title={t('queue.pdf')} />
-      </View>
     </View>
   );
 }
@@ -43,7 +43,7 @@ const PdfField = asField(function PdfInput({ value, onChange, error, application
   // Not awaited: a browser does not always say that its picker was closed, and the button would stay busy.
   const choose = () => void pickFile(PDF_TYPE).then((file) => file && onChange(file), toastFailure);
   return (
-    <FieldFrame label={t('queue.pdf')} hint={value ? undefined : t('queue.pdfHint', LIMIT)} error={error}>
+    <FieldFrame label={t('queue.file')} hint={value ? undefined : t('queue.pdfHint', LIMIT)} error={error}>
       <View style={layout.wrap}>
         <Button kind="tonal" small icon="file-pdf-box" onPress={choose}>
           {t(value ? 'queue.chooseAnother' : 'queue.choosePdf')}
