@@ -148,7 +148,7 @@ for (const timezoneId of ['Asia/Qatar', 'America/Los_Angeles', 'Pacific/Auckland
   });
 }
 
-test('a full day is accessible in Arabic at 320 px, with every stop on its map', async ({ page, backend }) => {
+test('a full day is accessible in Arabic at 320 px, with its map', async ({ page, backend }) => {
   await page.clock.install({ time: BEFORE_THE_TRIP });
   await page.setViewportSize({ width: 320, height: 640 });
   const visitor = await visitorWith(backend, [

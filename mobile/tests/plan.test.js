@@ -152,7 +152,7 @@ test('a picked place joins the day by its time, and the way to it opens Directio
   await press(/^Place/);
   await type('Search places', 'سوق الذهب');
   await press(/^Gold Souq/);
-  await pick('Time in Qatar (optional)', '11:00');
+  await pick('Time in Qatar', '11:00');
   await press('1 h', 'radio');
   await press('Add to plan');
   await screen.findByText('11:00 · 1 h');
