@@ -63,7 +63,7 @@ export default function permitQueueContract(api) {
     const { reference, given_names } = sent[1];
     for (const q of [reference, reference.replace('-', '').toLowerCase()])
       expect(await found({ q })).toEqual([given_names]);
-    for (const q of ['%', "':* | !x \\", '$1 ≠ ≮']) expect(await found({ q })).toEqual([]);
+    for (const q of ['%', "':* | !zzzzzzzzz \\", '$1zzz ≠ ≮']) expect(await found({ q })).toEqual([]);
   });
 
   test('a wrong filter, order or cursor is refused by name', async () => {
