@@ -1,2 +1,7 @@
-/** The component of each screen in screens/editor/imports.js, by name. Their strings are added here, with `addStrings`. */
-export default {};
+import { addStrings } from '../../i18n';
+import strings from '../../i18n/strings/editor/imports';
+import Imports from '../../screens/editor/imports';
+
+addStrings(strings);
+
+export default { EditorImports: Imports };

@@ -1,1 +1,1 @@
-export default [];
+export default [{ name: 'EditorImports', path: 'import', title: 'imports.title', menu: 'swap-vertical' }];
