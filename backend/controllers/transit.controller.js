@@ -1,16 +1,11 @@
-import fs from 'node:fs/promises';
 import * as transit from '../services/transit.service.js';
 import { importProgress, importTransit } from '../services/transitImport.service.js';
 import { invalid } from '../utils/errors.js';
 
-export async function importFeed({ file, query, body }) {
+export function importFeed({ file, query, body }) {
   if (!file) throw invalid({ file: 'required' });
-  try {
-    const dryRun = ['1', 'true'].includes(query.dry_run);
-    return await importTransit({ path: file.path, name: body.name, week: query.week, dryRun });
-  } finally {
-    await fs.rm(file.path, { force: true });
-  }
+  const dryRun = ['1', 'true'].includes(query.dry_run);
+  return importTransit({ path: file.path, name: body.name, week: query.week, dryRun });
 }
 
 export const progress = ({ query }) => importProgress(query.name);

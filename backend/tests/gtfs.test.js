@@ -125,6 +125,7 @@ test.each([
 
 test.each([
   ['missing_file', 'routes.txt', { 'routes.txt': null }],
+  ['empty_file', 'stops.txt', edit('stops.txt', /\n[^]*/, '')],
   ['several_feeds', '', { 'old/stop_times.txt': '' }],
   ['missing_column', 'stops.txt 1 stop_lon', edit('stops.txt', 'stop_lon', 'longitude')],
   ['not_utf8', 'stops.txt', { 'stops.txt': Buffer.from(SAMPLE_FEED['stops.txt'].replace('Old', 'Öld'), 'latin1') }],

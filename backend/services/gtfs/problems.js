@@ -5,6 +5,7 @@ const MESSAGES = {
   not_a_zip: 'This is not a zip file, or it is damaged.',
   several_feeds: 'The zip holds more than one feed. Import one at a time.',
   missing_file: 'The feed lacks this file.',
+  empty_file: 'The file has no rows.',
   missing_column: 'The header lacks this column.',
   repeated_column: 'The header has this column twice.',
   not_utf8: 'The file is not UTF-8 text. Save it again as UTF-8.',

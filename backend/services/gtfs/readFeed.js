@@ -61,6 +61,9 @@ async function readTables(archive, problems) {
   const lines = await readLines(archive, translate);
   const calendar = await readCalendar(archive);
   problems.stopIfAny();
+  const basics = { 'stops.txt': stops, 'routes.txt': lines, 'calendar.txt': calendar.services };
+  for (const [file, records] of Object.entries(basics)) if (!records.size) problems.add('empty_file', { file });
+  problems.stopIfAny();
   const trips = await readTrips(archive, { lines, services: calendar.services });
   await readFrequencies(archive, trips);
   problems.stopIfAny();

@@ -2,6 +2,7 @@ import { isDate } from '../../../rules/common/dates.js';
 import { tidy } from '../../../rules/common/text.js';
 
 const LONGEST_TEXT = 300;
+const NUMBER = /^[-+]?(\d+(\.\d*)?|\.\d+)(e[-+]?\d+)?$/i;
 const TIME = /^(\d{1,2}):([0-5]\d)(?::([0-5]\d))?$/;
 
 /**
@@ -46,15 +47,16 @@ export class Row {
 
   integer(column, min, max, fallback) {
     return this.read(column, fallback, 'bad_number', (text) => {
-      const number = /^\d+(\.0*)?$/.test(text) ? Number(text) : NaN;
-      return number >= min && number <= max ? number : undefined;
+      const number = NUMBER.test(text) ? Number(text) : NaN;
+      return Number.isInteger(number) && number >= min && number <= max ? number : undefined;
     });
   }
 
   /** A coordinate. It has no thousands, so a comma is a decimal one. */
   degrees(column, max) {
     return this.read(column, undefined, 'bad_number', (text) => {
-      const number = /^[-+]?\d*[.,]?\d+(e[-+]?\d+)?$/i.test(text) ? Number(text.replace(',', '.')) : NaN;
+      const plain = text.replace(',', '.');
+      const number = NUMBER.test(plain) ? Number(plain) : NaN;
       return Math.abs(number) <= max ? number : undefined;
     });
   }
@@ -62,7 +64,7 @@ export class Row {
   /** `YYYY-MM-DD`. */
   date(column) {
     return this.read(column, undefined, 'bad_date', (text) => {
-      const date = text.replace(/^(\d{4})[-/]?(\d\d)[-/]?(\d\d)$/, '$1-$2-$3');
+      const date = text.replace(/^(\d{4})[-/]?(\d\d)[-/]?(\d\d)(\.0)?$/, '$1-$2-$3');
       // A calendar with no end runs to 2999 or 9999.
       if (/^(2[2-9]|[3-9]\d)\d\d-\d\d-\d\d$/.test(date)) return '2199-12-31';
       return isDate(date) ? date : undefined;

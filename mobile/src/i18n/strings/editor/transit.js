@@ -13,13 +13,13 @@ export default {
     updated: ['Updated', 'آخر تحديث'],
     counts: { stops: ['Stops', 'المحطات'], lines: ['Lines', 'الخطوط'] },
     someSuspended: ['{{lines}} ({{suspended}} suspended)', '{{lines}} (المتوقف {{suspended}})'],
-    linesOf: ['Lines of {{name}}', 'خطوط {{name}}'],
+    linesOf: ['Lines of “{{name}}”', 'خطوط «{{name}}»'],
     suspend: ['Suspend', 'إيقاف'],
     resume: ['Resume', 'استئناف'],
     suspended: ['Suspended', 'متوقف'],
     replace: ['Replace', 'استبدال'],
     remove: ['Remove', 'إزالة'],
-    removeTitle: ['Remove the feed {{name}}?', 'هل تريد إزالة الجدول {{name}}؟'],
+    removeTitle: ['Remove the feed “{{name}}”?', 'هل تريد إزالة الجدول «{{name}}»؟'],
     removeBody: [
       'Its stops and lines leave every phone. Only an import can bring them back.',
       'ستُزال محطاته وخطوطه من كل الهواتف، ولا يعيدها إلا الاستيراد.',
@@ -34,7 +34,7 @@ export default {
     weekHint: ['Leave it empty for this week.', 'اتركه فارغًا لهذا الأسبوع.'],
     preview: ['Preview', 'معاينة'],
     confirm: ['Import', 'استيراد'],
-    imported: ['The feed {{name}} was imported', 'تم استيراد الجدول {{name}}'],
+    imported: ['The feed “{{name}}” was imported', 'تم استيراد الجدول «{{name}}»'],
     progress: ['{{label}} – {{percent}}%', '{{label}} – {{percent}}٪'],
     stages: {
       sending: ['Sending the file', 'جارٍ إرسال الملف'],
@@ -45,14 +45,14 @@ export default {
     },
     effects: {
       adds: [
-        'This adds the feed {{name}}. Nothing is saved until you import it.',
-        'سيُضاف الجدول {{name}}. لا يُحفظ شيء قبل الاستيراد.',
+        'This adds the feed “{{name}}”. Nothing is saved until you import it.',
+        'سيُضاف الجدول «{{name}}». لا يُحفظ شيء قبل الاستيراد.',
       ],
       replaces: [
-        'This replaces the whole feed {{name}}. Nothing is saved until you import it.',
-        'سيُستبدل الجدول {{name}} كاملًا. لا يُحفظ شيء قبل الاستيراد.',
+        'This replaces the whole feed “{{name}}”. Nothing is saved until you import it.',
+        'سيُستبدل الجدول «{{name}}» كاملًا. لا يُحفظ شيء قبل الاستيراد.',
       ],
-      unchanged: ['The feed {{name}} already has this timetable.', 'الجدول {{name}} يحوي هذه المواعيد بالفعل.'],
+      unchanged: ['The feed “{{name}}” already has this timetable.', 'الجدول «{{name}}» يحوي هذه المواعيد بالفعل.'],
     },
     changes: [
       '{{added}} added, {{changed}} changed, {{removed}} removed',
@@ -97,6 +97,7 @@ export default {
         'يحوي الملف أكثر من جدول. استورد جدولًا واحدًا في كل مرة.',
       ],
       missing_file: ['The feed lacks this file.', 'ينقص الجدولَ هذا الملف.'],
+      empty_file: ['The file has no rows.', 'لا صفوف في الملف.'],
       missing_column: ['The header lacks this column.', 'ينقص صفَّ العناوين هذا العمود.'],
       repeated_column: ['The header has this column twice.', 'هذا العمود مكرر في صف العناوين.'],
       not_utf8: [

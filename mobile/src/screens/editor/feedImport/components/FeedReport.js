@@ -18,6 +18,11 @@ export function FeedReport({ report }) {
       <Notice tone={effect === 'replaces' ? 'warning' : 'info'}>
         {t(`feeds.effects.${effect}`, { name: report.name })}
       </Notice>
+      {report.warnings.map(({ code, value }) => (
+        <Notice key={code} tone="warning">
+          {t(`feeds.warnings.${code}`, { value: leftToRight(value) })}
+        </Notice>
+      ))}
       <StatCards>
         {Object.entries(ICONS).map(([part, icon]) => (
           <StatCard
@@ -36,11 +41,6 @@ export function FeedReport({ report }) {
           </Detail>
         ))}
       </Card>
-      {report.warnings.map(({ code, value }) => (
-        <Notice key={code} tone="warning">
-          {t(`feeds.warnings.${code}`, { value: leftToRight(value) })}
-        </Notice>
-      ))}
     </>
   );
 }
