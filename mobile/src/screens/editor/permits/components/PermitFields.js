@@ -30,9 +30,11 @@ export function NamedPreview({ file, application }) {
         <Text variant="heading" tone="info">
           {fullName(application)}
         </Text>
-        <Text variant="small" tone="info">
-          {['passport_number', 'date_of_birth'].map((field) => answerText(application, field)).join(' · ')}
-        </Text>
+        {['passport_number', 'date_of_birth'].map((field) => (
+          <Text key={field} variant="small" tone="info">
+            {`${t(`permit.fields.${field}`)}: ${answerText(application, field)}`}
+          </Text>
+        ))}
       </View>
     </View>
   );
