@@ -4,9 +4,18 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 const own = (file) => ({ type: 'sourceFile', filePath: path.join(__dirname, file) });
+const QUERY = require.resolve('@tanstack/react-query/package.json');
 const ICON_SUBSET = 'generated/icons.js';
 
+// A module runs when it is first used, not at launch.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 config.resolver.resolveRequest = (context, name, platform) => {
+  // Each of React Query's packages brings its own copy.
+  if (name === '@tanstack/query-core')
+    return context.resolveRequest({ ...context, originModulePath: QUERY }, name, platform);
   if (platform === 'web' && name === './preprocess' && /react-native-web.*StyleSheet/.test(context.originModulePath)) {
     return own('web/mirroredStyles.js');
   }

@@ -1,9 +1,12 @@
 import { createHash } from 'node:crypto';
 import fs from 'node:fs/promises';
 import path from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, constants } from 'node:zlib';
 import { announce, EXPO_CLI, EXPO_ENV, fromRoot, ROOT, run } from './run.js';
 import { appSources } from './sources.js';
 
+const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 10 } };
 const DIST = fromRoot('mobile/dist');
 const STAMP = path.join(DIST, '.built-from');
 
@@ -38,6 +41,16 @@ async function writeServiceWorker() {
   });
 }
 
+/** Writes `<file>.br` beside each script and font, which the server sends to browsers that take it. */
+async function precompress() {
+  const names = (await fs.readdir(DIST, { recursive: true })).filter((name) =>
+    /^(_expo|assets).*\.(js|ttf)$/.test(name),
+  );
+  const compress = async (file) =>
+    fs.writeFile(`${file}.br`, await promisify(brotliCompress)(await fs.readFile(file), BROTLI));
+  await Promise.all(names.map((name) => compress(path.join(DIST, name))));
+}
+
 /** Builds the web app into mobile/dist, unless that was built from these very sources. */
 export async function ensureWebBuild() {
   const sources = await appSources();
@@ -49,7 +62,7 @@ export async function ensureWebBuild() {
     cwd: fromRoot('mobile'),
     env: EXPO_ENV,
   });
-  await writeServiceWorker();
+  await Promise.all([writeServiceWorker(), precompress()]);
   await fs.writeFile(
     path.join(DIST, 'features.json'),
     JSON.stringify({ googleMaps: Boolean(process.env.EXPO_PUBLIC_GOOGLE_MAPS_KEY_WEB) }),

@@ -21,7 +21,8 @@ const refreshedAt = storedRecord('guide/refreshed-at');
 function createSection(section) {
   const queryKey = guideKey(section);
   const held = () => queryClient.getQueryData(queryKey);
-  const persistence = {
+  // Made anew for each use: a persister's throttle would wait for ever after the phone's clock is set back.
+  const persistence = () => ({
     queryClient,
     persister: createAsyncStoragePersister({ storage: files, key: `guide/${section}`, throttleTime: 0 }),
     buster: String(FORMAT),
@@ -30,15 +31,16 @@ function createSection(section) {
       shouldDehydrateQuery: (query) => query.state.data === held(),
       shouldDehydrateMutation: () => false,
     },
-  };
+  });
   // A copy of the file's cursor, so that a refresh that finds nothing new never reads the file.
   const lastCursor = storedRecord(`guide/cursor/${section}`);
   const read = (since) =>
     readPages((cursor) => api.get(`/sync/${section}`, { params: { since: cursor }, as: null, quiet: true }), since);
 
   async function restore() {
-    await persistQueryClientRestore(persistence).catch(() => {});
-    if (!Array.isArray(held()?.items)) queryClient.setQueryData(queryKey, { items: STARTER[section]?.() ?? [] });
+    await persistQueryClientRestore(persistence()).catch(() => {});
+    if (!held()?.items?.every?.((item) => item?.id))
+      queryClient.setQueryData(queryKey, { items: STARTER[section]?.() ?? [] });
     if (held().cursor !== (await lastCursor.read())) refresh().catch(() => {});
   }
 
@@ -59,7 +61,7 @@ function createSection(section) {
       items: mergePages(cursor && !found.reset ? items : [], found),
       cursor: found.cursor,
     });
-    await persistQueryClientSave(persistence);
+    await persistQueryClientSave(persistence());
     await lastCursor.write(found.cursor);
   });
 

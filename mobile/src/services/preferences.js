@@ -6,6 +6,7 @@ import { store } from '../store';
 import { preferencesChanged } from '../store/preferencesSlice';
 import { storedRecord } from './storage/records';
 
+const spoken = (code) => LANGUAGES.find((language) => language === code);
 const stored = storedRecord('preferences');
 
 export async function savePreferences(changes) {
@@ -15,7 +16,7 @@ export async function savePreferences(changes) {
 
 export async function loadPreferences() {
   const saved = await stored.read();
-  const language = [saved?.language, getLocales()[0]?.languageCode, 'en'].find((code) => LANGUAGES.includes(code));
+  const language = spoken(saved?.language) ?? spoken(getLocales()[0]?.languageCode) ?? 'en';
   await i18n.changeLanguage(language);
   applyDirection(language, { reload: false });
   store.dispatch(preferencesChanged({ ...saved, language }));

@@ -1,18 +1,19 @@
 // The theme, as Paper and React Navigation want it.
 import { DefaultTheme } from '@react-navigation/native';
 import { Platform } from 'react-native';
-import { configureFonts, MD3LightTheme } from 'react-native-paper';
+// Paper's Babel plugin does not know the name MD3LightTheme, and would bring in every component for it.
+import { configureFonts, DefaultTheme as PaperDefaults } from 'react-native-paper';
 import { colours, radius, tones } from './index';
 
 const surfaces = Object.fromEntries([1, 2, 3, 4, 5].map((level) => [`level${level}`, colours.card]));
 
 export const paperTheme = {
-  ...MD3LightTheme,
+  ...PaperDefaults,
   roundness: radius.control,
   // Letter spacing breaks the joins of Arabic script.
   fonts: configureFonts({ config: { letterSpacing: 0, ...(Platform.OS === 'web' && { fontFamily: 'System' }) } }),
   colors: {
-    ...MD3LightTheme.colors,
+    ...PaperDefaults.colors,
     primary: colours.primary,
     onPrimary: colours.onPrimary,
     primaryContainer: tones.info.tint,

@@ -1,0 +1,94 @@
+import fs from 'node:fs';
+import readline from 'node:readline';
+import { pipeline } from 'node:stream';
+import { createGunzip } from 'node:zlib';
+import { inScope, query } from '../../database/connection.js';
+import { migrate } from '../../database/migrate.js';
+import { OperatorError } from '../../utils/errors.js';
+import { eraseUsers } from '../purge.service.js';
+import { advanceSequences, dropEverything, listTables } from './tables.js';
+import { BACKUP_FORMAT } from './write.js';
+
+async function* linesOf(file) {
+  try {
+    yield* readline.createInterface(pipeline(fs.createReadStream(file), createGunzip(), () => {}));
+  } catch (error) {
+    throw new OperatorError(`${file} could not be read as a backup (${error.message}). Nothing was changed.`);
+  }
+}
+
+async function readHeader(lines) {
+  const { value } = await lines.next();
+  if (!value?.startsWith(`{"format":"${BACKUP_FORMAT}"`))
+    throw new OperatorError('That file is not a backup that this release can read.');
+  return JSON.parse(value);
+}
+
+/** Seeding takes one tick for each section, so any other tick is somebody's work. */
+async function holdsWork() {
+  const [{ work }] = await query(
+    'SELECT EXISTS (SELECT FROM users UNION SELECT FROM purged_accounts) OR (SELECT count(*) FROM sync_ticks) > (SELECT count(*) FROM seeded) AS work',
+  );
+  return work;
+}
+
+async function loadRows(lines) {
+  const tables = new Map((await listTables()).map((table) => [table.name, table]));
+  let whole = false;
+  await query("SET LOCAL sync.paused = 'on'");
+  for await (const line of lines) {
+    whole = line === 'end';
+    if (whole) continue;
+    const { name, columns } = tables.get(line.split(' ', 1)[0]);
+    await query(
+      `INSERT INTO "${name}" (${columns}) OVERRIDING SYSTEM VALUE SELECT ${columns} FROM json_populate_recordset(NULL::"${name}", $1)`,
+      [line.slice(name.length)],
+    );
+  }
+  if (!whole) throw new OperatorError('The backup is cut short. Nothing was changed.');
+  await query("SET LOCAL sync.paused = 'off'");
+  await advanceSequences();
+}
+
+// What people have decided about their accounts since the backup is not undone by it: purges, deletion requests,
+// passwords, roles and sign-outs.
+const DECISIONS = ['purged_accounts', 'users', 'sessions'];
+
+async function setDecisionsAside() {
+  for (const table of DECISIONS)
+    await query(`CREATE TEMPORARY TABLE present_${table} ON COMMIT DROP AS TABLE ${table}`);
+}
+
+async function reapplyDecisions() {
+  await query('INSERT INTO purged_accounts TABLE present_purged_accounts ON CONFLICT DO NOTHING');
+  await query("UPDATE users SET role = 'visitor' WHERE role = 'editor'");
+  await query(`UPDATE users SET (role, password_hash, deletion_requested_at) = (p.role, p.password_hash, p.deletion_requested_at)
+    FROM present_users p WHERE p.id = users.id`);
+  await query('DELETE FROM sessions WHERE NOT EXISTS (SELECT FROM present_sessions p WHERE p.id = sessions.id)');
+  await query(`INSERT INTO sessions SELECT p.* FROM present_sessions p JOIN users ON users.id = p.user_id
+    ON CONFLICT (id) DO UPDATE SET expires_at = excluded.expires_at`);
+  const purged = await query(
+    "SELECT id, email FROM users JOIN purged_accounts ON id_hash = encode(sha256(convert_to(id::text, 'UTF8')), 'hex')",
+  );
+  if (purged.length) await eraseUsers(purged);
+  return purged.length;
+}
+
+/** Replaces all data with a backup's, in one transaction, and brings an earlier release's up to date. */
+export async function restoreBackup(file, { replace }) {
+  const lines = linesOf(file);
+  const { migrations, taken_at } = await readHeader(lines);
+  return inScope('migrations', async () => {
+    await query(`LOCK TABLE ${DECISIONS}`);
+    const inUse = await holdsWork();
+    if (inUse && !replace)
+      throw new OperatorError('This database holds data, which a restore would replace. Add --replace to go ahead.');
+    await setDecisionsAside();
+    await dropEverything();
+    await migrate(migrations);
+    await loadRows(lines);
+    await migrate();
+    await query('DELETE FROM sign_in_codes');
+    return { takenAt: taken_at, leftOut: inUse ? await reapplyDecisions() : 0 };
+  });
+}
