@@ -1,1 +1,1 @@
-export const startActivityAsync = jest.fn(async () => {});
+export async function startActivityAsync() {}
