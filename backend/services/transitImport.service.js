@@ -1,45 +1,33 @@
 import { randomUUID } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { Worker } from 'node:worker_threads';
 import { qatarDate } from '../../rules/common/dates.js';
 import { headId } from '../../rules/transit/format.js';
 import { feedImportSchema } from '../../rules/transit/schemas.js';
 import { inScope, query } from '../database/connection.js';
 import { TransitPart } from '../models/transit.model.js';
 import { ApiError } from '../utils/errors.js';
+import { describeProblem } from '../utils/fileProblems.js';
+import { inTurn, inWorker } from '../utils/inWorker.js';
 import { validate } from '../utils/validate.js';
 
 const PARTS_PER_STATEMENT = 8;
 const CAUSES_IN_MESSAGE = 5;
-const WORKER_MEGABYTES = 2048;
 
 const tooLarge = (limit) => new ApiError(413, 'feed_too_large', `The feed is larger than the limit of ${limit}.`);
 
 function badFeed(errors) {
-  const causes = errors.slice(0, CAUSES_IN_MESSAGE).map(({ file, row, column, value, message }) => {
-    const where = [file, row && `row ${row}`, column, value && `"${value}"`].filter(Boolean).join(', ');
-    return where ? `${where}: ${message}` : message;
-  });
+  const causes = errors.slice(0, CAUSES_IN_MESSAGE).map(describeProblem);
   const error = new ApiError(422, 'bad_feed', `Nothing was imported. ${causes.join(' ')}`, { file: 'bad_feed' });
   return Object.assign(error, { details: { errors } });
 }
 
-function readInWorker(workerData, onProgress) {
-  const worker = new Worker(new URL('./gtfs/worker.js', import.meta.url), {
-    workerData,
-    resourceLimits: { maxOldGenerationSizeMb: WORKER_MEGABYTES },
+async function readInWorker(task, onProgress) {
+  const { feed, refusal } = await inWorker(new URL('./gtfs/worker.js', import.meta.url), task, {
+    onProgress,
+    tooLarge,
   });
-  return new Promise((resolve, reject) => {
-    worker.on('message', ({ progress, feed, refusal }) => {
-      if (progress) onProgress(progress);
-      else if (feed) resolve(feed);
-      else reject(refusal.limit ? tooLarge(refusal.limit) : badFeed(refusal.errors));
-    });
-    worker.on('error', (error) =>
-      reject(error.code === 'ERR_WORKER_OUT_OF_MEMORY' ? tooLarge(`${WORKER_MEGABYTES} MB of memory`) : error),
-    );
-    worker.on('exit', () => reject(new Error('The worker that reads a feed stopped without an answer.')));
-  }).finally(() => worker.terminate());
+  if (refusal) throw refusal.limit ? tooLarge(refusal.limit) : badFeed(refusal.errors);
+  return feed;
 }
 
 /** A feed's rows, with their data as text, read a few at a time so that other requests get their turn. */
@@ -108,7 +96,6 @@ async function runImport({ path, name, week, dryRun, onProgress }) {
   return { name, dry_run: dryRun, replaces: Boolean(heldHead), unchanged, ...feed.report };
 }
 
-let lastImport = Promise.resolve();
 const progressByName = new Map();
 
 /** `{stage, percent}` of this process's import of a feed; the stage is null where there is none. */
@@ -116,7 +103,7 @@ export const importProgress = (name) => progressByName.get(name) ?? { stage: nul
 
 /**
  * Imports the GTFS zip at `path` as the feed `name`, in place of any feed of that name, all or nothing; `dryRun` only
- * reports. Imports take turns, since each may need much memory. docs/transit.md describes the report.
+ * reports. docs/transit.md describes the report.
  */
 export async function importTransit({ path, dryRun = false, onProgress, ...choices }) {
   const { name, week } = validate(feedImportSchema, choices);
@@ -125,7 +112,6 @@ export async function importTransit({ path, dryRun = false, onProgress, ...choic
     onProgress?.(progress);
   }
   report({ stage: 'waiting', percent: 0 });
-  const done = lastImport.then(() => runImport({ path, name, week, dryRun, onProgress: report }));
-  lastImport = done.catch(() => {});
+  const done = inTurn(() => runImport({ path, name, week, dryRun, onProgress: report }));
   return done.finally(() => progressByName.delete(name));
 }

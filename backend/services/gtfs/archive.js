@@ -3,7 +3,7 @@ import { promisify } from 'node:util';
 import { crc32 } from 'node:zlib';
 import yauzl from 'yauzl';
 import { FEED_MEGABYTES } from '../../../rules/transit/schemas.js';
-import { overLimit } from './problems.js';
+import { overLimit } from '../../utils/fileProblems.js';
 import { readTable } from './table.js';
 
 const MOST_FILES = 1000;

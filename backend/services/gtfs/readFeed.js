@@ -134,7 +134,7 @@ async function readArchive(archive, { name, week: chosenWeek, today }, problems,
 }
 
 /**
- * A GTFS zip as `{items, week, days, warnings}`, or a FeedRefused. With no `week` it takes the week of `today`.
+ * A GTFS zip as `{items, week, days, warnings}`, or a FileRefused. With no `week` it takes the week of `today`.
  * It keeps a processor busy throughout, so the server runs it in a worker.
  */
 export function readFeed({ path, ...choices }, onProgress = () => {}) {

@@ -1,4 +1,4 @@
-import { overLimit } from './problems.js';
+import { overLimit } from '../../utils/fileProblems.js';
 
 const MOST_TRIPS = 2_000_000;
 

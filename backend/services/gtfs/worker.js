@@ -2,7 +2,7 @@
 import { createHash } from 'node:crypto';
 import { parentPort, workerData } from 'node:worker_threads';
 import { loadTimetable } from '../../../rules/transit/timetable.js';
-import { FeedRefused } from './problems.js';
+import { FileRefused } from '../../utils/fileProblems.js';
 import { readFeed } from './readFeed.js';
 
 const STAGES = { reading: [0, 75], packing: [75, 15] };
@@ -45,6 +45,6 @@ try {
     },
   });
 } catch (error) {
-  if (!(error instanceof FeedRefused)) throw error;
+  if (!(error instanceof FileRefused)) throw error;
   parentPort.postMessage({ refusal: error.refusal });
 }
