@@ -29,6 +29,7 @@ describe('CSV', () => {
       ),
       'semicolons and decimal commas': `${HEADER.replaceAll(',', ';')}\nOwl;البومة;Fast food;25,285;51,5;97440000000;"Sa-Th 09:00-22:00; Fr off";22.10.2026`,
       tabs: CLEAN.replaceAll(',', '\t'),
+      exponents: CLEAN.replace('25.285', '2.5285E+01'),
       'a repeated row': CLEAN + CLEAN.split('\n')[1],
       'an American date': CLEAN.replace('2026-10-22', '10/22/2026 0:00'),
       'a spelt date': CLEAN.replace('2026-10-22', '22-Oct-26'),
@@ -62,8 +63,11 @@ describe('CSV', () => {
     expect((await errorsOf('places', file)).map((error) => [error.code, error.column])).toEqual([[code, column]]);
   });
 
-  test('a price that could be thousands is a question, and a country has one embassy', async () => {
-    const offers = 'operator;kind;validity_days;price_qar\nTestel;eSIM;7;1,250';
+  test('a new offer needs its data, a price that could be thousands is a question, and a country has one embassy', async () => {
+    const offers = 'operator;kind;data_gb;validity_days;price_qar\nTestel;eSIM;5;7;1,250';
+    expect(await errorsOf('sim-offers', offers.replace('data_gb', 'gigs'))).toMatchObject([
+      { code: 'new_needs_column', column: 'data_gb' },
+    ]);
     expect(await errorsOf('sim-offers', offers)).toMatchObject([{ row: 2, code: 'unclear_number' }]);
     const held = starter('embassies');
     expect(await errorsOf('embassies', `id,country\n${held[0].id},${held[1].country}`, { held })).toMatchObject([

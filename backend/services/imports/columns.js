@@ -17,7 +17,8 @@ const LOST_LETTERS = /\?{3}|\ufffd|([ØÙ][\u0080-\u00bf\u0152-\u2122]){2}|([ط�
 export const sectionOf = (subcategory) => PLACE_SECTIONS.find((name) => SUBCATEGORIES[name].includes(subcategory));
 
 function readNumber(text, decimals) {
-  const { value, error } = readTypedNumber(text, { decimals });
+  if (/^\d(\.\d+)?e[+-]?\d\d?$/i.test(text)) return { value: String(Number(text)) };
+  const { value, error } = readTypedNumber(text.normalize('NFKC'), { decimals });
   return error ? { error: error === 'bad_number' ? error : 'unclear_number' } : { value };
 }
 
@@ -105,6 +106,8 @@ const OTHER_NAMES = {
   telephone: 'phone',
   opening_hours: 'hours',
   price: 'price_qar',
+  data: 'data_gb',
+  days: 'validity_days',
 };
 
 const squeezed = (name) => name.replace(/[^a-z\d]/g, '');

@@ -13,11 +13,20 @@ function implied({ cells, read }, values) {
   return { ...(section && !cells.section && { section }), ...(setsFlag && { open_24_7: Boolean(read.hours.allDay) }) };
 }
 
-function recordMaker({ section, columns, blank, photos, problems }) {
-  const checkFields = fieldChecker(section);
-  const required = Object.entries(CONTENT_SCHEMAS[section].fields)
+const requiredFields = (section) =>
+  Object.entries(CONTENT_SCHEMAS[section].fields)
     .filter(([, field]) => !field.spec.optional)
     .map(([name]) => name);
+
+/** A column that a new record cannot do without. With no `data_gb`, every offer would pass for unlimited. */
+const lackingColumn = (section, names) =>
+  [...requiredFields(section), ...(section === 'sim-offers' ? ['data_gb'] : [])].find(
+    (name) => name !== 'section' && !names.includes(name),
+  );
+
+function recordMaker({ section, columns, blank, photos, problems }) {
+  const checkFields = fieldChecker(section);
+  const required = requiredFields(section);
 
   return (source) => {
     const { row, cells, read, held } = source;
@@ -68,10 +77,13 @@ export async function planCsv(text, context) {
   matchRows(section, rows, header.names, held);
 
   const makeRecord = recordMaker(context);
+  const lacking = lackingColumn(section, header.names);
   const entries = [];
   for (const source of rows) {
     const where = { row: source.row, column: naming, value: source.cells[naming] };
     if (source.doubtful) problems.add('several_matches', where);
+    else if (lacking && !source.held && !source.repeats)
+      problems.add('new_needs_column', { ...where, column: lacking });
     else if (!source.repeats || !(source.cells.id || source.read[naming]?.value)) entries.push(makeRecord(source));
     else if (isDeepStrictEqual(source.cells, source.repeats.cells)) notes.add('repeated_rows');
     else problems.add('repeated_row', where);

@@ -13,6 +13,7 @@ export const PROBLEMS = {
   lost_letters: 'The letters were lost when the file was saved. Start from the original, and save it as "CSV UTF-8".',
   repeated_row: 'An earlier row is about the same record, with other details.',
   several_matches: 'More than one record fits this row. Start from an export, which has the id column.',
+  new_needs_column: 'No record fits this row, and a new one needs this column.',
   bad_id: 'This is not an id from an export. Leave it empty for a new record.',
   bad_flag: 'Write yes or no.',
   bad_country: 'Write the two-letter code of a country, or its name.',

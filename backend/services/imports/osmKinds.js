@@ -72,8 +72,9 @@ export const OSM_KINDS = {
 };
 
 export function subcategoryOf(tags) {
-  const key = Object.keys(OSM_KINDS).find((name) => Object.hasOwn(OSM_KINDS[name], tags[name]));
-  const subcategory = OSM_KINDS[key]?.[tags[key]];
+  const valueOf = (name) => tags[name]?.split(';')[0].trim().toLowerCase();
+  const key = Object.keys(OSM_KINDS).find((name) => Object.hasOwn(OSM_KINDS[name], valueOf(name)));
+  const subcategory = OSM_KINDS[key]?.[valueOf(key)];
   return subcategory === 'hotel' && /^[5-7]/.test(tags.stars) ? 'luxury' : subcategory;
 }
 

@@ -57,7 +57,13 @@ export async function commitPages(section, pages, isCurrent) {
   const batch = randomUUID();
   try {
     for (const [number, { lastId, items }] of pages.entries()) {
-      await query('INSERT INTO import_pages VALUES ($1, $2, $3, $4, $5)', [batch, number, section, lastId, items]);
+      await query('INSERT INTO import_pages VALUES ($1, $2, $3, $4, $5)', [
+        batch,
+        number,
+        section,
+        lastId,
+        Buffer.from(items).toString(),
+      ]);
       await nextTurn();
     }
     return await inScope(section, async () => {

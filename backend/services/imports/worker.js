@@ -12,36 +12,41 @@ const [held, links] = [workerData.held, workerData.links].map((pages = []) =>
   pages.flatMap((page) => JSON.parse(page)),
 );
 
+// Bytes are handed over without a copy, which for text would hold up the server's thread.
+const utf8 = new TextEncoder();
+
 const pagesOf = (items, lastIdOf) =>
   Array.from({ length: Math.ceil(items.length / pageSize) }, (_, number) => {
     const page = items.slice(number * pageSize, (number + 1) * pageSize);
-    return { lastId: lastIdOf(page), items: JSON.stringify(page) };
+    return { lastId: lastIdOf(page), items: utf8.encode(JSON.stringify(page)) };
   });
 
 async function plan() {
   const planned = await planImport({ section, bytes: await fs.readFile(path), held, links, photos, at: new Date() });
   const pages = [...pagesOf(planned.records, (page) => page.at(-1).id), ...pagesOf(planned.links, () => null)];
-  return { report: planned.report, pages };
+  parentPort.postMessage(
+    { report: planned.report, pages },
+    pages.map(({ items }) => items.buffer),
+  );
 }
 
-function exported() {
+function writeExport() {
   const columns = Object.entries(columnsOf(section));
   const rows = held
     .map((record) => ({ record, order: `${record.section} ${record.subcategory} ${nameOf(record).toLowerCase()}` }))
     .sort((a, b) => compareText(a.order, b.order))
     .map(({ record }) => Object.fromEntries(columns.map(([name, { print }]) => [name, print(record[name])])));
-  return {
-    bytes: Buffer.from(
-      toCsv(
-        columns.map(([name]) => name),
-        rows,
-      ),
+  const bytes = utf8.encode(
+    toCsv(
+      columns.map(([name]) => name),
+      rows,
     ),
-  };
+  );
+  parentPort.postMessage({ bytes }, [bytes.buffer]);
 }
 
 try {
-  parentPort.postMessage(path ? await plan() : exported());
+  await (path ? plan : writeExport)();
 } catch (error) {
   if (!(error instanceof FileRefused)) throw error;
   parentPort.postMessage({ refusal: error.refusal });

@@ -2,7 +2,7 @@ import { editorsOnly } from '../support/access.js';
 
 const FILES = {
   places: 'name_en,subcategory,lat,lng\nTest Pharmacy,pharmacy,25.3,51.5',
-  'sim-offers': 'operator,kind,validity_days,price_qar\nTestel,sim,7,60',
+  'sim-offers': 'operator,kind,data_gb,validity_days,price_qar\nTestel,sim,5,7,60',
   embassies: 'country\nBV',
 };
 

@@ -91,6 +91,10 @@ export default {
         'More than one record fits this row. Start from an export, which has the id column.',
         'يطابق هذا الصف أكثر من سجل. ابدأ من ملف مصدَّر ففيه عمود id.',
       ],
+      new_needs_column: [
+        'No record fits this row, and a new one needs this column.',
+        'لا يطابق هذا الصف أي سجل، والسجل الجديد يحتاج إلى هذا العمود.',
+      ],
       bad_id: [
         'This is not an id from an export. Leave it empty for a new record.',
         'هذا ليس معرّفًا من ملف مصدَّر. اتركه فارغًا للسجل الجديد.',
