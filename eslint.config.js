@@ -67,5 +67,8 @@ export default defineConfig([
       ],
     },
   },
-  { files: ['**/*.test.js', '**/tests/**', 'testing/contract/**'], languageOptions: { globals: globals.jest } },
+  {
+    files: ['**/*.test.js', '**/tests/**', '**/__mocks__/**', 'testing/contract/**'],
+    languageOptions: { globals: globals.jest },
+  },
 ]);

@@ -18,6 +18,17 @@ const HERMES = path.join(
 /** The command-line Hermes is built for x64 alone. */
 export const hermesRuns = process.arch === 'x64';
 
+const PRESET = [
+  require.resolve('@babel/preset-env'),
+  { targets: 'ie 11', modules: false, exclude: ['transform-regenerator', 'transform-typeof-symbol'] },
+];
+
+/** This Hermes has neither classes nor block scope. Babel goes file by file, as it takes minutes over a large bundle. */
+async function lowered(file) {
+  const options = { configFile: false, babelrc: false, compact: true, sourceType: 'unambiguous', presets: [PRESET] };
+  return { contents: (await require('@babel/core').transformFileAsync(file.path, options)).code };
+}
+
 /** Runs a module's default export on Hermes, the phone's engine, and resolves to what it returns, by way of JSON. */
 export async function onHermes(moduleUrl) {
   const contents = `import main from ${JSON.stringify(fileURLToPath(moduleUrl))}; print(JSON.stringify(main()));`;
@@ -26,24 +37,13 @@ export async function onHermes(moduleUrl) {
     bundle: true,
     write: false,
     format: 'iife',
-    target: 'es2020',
-  });
-  // This Hermes has neither classes nor block scope.
-  const { code } = await require('@babel/core').transformAsync(bundle.outputFiles[0].text, {
-    configFile: false,
-    filename: 'bundle.js',
-    compact: true,
-    sourceType: 'script',
-    presets: [
-      [
-        require.resolve('@babel/preset-env'),
-        { targets: 'ie 11', modules: false, exclude: ['transform-regenerator', 'transform-typeof-symbol'] },
-      ],
-    ],
+    target: 'es5',
+    supported: { generator: true },
+    plugins: [{ name: 'lower', setup: (bundler) => bundler.onLoad({ filter: /\.[cm]?js$/ }, lowered) }],
   });
   const folder = await fs.mkdtemp(path.join(os.tmpdir(), 'hermes-'));
   try {
-    await fs.writeFile(path.join(folder, 'bundle.js'), code);
+    await fs.writeFile(path.join(folder, 'bundle.js'), bundle.outputFiles[0].text);
     const { stdout } = await promisify(execFile)(HERMES, ['-O', '-w', 'bundle.js'], {
       cwd: folder,
       maxBuffer: 2 ** 28,

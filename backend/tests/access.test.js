@@ -1,5 +1,6 @@
 // Each `access/*.access.js` maps 'METHOD /path' to `[statuses, prepare]`. The statuses are for a guest, the visitor who
 // owns the record, another visitor and an editor. `prepare(owner, backend)` returns `{path, body, form}`, all optional.
+import { query } from '../database/connection.js';
 import { loadRoutes } from '../routes/router.js';
 import { loadModules } from '../utils/loadModules.js';
 import { useBackend } from './support/useBackend.js';
@@ -14,6 +15,9 @@ test('the table has every route', async () => {
   const declared = (await loadRoutes()).map(({ method, path }) => `${method.toUpperCase()} ${path}`);
   expect(Object.keys(table).sort()).toEqual(declared.sort());
 });
+
+// The table signs in more often than one client may.
+beforeEach(() => query('DELETE FROM rate_limits'));
 
 const CALLERS = [() => backend.guest, (owner) => owner, () => backend.signIn(), () => backend.signInEditor()];
 

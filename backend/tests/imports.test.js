@@ -137,9 +137,10 @@ describe('an import that stops part-way', () => {
     expect(await query('SELECT number FROM import_pages')).toEqual([]);
   });
 
-  test('after the switch is finished by the next server, and an edit made meanwhile stays', async () => {
+  test('after the switch shows whole, is finished by the next server, and an edit made meanwhile stays', async () => {
     const records = await stage('Late', () => true);
     await backend.restart();
+    expect(await named('Late')).toHaveLength(4);
     await editor.put(`/editor/places/${records[2].id}`, { phone: '123', version: 1 });
     await job.run();
     expect(await named('Late')).toHaveLength(4);

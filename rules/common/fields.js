@@ -70,7 +70,7 @@ export const phone = () =>
     (value) => /^\+?\d{3,15}$/.test(value),
   );
 
-export const isWebAddress = (value) => /^https?:\/\/[^\s/?#]+\S*$/i.test(value);
+export const isWebAddress = (value) => /^https?:\/\/[^\s/?#]\S*$/i.test(value);
 export const webAddress = () => rule(text(2000), 'bad_url', isWebAddress).meta({ format: 'uri' });
 
 /** Exact decimal text. A JSON number is taken as it prints. */

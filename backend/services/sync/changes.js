@@ -1,6 +1,7 @@
 // A cursor is `<tick>`, meaning all up to that tick, or `<tick>.<id>` part-way through one. See the sync migration.
 import { compareText } from '../../../rules/common/text.js';
 import { columnsOf, prepared, query } from '../../database/connection.js';
+import { stagedChanges } from '../imports/staging.js';
 import { SECTIONS } from './sections.js';
 
 const PAGE_SIZE = 5000;
@@ -29,6 +30,8 @@ async function readChanges({ section, userId, columns, from, upTo, limit }) {
   const page = `(sync_tick, id::text COLLATE "C") > ($1, $2) AND sync_tick <= $3
     ORDER BY sync_tick, id::text COLLATE "C" LIMIT ${limit}`;
   const range = [from.tick, from.id, upTo];
+  // Read before the table, so that a record that moves there meanwhile is seen twice rather than never.
+  const staged = userId ? [] : await stagedChanges({ section, columns, from, upTo, limit });
   const rows = await query(
     `SELECT ${columns ?? columnsOf(model)}, sync_tick FROM ${model.tableName} WHERE ${userId ? 'user_id = $4 AND' : ''} ${page}`,
     userId ? [...range, userId] : range,
@@ -37,7 +40,7 @@ async function readChanges({ section, userId, columns, from, upTo, limit }) {
     `SELECT id, sync_tick, true AS deleted FROM sync_deletions WHERE scope = $4 AND section = $5 AND ${page}`,
     [...range, userId ?? section, section],
   );
-  return [...rows, ...deletions].sort((a, b) => a.sync_tick - b.sync_tick || compareText(a.id, b.id));
+  return [...staged, ...rows, ...deletions].sort((a, b) => a.sync_tick - b.sync_tick || compareText(a.id, b.id));
 }
 
 /**
@@ -50,13 +53,15 @@ export async function changesSince({ section, userId, since, upTo, columns }) {
   const changes = await readChanges({ section, userId, columns, from: from ?? START, upTo, limit: pageSize + 1 });
   const page = changes.slice(0, pageSize);
   const more = changes.length > pageSize;
+  // While an import is being moved into place, a record can be there twice. The later one counts.
+  const latest = [...new Map(page.map((change) => [change.id, change])).values()];
   const isGone = (change) => change.deleted || change[shownWhen] === false;
   // A first copy of public content has nothing to delete. A visitor's device needs to tell deleted from lost.
   const listsDeletions = userId || (since && from);
 
   return {
-    items: await present(page.filter((change) => !isGone(change)).map(({ sync_tick: _, ...row }) => row)),
-    deleted: listsDeletions ? page.filter(isGone).map(({ id }) => id) : [],
+    items: await present(latest.filter((change) => !isGone(change)).map(({ sync_tick: _, ...row }) => row)),
+    deleted: listsDeletions ? latest.filter(isGone).map(({ id }) => id) : [],
     cursor: more ? `${page.at(-1).sync_tick}.${page.at(-1).id}` : upTo,
     more,
     ...(!from && { reset: true }),
