@@ -4,7 +4,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { useGuide } from '../hooks/useGuide';
 import { useText } from '../hooks/useText';
 import { leftToRight } from '../i18n/format';
-import { callNumber, copyText } from '../services/links';
+import { copyText, openDialler } from '../services/links';
 import { layout } from '../styles/layout';
 import { colours, radius, shadow, size, space } from '../styles/theme';
 import { Button } from './Button';
@@ -27,7 +27,7 @@ export function CallButtons({ kinds = SERVICE_KINDS }) {
   const [dialled, setDialled] = useState();
 
   function call(number) {
-    callNumber(number);
+    openDialler(number);
     setDialled(number);
   }
 

@@ -48,7 +48,8 @@ export function FeedbackHost() {
           key={toast.n}
           visible
           duration={toast.action ? 8000 : 4000}
-          onDismiss={() => setToast(undefined)}
+          // Its action may have shown the next toast already.
+          onDismiss={() => setToast((shown) => (shown === toast ? undefined : shown))}
           action={toast.action && { ...toast.action, contentStyle: styles.action }}
           wrapperStyle={styles.place}
           style={styles.toast}

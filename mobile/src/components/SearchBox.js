@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useText } from '../hooks/useText';
 import { colours, radius, size, space, type } from '../styles/theme';
@@ -7,9 +8,10 @@ import { IconButton } from './IconButton';
 
 export function SearchBox({ label, value, onChange, style, ...props }) {
   const t = useText();
+  const [focused, setFocused] = useState(false);
   const name = label ?? t('common.search');
   return (
-    <View style={[styles.box, style]}>
+    <View style={[styles.box, focused && styles.focused, style]}>
       <Icon name="magnify" />
       <TextInput
         role="searchbox"
@@ -18,6 +20,8 @@ export function SearchBox({ label, value, onChange, style, ...props }) {
         placeholderTextColor={colours.textSoft}
         value={value}
         onChangeText={onChange}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
         maxLength={100}
         autoCorrect={false}
         autoCapitalize="none"
@@ -42,7 +46,11 @@ const styles = StyleSheet.create({
     borderColor: colours.outline,
     backgroundColor: colours.card,
   },
+  focused: { borderColor: colours.primary, outlineColor: colours.primary, outlineStyle: 'solid', outlineWidth: 1 },
   input: {
+    // The whole box shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     flex: 1,
     minWidth: 0,
     minHeight: size.touch,

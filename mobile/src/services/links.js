@@ -1,8 +1,9 @@
 // Ways out of the app. None asks `canOpenURL` first: Android says no to `tel:` and the web says yes to anything.
 import { isWebAddress } from '@visitor-companion/rules/common/fields.js';
 import * as Clipboard from 'expo-clipboard';
-import { Share } from 'react-native';
+import { Platform, Share } from 'react-native';
 import { t } from '../i18n';
+import { leftToRight } from '../i18n/format';
 import { confirm, toast } from './feedback';
 import { openUrl } from './openUrl';
 
@@ -13,11 +14,21 @@ export async function copyText(text) {
 
 async function openOrOfferCopy(url, title, shown) {
   if (await openUrl(url)) return;
-  if (await confirm({ title, body: `\u2066${shown}\u2069`, action: t('common.copy') })) await copyText(shown);
+  if (await confirm({ title, body: leftToRight(shown), action: t('common.copy') })) await copyText(shown);
 }
 
-export const callNumber = (number) =>
+export const openDialler = (number) =>
   openOrOfferCopy(`tel:${number.replace(/[^\d+]/g, '')}`, t('common.cannotCall'), number);
+
+/** A browser never says whether a dialler opened, so there the number is also offered to copy. */
+export function callNumber(number) {
+  if (Platform.OS === 'web')
+    toast(t('emergency.noCall', { number: leftToRight(number) }), {
+      label: t('common.copy'),
+      onPress: () => copyText(number),
+    });
+  return openDialler(number);
+}
 
 export function writeEmail(address, { subject = '', body = '' } = {}) {
   const to = encodeURIComponent(address).replace('%40', '@');

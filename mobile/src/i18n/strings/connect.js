@@ -1,4 +1,4 @@
-import { arabicPlural } from '../resources';
+import { arabicPlural } from '../resources.js';
 
 export default {
   connect: {

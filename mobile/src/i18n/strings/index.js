@@ -1,16 +1,16 @@
-import auth from './auth';
-import common from './common';
-import connect from './connect';
-import embassy from './embassy';
-import emergency from './emergency';
-import home from './home';
-import permit from './permit';
-import places from './places';
-import plan from './plan';
-import profile from './profile';
-import spending from './spending';
-import transit from './transit';
-import updates from './updates';
+import auth from './auth.js';
+import common from './common.js';
+import connect from './connect.js';
+import embassy from './embassy.js';
+import emergency from './emergency.js';
+import home from './home.js';
+import permit from './permit.js';
+import places from './places.js';
+import plan from './plan.js';
+import profile from './profile.js';
+import spending from './spending.js';
+import transit from './transit.js';
+import updates from './updates.js';
 
 export const VISITOR_STRINGS = [
   common,

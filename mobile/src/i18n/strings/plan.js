@@ -1,4 +1,4 @@
-import { arabicPlural } from '../resources';
+import { arabicPlural } from '../resources.js';
 
 const arabicStops = (phrase) => arabicPlural('محطة واحدة', 'محطتان', 'محطات', 'محطة', 'محطة', phrase);
 
