@@ -84,6 +84,7 @@ test('an export imports again unchanged, and brings deleted records back whole, 
   for (const section of IMPORT_SECTIONS) {
     const file = await exported(section);
     const { id, version: _, updated_at: _at, ...fields } = saved[section];
+    expect(file).toMatch(/^\ufeff?id,/);
     expect(file).not.toMatch(/,"?[=+]/);
     expect((await send(section, file)).body).toMatchObject({ added: 0, changed: 0, warnings: [] });
 

@@ -19,7 +19,7 @@ export function inWorker(url, workerData, { onProgress, tooLarge }) {
 
 let last = Promise.resolve();
 
-/** Imports and exports take turns, since each may need much memory. */
+/** Imports take turns, since each may need much memory. */
 export function inTurn(work) {
   const done = last.then(work);
   last = done.catch(() => {});

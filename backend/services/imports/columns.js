@@ -12,9 +12,12 @@ const YES = /^(yes|y|true|1|نعم)$/i;
 const NO = /^(no|n|false|0|لا)$/i;
 const PERIOD = /^(\d{4}-\d\d-\d\d) ?\.\. ?(\d{4}-\d\d-\d\d):? (.+)$/;
 /** What a spreadsheet leaves of Arabic that it saved, or opened, in another encoding. */
-const LOST_LETTERS = /\?{3}|\ufffd|([ØÙ][\u0080-\u00bf\u0152-\u2122]){2}|([طظ][\u0080-\u00bf\u2010-\u2122]){2}/;
+const LOST_LETTERS = /(^|\s)\?{3}|\ufffd|([ØÙ][\u0080-\u00bf\u0152-\u2122]){2}|([طظ][\u0080-\u00bf\u2010-\u2122]){2}/;
 
 export const sectionOf = (subcategory) => PLACE_SECTIONS.find((name) => SUBCATEGORIES[name].includes(subcategory));
+
+export const nameOf = ({ name_en, operator, name, country }) =>
+  name_en ?? country ?? [operator, name].filter(Boolean).join(' ');
 
 function readNumber(text, decimals) {
   if (/^\d(\.\d+)?e[+-]?\d\d?$/i.test(text)) return { value: String(Number(text)) };

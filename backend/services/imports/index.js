@@ -1,13 +1,16 @@
 import fs from 'node:fs/promises';
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import { compareText } from '../../../rules/common/text.js';
 import { PHOTO_PATH } from '../../../rules/content/fields.js';
 import { IMPORT_MEGABYTES } from '../../../rules/content/imports.js';
 import { query } from '../../database/connection.js';
+import { toCsv } from '../../utils/csv.js';
 import { ApiError, conflict } from '../../utils/errors.js';
 import { describeProblem } from '../../utils/fileProblems.js';
 import { inTurn, inWorker } from '../../utils/inWorker.js';
 import { newestTick } from '../sync/changes.js';
 import { SECTIONS } from '../sync/sections.js';
+import { columnsOf, nameOf } from './columns.js';
 import { commitPages, moveAllPages, STAGED_PAGE_SIZE } from './staging.js';
 
 const ROWS_PER_READ = 500;
@@ -75,6 +78,25 @@ export async function importContent({ section, path, dryRun = false }) {
   });
 }
 
-/** The section as the bytes of a CSV file. */
-export const exportContent = (section) =>
-  inTurn(async () => (await work({ section, held: await heldPages(section) })).bytes);
+/** The section as the bytes of a CSV file, in the order of its kinds and names. */
+export async function exportContent(section) {
+  const columns = columnsOf(section);
+  const names = Object.keys(columns);
+  const rows = [];
+  for (const page of await heldPages(section)) {
+    for (const record of JSON.parse(page)) {
+      const cells = Object.fromEntries(names.map((name) => [name, columns[name].print(record[name])]));
+      rows.push({ cells, order: [record.section, record.subcategory, nameOf(record).toLowerCase()].join(' ') });
+    }
+    await nextTurn();
+  }
+  rows.sort((a, b) => compareText(a.order, b.order));
+
+  const parts = [Buffer.from(toCsv(names, []))];
+  for (let first = 0; first < rows.length; first += ROWS_PER_READ) {
+    await nextTurn();
+    const some = rows.slice(first, first + ROWS_PER_READ).map(({ cells }) => cells);
+    parts.push(Buffer.from(toCsv(names, some, { header: false })));
+  }
+  return Buffer.concat(parts);
+}

@@ -1,15 +1,12 @@
 import { compareText } from '../../../rules/common/text.js';
 import { blankRecord } from '../../../rules/content/schemas.js';
 import { gatherProblems } from '../../utils/fileProblems.js';
-import { columnsOf } from './columns.js';
+import { columnsOf, nameOf } from './columns.js';
 import { planCsv } from './csvPlan.js';
 import { gatherNotes, PROBLEMS } from './messages.js';
 import { planOsm } from './osmPlan.js';
 
 const MOST_PREVIEWED = 50;
-
-export const nameOf = ({ name_en, operator, name, country }) =>
-  name_en ?? country ?? [operator, name].filter(Boolean).join(' ');
 
 function textOf(bytes, problems) {
   try {

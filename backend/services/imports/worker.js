@@ -1,11 +1,8 @@
-// Plans an import, or writes an export, off the server's thread. Records come and go as pages of JSON text.
+// Plans an import off the server's thread. Records come and go as pages of JSON text.
 import fs from 'node:fs/promises';
 import { parentPort, workerData } from 'node:worker_threads';
-import { compareText } from '../../../rules/common/text.js';
-import { toCsv } from '../../utils/csv.js';
 import { FileRefused } from '../../utils/fileProblems.js';
-import { columnsOf } from './columns.js';
-import { nameOf, planImport } from './plan.js';
+import { planImport } from './plan.js';
 
 const { section, path, pageSize, photos } = workerData;
 const [held, links] = [workerData.held, workerData.links].map((pages = []) =>
@@ -30,23 +27,8 @@ async function plan() {
   );
 }
 
-function writeExport() {
-  const columns = Object.entries(columnsOf(section));
-  const rows = held
-    .map((record) => ({ record, order: `${record.section} ${record.subcategory} ${nameOf(record).toLowerCase()}` }))
-    .sort((a, b) => compareText(a.order, b.order))
-    .map(({ record }) => Object.fromEntries(columns.map(([name, { print }]) => [name, print(record[name])])));
-  const bytes = utf8.encode(
-    toCsv(
-      columns.map(([name]) => name),
-      rows,
-    ),
-  );
-  parentPort.postMessage({ bytes }, [bytes.buffer]);
-}
-
 try {
-  await (path ? plan : writeExport)();
+  await plan();
 } catch (error) {
   if (!(error instanceof FileRefused)) throw error;
   parentPort.postMessage({ refusal: error.refusal });
