@@ -30,7 +30,7 @@ function findLines(text) {
     .split(/[\r\n]+/)
     .map((line) => tidy(line, { compact: true, letters: 'upper' }).replace(/«/g, '<<').replace(/[‹>]/g, '<'))
     .filter(Boolean);
-  const at = lines.findIndex((line) => /^P[A-Z0-9<]*<[A-Z0-9<]*$/.test(line));
+  const at = lines.findIndex((line) => /^P[A-Z0-9]*<[A-Z0-9<]*$/.test(line));
   if (at < 0) return [];
   const joined = lines[at].length > WIDTH + NEEDED;
   return joined ? [lines[at].slice(0, -WIDTH), lines[at].slice(-WIDTH)] : lines.slice(at, at + 2);

@@ -10,7 +10,7 @@ export const decimalsOf = (currency) => DIGITS.get(currency) ?? Infinity;
 
 const parts = (amount) => {
   const [whole, fraction = ''] = String(amount).split('.');
-  return [whole, fraction.replace(/0+$/, '')];
+  return [whole, /^.*[^0]/.exec(fraction)?.[0] ?? ''];
 };
 
 export const fitsCurrency = (amount, currency) => parts(amount)[1].length <= decimalsOf(currency);
