@@ -1,5 +1,4 @@
 import fc from 'fast-check';
-import { hermesRuns, onHermes } from '../../testing/hermes.js';
 import { bruteForcePlans, covers, madeUpOffers } from '../../testing/simOracle.js';
 import { SIM_OFFERS } from '../starter/simOffers.data.js';
 import { cheapestSimPlans, summarisePlan } from './advice.js';
@@ -115,9 +114,4 @@ test('it equals brute force on random offers', () => {
 test('it equals brute force on long trips with close prices', () => {
   for (let seed = 1; seed <= 40; seed += 1)
     expectBruteForce(madeUpOffers(20, seed * 7919), { days: 50 + seed, gb: 3.5 * seed, steady: seed % 2 === 0 });
-});
-
-(hermesRuns ? test : test.skip)('Hermes gives the same advice', async () => {
-  const sample = new URL('../../testing/simSample.js', import.meta.url);
-  expect(await onHermes(sample)).toEqual((await import(sample)).default());
 });

@@ -1,0 +1,93 @@
+// Recipes for the shared rules, accounts and the editors' content.
+import * as fields from '../../rules/common/fields.js';
+import { parseHours } from '../../rules/content/hoursText.js';
+import { listEntry } from '../../rules/content/listing.js';
+import { CONTENT_SECTIONS } from '../../rules/content/schemas.js';
+import { STARTER } from '../../rules/starter/index.js';
+import {
+  anyDate,
+  anyText,
+  day,
+  fixed,
+  id,
+  instant,
+  language,
+  many,
+  minutes,
+  oneOf,
+  pick,
+  place,
+  point,
+  shaped,
+  time,
+  timestamp,
+  typed,
+  upTo,
+  words,
+  yesOrNo,
+} from './inputs.js';
+
+const withNoArguments = (...names) => Object.fromEntries(names.map((name) => [name, []]));
+const section = oneOf(...CONTENT_SECTIONS);
+const entry = () => listEntry('places', place());
+const SERVER_TIMES = ['2027-03-10T08:00:00Z', '2027-03-10T08:00:00.123456+03:00', '2027-03-10T08:00+03:00'];
+const serverTime = () => pick([timestamp(), ...SERVER_TIMES]);
+
+export default {
+  'common/check.js': { check: [fields.decimal, typed('amount')] },
+  'common/dates.js': {
+    isDate: [typed('date')],
+    isTime: [() => pick([time, anyText])()],
+    qatarDate: [instant],
+    qatarMinutes: [instant],
+    qatarInstant: [anyDate, minutes],
+    addDays: [anyDate, upTo(800)],
+    addMonths: [anyDate, upTo(30)],
+    daysBetween: [anyDate, anyDate],
+    weekdayOf: [anyDate],
+    toMinutes: [time],
+    toTime: [upTo(2000)],
+  },
+  'common/fields.js': {
+    ...withNoArguments('line', 'text', 'id', 'date', 'time', 'instant', 'email', 'phone', 'webAddress'),
+    ...withNoArguments('decimal', 'positiveDecimal', 'number', 'flag', 'version'),
+    rule: (rule) => rule(fields.line(), 'bad_url', fields.isWebAddress),
+    verbatim: [fixed(20)],
+    choice: [fixed(['souq waqif'])],
+    isWebAddress: [typed('address')],
+    integer: [fixed(0), fixed(60)],
+    list: [fields.id, fixed(2)],
+    record: [shaped({ day: fields.date })],
+  },
+  'common/geo.js': {
+    distanceKm: [point, point],
+    isInQatar: [shaped({ lat: oneOf(24, 25.3, 26), lng: oneOf(50.8, 51.5) })],
+  },
+  'common/text.js': {
+    tidy: (tidy) => many(() => tidy(anyText(), { compact: yesOrNo(), letters: pick(['upper', 'lower', null]) }), 30)(),
+    searchWords: [() => many(words)().join(' ')],
+    wordMatcher: (matcher) => many(words)().map(matcher(words().slice(0, 3))),
+    inLanguage: [place, fixed('name'), language],
+    compareText: [words, words],
+  },
+  'account/deletion.js': { deletionDueAt: [serverTime], canCancelDeletion: [oneOf('2027-03-03T08:00:00Z'), instant] },
+  'updates/order.js': { newestFirst: [many(shaped({ id, published_at: serverTime }))] },
+  'content/fields.js': {
+    ...withNoArguments('phoneNumber', 'placeIds', 'photos', 'riyals', 'weeklyHours', 'specialHours', 'rideTemplate'),
+    paragraphs: [fixed(20)],
+    coordinate: (coordinate) => fields.record({ lat: coordinate(), lng: coordinate() }),
+  },
+  'content/hoursText.js': {
+    hoursOf: [fixed(many(() => [time(), time()], 2))],
+    parseHours: [typed('hours')],
+    printHours: [() => parseHours(typed('hours')()) ?? place()],
+  },
+  'content/listing.js': {
+    listQuerySchema: [fixed('places')],
+    listEntry: (entryOf) => [section()].map((name) => entryOf(name, pick(STARTER[name]()))),
+    inListOrder: [many(entry)],
+    listPage: [fixed('places'), many(entry, 40), shaped({ q: oneOf('', 'al', 'م'), filter: oneOf(null, 'eat') }), day],
+  },
+  'content/schemas.js': { blankRecord: [section, instant] },
+  'starter/index.js': { STARTER: (starter) => Object.values(starter).map((items) => pick(items())) },
+};

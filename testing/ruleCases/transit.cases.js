@@ -1,0 +1,109 @@
+// Recipes for the timetable and the route planner.
+import { STARTER } from '../../rules/starter/index.js';
+import { METRO, TRAM } from '../../rules/starter/transit.data.js';
+import { DAY_TYPES, serviceDays } from '../../rules/transit/days.js';
+import { writeNumbers, writeSteps } from '../../rules/transit/numbers.js';
+import { writeTimes } from '../../rules/transit/times.js';
+import { callsAt, loadTimetable, tripsOf } from '../../rules/transit/timetable.js';
+import {
+  below,
+  fixed,
+  id,
+  instant,
+  language,
+  many,
+  oneOf,
+  pick,
+  point,
+  shaped,
+  upTo,
+  words,
+  yesOrNo,
+} from './inputs.js';
+
+const ITEMS = STARTER.transit();
+const loaded = loadTimetable(ITEMS);
+const timetable = fixed(loaded);
+const stop = oneOf(...loaded.stops);
+const nearStop = () => [stop()].map(({ lat, lng }) => ({ lat: lat + below(50) / 1e4, lng }))[0];
+const pattern = () => pick(callsAt(stop()))[0];
+const trips = () => tripsOf(pattern(), pick(DAY_TYPES));
+const seconds = upTo(90_000);
+const numbers = many(upTo(2 ** 24));
+const ride = shaped({ trip: () => pick(trips()), shift: oneOf(0, -86_400), from: fixed(0), to: fixed(1) });
+const options = shaped({ tomorrow: yesOrNo, limit: fixed(6) });
+
+function tripsByType() {
+  const profile = { arrivals: [0, 60 + below(60)], departures: [0, 120] };
+  const day = many((index) => ({ start: index * 600, profile }));
+  return Object.fromEntries(DAY_TYPES.map((type) => [type, day()]));
+}
+
+function feed() {
+  const stops = [0, 1, 2].map(() => ({ id: id(), name: words(), ...point() }));
+  const times = () => [0, 60 + below(300), 600];
+  const trip = (arrivals) => ({
+    line: 'a',
+    stops: stops.map((one) => one.id),
+    arrivals,
+    departures: arrivals,
+    starts: { friday: many(seconds)() },
+  });
+  return { feed: 'buses', stops, lines: [{ id: 'a', name: 'A', mode: 'bus' }], trips: many(() => trip(times()))() };
+}
+
+export default {
+  'transit/days.js': {
+    secondsOf: [instant],
+    minutesOf: [seconds],
+    clockOf: [seconds],
+    serviceDays: [instant, yesOrNo],
+  },
+  'transit/departures.js': { nextDepartures: [timetable, () => stop().id, instant, options] },
+  'transit/estimate.js': { estimatedFeed: [oneOf(METRO, TRAM)] },
+  'transit/format.js': { headId: [id] },
+  'transit/numbers.js': {
+    writeNumbers: [numbers],
+    readNumbers: [() => writeNumbers(numbers())],
+    writeSteps: [numbers],
+    readSteps: [() => writeSteps(numbers())],
+    firstWhere: [upTo(99), fixed((index) => index > 40)],
+  },
+  'transit/pack.js': { packFeed: [feed] },
+  'transit/planner.js': { planRoute: [timetable, nearStop, nearStop, instant, options] },
+  'transit/schemas.js': { sunday: [] },
+  'transit/search.js': {
+    leavesAt: [ride],
+    arrivesAt: [ride],
+    earliestJourney: [
+      timetable,
+      many(shaped({ stop, km: fixed(0), time: seconds }), 2),
+      many(shaped({ stop, km: fixed(0), seconds: upTo(300) }), 2),
+      () => serviceDays(instant()),
+    ],
+  },
+  'transit/stations.js': {
+    linesAt: [stop],
+    listStations: (list) =>
+      list(loaded, { query: pick(['', 'al', 'ال']), near: pick([null, point()]), language: language() }).map(
+        (row) => row.stop.id,
+      ),
+    pathsThrough: [many(stop, 3)],
+  },
+  'transit/times.js': { writeTimes: [tripsByType], readTimes: [() => writeTimes(tripsByType()), fixed(2)] },
+  'transit/timetable.js': {
+    loadTimetable: (load) => pick(load(ITEMS).stops),
+    tripsOf: [pattern, oneOf(...DAY_TYPES)],
+    canBoard: [pattern, upTo(20)],
+    canAlight: [pattern, upTo(3)],
+    firstLeaving: [trips, upTo(2), seconds],
+    describeStop: [stop],
+    destinationOf: [pattern, upTo(20)],
+    callsAt: (calls) => calls(stop()).map(([{ line }, position]) => [line.id, position]),
+  },
+  'transit/walking.js': {
+    walkSeconds: [() => below(3000) / 1000],
+    stopsWithin: (within) => within(loaded, nearStop(), 1.5).map((near) => [near.stop.id, near.km]),
+    changesAt: (changes) => changes(loaded, stop()).map((change) => [change.to.id, change.seconds]),
+  },
+};

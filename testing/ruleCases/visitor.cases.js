@@ -1,0 +1,239 @@
+// Recipes for the permit, the trip plan, SIM advice and spending.
+import { ANSWER_FIELDS } from '../../rules/permit/answers.js';
+import { QUEUE_FILTERS } from '../../rules/permit/queue.js';
+import { PERMIT_STATES } from '../../rules/permit/states.js';
+import { stopOf } from '../../rules/plan/stops.js';
+import { problemOf } from '../../rules/plan/tidy/problem.js';
+import { tariffsFrom } from '../../rules/sim/lowerBound.js';
+import { OFFER_ORDERS } from '../../rules/sim/offers.js';
+import { EXPENSE_CATEGORIES } from '../../rules/spending/schemas.js';
+import { randomDay } from '../planDays.js';
+import { madeUpOffers } from '../simOracle.js';
+import {
+  anyDate,
+  below,
+  day,
+  fixed,
+  id,
+  instant,
+  language,
+  many,
+  minutes,
+  oneOf,
+  pick,
+  place,
+  PLACES,
+  shaped,
+  time,
+  timestamp,
+  TODAY,
+  typed,
+  upTo,
+  words,
+  yesOrNo,
+} from './inputs.js';
+
+const state = oneOf(...PERMIT_STATES);
+const actor = oneOf('user', 'editor');
+const filter = oneOf(...Object.keys(QUEUE_FILTERS));
+const answers = shaped({
+  one_name: yesOrNo,
+  given_names: words,
+  surname: words,
+  date_of_birth: typed('date'),
+  passport_expiry: anyDate,
+  arrival_date: day,
+  departure_date: day,
+});
+const application = () => ({
+  ...answers(),
+  id: id(),
+  reference: id(),
+  state: state(),
+  created_at: timestamp(),
+  submitted_version: 2,
+});
+const bytesOf = (text) => Uint8Array.from([...text].map((letter) => letter.charCodeAt(0)));
+
+const placesById = fixed(new Map(PLACES.map((one) => [one.id, one])));
+const tripId = fixed('trip');
+const trip = shaped({ id, start_date: fixed(TODAY), end_date: day });
+const item = shaped({
+  id,
+  trip_id: tripId,
+  day,
+  position: upTo(5),
+  place_id: () => pick([null, place().id]),
+  note: words,
+  time: () => pick([null, time()]),
+  stay_minutes: oneOf(null, 45),
+});
+const items = many(item, 20);
+const stop = () => stopOf(item(), placesById());
+const stops = () => randomDay(below(1e6), { free: 2 + below(5), timed: below(3), notes: below(2) });
+const problem = () => problemOf(stops());
+const clock = shaped({ free: minutes, ready: minutes });
+const context = shaped({ trip, today: day });
+const wording = () => ({ language: language(), heading: words(), untitled: 'Stop', day: String, stay: String });
+const withOrder = (rule, given = problem()) =>
+  rule(
+    given,
+    given.nodes.map((_, index) => index),
+  );
+const withIds = (rule, given = items()) => rule(given, given.map((one) => one.id).sort());
+
+const OFFERS = madeUpOffers(24, 104_729).map((one) => ({ ...one, checked_on: '2026-12-11' }));
+const offers = fixed(OFFERS);
+const offer = oneOf(...OFFERS);
+const need = shaped({ days: upTo(90), gb: () => below(400) / 10, arrived: yesOrNo, steady: yesOrNo });
+const packs = () =>
+  many(() => ({ cost: 1 + below(999), days: 1 + below(30), data: 1 + below(50) }))().sort((a, b) => a.cost - b.cost);
+const wanted = shaped({ days: upTo(60), data: upTo(99) });
+
+const currency = oneOf('QAR', 'USD', 'JPY', 'KWD');
+const amount = () => String(below(1e6) / pick([1, 100, 1000]));
+const expense = shaped({
+  id,
+  amount,
+  currency,
+  rate_to_qar: amount,
+  category: oneOf(...EXPENSE_CATEGORIES),
+  spent_on: day,
+  created_at: () => pick([undefined, timestamp()]),
+  sim_offer_id: () => offer().id,
+});
+const expenses = many(expense, 30);
+
+export default {
+  'permit/answers.js': {
+    answersOf: [application],
+    differingFields: [answers, answers],
+    answersToReuse: [application],
+    fullName: [answers],
+  },
+  'permit/document.js': {
+    newReference: [fixed(below)],
+    pdfPath: [application],
+    pdfFileName: [application],
+    pdfFault: [() => bytesOf(pick(['%PDF-', 'PK']) + ' '.repeat(below(20_000)) + pick(['%%EOF', '']))],
+  },
+  'permit/passportLines.js': { readPassportLines: [typed('passport'), day] },
+  'permit/queue.js': {
+    usualOrder: [filter],
+    joinCursor: [timestamp, id],
+    splitCursor: [() => `${timestamp()}_${id()}`],
+    readSelection: [shaped({ state: filter, q: words })],
+    filterCounts: [many(shaped({ state, total: upTo(99) }))],
+    imminentDays: [application, day],
+    exportFileName: [filter, day],
+  },
+  'permit/schemas.js': { earliestExpiry: [anyDate] },
+  'permit/standing.js': { inOrder: [many(application)], standingApplication: [many(application)] },
+  'permit/states.js': {
+    isOpen: [state],
+    canMove: [state, state, actor],
+    nextStates: [state, actor],
+    isRepeatedSubmit: [application, upTo(3)],
+  },
+  'permit/wizard.js': {
+    shownAnswers: [application, shaped({ surname: words })],
+    faultsOf: [answers, day],
+    firstUnfinished: [() => ({ [pick(ANSWER_FIELDS)]: 'required' })],
+    splitTyping: [answers],
+    machineSpelling: [words],
+  },
+  'plan/asCalendar.js': { planAsCalendar: [many(item, 3), placesById, wording, instant] },
+  'plan/asText.js': { planAsText: [items, placesById, wording] },
+  'plan/days.js': {
+    byDayAndPosition: [item, item],
+    itemsOf: [items, tripId],
+    itemsOn: [items, tripId, day],
+    itemsOutside: [trip, items],
+    countsByDay: [items],
+    shiftToFit: [trip, items],
+    nextItem: [items, minutes],
+    placeFields: [place],
+    wordsOf: [item, () => pick([undefined, place()]), language],
+  },
+  'plan/order.js': {
+    byPosition: [item, item],
+    nextPosition: [items],
+    reorder: withIds,
+    idsWith: [items, id, upTo(5)],
+    slotFor: [items, time],
+    idsByTime: [items],
+  },
+  'plan/stops.js': {
+    stopOf: [item, placesById],
+    stopsOf: [items, placesById],
+    travelMinutes: [() => below(400) / 10],
+    legsOf: [stops],
+    routeKm: [stops],
+    earliestAt: [stop, clock, upTo(60)],
+    clockAfter: [stop, clock, upTo(60)],
+  },
+  'plan/suggestions.js': { suggestPlaces: [many(place, 99), day, () => new Set([place().id])] },
+  'plan/tidy/exact.js': { shortestOrder: [problem, fixed(Infinity)] },
+  'plan/tidy/index.js': { tidyDay: [stops, oneOf(0, 8)] },
+  'plan/tidy/local.js': { improved: withOrder, builtUp: (build, given = problem()) => build(given, given.free) },
+  'plan/tidy/problem.js': {
+    problemOf: [stops],
+    visit: [() => pick(problem().nodes), clock, upTo(20)],
+    lengthOf: withOrder,
+  },
+  'plan/trips.js': {
+    byStart: [trip, trip],
+    isTripDay: [trip, day],
+    tripLength: [trip],
+    tripDays: [trip],
+    currentTrip: [many(trip), day],
+    openingDay: [trip, day],
+  },
+  'plan/warnings.js': {
+    hoursWarning: [stop, context],
+    timingWarnings: [many(stop)],
+    dayWarnings: [many(stop), context],
+  },
+  'sim/advice.js': { cheapestSimPlans: [offers, need], summarisePlan: [shaped({ packs: many(offer) })] },
+  'sim/cover.js': { cheapestCover: [packs, wanted] },
+  'sim/freshness.js': { isStale: [offer, day] },
+  'sim/lowerBound.js': {
+    tightestTariff: [packs, wanted],
+    tariffsFrom: [packs],
+    lowerBound: [() => tariffsFrom(packs())[0], upTo(60), upTo(99)],
+  },
+  'sim/need.js': {
+    mbPerDayOf: [shaped({ maps: upTo(5), calls: upTo(5) })],
+    gbFor: [upTo(365), upTo(9000)],
+    stayAhead: [shaped({ trip, permit: application }), day],
+  },
+  'sim/offers.js': {
+    ...Object.fromEntries(
+      ['isOnSale', 'dataOf', 'simKey', 'hasSimFee', 'priceWithSim', 'pricePerDay', 'pricePerGb'].map((name) => [
+        name,
+        [offer],
+      ]),
+    ),
+    toDirhams: [amount],
+    toQar: [upTo(1e6)],
+    coversTrip: [offer, shaped({ days: upTo(10), gb: upTo(5), arrived: yesOrNo })],
+    sortOffers: [offers, oneOf(...OFFER_ORDERS)],
+    filterOffers: [offers, shaped({ kind: oneOf(null, 'esim'), covering: need })],
+    groupBySim: [many(offer)],
+  },
+  'sim/purchases.js': { packsInUse: [expenses, offers, day], priceToPay: [offer, many(expense, 2), offers] },
+  'spending/currencies.js': {
+    decimalsOf: [currency],
+    fitsCurrency: [amount, currency],
+    withCurrencyDecimals: [amount, currency],
+  },
+  'spending/log.js': { newestFirst: [expenses], currenciesUsed: [expenses], lastRate: [expenses, currency] },
+  'spending/schemas.js': {
+    readingsOf: [
+      shaped({ amount: oneOf('1,250', '1.250', '9'), currency, rate_to_qar: typed('amount') }),
+      oneOf('amount', 'rate_to_qar'),
+    ],
+  },
+  'spending/totals.js': { expenseInQar: [expense], spendingSummary: [expenses], spendingTotals: [expenses] },
+  'spending/typedNumber.js': { readTypedNumber: [typed('amount'), shaped({ decimals: upTo(4) })] },
+};
