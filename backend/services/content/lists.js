@@ -23,10 +23,17 @@ async function catchUpWithPlaces() {
   return (places.ordered ??= inListOrder([...places.byId.values()]));
 }
 
+/** Each other section's entries, kept until anything in it changes. */
+const others = new Map();
+
 async function entriesOf(section) {
   if (section === 'places') return (places.turn = places.turn.then(catchUpWithPlaces, catchUpWithPlaces));
-  const rows = await SECTIONS[section].model.findAll({ raw: true });
-  return inListOrder(rows.map((row) => listEntry(section, row)));
+  const tick = await newestTick(section);
+  if (others.get(section)?.tick !== tick) {
+    const rows = await SECTIONS[section].model.findAll({ raw: true });
+    others.set(section, { tick, entries: inListOrder(rows.map((row) => listEntry(section, row))) });
+  }
+  return others.get(section).entries;
 }
 
 const pageOf = async (section, query) => listPage(section, await entriesOf(section), query, qatarDate(new Date()));
