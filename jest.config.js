@@ -6,6 +6,7 @@ const node = {
 };
 
 export default {
+  maxWorkers: '100%',
   testTimeout: 120_000,
   projects: [
     { ...node, displayName: 'rules', testMatch: ['<rootDir>/rules/**/*.test.js'] },

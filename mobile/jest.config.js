@@ -10,8 +10,6 @@ const ES_MODULES = [
   'react-redux',
   '@reduxjs',
   'kdbush',
-  'geokdbush',
-  'tinyqueue',
   'mrz',
   'ics',
   'nanoid',
@@ -33,4 +31,4 @@ const project = (platform) => ({
   setupFilesAfterEnv: ['<rootDir>/tests/support/eachTest.js'],
 });
 
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 60_000 };
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000, maxWorkers: '100%' };

@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { embedded, query } from '../database/connection.js';
 
 export const everySeconds = 15 * 60;
@@ -12,6 +13,7 @@ export async function run() {
     "SELECT quote_ident(tablename) AS name FROM pg_tables WHERE schemaname = 'public'",
   )) {
     await query(`VACUUM ANALYZE ${name}`);
+    await nextTurn();
   }
   await query('CHECKPOINT');
 }

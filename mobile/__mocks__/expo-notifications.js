@@ -1,5 +1,4 @@
 // The phone's notification centre, in memory. Jest uses it in place of the package; tests import `centre` from it.
-/* global beforeEach */
 const newCentre = () => ({
   /** 'undetermined', 'granted' or 'denied', and what the system's question would make it. */
   permission: 'undetermined',

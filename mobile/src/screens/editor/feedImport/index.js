@@ -4,6 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { FileErrors } from '../../../components/console/FileErrors';
 import { DateField } from '../../../components/form/DateField';
 import { FieldFrame } from '../../../components/form/Field';
 import { PressableBox } from '../../../components/form/PressableBox';
@@ -18,7 +19,6 @@ import { errorText } from '../../../i18n';
 import { toast } from '../../../services/feedback';
 import { pickFile } from '../../../services/pickFile';
 import { layout } from '../../../styles/layout';
-import { FeedErrors } from './components/FeedErrors';
 import { FeedReport } from './components/FeedReport';
 import { useFeedUpload } from './hooks/useFeedUpload';
 import { styles } from './index.styles';
@@ -121,7 +121,13 @@ export default function FeedImport({ route, navigation }) {
         </View>
       </Card>
       <FailureNotice error={failure} />
-      {failure?.details?.errors && <FeedErrors errors={failure.details.errors} />}
+      {failure?.details?.errors && (
+        <FileErrors
+          errors={failure.details.errors}
+          fileName={t('feeds.file')}
+          explain={(code) => t(`feeds.problems.${code}`)}
+        />
+      )}
       {report && <FeedReport report={report} />}
     </Screen>
   );
