@@ -46,6 +46,7 @@ export function FeedbackHost() {
       {toast && (
         <Snackbar
           key={toast.n}
+          testID="toast"
           visible
           duration={toast.action ? 8000 : 4000}
           // Its action may have shown the next toast already.

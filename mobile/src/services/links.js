@@ -14,7 +14,7 @@ export async function copyText(text) {
 
 async function openOrOfferCopy(url, title, shown) {
   if (await openUrl(url)) return;
-  if (await confirm({ title, body: leftToRight(shown), action: t('common.copy') })) await copyText(shown);
+  if (await confirm({ title, body: `\u2066${shown}\u2069`, action: t('common.copy') })) await copyText(shown);
 }
 
 export const openDialler = (number) =>

@@ -41,7 +41,7 @@ export function Welcome() {
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
   const bar = (
-    <View style={[layout.between, styles.bar]}>
+    <View style={[layout.wrap, layout.between, styles.bar]}>
       <LanguageButton kind="onBlue" />
       <FloatingButton icon="ambulance" ground={colours.emergency} onPress={() => navigation.navigate('Emergency')}>
         {t('common.emergency')}

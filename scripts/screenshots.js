@@ -1,0 +1,93 @@
+// Makes the README's pictures from the real app, with the starter content and specimen applications.
+import fs from 'node:fs/promises';
+import { fileURLToPath } from 'node:url';
+import { chromium, expect } from '@playwright/test';
+import sharp from 'sharp';
+import { openApp } from '../e2e/support/app.js';
+import { DESK, launchOptions, PHONE } from '../e2e/support/browser.js';
+import { aVisit } from '../e2e/support/visit.js';
+import { anApplication } from '../testing/permits.js';
+import { inDays } from '../testing/samples.js';
+import { scratchDatabase } from '../testing/scratchDatabase.js';
+import { spawnServer } from '../testing/serverProcess.js';
+
+const FOLDER = new URL('../docs/screenshots/', import.meta.url);
+const SCREENS = ['home', 'permit', 'plan', 'sim', 'emergency'];
+const STEPS = ['signIn', 'apply', 'beApproved', 'planDays', 'chooseSim', 'callAmbulance'];
+const SCALE = 1.5;
+const [GAP, CORNER] = [36, 30];
+const MOST_BYTES = 400_000;
+const SPECIMENS = ['SE', 'IN', 'GB', 'JP', 'BR', 'KE', 'DE', 'MA'];
+
+async function save(name, picture) {
+  const file = fileURLToPath(new URL(`${name}.png`, FOLDER));
+  const { size } = await picture.png({ palette: true, dither: 0 }).toFile(file);
+  if (size > MOST_BYTES) throw new Error(`${name}.png is ${size} bytes, over the limit of ${MOST_BYTES}`);
+  console.log(`${name}.png: ${Math.round(size / 1000)} kB`);
+}
+
+async function sideBySide(shots) {
+  const { width, height } = await sharp(shots[0]).metadata();
+  const shape = (paint) =>
+    Buffer.from(
+      `<svg width="${width}" height="${height}"><rect x="1" y="1" width="${width - 2}" height="${height - 2}" rx="${CORNER}" ${paint}/></svg>`,
+    );
+  const frame = [
+    { input: shape(''), blend: 'dest-in' },
+    { input: shape('fill="none" stroke="#888" stroke-width="2"') },
+  ];
+  const framed = await Promise.all(shots.map((shot) => sharp(shot).composite(frame).toBuffer()));
+  return sharp({
+    create: { width: shots.length * (width + GAP) - GAP, height, channels: 4, background: 'transparent' },
+  }).composite(framed.map((input, index) => ({ input, top: 0, left: index * (width + GAP) })));
+}
+
+async function phoneScreens(browser, backend, language) {
+  const page = await browser.newPage({ ...PHONE, baseURL: backend.url, deviceScaleFactor: SCALE });
+  const shots = {};
+  async function look(name) {
+    if (!SCREENS.includes(name)) return;
+    // A toast leaves by itself.
+    await expect(page.getByTestId('toast')).toBeHidden({ timeout: 15_000 });
+    await page.mouse.move(0, 0);
+    await page.evaluate(() => document.querySelectorAll('[tabindex="0"]').forEach((part) => (part.scrollTop = 0)));
+    shots[name] = await page.screenshot({ animations: 'disabled' });
+  }
+  const steps = aVisit({ page, backend, language, look });
+  for (const step of STEPS) await steps[step]();
+  const inOrder = SCREENS.map((name) => shots[name]);
+  return sideBySide(language === 'ar' ? inOrder.reverse() : inOrder);
+}
+
+async function permitQueue(browser, backend) {
+  const editor = await backend.signInEditor();
+  for (const [index, nationality] of SPECIMENS.entries()) {
+    await anApplication(index % 3 ? 'submitted' : 'under_review', await backend.signIn(), editor, {
+      given_names: 'Specimen',
+      surname: `Applicant ${'ABCDEFGH'[index]}`,
+      nationality,
+      passport_number: `SPEC000${index + 1}`,
+      arrival_date: inDays(2 + index * 4),
+      departure_date: inDays(7 + index * 4),
+    });
+  }
+  const page = await browser.newPage({ ...DESK, baseURL: backend.url });
+  await openApp(page, '/editor/permits', { as: editor });
+  await expect(page.getByRole('row')).toHaveCount(SPECIMENS.length + 1);
+  return sharp(await page.screenshot());
+}
+
+await fs.mkdir(FOLDER, { recursive: true });
+const database = await scratchDatabase();
+const backend = { ...database, ...(await spawnServer(database.env)) };
+let browser;
+try {
+  browser = await chromium.launch(launchOptions);
+  await save('english', await phoneScreens(browser, backend, 'en'));
+  await save('arabic', await phoneScreens(browser, backend, 'ar'));
+  await save('console', await permitQueue(browser, backend));
+} finally {
+  await browser?.close();
+  await backend.stop();
+  await database.discard();
+}
