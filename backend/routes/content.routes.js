@@ -1,4 +1,4 @@
-import { id, record, version } from '../../rules/common/fields.js';
+import { id, version } from '../../rules/common/fields.js';
 import { MAX_PHOTO_MEGABYTES } from '../../rules/content/fields.js';
 import { listQuerySchema } from '../../rules/content/listing.js';
 import { CONTENT_SCHEMAS } from '../../rules/content/schemas.js';
@@ -6,7 +6,7 @@ import * as photo from '../controllers/photo.controller.js';
 import { listContent } from '../services/content/lists.js';
 import { overview } from '../services/content/overview.js';
 import { createContent, findContent, removeContent, updateContent } from '../services/content/records.js';
-import { idParams } from './ownRecords.js';
+import { idParams, versionQuery } from './ownRecords.js';
 
 function sectionRoutes([section, schema]) {
   const all = { path: `/editor/${section}`, access: 'editor' };
@@ -44,7 +44,7 @@ function sectionRoutes([section, schema]) {
       method: 'delete',
       summary: section === 'emergency' ? 'Refused: each service needs a number' : `Delete a record of ${section}`,
       status: 204,
-      query: record({ version: version() }),
+      query: versionQuery,
       handle: ({ params, query }) => removeContent(section, params.id, query.version),
     },
   ];

@@ -2,6 +2,7 @@ import { id, record, version } from '../../rules/common/fields.js';
 import { OWN_PATHS } from '../../rules/sync/sections.js';
 
 export const idParams = record({ id: id().required() });
+export const versionQuery = record({ version: version() });
 
 /** POST, PUT and DELETE for a section of a visitor's own records. `records` comes from `ownRecords`. */
 export function ownRecordRoutes({ section, noun, schema, records }) {
@@ -24,6 +25,7 @@ export function ownRecordRoutes({ section, noun, schema, records }) {
       params: idParams,
       body: schema.partial().shape({ version: version() }),
       handle: ({ user, params, body }) => records.update(user.id, params.id, body),
+      answerAgain: ({ user, params }) => records.current(user.id, params.id),
     },
     {
       method: 'delete',
@@ -32,7 +34,8 @@ export function ownRecordRoutes({ section, noun, schema, records }) {
       summary: `Delete ${noun}`,
       status: 204,
       params: idParams,
-      handle: ({ user, params }) => records.remove(user.id, params.id),
+      query: versionQuery,
+      handle: ({ user, params, query }) => records.remove(user.id, params.id, query.version),
     },
   ];
 }

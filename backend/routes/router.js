@@ -8,7 +8,7 @@
  *   status     of a success, where it is not 200; a handler that returns nothing answers 204
  *   produces   the media type, where it is not JSON
  *   repeatable true where the handler itself makes a repeat harmless; others run once for an Idempotency-Key
- *   answerAgain  a handler for a key seen before, where the first answer holds another person's data and so is not kept
+ *   answerAgain  a handler for a key seen before, where a kept answer would outlive the deletion of what it holds
  *   handle     ({user, params, query, body, file, ip, key}, response) => the JSON answer
  */
 import fs from 'node:fs/promises';

@@ -49,18 +49,24 @@ export function ownRecords({ section, schema, prepare, beforeRemove }) {
       return insert(userId, { ...values, ...(await prepare(values, { userId })) }, key);
     });
 
-  /** The answer to a create that inserted nothing. */
-  async function earlierOutcome(userId, sentId, key) {
-    const id = (await recordedAnswer(userId, key))?.answer?.id ?? sentId;
+  /** The record as it is now, or word of its deletion; nothing where this person never had it. */
+  async function current(userId, id) {
     const row = await model.findOne({ where: { id, user_id: userId } });
     if (row) return show(row.toJSON());
-    if (await wasDeleted(userId, id)) return { id, deleted: true };
+    return (await wasDeleted(userId, id)) ? { id, deleted: true } : undefined;
+  }
+
+  /** The answer to a create that inserted nothing. */
+  async function earlierOutcome(userId, sentId, key) {
+    const outcome = await current(userId, (await recordedAnswer(userId, key))?.answer?.id ?? sentId);
+    if (outcome) return outcome;
     if ((await model.count({ where: { user_id: userId } })) < MAX_RECORDS) throw notFound();
     throw new ApiError(413, 'too_many_records', `An account holds at most ${MAX_RECORDS} of these.`);
   }
 
   return {
     find,
+    current,
 
     /** Takes the idempotency key itself, so that a create with nothing to prepare is one statement. */
     async create(userId, values, key) {
@@ -78,10 +84,11 @@ export function ownRecords({ section, schema, prepare, beforeRemove }) {
         return show(existing.toJSON());
       }),
 
-    remove: (userId, id) =>
+    remove: (userId, id, version) =>
       inScope(userId, async () => {
         if (await wasDeleted(userId, id)) return;
         const row = await find(userId, id);
+        requireVersion(row, version);
         await beforeRemove?.(row);
         await row.destroy();
       }),

@@ -98,6 +98,21 @@ test('it can be cancelled for seven days, and is purged only after them', async 
   expect((await (await backend.signIn(anna.user.email)).get('/me')).body.deletion_requested_at).toBeNull();
 });
 
+test('what was typed into a deleted draft or expense is in no table', async () => {
+  const anna = await backend.signIn();
+  for (const [path, record, changes] of [
+    ['/permit/drafts', aDraft(), { passport_number: 'GONE00001' }],
+    ['/expenses', anExpense(), { note: 'GONE00002' }],
+  ]) {
+    const change = () => anna.put(`${path}/${record.id}`, changes, { key: record.id });
+    await anna.post(path, record);
+    expect((await change()).body).toEqual((await change()).body);
+    await anna.delete(`${path}/${record.id}`);
+    expect(await change()).toMatchObject({ status: 200, body: { id: record.id, deleted: true } });
+  }
+  expect(mentioning(await everyRow(), ['GONE0000'])).toEqual([]);
+});
+
 test('the export has every table that names the person, and their PDF, and no secret', async () => {
   const anna = await aFullLife(await backend.signInEditor(), 'EX0000001');
   const { body, text } = await anna.get('/me/export');

@@ -37,6 +37,13 @@ export default function ownRecordsContract(api) {
     expect([status, body.error.fields]).toEqual([422, { end_date: 'end_before_start' }]);
   });
 
+  test('a deletion that names an older version is a conflict', async () => {
+    const { id } = (await visitor.post('/expenses', anExpense())).body;
+    await visitor.put(`/expenses/${id}`, { amount: '80' });
+    expect((await visitor.delete(`/expenses/${id}?version=1`)).status).toBe(409);
+    expect((await visitor.delete(`/expenses/${id}?version=2`)).status).toBe(204);
+  });
+
   test('a deletion is synced, takes the items of a trip, and is not undone by a late write', async () => {
     const trip = aTrip();
     const item = aPlanItem(trip);

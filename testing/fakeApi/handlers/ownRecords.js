@@ -21,9 +21,10 @@ export function ownRecordHandlers({ section, schema, prepare, beforeRemove }) {
       const values = valid(schema, { ...existing, ...changes });
       return put(state, section, { ...values, ...prepare?.(values, { state, user, existing }), id: params.id });
     },
-    [`visitor DELETE ${path}/:id`]({ state, user, params }) {
+    [`visitor DELETE ${path}/:id`]({ state, user, params, query }) {
       if (wasDeleted(state, user, params.id)) return;
       const row = ownRow(state, section, user, params.id);
+      requireVersion(row, Number(query.version));
       beforeRemove?.(row, { state });
       drop(state, section, row.id);
     },
