@@ -14,6 +14,8 @@ export default function Spending({ navigation }) {
   const { items, loading } = useRecords('expenses');
   const list = {
     data: useMemo(() => newestFirst(items), [items]),
+    // The default draws ten screenfuls ahead, which keeps a long log busy for a second after it opens.
+    windowSize: 5,
     renderItem: ({ item }) => (
       <ExpenseRow expense={item} onPress={() => navigation.navigate('ExpenseForm', { id: item.id })} />
     ),
