@@ -1,4 +1,7 @@
 import { compareText } from '../common/text.js';
 
 export const newestFirst = (updates) =>
-  [...updates].sort((a, b) => Date.parse(b.published_at) - Date.parse(a.published_at) || compareText(a.id, b.id));
+  updates
+    .map((update) => ({ update, at: Date.parse(update.published_at) }))
+    .sort((a, b) => b.at - a.at || compareText(a.update.id, b.update.id))
+    .map(({ update }) => update);

@@ -14,10 +14,7 @@ export class CrashBoundary extends Component {
     return { crashed: true };
   }
 
-  retry = () => {
-    this.props.onRetry?.();
-    this.setState({ crashed: false });
-  };
+  retry = () => this.setState({ crashed: false });
 
   render() {
     if (!this.state.crashed) return this.props.children;

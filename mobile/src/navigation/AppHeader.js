@@ -23,7 +23,14 @@ export function AppHeader({ navigation, route, options, back }) {
           onPress={navigation.goBack}
         />
       )}
-      <Text variant="heading" level={1} colour={colours.onPrimary} numberOfLines={2} style={styles.title}>
+      <Text
+        variant="heading"
+        level={1}
+        colour={colours.onPrimary}
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.3}
+        style={styles.title}
+      >
         {options.title}
       </Text>
       {waiting && <Spinner colour={colours.onPrimary} />}

@@ -25,6 +25,8 @@ export function TabNavigator() {
         header: (props) => <AppHeader {...props} />,
         tabBarInactiveTintColor: colours.textSoft,
         tabBarLabelStyle: type.caption,
+        // The bar's height is fixed. iOS shows a label large on a long press.
+        tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
         tabBarStyle: { height: BAR_HEIGHT + bottom },
       }}

@@ -1,22 +1,21 @@
-import { lazy, Suspense, useState } from 'react';
+import { useState } from 'react';
 import { Button } from '../../../components/Button';
 import { CallButtons } from '../../../components/CallButtons';
 import { Notice } from '../../../components/Notice';
+import { onDemand } from '../../../components/onDemand';
 import { PartBoundary } from '../../../components/PartBoundary';
 import { Screen } from '../../../components/Screen';
 import { Spinner } from '../../../components/StateViews';
 import { useText } from '../../../hooks/useText';
 
-// `lazy` remembers a download that failed, so each attempt has its own.
-const attemptAfter = (last) => ({ n: (last?.n ?? 0) + 1, Help: lazy(() => import('./components/Help')) });
-let latest = attemptAfter();
+const Help = onDemand(() => import('./components/Help'), Spinner);
 
 /** The calls are drawn first, and nothing under them can delay or break them. */
 export default function Emergency() {
   const t = useText();
-  const [{ n, Help }, setAttempt] = useState(latest);
+  const [attempt, setAttempt] = useState(0);
   const retry = (
-    <Button small kind="secondary" onPress={() => setAttempt((latest = attemptAfter(latest)))}>
+    <Button small kind="secondary" onPress={() => setAttempt(attempt + 1)}>
       {t('common.tryAgain')}
     </Button>
   );
@@ -29,10 +28,8 @@ export default function Emergency() {
   return (
     <Screen accountBanner={false}>
       <CallButtons />
-      <PartBoundary key={n} fallback={failure}>
-        <Suspense fallback={<Spinner />}>
-          <Help />
-        </Suspense>
+      <PartBoundary key={attempt} fallback={failure}>
+        <Help />
       </PartBoundary>
     </Screen>
   );
