@@ -4,6 +4,7 @@ import { currentRecords } from '../src/services/account';
 import { creation, dayOrder, update } from '../src/services/account/changes';
 import { http } from '../src/services/api';
 import { openGuide } from '../src/services/guide';
+import { submitApplication, withdrawApplication } from '../src/services/permit/actions';
 import { signInWithCode, signOut } from '../src/services/session';
 import { createFakeApi, device, goOffline, goOnline, launchApp, press, refresh, save, settle } from './support/app';
 
@@ -134,6 +135,19 @@ describe('the queue', () => {
       2,
       '80',
     ]);
+  });
+
+  test('a withdrawal that a restored server has lost is made again, before the next draft', async () => {
+    const { api } = await launchApp({ as: ANNA });
+    await save(creation('permits', aDraft()));
+    const submitted = await act(() => submitApplication(currentRecords('permits')[0]));
+    const backup = structuredClone(api.state);
+    await act(() => withdrawApplication(submitted));
+    await save(creation('permits', aDraft()));
+    api.state = backup;
+    await refresh();
+    expect(api.rows('permits').map(({ state }) => state)).toEqual(['withdrawn', 'draft']);
+    expect(currentRecords('permits')).toEqual(api.rows('permits'));
   });
 });
 

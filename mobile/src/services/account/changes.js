@@ -8,6 +8,7 @@ export const creation = (section, { id = uuid(), ...body }) => ({ kind: 'create'
 /** `body` holds only the fields that changed, so that another device's changes to the others survive. */
 export const update = (section, id, body) => ({ kind: 'update', section, id, body });
 export const deletion = (section, id) => ({ kind: 'delete', section, id });
+export const withdrawal = (id) => update('permits', id, { state: 'withdrawn' });
 export const dayOrder = (tripId, day, ids) => ({
   kind: 'order',
   section: 'plan-items',
@@ -28,6 +29,7 @@ export const changedFields = (record, values) =>
 export function requestFor({ kind, section, id, day, body }) {
   if (kind === 'create') return ['POST', OWN_PATHS[section], { ...body, id }];
   if (kind === 'order') return ['PUT', `/trips/${id}/days/${day}/order`, body];
+  if (body?.state === 'withdrawn') return ['POST', '/permit/withdraw', { id }];
   return [kind === 'update' ? 'PUT' : 'DELETE', `${OWN_PATHS[section]}/${id}`, body];
 }
 
