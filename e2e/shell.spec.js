@@ -1,4 +1,4 @@
-import { anEmail } from '../testing/samples.js';
+import { anEmail, anExpense } from '../testing/samples.js';
 import { button, expectAccessible, goOffline, openApp, shown } from './support/app.js';
 import { expect, test } from './support/fixtures.js';
 
@@ -15,6 +15,19 @@ test('a new visitor signs in with an emailed code, and stays signed in', async (
   await expectAccessible(page);
   await page.goto('/unsent');
   await expect(shown(page, 'Everything has been sent')).toBeVisible();
+});
+
+test('a sign-out in one tab clears the others', async ({ page, context, backend }) => {
+  const visitor = await backend.signIn();
+  await visitor.post('/expenses', anExpense({ note: 'Private' }));
+  await openApp(page, '/spending', { as: visitor });
+  await expect(shown(page, /Private/)).toBeVisible();
+  const other = await context.newPage();
+  await other.goto('/profile');
+  await button(other, 'Sign out').click();
+  await expect(button(other, 'Sign in')).toBeVisible();
+  await expect(page.getByText(/Private/)).toHaveCount(0);
+  await expect(shown(page, 'Sign in to continue')).toBeVisible();
 });
 
 test('Arabic mirrors the layout, and lasts', async ({ page }) => {

@@ -189,4 +189,24 @@ describe('leaving', () => {
     await settle();
     expect(everythingStored()).not.toMatch(/Eriksson|anna/);
   });
+
+  test('a 410 also reaches someone whose sign-in ended before another person signed in', async () => {
+    const { api, user } = await launchApp({ as: ANNA });
+    await save(creation('permits', aDraft()));
+    const sessions = api.state.sessions;
+    api.state.sessions = {};
+    await refresh();
+    api.state.codes['ben@example.test'] = '123456';
+    await act(() => signInWithCode('ben@example.test', '123456'));
+    await save(creation('expenses', anExpense({ note: 'Kept' })));
+    await refresh();
+    expect(everythingStored()).toMatch(/Eriksson/);
+
+    Object.assign(api.state.sessions, sessions);
+    api.state.purged.push(user.id);
+    await refresh();
+    expect(everythingStored()).not.toMatch(/Eriksson|anna/);
+    expect(JSON.stringify([...device.secrets])).not.toMatch(/anna/);
+    expect(currentRecords('expenses')).toMatchObject([{ note: 'Kept' }]);
+  });
 });

@@ -1,13 +1,19 @@
 import { keepFresh } from '../services/refresh';
 import { keepPermitCopies } from './permitCopies';
 import { followNotifications } from './notifications';
+import { followOtherTabs } from './otherTabs';
 import { keepSimReminders } from './simReminders';
 import { keepAppOffline } from './serviceWorker';
 
 /** Work that goes on behind every screen. Each task starts after the first screen is drawn, and returns its stop. */
 export function startBackgroundWork() {
-  const stops = [keepFresh, keepAppOffline, keepPermitCopies, followNotifications, keepSimReminders].map((start) =>
-    start(),
-  );
+  const stops = [
+    keepFresh,
+    followOtherTabs,
+    keepAppOffline,
+    keepPermitCopies,
+    followNotifications,
+    keepSimReminders,
+  ].map((start) => start());
   return () => stops.forEach((stop) => stop?.());
 }

@@ -1,7 +1,6 @@
-import { store } from '../store';
 import { syncAccount } from './account';
 import { api } from './api';
-import { rememberUser } from './session';
+import { currentUser, rememberUser } from './session';
 import { shareFile } from './shareFile';
 
 // The answer holds every permit PDF, which takes a slow connection longer than other calls get.
@@ -14,7 +13,7 @@ export async function downloadOwnData() {
   // Changes that still wait on this device belong in the copy.
   await syncAccount([]);
   const data = await api.get('/me/export', { timeout: EXPORT_TIMEOUT_MS });
-  if (data.user.id !== store.getState().session.user?.id) return;
+  if (data.user.id !== currentUser()?.id) return;
   await shareFile({
     name: 'visitor-companion-data.json',
     mimeType: 'application/json',

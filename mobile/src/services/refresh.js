@@ -5,12 +5,13 @@ import { store } from '../store';
 import { offlineChanged } from '../store/connectionSlice';
 import { syncAccount } from './account';
 import { refreshGuide } from './guide';
-import { refreshUser, revokeOldTokens } from './session';
+import { erasePurgedLeftovers, refreshUser, revokeOldTokens } from './session';
 
 const OFFLINE_RETRY_MS = 20_000;
 
 /** Never rejects: what could not be fetched stays as it was, under the offline banner. */
-export const refreshAll = () => Promise.allSettled([refreshGuide(), syncAccount(), refreshUser(), revokeOldTokens()]);
+export const refreshAll = () =>
+  Promise.allSettled([refreshGuide(), syncAccount(), refreshUser(), revokeOldTokens(), erasePurgedLeftovers()]);
 
 /** Refreshes now, on return to the foreground and on reconnect. Returns a function that stops it. */
 export function keepFresh() {

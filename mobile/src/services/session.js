@@ -8,23 +8,44 @@ import { storedRecord } from './storage/records';
 import { secrets } from './storage/secrets';
 import { oneAtATime } from './turns';
 
-const storedUser = storedRecord('session/user');
+export const STORED_USER = 'session/user';
+const storedUser = storedRecord(STORED_USER);
 const storedToken = storedRecord('session-token', secrets);
 /** Tokens that were signed out of with no connection, and that the server has yet to hear of. */
 const unrevoked = storedRecord('unrevoked-tokens', secrets);
 /** Whose data is being removed, so that a removal cut short is finished at the next launch. */
 const erasing = storedRecord('session/erasing');
+/** Each `{email, token}` whose data is still here because another person signed in after their session ended. */
+const leftBehind = storedRecord('left-behind', secrets);
+// The keychain takes about 2 kB a value.
+const MOST_TOKENS = 5;
 
 const inTurn = oneAtATime();
-const currentUser = () => store.getState().session.user;
+export const currentUser = () => store.getState().session.user;
 const chosenLanguage = () => store.getState().preferences.language;
+const listIn = async (stored) => (await stored.read()) ?? [];
+const addTo = async (stored, entry) => stored.write([...(await listIn(stored)), entry].slice(-MOST_TOKENS));
+const removeFrom = async (stored, isGone) => stored.write((await listIn(stored)).filter((entry) => !isGone(entry)));
+
+let heldToken;
 
 async function begin(token, user) {
   await closeAccount();
-  const onRefused = ({ status }) => (status === 410 ? inTurn(forgetUser) : store.dispatch(sessionExpired()));
+  // Another person's sign-in may be ahead in the line.
+  const forgetPurged = () => currentUser()?.email === user.email && forgetUser();
+  const onRefused = ({ status }) => (status === 410 ? inTurn(forgetPurged) : store.dispatch(sessionExpired()));
+  heldToken = token;
   setCredentials({ token, onRefused });
   await openAccount(user);
   store.dispatch(sessionOpened(user));
+}
+
+function end() {
+  const closing = closeAccount();
+  heldToken = undefined;
+  setCredentials(null);
+  store.dispatch(sessionClosed());
+  return closing;
 }
 
 async function erase(user) {
@@ -36,10 +57,7 @@ async function forgetUser() {
   const user = currentUser();
   if (!user) return;
   await erasing.write({ email: user.email });
-  const closing = closeAccount();
-  setCredentials(null);
-  store.dispatch(sessionClosed());
-  await closing;
+  await end();
   await erase(user);
 }
 
@@ -52,9 +70,29 @@ export const restoreSession = () =>
     if (user?.email) await begin(await storedToken.read(), user);
   });
 
+/** Takes up a sign-in or a sign-out that another browser tab has made. */
+export const followStoredSession = () =>
+  inTurn(async () => {
+    const [user, token] = await Promise.all([storedUser.read(), storedToken.read()]);
+    if (!user?.email) return currentUser() && end();
+    if (token === heldToken) return;
+    await begin(token, user);
+    syncAccount().catch(() => {});
+  });
+
+/** The person before keeps their data, unsent changes included, for when they come back. */
+async function makeWayFor(user) {
+  await removeFrom(leftBehind, ({ email }) => email === user.email);
+  const before = currentUser();
+  if (!before || before.email === user.email || !heldToken) return;
+  await addTo(leftBehind, { email: before.email, token: heldToken });
+  await addTo(unrevoked, heldToken);
+}
+
 async function signIn(path, body) {
   const { token, user } = await api.post(path, { ...body, language: chosenLanguage() }, { as: null });
   await inTurn(async () => {
+    await makeWayFor(user);
     await storedUser.remove();
     await storedToken.write(token);
     await storedUser.write(user);
@@ -86,19 +124,30 @@ export async function refreshUser() {
 }
 
 export async function revokeOldTokens() {
-  for (const token of (await unrevoked.read()) ?? []) {
+  for (const token of await listIn(unrevoked)) {
     await api.post('/auth/logout', undefined, { as: { token }, quiet: true }).catch((failure) => {
       if (![401, 410].includes(failure.status)) throw failure;
     });
-    await inTurn(async () => unrevoked.write(((await unrevoked.read()) ?? []).filter((other) => other !== token)));
+    await inTurn(() => removeFrom(unrevoked, (other) => other === token));
+  }
+}
+
+/** A token that no longer signs anyone in is still told of its account's purge. */
+export async function erasePurgedLeftovers() {
+  for (const { email, token } of await listIn(leftBehind)) {
+    const { status } = await api.get('/me', { as: { token }, quiet: true }).catch((failure) => failure);
+    if (status !== 410) continue;
+    await inTurn(async () => {
+      if (currentUser()?.email !== email) await eraseAccount({ email });
+      await removeFrom(leftBehind, (person) => person.token === token);
+    });
   }
 }
 
 /** Removes all of this person's data from the device, unsent changes included. It needs no connection. */
 export async function signOut() {
   await inTurn(async () => {
-    // The keychain takes about 2 kB a value.
-    await unrevoked.write([...((await unrevoked.read()) ?? []), await storedToken.read()].filter(Boolean).slice(-5));
+    if (heldToken) await addTo(unrevoked, heldToken);
     await forgetUser();
   });
   revokeOldTokens().catch(() => {});

@@ -1,16 +1,14 @@
 // Approved permits' PDFs, kept with the account so that they open with no connection and no valid session.
 import { PDF_TYPE, pdfFault, pdfFileName, pdfPath } from '@visitor-companion/rules/permit/document.js';
-import { store } from '../../store';
 import { accountFolder } from '../account/disk';
 import { api, ApiFailure } from '../api';
+import { currentUser } from '../session';
 import { shareFile } from '../shareFile';
 import { files } from '../storage/files';
 import { storedRecord } from '../storage/records';
 
 /** Ten megabytes on an airport's Wi-Fi take longer than other calls are given. */
 const DOWNLOAD_MS = 120_000;
-
-const currentUser = () => store.getState().session.user;
 
 /** Resolves to `{stored, outdated}`: the name in `files`, and whether a replacement has yet to arrive. */
 async function keepCopy(application) {
