@@ -167,4 +167,9 @@ test('acceptance 10: in airplane mode a cached embassy shows, with the offline b
   await expectAccessible(page);
   await button(page, 'Call').click();
   expect(await openedAddresses(page)).toEqual(['tel:+97444962000']);
+
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  await button(page, 'Copy').click();
+  await expect(shown(page, 'Copied')).toBeVisible();
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe('+97444962000');
 });

@@ -218,3 +218,13 @@ test('the wizard can be finished by keyboard alone', async ({ page, backend }) =
     { surname: 'DSouza', date_of_birth: '1990-08-02', nationality: 'PT', passport_number: 'AB012345' },
   ]);
 });
+
+test("the operator's name is kept for a start with no signal", async ({ page }) => {
+  await page.context().route('**/api/operator', (route) => route.fulfill({ json: { name: 'Specimen Travel' } }));
+  await openApp(page, '/permit');
+  await expect(shown(page, /Specimen Travel passes your application/)).toBeVisible();
+  await page.context().unrouteAll();
+  await goOffline(page);
+  await page.reload();
+  await expect(shown(page, /Specimen Travel passes your application/)).toBeVisible();
+});

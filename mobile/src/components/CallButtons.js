@@ -81,6 +81,7 @@ const styles = StyleSheet.create({
     gap: space.md,
     minHeight: size.button + space.xxl,
     paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
     borderRadius: radius.tile,
     backgroundColor: colours.emergency,
     ...shadow.card,

@@ -1,4 +1,5 @@
 import { Pressable, StyleSheet, View } from 'react-native';
+import { useLargeText } from '../hooks/useLargeText';
 import { layout } from '../styles/layout';
 import { size, space, tones } from '../styles/theme';
 import { Icon, IconCircle } from './Icon';
@@ -16,11 +17,12 @@ export function IconRow({ icon, tone, children }) {
   );
 }
 
-/** A label over its value, with an optional control at the end. */
+/** A label over its value, with an optional control at the end, or under it where text is large. */
 export function Detail({ label, action, children }) {
+  const stacked = useLargeText();
   return (
-    <View style={layout.between}>
-      <View style={layout.fill}>
+    <View style={stacked ? styles.stacked : layout.between}>
+      <View style={stacked ? styles.whole : layout.fill}>
         <Text variant="caption" soft>
           {label}
         </Text>
@@ -31,11 +33,12 @@ export function Detail({ label, action, children }) {
   );
 }
 
-/** A row that leads somewhere. */
+/** A row that leads somewhere. Large text takes the room of its icon. */
 export function LinkRow({ icon, tone, title, hint, onPress }) {
+  const largeText = useLargeText();
   return (
     <Pressable role="button" onPress={onPress} style={({ pressed }) => [styles.link, pressed && layout.pressed]}>
-      {icon && <IconCircle name={icon} tone={tone} size={size.touch - space.xs} />}
+      {icon && !largeText && <IconCircle name={icon} tone={tone} size={size.touch - space.xs} />}
       <View style={layout.fill}>
         <Text variant="strong">{title}</Text>
         {hint ? (
@@ -50,5 +53,7 @@ export function LinkRow({ icon, tone, title, hint, onPress }) {
 }
 
 const styles = StyleSheet.create({
+  stacked: { alignItems: 'flex-start' },
+  whole: { alignSelf: 'stretch' },
   link: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: size.button },
 });

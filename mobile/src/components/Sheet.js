@@ -56,5 +56,5 @@ const styles = StyleSheet.create({
   },
   head: { paddingStart: space.lg, paddingEnd: space.sm, paddingVertical: space.sm },
   body: { paddingHorizontal: space.lg, paddingBottom: space.lg, gap: space.md },
-  actions: { justifyContent: 'flex-end', paddingHorizontal: space.lg, paddingBottom: space.lg },
+  actions: { justifyContent: 'flex-end', padding: space.lg, paddingTop: space.sm },
 });

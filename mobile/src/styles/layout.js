@@ -5,6 +5,8 @@ import { space } from './theme';
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },
+  // In `wrap`: two to a line, or one where its words need more room.
+  half: { flexGrow: 1, minWidth: '48%' },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   wrap: { flexDirection: 'row', alignItems: 'center', flexWrap: 'wrap', gap: space.sm },
   between: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: space.sm },

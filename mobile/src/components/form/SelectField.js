@@ -65,4 +65,7 @@ export function SelectInput({ ref, label, hint, error, options, value, onChange 
 
 export const SelectField = asField(SelectInput);
 
-const styles = StyleSheet.create({ search: { marginHorizontal: space.lg }, list: { padding: space.lg } });
+const styles = StyleSheet.create({
+  search: { marginHorizontal: space.lg },
+  list: { padding: space.lg, gap: space.sm },
+});

@@ -14,7 +14,8 @@ const LANDMARK_SCALE = 20;
 /** A little over what the system's fonts need. */
 function widthOf(text) {
   const count = (letters) => text.match(letters)?.length ?? 0;
-  const ems = 0.57 * text.length + 0.3 * count(/[mwMW]/g) + 0.15 * count(/[A-Z]/g) - 0.22 * count(/[ijlrtf .,()ال]/g);
+  const ems =
+    0.57 * text.length + 0.3 * count(/[mwMWسشصض]/g) + 0.15 * count(/[A-Zطظفق]/g) - 0.22 * count(/[ijlrtf .,()ال]/g);
   return ems * type.caption.fontSize + space.md;
 }
 

@@ -27,8 +27,8 @@ export const styles = StyleSheet.create({
   pricedWords: { flexGrow: 1, flexBasis: size.touch * 3, gap: space.xs },
   price: { alignItems: 'flex-end' },
   receipt: { ...rule, borderBottomWidth: StyleSheet.hairlineWidth, paddingVertical: space.sm, gap: space.xs },
-  stats: { flexDirection: 'row', gap: space.sm },
-  stat: { flex: 1, padding: space.md, borderRadius: radius.control, backgroundColor: tones.info.tint },
+  stats: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  stat: { padding: space.md, borderRadius: radius.control, backgroundColor: tones.info.tint },
   columns: { flexDirection: 'row', gap: space.md },
   column: { flex: 1, gap: space.xs, justifyContent: 'space-between' },
   compared: { ...rule, paddingTop: space.sm, paddingBottom: space.xs, gap: space.xs },
@@ -41,6 +41,5 @@ export const styles = StyleSheet.create({
     borderRadius: radius.round,
     backgroundColor: tones.info.tint,
   },
-  wide: { flexGrow: 1 },
   photo: { width: '100%', aspectRatio: 4 / 3, borderRadius: radius.card, backgroundColor: colours.muted },
 });

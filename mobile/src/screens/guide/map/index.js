@@ -1,4 +1,5 @@
 import { hasPosition } from '@visitor-companion/rules/map/view.js';
+import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { MapPanel } from '../../../components/map/MapPanel';
 import { Screen } from '../../../components/Screen';
@@ -6,6 +7,7 @@ import { EmptyState } from '../../../components/StateViews';
 import { Text } from '../../../components/Text';
 import { useLocation } from '../../../hooks/useLocation';
 import { useText } from '../../../hooks/useText';
+import { layout } from '../../../styles/layout';
 
 /** One point on the whole screen, with the ways to get there. */
 export default function PointMap({ navigation, route }) {
@@ -30,12 +32,14 @@ export default function PointMap({ navigation, route }) {
       <Text variant="heading" level={2}>
         {name}
       </Text>
-      <Button icon="directions" onPress={() => navigation.navigate('Route', point)}>
-        {t('common.directions')}
-      </Button>
-      <Button kind="secondary" icon="taxi" onPress={() => navigation.navigate('Ride', point)}>
-        {t('map.ride')}
-      </Button>
+      <View style={layout.wrap}>
+        <Button icon="directions" style={layout.half} onPress={() => navigation.navigate('Route', point)}>
+          {t('common.directions')}
+        </Button>
+        <Button kind="secondary" icon="taxi" style={layout.half} onPress={() => navigation.navigate('Ride', point)}>
+          {t('map.ride')}
+        </Button>
+      </View>
     </>
   );
   return (

@@ -32,15 +32,10 @@ function Details({ place, navigation }) {
 
   const footer = (
     <View style={layout.wrap}>
-      <Button icon="directions" style={styles.action} onPress={() => navigation.navigate('Route', destination)}>
+      <Button icon="directions" style={layout.half} onPress={() => navigation.navigate('Route', destination)}>
         {t('common.directions')}
       </Button>
-      <Button
-        kind="secondary"
-        icon="taxi"
-        style={styles.action}
-        onPress={() => navigation.navigate('Ride', destination)}
-      >
+      <Button kind="secondary" icon="taxi" style={layout.half} onPress={() => navigation.navigate('Ride', destination)}>
         {t('sections.ride')}
       </Button>
     </View>

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colours, radius, size, space } from '../../../styles/theme';
+import { colours, radius, space } from '../../../styles/theme';
 
 export const styles = StyleSheet.create({
   panel: { alignItems: 'center', padding: space.xxxl, borderRadius: radius.tile },
@@ -9,5 +9,4 @@ export const styles = StyleSheet.create({
   title: { gap: space.xs },
   day: { alignItems: 'flex-start' },
   ranges: { alignItems: 'flex-end' },
-  action: { flexGrow: 1, flexBasis: size.sidebar / 2 },
 });

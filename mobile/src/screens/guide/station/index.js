@@ -15,7 +15,7 @@ import { useTimetable } from '../../../hooks/useTimetable';
 import { localised } from '../../../i18n/format';
 import { layout } from '../../../styles/layout';
 import { Departures } from './components/Departures';
-import { MAP_HEIGHT, styles } from './index.styles';
+import { MAP_HEIGHT } from './index.styles';
 
 const DEPARTURES_AT_A_TIME = 10;
 
@@ -30,12 +30,12 @@ function StationDetail({ timetable, stop, lines, navigation }) {
 
   const footer = (
     <View style={layout.wrap}>
-      <Button icon="directions" style={styles.action} onPress={() => navigation.navigate('Route', { lat, lng, name })}>
+      <Button icon="directions" style={layout.half} onPress={() => navigation.navigate('Route', { lat, lng, name })}>
         {t('common.directions')}
       </Button>
       <Button
         kind="secondary"
-        style={styles.action}
+        style={layout.half}
         onPress={() => navigation.navigate('Route', { fromLat: lat, fromLng: lng, fromName: name })}
       >
         {t('transit.startHere')}

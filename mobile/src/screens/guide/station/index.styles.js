@@ -7,5 +7,5 @@ export const styles = StyleSheet.create({
   ruled: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colours.line, paddingTop: space.sm },
   service: { flex: 1, gap: space.xs },
   when: { alignItems: 'flex-end', maxWidth: '45%' },
-  action: { flexGrow: 1 },
+  time: { textAlign: 'right' },
 });

@@ -31,7 +31,8 @@ export default function Permit({ navigation }) {
 
   return (
     <Screen
-      key={current?.id}
+      // A change of state starts the page again from its top, where the news is.
+      key={`${current?.id} ${current?.state}`}
       loading={loading}
       onRefresh={refreshAll}
       footer={main && <Button onPress={main.onPress}>{main.label}</Button>}

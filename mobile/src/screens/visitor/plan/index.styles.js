@@ -57,6 +57,4 @@ export const styles = StyleSheet.create({
   },
   stopText: { flex: 1, minWidth: 0 },
   stopFoot: { gap: space.sm, paddingHorizontal: space.md, paddingBottom: space.md },
-
-  menuButton: { flexGrow: 1, flexBasis: '45%', alignSelf: 'stretch' },
 });

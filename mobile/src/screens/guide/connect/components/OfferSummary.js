@@ -5,12 +5,13 @@ import { Text } from '../../../../components/Text';
 import { useText } from '../../../../hooks/useText';
 import { formatDays, formatQar } from '../../../../i18n/format';
 import { formatGb, offerName, simName } from '../../../../i18n/simOffers';
+import { layout } from '../../../../styles/layout';
 import { styles } from '../index.styles';
 import { OfferMarks } from './OfferMarks';
 
 function Stat({ value, children }) {
   return (
-    <View style={styles.stat}>
+    <View style={[layout.half, styles.stat]}>
       <Text variant="heading" tone="info">
         {value}
       </Text>

@@ -17,7 +17,6 @@ import { SetUpGuide } from '../components/SetUpGuide';
 import { WhereToBuy } from '../components/WhereToBuy';
 import { useAddToPlan } from '../hooks/useAddToPlan';
 import { useStay } from '../hooks/useNeed';
-import { styles } from '../index.styles';
 
 export default function SimOffer({ navigation, route }) {
   const t = useText();
@@ -40,12 +39,12 @@ export default function SimOffer({ navigation, route }) {
   const plan = (placeId) => addToPlan({ what: fullOfferName(offer), qar: priceWithSim(offer), placeId });
   const footer = isOnSale(offer) && (
     <View style={layout.wrap}>
-      <Button style={styles.wide} onPress={() => plan()}>
+      <Button style={layout.half} onPress={() => plan()}>
         {t('connect.addToPlan')}
       </Button>
       <Button
         kind="secondary"
-        style={styles.wide}
+        style={layout.half}
         onPress={() => navigation.navigate('ExpenseForm', { simOfferId: offer.id, day: firstDay })}
       >
         {t('connect.bought.record')}

@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { hasPosition } from '@visitor-companion/rules/map/view.js';
+import { hostOf } from '@visitor-companion/rules/places/links.js';
+import { View } from 'react-native';
 import { Button } from '../../../../components/Button';
 import { Card } from '../../../../components/Card';
 import { HelpLine } from '../../../../components/HelpLine';
@@ -13,6 +15,7 @@ import { useText } from '../../../../hooks/useText';
 import { countryName } from '../../../../i18n/countries';
 import { formatDate, leftToRight } from '../../../../i18n/format';
 import { callNumber, openWebsite, writeEmail } from '../../../../services/links';
+import { layout } from '../../../../styles/layout';
 import { size, tones } from '../../../../styles/theme';
 
 const MAP_HEIGHT = size.button * 4;
@@ -25,12 +28,12 @@ export function EmbassyDetails({ embassy }) {
   const located = hasPosition(embassy);
   const unknown = t('common.notKnown');
 
-  const link = (label, value, icon, verb, open) => (
+  const link = (label, value, icon, verb, open, shown = value) => (
     <Detail
       label={label}
       action={value && <IconButton icon={icon} ground={tones.info.tint} label={verb} onPress={() => open(value)} />}
     >
-      {value ? leftToRight(value) : unknown}
+      {value ? leftToRight(shown) : unknown}
     </Detail>
   );
 
@@ -44,22 +47,32 @@ export function EmbassyDetails({ embassy }) {
           {t('embassy.checkFirst')}
         </Notice>
       )}
-      {phone && (
-        <Button icon="phone" onPress={() => callNumber(phone)}>
-          {t('common.call')}
-        </Button>
-      )}
-      {located && (
-        <Button kind="secondary" icon="directions" onPress={() => navigation.navigate('Route', { lat, lng, name })}>
-          {t('common.directions')}
-        </Button>
+      {(phone || located) && (
+        <View style={layout.wrap}>
+          {' '}
+          {phone && (
+            <Button icon="phone" style={layout.half} onPress={() => callNumber(phone)}>
+              {t('common.call')}
+            </Button>
+          )}
+          {located && (
+            <Button
+              kind="secondary"
+              icon="directions"
+              style={layout.half}
+              onPress={() => navigation.navigate('Route', { lat, lng, name })}
+            >
+              {t('common.directions')}
+            </Button>
+          )}
+        </View>
       )}
       <Card tone="info">
         <Detail label={t('embassy.address')}>{address ?? unknown}</Detail>
         <PhoneRow label={t('embassy.phone')} number={phone} />
         <PhoneRow label={t('embassy.emergencyLine')} number={emergencyPhone} />
         {link(t('embassy.email'), email, 'email-outline', t('embassy.write'), writeEmail)}
-        {link(t('embassy.website'), url, 'open-in-new', t('embassy.visit'), openWebsite)}
+        {link(t('embassy.website'), url, 'open-in-new', t('embassy.visit'), openWebsite, url && hostOf(url))}
         <Detail label={t('embassy.hours')}>{hours ?? unknown}</Detail>
       </Card>
       {!phone && !emergencyPhone && (

@@ -7,6 +7,7 @@ import { Pin } from '../../../../components/map/Pin';
 import { OpenChip } from '../../../../components/places/OpenChip';
 import { StatusChip } from '../../../../components/StatusChip';
 import { Text } from '../../../../components/Text';
+import { useLargeText } from '../../../../hooks/useLargeText';
 import { useText } from '../../../../hooks/useText';
 import { formatKm, localised } from '../../../../i18n/format';
 import { callNumber } from '../../../../services/links';
@@ -25,6 +26,8 @@ export function HelpPlace({ place, km, kind, marker, tone, phone }) {
   const navigation = useNavigation();
   const { lat, lng, title: name } = marker;
   const description = localised(place, 'description');
+  const largeText = useLargeText();
+  const distance = km !== undefined && <Text variant="strong">{formatKm(km)}</Text>;
   const action = (words, onPress, icon) => (
     <Button small kind="tonal" icon={icon} label={`${words}: ${name}`} style={styles.grow} onPress={onPress}>
       {words}
@@ -50,9 +53,10 @@ export function HelpPlace({ place, km, kind, marker, tone, phone }) {
         <Text variant="strong" style={layout.fill}>
           {name}
         </Text>
-        {km !== undefined && <Text variant="strong">{formatKm(km)}</Text>}
+        {!largeText && distance}
       </View>
       <View style={layout.wrap}>
+        {largeText && distance}
         {kind ? (
           <StatusChip icon={SERVICE_ICONS[kind]}>{t(`subcategories.${kind}_station`)}</StatusChip>
         ) : (

@@ -18,13 +18,16 @@ import { colours } from '../../../../styles/theme';
 import { styles } from '../index.styles';
 import { accuracyWords, landmarkWords, positionText } from '../wording';
 
+/** Any larger, and a plus code would break in two on a small phone. */
+const LARGEST_FIGURES = 1.4;
+
 function Figures({ label, children }) {
   return (
     <View>
       <Text variant="caption" soft centred>
         {label}
       </Text>
-      <Text variant="title" selectable centred style={styles.figures}>
+      <Text variant="title" maxFontSizeMultiplier={LARGEST_FIGURES} selectable centred style={styles.figures}>
         {children}
       </Text>
     </View>

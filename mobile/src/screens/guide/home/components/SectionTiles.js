@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { IconCircle } from '../../../../components/Icon';
 import { Text } from '../../../../components/Text';
+import { useLargeText } from '../../../../hooks/useLargeText';
 import { useText } from '../../../../hooks/useText';
 import { layout } from '../../../../styles/layout';
 import { SECTION_LOOKS } from '../../../../styles/sections';
@@ -17,12 +18,11 @@ const OWN_SCREENS = {
   official: 'Updates',
   embassy: 'Embassy',
 };
-const LARGE_TEXT = 1.3;
 
 export function SectionTiles() {
   const t = useText();
   const navigation = useNavigation();
-  const width = useWindowDimensions().fontScale > LARGE_TEXT ? '50%' : '33.33%';
+  const width = useLargeText() ? '50%' : '33.33%';
   const open = (section) =>
     OWN_SCREENS[section] ? navigation.navigate(OWN_SCREENS[section]) : navigation.navigate('Places', { section });
 

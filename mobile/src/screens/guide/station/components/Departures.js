@@ -21,7 +21,9 @@ export function Departures({ departures, lineById }) {
               <LineBadge line={lineById.get(departure.line_id)} />
             </View>
             <View style={styles.when}>
-              <Text variant="strong">{timeText(departure.time, departure.estimated)}</Text>
+              <Text variant="strong" style={styles.time}>
+                {timeText(departure.time, departure.estimated)}
+              </Text>
               <Text variant="small" soft>
                 {departure.wait ? t('transit.in', { time: formatMinutes(departure.wait) }) : t('transit.now')}
               </Text>

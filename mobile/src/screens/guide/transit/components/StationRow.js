@@ -5,6 +5,7 @@ import { IconCircle } from '../../../../components/Icon';
 import { Text } from '../../../../components/Text';
 import { LineBadges } from '../../../../components/transit/LineBadge';
 import { MODE_ICONS } from '../../../../components/transit/looks';
+import { useLargeText } from '../../../../hooks/useLargeText';
 import { useText } from '../../../../hooks/useText';
 import { formatKm, localised } from '../../../../i18n/format';
 import { layout } from '../../../../styles/layout';
@@ -16,10 +17,11 @@ const MOST_LINES = 8;
 export function StationRow({ stop, lines, mode, km }) {
   const t = useText();
   const navigation = useNavigation();
+  const largeText = useLargeText();
   return (
     <Card testID="station-row" onPress={() => navigation.navigate('Station', { id: stop.id })}>
       <View style={styles.row}>
-        <IconCircle name={MODE_ICONS[mode]} size={size.touch} />
+        {!largeText && <IconCircle name={MODE_ICONS[mode]} size={size.touch} />}
         <View style={styles.words}>
           <View style={layout.between}>
             <Text variant="strong" style={layout.fill}>

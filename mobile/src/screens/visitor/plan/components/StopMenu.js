@@ -12,7 +12,6 @@ import { usePlaces } from '../../../../hooks/usePlaces';
 import { useText } from '../../../../hooks/useText';
 import { toastFailure } from '../../../../services/feedback';
 import { layout } from '../../../../styles/layout';
-import { styles } from '../index.styles';
 
 const DAYS_THAT_FIT = 8;
 const LONGEST_TITLE = 60;
@@ -49,7 +48,7 @@ export function StopMenu({ item, trip, items, actions, onClose }) {
     act()?.catch(toastFailure);
   }
   const choice = (icon, key, act, props) => (
-    <Button small kind="tonal" icon={icon} style={styles.menuButton} onPress={() => closeAnd(act)} {...props}>
+    <Button small kind="tonal" icon={icon} style={layout.half} onPress={() => closeAnd(act)} {...props}>
       {t(key)}
     </Button>
   );

@@ -4,6 +4,7 @@ import { Card } from '../../../../components/Card';
 import { IconCircle } from '../../../../components/Icon';
 import { LanguageButton } from '../../../../components/LanguageButton';
 import { Text } from '../../../../components/Text';
+import { useLargeText } from '../../../../hooks/useLargeText';
 import { useLocation } from '../../../../hooks/useLocation';
 import { useNotificationStatus } from '../../../../hooks/useNotificationStatus';
 import { useText } from '../../../../hooks/useText';
@@ -15,9 +16,10 @@ import { styles } from '../index.styles';
 const ON_WEB = Platform.OS === 'web';
 
 function Setting({ icon, title, state, children }) {
+  const largeText = useLargeText();
   return (
     <View style={styles.setting}>
-      <IconCircle name={icon} size={size.touch - space.xs} />
+      {!largeText && <IconCircle name={icon} size={size.touch - space.xs} />}
       <View style={styles.settingWords}>
         <Text variant="strong">{title}</Text>
         <Text variant="small" soft>

@@ -6,9 +6,11 @@ import { SelectField } from '../../../../components/form/SelectField';
 import { useText } from '../../../../hooks/useText';
 import { countryName } from '../../../../i18n/countries';
 
-/** The visitor's own currencies come first. ISO's names are English, so the country's name helps in Arabic. */
+const COMMON = ['USD', 'EUR', 'GBP', 'SAR', 'AED', 'INR'];
+
+/** The visitor's own currencies come first, then common ones. ISO's names are English, so the country's name helps in Arabic. */
 function currencyOptions(expenses) {
-  const first = [QAR, ...currenciesUsed(expenses)];
+  const first = [QAR, ...currenciesUsed(expenses), ...COMMON];
   const rank = ({ code }) => (first.includes(code) ? first.indexOf(code) : first.length);
   return [...CURRENCIES]
     .sort((a, b) => rank(a) - rank(b) || (a.code < b.code ? -1 : 1))
