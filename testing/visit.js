@@ -1,7 +1,8 @@
+import { aPdf } from './permits.js';
 import { aDraft, anExpense, aPlanItem, aTrip } from './samples.js';
 import { OWN_SECTIONS } from '../rules/sync/sections.js';
 
-export const SMALL_PDF = Buffer.from('%PDF-1.4\n1 0 obj<</Type/Catalog>>endobj\ntrailer<</Root 1 0 R>>\n%%EOF\n');
+export const SMALL_PDF = Buffer.from(aPdf().bytes);
 
 /** The writes of one visit, in order, each `[who, method, path, body, options]`: a plan, an expense and an approved permit. */
 export function visitWrites() {

@@ -2,7 +2,8 @@ import { scratchDatabase } from '../../testing/scratchDatabase.js';
 import { spawnServer } from '../../testing/serverProcess.js';
 import { closeRuntime, openRuntime } from '../runtime.js';
 import { checkReceipts } from '../services/messages/pushReceipts.js';
-import { addDevices, addUpdate, countOf, deviceNumber, passTime, until } from './support/messages.js';
+import { eventually } from './support/eventually.js';
+import { addDevices, addUpdate, countOf, deviceNumber, passTime } from './support/messages.js';
 import { useFakePush } from './support/useFakePush.js';
 
 const DEVICES = 10_000;
@@ -49,7 +50,7 @@ test("10,000 devices are each told once, within Expo's limits, through a 429, a 
 
   await withDatabase(passTime);
   await startServers();
-  await until(() => push.sent.length >= DEVICES - 50);
+  await eventually(() => expect(push.sent.length).toBeGreaterThanOrEqual(DEVICES - 50), 180);
   await stopServers();
 
   expect(push.breaches).toEqual([]);

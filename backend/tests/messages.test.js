@@ -5,7 +5,8 @@ import { queueMail, queuePush, sendQueued } from '../services/messages/index.js'
 import { checkReceipts } from '../services/messages/pushReceipts.js';
 import { keepSending } from '../services/messages/sender.js';
 import { startSession } from '../services/session.service.js';
-import { countOf, passTime, until } from './support/messages.js';
+import { eventually } from './support/eventually.js';
+import { countOf, passTime } from './support/messages.js';
 import { useBackend } from './support/useBackend.js';
 import { useFakePush } from './support/useFakePush.js';
 import { useSmtpServer } from './support/useSmtpServer.js';
@@ -108,7 +109,7 @@ test('a push service that hangs holds up neither the API nor mail', async () => 
     tell(anna);
   });
   expect((await anna.post('/me/deletion')).status).toBe(200);
-  await until(() => subjectsTo(anna.user.email).length);
+  await eventually(() => expect(subjectsTo(anna.user.email)).not.toEqual([]));
   answer();
   stopping.abort();
   await sending;

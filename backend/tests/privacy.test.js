@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { promisify } from 'node:util';
 import { aPushToken } from '../../testing/fakePush.js';
 import { mailsTo } from '../../testing/mailFolder.js';
+import { aPdf } from '../../testing/permits.js';
 import { aDraft, anEmail, anExpense, aPlanItem, aTrip } from '../../testing/samples.js';
 import { CLI } from '../../testing/serverProcess.js';
 import { keyedHash } from '../config/secret.js';
@@ -43,7 +44,7 @@ async function aFullLife(editor, passport_number, email = anEmail()) {
     anExpense(),
     aPushToken(),
   ];
-  const [item, pdf] = [aPlanItem(trip), Buffer.from(`%PDF-1.4\n% ${passport_number}\n%%EOF\n`)];
+  const [item, pdf] = [aPlanItem(trip), Buffer.from(aPdf(passport_number).bytes)];
   await visitor.put('/me/password', { password: 'a long password' });
   await visitor.post('/me/push-token', { token: device });
   for (const [path, record] of [

@@ -1,24 +1,21 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { aPlace } from '../../testing/contentSamples.js';
 import { inDays } from '../../testing/samples.js';
-import { createFakeApi, device, launchApp, press, type } from './support/app';
+import { createFakeApi, device, launchApp, press, see, type } from './support/app';
 
 jest.mock('expo-image-picker', () => ({
   launchImageLibraryAsync: async () => ({ assets: [{ uri: 'file:///cache/photo.jpg', fileSize: 1000 }] }),
 }));
 
-jest.mock('@react-native-community/datetimepicker', () => ({ __esModule: true, default: () => null }));
-
 const open = (name, params, options) =>
   launchApp({ as: 'editor@example.test', at: 'Editor', params: { screen: name, params }, ...options });
-const shown = async (text) => expect((await screen.findAllByText(text, {}, { timeout: 5000 })).at(-1)).toBeVisible();
 const offerIn = (api, name = 'Ahlan 75') => api.rows('sim-offers').find((offer) => offer.name === name);
 const writes = (api, method) => api.calls.filter((call) => call.method === method && call.path.startsWith('/editor'));
 
 async function openOffer() {
   const api = createFakeApi();
   await open('EditorSimOffersForm', { id: offerIn(api).id }, { api });
-  await shown('Vodafone Ahlan 75');
+  await see('Vodafone Ahlan 75');
   return api;
 }
 
@@ -26,12 +23,12 @@ test('the console is for editors, closes when the role is lost, and leaves nothi
   const api = createFakeApi();
   api.put('updates', { id: 'a', title_en: 'Embargoed', body: '.', published_at: '2199-01-01', released: false });
   await open('EditorUpdates', {}, { api });
-  await shown('Embargoed');
+  await see('Embargoed');
   expect([...device.storage.values(), ...device.files.values()].join()).not.toContain('Embargoed');
 
   api.state.users[0].role = 'visitor';
   await press(/Scheduled/, 'radio');
-  await shown('This is for editors only.');
+  await see('This is for editors only.');
   await waitFor(() => expect(screen.queryByRole('button', { name: 'Menu' })).toBeNull());
   expect(screen.queryByText('Embargoed')).toBeNull();
 });
@@ -41,10 +38,10 @@ test('a stale price is found from the first page, marked as checked, and retired
   for (const { id, name } of api.rows('sim-offers'))
     api.put('sim-offers', { id, checked_on: inDays(name === 'Ahlan 75' ? -91 : -1) });
   await open('EditorOverview', {}, { api });
-  await shown('What needs you');
+  await see('What needs you');
   await press('Stale SIM prices: 1');
   await press('Checked today: Vodafone Ahlan 75');
-  await shown('Nothing here');
+  await see('Nothing here');
   expect(offerIn(api).checked_on).toBe(inDays(0));
 
   await press(/^All/, 'radio');
@@ -58,14 +55,14 @@ test('a list says when it cannot be read, and is then paged and searched', async
   const api = createFakeApi();
   api.fail('GET /editor', 1);
   await open('EditorEmbassies', {}, { api });
-  await shown(/Connection needed/);
+  await see(/Connection needed/);
   await press('Try again');
-  await shown('Albania');
+  await see('Albania');
   await press('Next page');
   await waitFor(() => expect(screen.queryByText('Albania')).toBeNull());
   await type('Search', 'ألمانيا');
-  await shown('Page 1 · 1 in all');
-  await shown('Germany');
+  await see('Page 1 · 1 in all');
+  await see('Germany');
 });
 
 test('nonsense is refused by field, and only what changed is sent', async () => {
@@ -73,12 +70,12 @@ test('nonsense is refused by field, and only what changed is sent', async () => 
   await type('Price (QAR) *', '-5');
   await type('Validity (days) *', '');
   await press('Save');
-  await shown('This cannot be below 0.');
-  await shown(/Not saved. Correct: .*Validity/);
+  await see('This cannot be below 0.');
+  await see(/Not saved. Correct: .*Validity/);
   await type('Price (QAR) *', '٧٠');
   await type('Validity (days) *', '7');
   await press('Save');
-  await shown('70.00 QAR');
+  await see('70.00 QAR');
   expect(writes(api, 'PUT').map(({ body }) => body)).toEqual([{ price_qar: '70.00', version: 1 }]);
 });
 
@@ -87,7 +84,7 @@ test("a save over somebody else's change stops, and keeps both", async () => {
   await type('Price (QAR) *', '70');
   api.put('sim-offers', { id: offerIn(api).id, data_gb: 8, price_qar: '80.00' });
   await press('Save');
-  await shown(/They changed: Data \(GB\) \(8\), Price \(QAR\) \(80.00\)/);
+  await see(/They changed: Data \(GB\) \(8\), Price \(QAR\) \(80.00\)/);
   expect(offerIn(api).price_qar).toBe('80.00');
   await press('Save');
   expect(offerIn(api)).toMatchObject({ data_gb: 8, price_qar: '70.00' });
@@ -99,7 +96,7 @@ test('a copy whose answer was lost is added once, with what was typed since', as
   await type('Name', 'Ahlan eSIM');
   api.loseReply('POST /editor', 1);
   await press('Save');
-  await shown(/Connection needed/);
+  await see(/Connection needed/);
   await press('eSIM', 'radio');
   await press('Save');
   const copies = api.rows('sim-offers').filter(({ name }) => name === 'Ahlan eSIM');
@@ -111,14 +108,14 @@ test('leaving with changes asks first, and so does deleting', async () => {
   const api = await openOffer();
   await type('Name', 'Half typed');
   await press('Back');
-  await shown('Discard your changes?');
+  await see('Discard your changes?');
   await press('Cancel');
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Half typed');
   await press('Delete');
-  await shown('Delete Vodafone Ahlan 75?');
+  await see('Delete Vodafone Ahlan 75?');
   expect(writes(api, 'DELETE')).toEqual([]);
   await press('Delete');
-  await shown('Vodafone Ahlan 100');
+  await see('Vodafone Ahlan 100');
   expect(offerIn(api)).toBeUndefined();
 });
 
@@ -129,12 +126,12 @@ test('a place takes hours and a photo, and a swapped position is named', async (
     aPlace({ special_hours: [], photos: [], open_24_7: false, approximate: false, well_known: false, active: true }),
   );
   await open('EditorPlacesForm', { id }, { api });
-  await shown('Test Pharmacy');
+  await see('Test Pharmacy');
   await type('Latitude *', '51.53, 25.29');
   await type('Hours', 'mornings');
   await press('Save');
-  await shown(/Latitude and longitude are swapped/);
-  await shown(/Give each range/);
+  await see(/Latitude and longitude are swapped/);
+  await see(/Give each range/);
 
   await type('Latitude *', '25.29, 51.53');
   await type('Hours', 'Su 9:00-13:00, 16:00-22:00');

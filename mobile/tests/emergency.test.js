@@ -3,7 +3,7 @@ import { Platform, Share } from 'react-native';
 import { aDraft } from '../../testing/samples.js';
 import { navigationRef } from '../src/services/navigationRef';
 import { signInWithCode, requestCode, signOut } from '../src/services/session';
-import { createFakeApi, device, goOffline, launchApp, press, refresh, settle, type } from './support/app';
+import { createFakeApi, device, goOffline, launchApp, press, refresh, see, settle, standAt, type } from './support/app';
 
 jest.mock('react-native-maps', () => {
   const { View } = require('react-native');
@@ -12,8 +12,6 @@ jest.mock('react-native-maps', () => {
 });
 
 const CORNICHE = { lat: 25.2915, lng: 51.5352 };
-const standAt = (position) => Object.assign(device.location, { permission: 'granted', position });
-const see = async (text) => expect((await screen.findAllByText(text)).at(-1)).toBeVisible();
 const open = (name, params) => act(async () => navigationRef.navigate(name, params));
 
 afterEach(() => jest.restoreAllMocks());

@@ -2,12 +2,11 @@ import { screen, within } from '@testing-library/react-native';
 import { STARTER } from '@visitor-companion/rules/starter/index.js';
 import { Platform } from 'react-native';
 import { navigationRef } from '../src/services/navigationRef';
-import { createFakeApi, device, goOffline, launchApp, press, refresh, type } from './support/app';
+import { createFakeApi, device, goOffline, launchApp, press, refresh, standAt, type } from './support/app';
 
 const WEST_BAY = { lat: 25.3244, lng: 51.5391 };
 const named = (name) => STARTER.places().find((place) => place.name_en === name);
 const rows = () => screen.queryAllByTestId('place-row');
-const standAt = (position) => Object.assign(device.location, { permission: 'granted', position });
 const SOUQ = { lat: 25.28, lng: 51.53, name: 'Souq Waqif' };
 const STORES = {
   ios: 'https://apps.apple.com/app/id368677368',

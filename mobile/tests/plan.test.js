@@ -15,6 +15,7 @@ import {
   press,
   refresh,
   save,
+  setDate,
   settle,
   type,
 } from './support/app';
@@ -23,22 +24,7 @@ jest.mock('expo-haptics');
 
 const EMAIL = 'anna@example.test';
 const [WED, THU, FRI] = ['2027-03-10', '2027-03-11', '2027-03-12'];
-const REAL_TIMERS = [
-  'setTimeout',
-  'clearTimeout',
-  'setInterval',
-  'clearInterval',
-  'setImmediate',
-  'clearImmediate',
-  'nextTick',
-  'queueMicrotask',
-  'performance',
-  'hrtime',
-  'requestAnimationFrame',
-  'cancelAnimationFrame',
-];
-const freezeClock = (instant) => jest.useFakeTimers({ now: new Date(instant), doNotFake: REAL_TIMERS });
-beforeEach(() => freezeClock('2027-03-01T09:00:00Z'));
+beforeEach(() => setDate('2027-03-01T09:00:00Z'));
 afterEach(() => jest.useRealTimers());
 
 const named = (name) => STARTER.places().find((place) => place.name_en === name);
@@ -261,7 +247,7 @@ test('dates that two devices crossed are shown, refused and repaired', async () 
 });
 
 test("during the trip Home shows today's next item and opens today; the plan is shared, and deleted", async () => {
-  freezeClock('2027-03-11T12:00:00+03:00');
+  setDate('2027-03-11T12:00:00+03:00');
   const share = jest.spyOn(Share, 'share').mockResolvedValue({});
   const { api } = await launchWith(
     [

@@ -1,29 +1,15 @@
 import { screen, within } from '@testing-library/react-native';
-import { createFakeApi, device, goOffline, launchApp, press, refresh, type } from './support/app';
+import { createFakeApi, device, goOffline, launchApp, press, refresh, setDate, standAt, type } from './support/app';
 
 const AIRPORT = { fromLat: 25.25704, fromLng: 51.61486, fromName: 'Airport' };
 const SOUQ = { lat: 25.2875, lng: 51.5333, name: 'The souq' };
 
 let weeks = 0;
 
-/** Sets the date alone, so that timers still run. It moves on a week each time, as the cache waits out a step back. */
-function setClock(time) {
-  const now = Date.parse(`${time}+03:00`) + (weeks += 1) * 7 * 86_400_000;
-  const timers = ['setTimeout', 'clearTimeout', 'setInterval', 'clearInterval', 'setImmediate', 'clearImmediate'];
-  const others = [
-    'nextTick',
-    'queueMicrotask',
-    'requestAnimationFrame',
-    'cancelAnimationFrame',
-    'performance',
-    'hrtime',
-  ];
-  jest.useFakeTimers({ now, doNotFake: [...timers, ...others], advanceTimers: true });
-}
+/** It moves on a week each time, as the cache waits out a step back. */
+const setClock = (time) => setDate(Date.parse(`${time}+03:00`) + (weeks += 1) * 7 * 86_400_000, { running: true });
 beforeEach(() => setClock('2027-03-10T10:00'));
 afterEach(() => jest.useRealTimers());
-
-const standAt = (position) => Object.assign(device.location, { permission: 'granted', position });
 
 test('stations are listed nearest first with the fares, and one shows its departures offline', async () => {
   standAt({ lat: 25.2829, lng: 51.5256 });

@@ -1,4 +1,3 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { query } from '../../database/connection.js';
 
 export const countOf = async (table) => (await query(`SELECT count(*)::int FROM ${table}`))[0].count;
@@ -8,10 +7,6 @@ export async function passTime() {
   await query('UPDATE queued_mail SET due_at = now()');
   await query('UPDATE push_deliveries SET due_at = now() WHERE isfinite(due_at)');
   await query('UPDATE push_turn SET free_at = now()');
-}
-
-export async function until(isSo) {
-  while (!(await isSo())) await sleep(20);
 }
 
 /** Registers `count` guests' devices, every second one in Arabic. `deviceNumber(n)` is the nth one's token. */

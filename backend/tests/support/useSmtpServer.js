@@ -1,7 +1,7 @@
 import { once } from 'node:events';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
+import { eventually } from './eventually.js';
 
 /** A mail server on loopback for this test file. It refuses connections while `down` is true. */
 export function useSmtpServer() {
@@ -9,7 +9,7 @@ export function useSmtpServer() {
     mails: [],
     down: false,
     async mailNumber(count) {
-      while (smtp.mails.length < count) await sleep(20);
+      await eventually(() => expect(smtp.mails.length).toBeGreaterThanOrEqual(count));
       return smtp.mails[count - 1];
     },
   };

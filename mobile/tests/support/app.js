@@ -101,11 +101,25 @@ export async function goOnline(api) {
   await refresh();
 }
 
+export const standAt = (position) => Object.assign(device.location, { permission: 'granted', position });
+
+const TIMERS = ['Timeout', 'Interval', 'Immediate'].flatMap((kind) => [`set${kind}`, `clear${kind}`]);
+const FRAMES = ['requestAnimationFrame', 'cancelAnimationFrame'];
+const ALL_BUT_THE_DATE = [...TIMERS, ...FRAMES, 'nextTick', 'queueMicrotask', 'performance', 'hrtime'];
+
+/** Sets the date alone, so that timers still run. It stands still unless it is `running`. */
+export const setDate = (instant, { running = false } = {}) =>
+  jest.useFakeTimers({ now: new Date(instant), doNotFake: ALL_BUT_THE_DATE, advanceTimers: running });
+
 /** Presses the last control of that name, which is the one on top. */
 export async function press(name, role = 'button') {
   fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
   await settle();
 }
+
+/** Waits for a text, and expects the last one, which is on top, to be in view. */
+export const see = async (text) =>
+  expect((await screen.findAllByText(text, {}, { timeout: 5000 })).at(-1)).toBeVisible();
 
 export async function type(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
