@@ -1,5 +1,7 @@
 const EARTH_RADIUS_KM = 6371;
-const RADIANS = Math.PI / 180;
+export const RADIANS = Math.PI / 180;
+/** A little under the true figure, so that a box drawn with it always holds its circle. */
+export const BOX_KM_PER_DEGREE = 111;
 
 /** Msheireb station, where the three metro lines meet. */
 export const CENTRAL_DOHA = { lat: 25.28282, lng: 51.52558 };

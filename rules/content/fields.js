@@ -10,7 +10,7 @@ export const MAX_PHOTOS = 10;
 export const MAX_PHOTO_MEGABYTES = 15;
 export const MAX_RANGES_A_DAY = 6;
 export const PHOTO_PATH = '/api/photos/';
-export const RIDE_PLACEHOLDERS = ['pickup', 'dropoff'].flatMap((end) =>
+const RIDE_PLACEHOLDERS = ['pickup', 'dropoff'].flatMap((end) =>
   ['lat', 'lng', 'name'].map((part) => `{${end}_${part}}`),
 );
 

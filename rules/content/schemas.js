@@ -32,7 +32,7 @@ const blankAs = (fallback) => (value) => (value === null ? fallback : value);
 const isOfSection = (subcategory, { parent: { section } }) =>
   !PLACE_SECTIONS.includes(section) || SUBCATEGORIES[section].includes(subcategory);
 
-export const placeSchema = sourced({
+const placeSchema = sourced({
   section: choice(PLACE_SECTIONS).required(),
   subcategory: rule(choice(Object.values(SUBCATEGORIES).flat()).required(), 'not_in_section', isOfSection),
   name_en: line().required(),
@@ -54,7 +54,7 @@ export const placeSchema = sourced({
   active: flag(),
 });
 
-export const simOfferSchema = sourced({
+const simOfferSchema = sourced({
   operator: line(100).required(),
   name: line(100),
   kind: choice(['sim', 'esim']).required(),
@@ -72,7 +72,7 @@ export const simOfferSchema = sourced({
   active: flag(),
 });
 
-export const updateSchema = record({
+const updateSchema = record({
   title_en: line().required(),
   title_ar: line(),
   body: paragraphs(20_000).required(),
@@ -82,7 +82,7 @@ export const updateSchema = record({
   source: line(300),
 });
 
-export const embassySchema = sourced({
+const embassySchema = sourced({
   country: choice(COUNTRIES, 'upper').required().meta({ format: 'country' }),
   address: line(500),
   lat: coordinate(),
@@ -95,7 +95,7 @@ export const embassySchema = sourced({
   hours: line(500),
 });
 
-export const rideSchema = sourced({
+const rideSchema = sourced({
   name: line(100).required(),
   name_ar: line(100),
   deep_link_template: rideTemplate(),
@@ -105,13 +105,13 @@ export const rideSchema = sourced({
   order: integer(0, 1000).transform(blankAs(0)),
 });
 
-export const emergencySchema = sourced({
+const emergencySchema = sourced({
   kind: choice(['ambulance', 'police', 'fire']).required(),
   number: phoneNumber().required(),
   station_place_ids: placeIds(),
 });
 
-export const noteSchema = sourced({
+const noteSchema = sourced({
   key: rule(line(60, { letters: 'lower' }).required(), 'bad_key', (key) => /^[a-z][a-z\d_]*$/.test(key)),
   text_en: paragraphs(2000).required(),
   text_ar: paragraphs(2000),

@@ -1,11 +1,10 @@
 import * as pluscodes from 'pluscodes';
-import { distanceKm, isInQatar } from '../common/geo.js';
+import { distanceKm, isInQatar, RADIANS } from '../common/geo.js';
 import { hasPosition } from '../map/view.js';
 
 // Node puts this package's functions under `default`, and Metro does not.
 const { encode } = pluscodes.default ?? pluscodes;
 
-const RADIANS = Math.PI / 180;
 const WINDS = ['north', 'northEast', 'east', 'southEast', 'south', 'southWest', 'west', 'northWest'];
 const BESIDE_METRES = 50;
 const STALE_MS = 5 * 60_000;

@@ -9,7 +9,7 @@ import { replacementSchema, statusSchema } from './schemas.js';
 import { nextStates, PERMIT_STATES } from './states.js';
 
 export const QUEUE_PAGE_SIZE = 25;
-export const IMMINENT_DAYS = 3;
+const IMMINENT_DAYS = 3;
 
 const QUEUE_STATES = PERMIT_STATES.filter((state) => state !== 'draft');
 

@@ -1,15 +1,13 @@
 import KDBush from 'kdbush';
-import { distanceKm } from '../common/geo.js';
+import { BOX_KM_PER_DEGREE, distanceKm } from '../common/geo.js';
 
 const LEAF_SIZE = 16;
 const FIRST_RADIUS_KM = 2;
 const ANYWHERE_KM = 20_100;
-// A little under the true figure, so that a box always holds its circle.
-const KM_PER_DEGREE = 111;
 
 /** `[west, south, east, north]` round a circle. Over a pole or the date line it takes every longitude. */
 function boxAround({ lat, lng }, km) {
-  const high = km / KM_PER_DEGREE;
+  const high = km / BOX_KM_PER_DEGREE;
   const wide = high / Math.cos((Math.min(90, Math.abs(lat) + high) * Math.PI) / 180);
   return Math.abs(lng) + wide > 180
     ? [-180, lat - high, 180, lat + high]

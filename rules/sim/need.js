@@ -2,7 +2,7 @@
 import { daysBetween } from '../common/dates.js';
 import { MAX_TRIP_DAYS } from '../plan/schemas.js';
 
-export const USUAL_DAYS = 7;
+const USUAL_DAYS = 7;
 export const NEED_LIMITS = { days: { min: 1, max: MAX_TRIP_DAYS }, gb: { min: 0, max: 2000 } };
 
 export const MB_PER_DAY = { light: 300, regular: 800, heavy: 2000 };

@@ -1,4 +1,4 @@
-import { distanceKm } from '../common/geo.js';
+import { BOX_KM_PER_DEGREE, distanceKm } from '../common/geo.js';
 import { firstWhere } from './numbers.js';
 
 export const WALK_KM = 1.5;
@@ -7,14 +7,12 @@ export const INTERCHANGE_KM = 0.2;
 // 5 km/h, along streets that are a quarter longer than the straight line.
 const MINUTES_PER_KM = 15;
 const LEAST_CHANGE_SECONDS = 120;
-// A little under the true figure, so that the box around a circle is never too small.
-const KM_PER_DEGREE = 111;
 
 export const walkSeconds = (km) => Math.round(km * MINUTES_PER_KM) * 60;
 
 /** `[{stop, km}]` for the stops with a service within `maxKm` of a point. */
 export function stopsWithin(timetable, point, maxKm) {
-  const height = maxKm / KM_PER_DEGREE;
+  const height = maxKm / BOX_KM_PER_DEGREE;
   const width = height / Math.cos((point.lat * Math.PI) / 180);
   const south = point.lat - height;
   const north = point.lat + height;

@@ -3,7 +3,7 @@ import { shortestOrder } from './exact.js';
 import { builtUp, improved } from './local.js';
 import { EPSILON, lengthOf, problemOf } from './problem.js';
 
-export const EXACT_UP_TO = 8;
+const EXACT_UP_TO = 8;
 
 function bestOrder(problem, exactUpTo) {
   const { nodes, km, free } = problem;

@@ -1,5 +1,6 @@
 // A change is `{kind, section, id, body}`. Queued, it also has `key`, its idempotency key; `n`, its place in the queue;
 // and `refused`, the server's `{status, code, fields}`, once it has been turned down.
+import { itemsOn } from '@visitor-companion/rules/plan/days.js';
 import { nextPosition, reorder } from '@visitor-companion/rules/plan/order.js';
 import { OWN_PATHS } from '@visitor-companion/rules/sync/sections.js';
 import { v4 as uuid } from 'uuid';
@@ -33,13 +34,10 @@ export function requestFor({ kind, section, id, day, body }) {
   return [kind === 'update' ? 'PUT' : 'DELETE', `${OWN_PATHS[section]}/${id}`, body];
 }
 
-const itemsOn = (records, tripId, day) =>
-  [...records.values()].filter((item) => item.trip_id === tripId && item.day === day);
-
 function serverDefaults({ section, body }, records) {
   if (section === 'permits') return { state: 'draft' };
   return section === 'plan-items'
-    ? { position: body.position ?? nextPosition(itemsOn(records, body.trip_id, body.day)) }
+    ? { position: body.position ?? nextPosition(itemsOn([...records.values()], body.trip_id, body.day)) }
     : {};
 }
 
@@ -48,7 +46,7 @@ function apply(records, change) {
   const record = records.get(id);
   const marks = refused ? { refused } : { waiting: true };
   if (kind === 'order') {
-    for (const moved of reorder(itemsOn(records, id, change.day), body.ids))
+    for (const moved of reorder(itemsOn([...records.values()], id, change.day), body.ids))
       records.set(moved.id, { ...records.get(moved.id), ...moved, ...marks });
   } else if (kind === 'create') {
     if (!record) records.set(id, { ...body, ...serverDefaults(change, records), id, ...marks });
