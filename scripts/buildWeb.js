@@ -33,7 +33,8 @@ async function writeServiceWorker() {
     globIgnores: ['**/EditorNavigator-*.js'],
     swDest: path.join(DIST, 'sw.js'),
     navigateFallback: '/index.html',
-    navigateFallbackDenylist: [/^\/api\//],
+    // The console's page comes from the server too: a kept page could ask for a chunk that an upgrade has replaced.
+    navigateFallbackDenylist: [/^\/(api|editor)(\/|$)/],
     maximumFileSizeToCacheInBytes: 8 * 2 ** 20,
     inlineWorkboxRuntime: true,
     clientsClaim: true,

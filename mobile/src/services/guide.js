@@ -16,6 +16,9 @@ import { sharedTurns } from './turns';
 export const guideKey = (section) => ['guide', section];
 queryClient.setQueryDefaults(['guide'], { structuralSharing: false });
 
+// A page of these can be 400 kB, which a weak signal does not bring in the usual 15 seconds.
+const PATIENCE = { places: { timeout: 120_000 }, transit: { timeout: 120_000 } };
+
 const refreshedAt = storedRecord('guide/refreshed-at');
 
 function createSection(section) {
@@ -35,7 +38,11 @@ function createSection(section) {
   // A copy of the file's cursor, so that a refresh that finds nothing new never reads the file.
   const lastCursor = storedRecord(`guide/cursor/${section}`);
   const read = (since) =>
-    readPages((cursor) => api.get(`/sync/${section}`, { params: { since: cursor }, as: null, quiet: true }), since);
+    readPages(
+      (cursor) =>
+        api.get(`/sync/${section}`, { params: { since: cursor }, as: null, quiet: true, ...PATIENCE[section] }),
+      since,
+    );
 
   async function restore() {
     await persistQueryClientRestore(persistence()).catch(() => {});
