@@ -137,6 +137,18 @@ describe('the queue', () => {
     ]);
   });
 
+  test('a change that the server accepted just before it was lost is sent again', async () => {
+    const { api } = await launchApp({ as: ANNA });
+    const backup = structuredClone(api.state);
+    api.fail('GET /sync');
+    await save(creation('expenses', anExpense()));
+    expect(api.rows('expenses')).toHaveLength(1);
+    api.state = backup;
+    await goOnline(api);
+    expect(api.rows('expenses')).toHaveLength(1);
+    expect(currentRecords('expenses')).toEqual(api.rows('expenses'));
+  });
+
   test('a withdrawal that a restored server has lost is made again, before the next draft', async () => {
     const { api } = await launchApp({ as: ANNA });
     await save(creation('permits', aDraft()));

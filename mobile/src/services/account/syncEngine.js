@@ -78,6 +78,8 @@ export async function openSyncEngine({ send, disk, onChange }) {
       return lost.length > 0;
     } catch (error) {
       markStale(sections);
+      // The server may come back from a backup without what it has just accepted, and no cursor would show that.
+      delivered.clear();
       throw error;
     }
   }
