@@ -1,4 +1,4 @@
-import { expect } from '@playwright/test';
+import { expect as baseExpect } from '@playwright/test';
 import { addDays, weekdayOf } from '../../rules/common/dates.js';
 import { STARTER } from '../../rules/starter/index.js';
 import { passportLines, PERMIT_NUMBER, setStatus } from '../../testing/permits.js';
@@ -6,6 +6,9 @@ import { anEmail, inDays } from '../../testing/samples.js';
 import { button, goOffline, goOnline, openApp, shown, standAt } from './app.js';
 import { stopTitles } from './plan.js';
 import { starting, wordsIn } from './words.js';
+
+// The steps also run outside the test runner, where its settings do not reach.
+const expect = baseExpect.configure({ timeout: 15_000 });
 
 const AIRPORT = { lat: 25.2575, lng: 51.613 };
 const SOUQ = { lat: 25.2881, lng: 51.5332 };
@@ -113,6 +116,8 @@ export function aVisit({ page, backend, language, look }) {
       }
       await days.first().click();
       await expect(stopTitles(page)).toHaveCount(2);
+      await page.getByRole('checkbox', { name: t('plan.map') }).click();
+      await expect(page.getByRole('group', { name: t('map.sketch') })).toBeVisible();
       await look('plan');
     },
 

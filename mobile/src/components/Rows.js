@@ -53,7 +53,7 @@ export function LinkRow({ icon, tone, title, hint, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  stacked: { alignItems: 'flex-start' },
+  stacked: { alignItems: 'flex-start', marginBottom: space.sm },
   whole: { alignSelf: 'stretch' },
   link: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: size.button },
 });
