@@ -76,7 +76,9 @@ test('nonsense is refused by field, and only what changed is sent', async () => 
   await type('Validity (days) *', '7');
   await press('Save');
   await see('70.00 QAR');
-  expect(writes(api, 'PUT').map(({ body }) => body)).toEqual([{ price_qar: '70.00', version: 1 }]);
+  expect(writes(api, 'PUT').map(({ body }) => body)).toEqual([
+    { price_qar: '70.00', checked_on: inDays(0), version: 1 },
+  ]);
 });
 
 test("a save over somebody else's change stops, and keeps both", async () => {

@@ -38,7 +38,7 @@ test('a file that is too large is not sent, a failed check can be repeated, and 
   await press('Check the file again');
   await shown('Testel Week');
   await shown('Columns that were not read: colour');
-  await press('Add 1 and change 0');
+  await press('Add 1');
   await shown(/^Imported/);
   expect(dryRuns).toEqual([1, 1, 0]);
 });

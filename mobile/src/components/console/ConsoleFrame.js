@@ -21,10 +21,10 @@ function Sidebar({ menu }) {
   const { user } = useSession();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <View style={styles.sidebar}>
+    <View role="complementary" style={styles.sidebar}>
       <View style={[styles.bar, styles.blue, styles.brand, { paddingTop: top, minHeight: BAR_HEIGHT + top }]}>
         <Icon name="compass-rose" size={size.iconLarge} colour={colours.onPrimary} />
-        <View style={layout.fill}>
+        <View style={styles.title}>
           <Text variant="strong" colour={colours.onPrimary}>
             {t('common.appName')}
           </Text>
@@ -49,7 +49,9 @@ export function ConsoleFrame({ menu, children }) {
   return (
     <View style={styles.frame}>
       {wide && <Sidebar menu={menu} />}
-      <View style={layout.fill}>{children}</View>
+      <View role="main" style={layout.fill}>
+        {children}
+      </View>
     </View>
   );
 }
@@ -84,7 +86,14 @@ export function ConsoleHeader({ title, menu, onBack }) {
     <View style={[styles.bar, wide ? styles.white : styles.blue, { paddingTop: top, minHeight: BAR_HEIGHT + top }]}>
       {onBack && <IconButton icon="arrow-left" mirrored label={t('common.back')} colour={ink} onPress={onBack} />}
       {!onBack && !wide && <MenuButton menu={menu} />}
-      <Text variant={wide ? 'section' : 'heading'} level={1} colour={ink} numberOfLines={2} style={styles.title}>
+      <Text
+        variant={wide ? 'section' : 'heading'}
+        level={1}
+        colour={ink}
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.3}
+        style={styles.title}
+      >
         {title}
       </Text>
       {waiting && <Spinner colour={ink} />}
@@ -98,8 +107,8 @@ const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.sm },
   blue: { backgroundColor: colours.primary },
   white: { backgroundColor: colours.card, borderBottomWidth: 1, borderBottomColor: colours.muted },
-  brand: { gap: space.md, paddingHorizontal: space.lg },
+  brand: { gap: space.xs, paddingHorizontal: space.lg },
   menu: { padding: space.md },
   account: { paddingHorizontal: space.xxl, paddingVertical: space.md },
-  title: { flex: 1, paddingHorizontal: space.sm },
+  title: { flex: 1, padding: space.sm },
 });

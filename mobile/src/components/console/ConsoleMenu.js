@@ -31,7 +31,7 @@ function MenuItem({ icon, current, mirrored, onPress, children }) {
 export function ConsoleMenu({ items, current, onOpen, onLeave }) {
   const t = useText();
   return (
-    <View role="navigation" aria-label={t('editor.menu')} style={styles.menu}>
+    <View role="navigation" aria-label={t('editor.menu')}>
       {items.map(({ name, title, menu }) => (
         <MenuItem key={name} icon={menu} current={name === current} onPress={() => onOpen(name)}>
           {t(title)}
@@ -46,7 +46,6 @@ export function ConsoleMenu({ items, current, onOpen, onLeave }) {
 }
 
 const styles = StyleSheet.create({
-  menu: { gap: space.xs },
   item: {
     flexDirection: 'row',
     alignItems: 'center',

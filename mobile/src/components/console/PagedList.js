@@ -52,7 +52,12 @@ export function PagedList({ list, filter, buttons, searchLabel, emptyHint, child
   return (
     <Screen scrollRef={scroller} onRefresh={list.refetch} top={chips && !wide && <ChipBar>{chips}</ChipBar>}>
       <View style={layout.wrap}>
-        <SearchBox label={searchLabel} value={list.search} onChange={list.setSearch} style={styles.search} />
+        <SearchBox
+          label={searchLabel}
+          value={list.search}
+          onChange={list.setSearch}
+          style={searchLabel ? styles.longSearch : styles.search}
+        />
         {buttons}
       </View>
       {chips && wide && <View style={layout.wrap}>{chips}</View>}
@@ -69,4 +74,7 @@ export function PagedList({ list, filter, buttons, searchLabel, emptyHint, child
   );
 }
 
-const styles = StyleSheet.create({ search: { flexGrow: 1, flexBasis: 180 } });
+const styles = StyleSheet.create({
+  search: { flexGrow: 1, flexBasis: 180 },
+  longSearch: { flexGrow: 1, flexBasis: 240 },
+});

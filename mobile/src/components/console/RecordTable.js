@@ -1,32 +1,29 @@
-import { Platform, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useText } from '../../hooks/useText';
 import { useWide } from '../../hooks/useWide';
 import { layout } from '../../styles/layout';
 import { colours, radius, shadow, size, space } from '../../styles/theme';
 import { Button } from '../Button';
 import { Card } from '../Card';
-import { IconButton } from '../IconButton';
 import { Text } from '../Text';
+import { HintedButton } from './HintedButton';
+
+const MOST_LINES = 4;
 
 const Value = ({ children }) =>
   children && typeof children === 'object' ? (
     children
   ) : (
-    <Text variant="small" numberOfLines={2}>
+    <Text variant="small" numberOfLines={MOST_LINES}>
       {children ?? '–'}
     </Text>
   );
 
 const Name = ({ linked, children }) => (
-  <Text variant={linked ? 'label' : 'strong'} colour={linked ? colours.primary : undefined} numberOfLines={2}>
+  <Text variant={linked ? 'label' : 'strong'} colour={linked ? colours.primary : undefined}>
     {children}
   </Text>
 );
-
-/** The browser's own tooltip. Paper's would put a second, nameless tab stop before each button. */
-const withTooltip = (text) => (element) => {
-  if (Platform.OS === 'web') element?.setAttribute('title', text);
-};
 
 const widthOf = ({ flex = 1 }) => [styles.cell, { flex }];
 
@@ -55,9 +52,7 @@ function TableRow({ item, columns: [first, ...others], actions, actionsStyle, on
       {actionsStyle && (
         <View role="cell" style={actionsStyle}>
           {actions.map(({ icon, label, onPress }) => (
-            <View key={label} ref={withTooltip(label)}>
-              <IconButton icon={icon} label={`${label}: ${name}`} onPress={onPress} />
-            </View>
+            <HintedButton key={label} icon={icon} label={`${label}: ${name}`} hint={label} onPress={onPress} />
           ))}
         </View>
       )}
@@ -76,8 +71,8 @@ function RecordCard({ item, columns: [first, ...others], actions, tone, onOpen }
     <Card tone={tone} onPress={onOpen && (() => onOpen(item))} actions={buttons.length > 0 && buttons}>
       <Name>{name}</Name>
       {others.map(({ title, value }) => (
-        <View key={title} style={layout.row}>
-          <Text variant="small" soft style={layout.fill}>
+        <View key={title} style={styles.cardRow}>
+          <Text variant="small" soft style={styles.cardLabel}>
             {title}
           </Text>
           <View style={styles.cardValue}>
@@ -137,5 +132,8 @@ const styles = StyleSheet.create({
   cell: { alignItems: 'flex-start' },
   opener: { alignSelf: 'stretch', justifyContent: 'center', minHeight: size.touch },
   actions: { flexDirection: 'row', justifyContent: 'flex-end' },
-  cardValue: { flex: 2, alignItems: 'flex-start' },
+  // A value too long to stand beside its label takes the line below.
+  cardRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  cardLabel: { minWidth: '40%', flexShrink: 1 },
+  cardValue: { flexShrink: 1, alignItems: 'flex-start' },
 });

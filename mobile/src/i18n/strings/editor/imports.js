@@ -12,7 +12,11 @@ export default {
     choose: ['Choose a file', 'اختيار ملف'],
     export: ['Export as CSV', 'تصدير بصيغة CSV'],
     checkAgain: ['Check the file again', 'فحص الملف من جديد'],
-    confirm: ['Add {{added}} and change {{changed}}', 'إضافة {{added}} وتعديل {{changed}}'],
+    confirm: {
+      both: ['Add {{added}} and change {{changed}}', 'إضافة {{added}} وتعديل {{changed}}'],
+      added: ['Add {{added}}', 'إضافة {{added}}'],
+      changed: ['Change {{changed}}', 'تعديل {{changed}}'],
+    },
     working: {
       checking: ['Checking the file…', 'جارٍ فحص الملف…'],
       importing: ['Importing. A large file takes a while…', 'جارٍ الاستيراد. الملف الكبير يستغرق بعض الوقت…'],

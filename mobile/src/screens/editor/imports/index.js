@@ -17,6 +17,9 @@ import { exportSection, useImport } from './hooks/useImport';
 
 const LIMITS = { megabytes: IMPORT_MEGABYTES, rows: IMPORT_ROWS };
 
+const confirmationOf = ({ added, changed }) =>
+  `imports.confirm.${added && changed ? 'both' : added ? 'added' : 'changed'}`;
+
 function SectionImport({ section, onSection }) {
   const t = useText();
   const { file, working, report, failure, choose, checkAgain, confirm } = useImport(section);
@@ -42,7 +45,7 @@ function SectionImport({ section, onSection }) {
     report.added + report.changed > 0 && (
       <View style={layout.wrap}>
         <Button icon="check" onPress={confirm}>
-          {t('imports.confirm', { added: report.added, changed: report.changed })}
+          {t(confirmationOf(report), { added: report.added, changed: report.changed })}
         </Button>
       </View>
     )

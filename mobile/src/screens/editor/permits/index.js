@@ -68,11 +68,11 @@ export default function Queue({ navigation, route: { params = {} } }) {
       }
       emptyHint={t('queue.empty')}
       columns={[
-        { title: t('queue.applicant'), value: fullName, flex: 1.5 },
+        { title: t('queue.applicant'), value: fullName, flex: 1.6 },
         (roomy || !wide) && { title: t('permit.reference'), value: (item) => leftToRight(item.reference) },
-        answer('passport_number'),
+        { ...answer('passport_number'), flex: 1.2 },
         roomy && answer('nationality'),
-        { title: t('queue.sent'), value: (item) => formatAge(item.submitted_at, now) },
+        { title: t('queue.sent'), value: (item) => formatAge(item.submitted_at, now), flex: 0.9 },
         { ...answer('arrival_date'), value: arrival, flex: 1.4 },
         { title: t('queue.state'), value: (item) => <StateChip state={item.state} />, flex: 1.2 },
       ].filter(Boolean)}

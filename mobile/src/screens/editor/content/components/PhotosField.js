@@ -4,8 +4,8 @@ import { launchImageLibraryAsync } from 'expo-image-picker';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../../components/Button';
+import { HintedButton } from '../../../../components/console/HintedButton';
 import { FieldFrame } from '../../../../components/form/Field';
-import { IconButton } from '../../../../components/IconButton';
 import { SERVER_URL } from '../../../../config/apiUrl';
 import { editorWrite } from '../../../../hooks/useEditorQuery';
 import { useText } from '../../../../hooks/useText';
@@ -36,13 +36,13 @@ function Photo({ path, number, disabled, onFirst, onRemove }) {
         style={styles.photo}
       />
       <View style={layout.between}>
-        <IconButton
+        <HintedButton
           icon={number === 1 ? 'star' : 'star-outline'}
           label={t('editor.photoFirst', { number })}
           disabled={disabled || number === 1}
           onPress={onFirst}
         />
-        <IconButton icon="close" label={t('editor.photoRemove', { number })} disabled={disabled} onPress={onRemove} />
+        <HintedButton icon="close" label={t('editor.photoRemove', { number })} disabled={disabled} onPress={onRemove} />
       </View>
     </View>
   );

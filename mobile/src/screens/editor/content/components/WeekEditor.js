@@ -3,8 +3,8 @@ import { MAX_RANGES_A_DAY } from '@visitor-companion/rules/content/fields.js';
 import { hoursOf } from '@visitor-companion/rules/content/hoursText.js';
 import { pairsOf } from '@visitor-companion/rules/places/hours.js';
 import { View } from 'react-native';
+import { HintedButton } from '../../../../components/console/HintedButton';
 import { SystemPicker } from '../../../../components/form/SystemPicker';
-import { IconButton } from '../../../../components/IconButton';
 import { Text } from '../../../../components/Text';
 import { useText } from '../../../../hooks/useText';
 import { useWide } from '../../../../hooks/useWide';
@@ -48,7 +48,7 @@ export function WeekEditor({ hours, prefix, error, onChange }) {
     const rangeName = (index) => (index > 0 ? `${name} ${index + 1}` : name);
     // A phone has no room beside the times, so there one button beside the day removes its last range.
     const remover = (index) => (
-      <IconButton
+      <HintedButton
         icon="minus"
         label={t('editor.hours.remove', { name: rangeName(index) })}
         onPress={() => setPairs(pairs.filter((_, at) => at !== index))}
@@ -65,14 +65,14 @@ export function WeekEditor({ hours, prefix, error, onChange }) {
               {t(hours ? 'editor.hours.closed' : 'common.notKnown')}
             </Text>
           ) : (
-            <IconButton
+            <HintedButton
               icon="content-copy"
               label={t('editor.hours.copy', { name })}
               onPress={() => onChange(hoursOf(() => pairs))}
             />
           )}
           {!wide && pairs.length > 0 && remover(pairs.length - 1)}
-          <IconButton
+          <HintedButton
             icon="plus"
             label={t('editor.hours.add', { name })}
             disabled={pairs.length >= MAX_RANGES_A_DAY}

@@ -43,6 +43,16 @@ export function useRecordForm({ section, existing, original, onDone }) {
   useLeaveGuard({ formState: { isDirty: form.formState.isDirty && !done } });
   useEffect(() => void (done && onDone()), [done, onDone]);
 
+  // Whoever types a price has just looked it up, and visitors must not see it under the old price's date.
+  const { watch, getFieldState, setValue } = form;
+  useEffect(() => {
+    const { unsubscribe } = watch((_, { name, type }) => {
+      if (type === 'change' && SECTIONS[section].prices?.includes(name) && !getFieldState('checked_on').isDirty)
+        setValue('checked_on', qatarDate(new Date()), { shouldDirty: true });
+    });
+    return unsubscribe;
+  }, [section, watch, getFieldState, setValue]);
+
   async function takeNewer(mine) {
     const record = await calls.read(saved.id);
     form.reset(pick(record));

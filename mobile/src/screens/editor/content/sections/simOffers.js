@@ -26,6 +26,7 @@ export const simOffers = {
   toneOf: (offer) => (needsChecking(offer) ? 'warning' : undefined),
   copies: true,
   dated: true,
+  prices: ['price_qar', 'sim_fee_qar'],
   columns: [
     { field: 'pack', value: packOf, flex: 1.7 },
     { field: 'price_qar', value: (offer) => formatQar(offer.price_qar) },
