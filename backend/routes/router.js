@@ -50,11 +50,19 @@ async function answer(route, request, response) {
 const answerAndTidy = (route) => (request, response) =>
   answer(route, request, response).finally(() => request.file?.path && fs.rm(request.file.path, { force: true }));
 
+const firstSegment = (path) => path.split('/', 2)[1];
+
+/** Express tries routes one by one, so there is a router for each first segment of a path. */
 export function buildRouter(routes) {
-  const router = express.Router();
+  const routers = new Map(routes.map(({ path }) => [firstSegment(path), express.Router()]));
   for (const route of routes) {
     const readers = [route.body ? readJson : [], route.upload ? readUpload(route.upload) : []];
-    router[route.method](route.path, GUARDS[route.access], readers, answerAndTidy(route));
+    routers
+      .get(firstSegment(route.path))
+      [route.method](route.path, GUARDS[route.access], readers, answerAndTidy(route));
   }
-  return router;
+  return (request, response, next) => {
+    const router = routers.get(firstSegment(request.path));
+    return router ? router(request, response, next) : next();
+  };
 }

@@ -4,7 +4,7 @@ const COLUMNS = ['sunday', 'monday', 'tuesday', 'wednesday', 'thursday', 'friday
 const ADDED = 1;
 const WORKING_DAYS = 5;
 
-export const sundayOf = (date) => addDays(date, -WEEKDAYS.indexOf(weekdayOf(date)));
+const sundayOf = (date) => addDays(date, -WEEKDAYS.indexOf(weekdayOf(date)));
 
 /** `{services, first, last}`: each service's `runsOn(date)` by its id, and the dates that the feed covers. */
 export async function readCalendar(archive) {

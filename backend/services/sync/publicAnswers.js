@@ -1,10 +1,10 @@
 // Public pages are the same for everyone, so they are kept compressed. Each is filed under its section's
 // newest tick, which is read for every request: an edit made through any process shows at once.
 import { createHash } from 'node:crypto';
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
 import { LRUCache } from 'lru-cache';
+import { batched } from '../../utils/batched.js';
 import { changesSince, newestTick } from './changes.js';
 
 const gzip = promisify(zlib.gzip);
@@ -19,19 +19,9 @@ const answers = new LRUCache({
   },
 });
 
-const waitingReads = new Map();
-
-/** Requests that arrive together share one read, which starts after the last of them arrived. */
-function sharedNewestTick(section) {
-  if (!waitingReads.has(section)) {
-    const read = nextTurn().then(() => {
-      waitingReads.delete(section);
-      return newestTick(section);
-    });
-    waitingReads.set(section, read);
-  }
-  return waitingReads.get(section);
-}
+const sharedNewestTick = batched(
+  async (sections) => new Map(await Promise.all(sections.map(async (section) => [section, await newestTick(section)]))),
+);
 
 /** `{gzipped, etag}` of the page after `since`. */
 export async function publicAnswer(section, since) {
