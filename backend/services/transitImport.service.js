@@ -6,27 +6,20 @@ import { feedImportSchema } from '../../rules/transit/schemas.js';
 import { inScope, query } from '../database/connection.js';
 import { TransitPart } from '../models/transit.model.js';
 import { ApiError } from '../utils/errors.js';
-import { describeProblem } from '../utils/fileProblems.js';
+import { nothingImported } from '../utils/fileProblems.js';
 import { inTurn, inWorker } from '../utils/inWorker.js';
 import { validate } from '../utils/validate.js';
 
 const PARTS_PER_STATEMENT = 8;
-const CAUSES_IN_MESSAGE = 5;
 
 const tooLarge = (limit) => new ApiError(413, 'feed_too_large', `The feed is larger than the limit of ${limit}.`);
-
-function badFeed(errors) {
-  const causes = errors.slice(0, CAUSES_IN_MESSAGE).map(describeProblem);
-  const error = new ApiError(422, 'bad_feed', `Nothing was imported. ${causes.join(' ')}`, { file: 'bad_feed' });
-  return Object.assign(error, { details: { errors } });
-}
 
 async function readInWorker(task, onProgress) {
   const { feed, refusal } = await inWorker(new URL('./gtfs/worker.js', import.meta.url), task, {
     onProgress,
     tooLarge,
   });
-  if (refusal) throw refusal.limit ? tooLarge(refusal.limit) : badFeed(refusal.errors);
+  if (refusal) throw refusal.limit ? tooLarge(refusal.limit) : nothingImported('bad_feed', refusal.errors);
   return feed;
 }
 

@@ -1,4 +1,7 @@
+import { ApiError } from './errors.js';
+
 const MOST_LISTED = 100;
+const CAUSES_IN_MESSAGE = 5;
 
 /** A file that cannot be imported. It crosses from the worker as `refusal`: `{errors}` or `{limit}`. */
 export class FileRefused extends Error {
@@ -36,4 +39,11 @@ export function gatherProblems(messages) {
 export function describeProblem({ file, row, column, value, message }) {
   const where = [file, row && `row ${row}`, column, value && JSON.stringify(value)].filter(Boolean).join(', ');
   return where ? `${where}: ${message}` : message;
+}
+
+/** The 422 for a refused file. Its message names the first causes, and its details hold them all. */
+export function nothingImported(code, errors) {
+  const causes = errors.slice(0, CAUSES_IN_MESSAGE).map(describeProblem);
+  const error = new ApiError(422, code, `Nothing was imported. ${causes.join(' ')}`, { file: code });
+  return Object.assign(error, { details: { errors } });
 }

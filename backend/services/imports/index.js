@@ -6,7 +6,7 @@ import { IMPORT_MEGABYTES } from '../../../rules/content/imports.js';
 import { query } from '../../database/connection.js';
 import { toCsv } from '../../utils/csv.js';
 import { ApiError, conflict } from '../../utils/errors.js';
-import { describeProblem } from '../../utils/fileProblems.js';
+import { nothingImported } from '../../utils/fileProblems.js';
 import { inTurn, inWorker } from '../../utils/inWorker.js';
 import { newestTick } from '../sync/changes.js';
 import { SECTIONS } from '../sync/sections.js';
@@ -14,16 +14,13 @@ import { columnsOf, nameOf } from './columns.js';
 import { commitPages, moveAllPages, STAGED_PAGE_SIZE } from './staging.js';
 
 const ROWS_PER_READ = 500;
-const CAUSES_IN_MESSAGE = 5;
 const TRIES = 3;
 
 const tooLarge = (limit) => new ApiError(413, 'import_too_large', `The file is larger than the limit of ${limit}.`);
 
 function badFile(errors) {
   errors.sort((a, b) => (a.row ?? 0) - (b.row ?? 0));
-  const causes = errors.slice(0, CAUSES_IN_MESSAGE).map(describeProblem);
-  const error = new ApiError(422, 'bad_import', `Nothing was imported. ${causes.join(' ')}`, { file: 'bad_import' });
-  return Object.assign(error, { details: { errors } });
+  return nothingImported('bad_import', errors);
 }
 
 const work = (task) => inWorker(new URL('./worker.js', import.meta.url), task, { tooLarge });
