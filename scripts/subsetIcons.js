@@ -24,6 +24,6 @@ export async function subsetIcons(sources) {
   );
   await fs.writeFile(
     `${folder}/icons.js`,
-    `import createIconSet from '@expo/vector-icons/createIconSet';\nexport default createIconSet(${JSON.stringify(glyphs)}, 'icons', require('./icons.ttf'));\n`,
+    `import { iconSet } from '../web/iconSet';\nexport default iconSet(${JSON.stringify(glyphs)}, require('./icons.ttf'));\n`,
   );
 }

@@ -1,6 +1,6 @@
 import { LANGUAGES } from '@visitor-companion/rules/common/countries.js';
-import { getLocales } from 'expo-localization';
 import { i18n } from '../i18n';
+import { deviceLanguage } from '../i18n/deviceLanguage';
 import { applyDirection } from '../i18n/direction';
 import { store } from '../store';
 import { preferencesChanged } from '../store/preferencesSlice';
@@ -16,7 +16,7 @@ export async function savePreferences(changes) {
 
 export async function loadPreferences() {
   const saved = await stored.read();
-  const language = spoken(saved?.language) ?? spoken(getLocales()[0]?.languageCode) ?? 'en';
+  const language = spoken(saved?.language) ?? spoken(deviceLanguage()) ?? 'en';
   await i18n.changeLanguage(language);
   applyDirection(language, { reload: false });
   store.dispatch(preferencesChanged({ ...saved, language }));
