@@ -1,38 +1,44 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState } from 'react';
-import { I18nManager, StyleSheet, View } from 'react-native';
-import { PaperProvider } from 'react-native-paper';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Dimensions, I18nManager, StyleSheet, View } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider, useSelector } from 'react-redux';
-import { startBackgroundWork } from './src/background';
 import { CrashBoundary } from './src/components/CrashBoundary';
 import { FeedbackHost } from './src/components/FeedbackHost';
-import { Icon } from './src/components/Icon';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { Launch } from './src/screens/auth/launch';
-import { readDevice } from './src/services/launch';
+import { useLaunch } from './src/screens/auth/launch/hooks/useLaunch';
 import { queryClient } from './src/services/queryClient';
 import { store } from './src/store';
+import { layout } from './src/styles/layout';
 import { colours } from './src/styles/theme';
-import { paperTheme } from './src/styles/theme/libraries';
 
-const paperSettings = { icon: ({ name, color, size }) => <Icon name={name} colour={color} size={size} /> };
+const AT_EMERGENCY = { routes: [{ name: 'Tabs' }, { name: 'Emergency' }] };
+// Without these the first frame would be empty. A browser reports none in advance.
+const METRICS = initialWindowMetrics ?? {
+  frame: { x: 0, y: 0, ...Dimensions.get('window') },
+  insets: { top: 0, right: 0, bottom: 0, left: 0 },
+};
 
 function Shell({ initialState }) {
-  const [ready, setReady] = useState(false);
   const language = useSelector((state) => state.preferences.language);
-
-  useEffect(() => void readDevice().then(() => setReady(true)), []);
-  useEffect(() => (ready ? startBackgroundWork() : undefined), [ready]);
+  const { cover, opening, onOpened } = useLaunch();
 
   // The key draws everything anew in the other direction. On the web the address keeps the screen.
   return (
     <View key={language} dir={I18nManager.isRTL ? 'rtl' : 'ltr'} style={styles.ground}>
-      <PaperProvider theme={paperTheme} settings={paperSettings}>
-        <CrashBoundary>{ready ? <RootNavigator initialState={initialState} /> : <Launch />}</CrashBoundary>
-        <FeedbackHost />
-      </PaperProvider>
+      {opening && (
+        <View aria-hidden={Boolean(cover)} style={layout.fill}>
+          <CrashBoundary onCrash={onOpened}>
+            <RootNavigator
+              initialState={cover && opening === 'emergency' ? AT_EMERGENCY : initialState}
+              onReady={onOpened}
+            />
+          </CrashBoundary>
+        </View>
+      )}
+      {cover && <Launch {...cover} />}
+      <FeedbackHost />
     </View>
   );
 }
@@ -41,7 +47,7 @@ export default function App({ initialState }) {
   return (
     <Provider store={store}>
       <QueryClientProvider client={queryClient}>
-        <SafeAreaProvider>
+        <SafeAreaProvider initialMetrics={METRICS}>
           <StatusBar style="light" />
           <Shell initialState={initialState} />
         </SafeAreaProvider>

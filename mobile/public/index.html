@@ -20,29 +20,52 @@
       }
       #launch {
         flex: 1;
-        display: grid;
-        grid-template-columns: minmax(0, 448px);
-        place-content: center;
-        gap: 8px;
-        padding: 16px;
         background: #0066cc;
         color: #fff;
         font:
-          700 20px/28px system-ui,
+          600 16px/24px system-ui,
           sans-serif;
       }
+      #launch details {
+        position: relative;
+        height: 100%;
+        max-width: 480px;
+        margin: auto;
+      }
+      #launch summary {
+        position: absolute;
+        right: 16px;
+        bottom: 76px;
+        padding: 16px 20px;
+        border-radius: 28px;
+        background: #dc3545;
+        list-style: none;
+        cursor: pointer;
+      }
+      #launch summary::-webkit-details-marker,
+      #launch [open] summary {
+        display: none;
+      }
       #launch h1 {
-        margin: 0 0 16px;
+        position: absolute;
+        inset: 0 0 auto;
+        margin: 16px;
         font: inherit;
         text-align: center;
+      }
+      #launch nav {
+        display: grid;
+        gap: 8px;
+        padding: 72px 16px 0;
       }
       #launch a {
         display: grid;
         grid-template-columns: 1fr auto 1fr;
-        padding: 22px 16px;
+        padding: 24px 16px;
         border-radius: 16px;
         background: #dc3545;
         color: inherit;
+        font-size: 20px;
         text-decoration: none;
       }
     </style>
@@ -51,10 +74,15 @@
     <div id="root">
       <!-- On a slow link the app takes many seconds to arrive. The emergency calls do not wait for it. -->
       <main id="launch">
-        <h1>Visitor Companion<br /><span lang="ar">رفيق الزائر</span></h1>
-        <a href="tel:999">Ambulance <span>999</span> <span lang="ar" dir="rtl">الإسعاف</span></a>
-        <a href="tel:999">Police <span>999</span> <span lang="ar" dir="rtl">الشرطة</span></a>
-        <a href="tel:999">Fire <span>999</span> <span lang="ar" dir="rtl">الإطفاء</span></a>
+        <h1>Visitor Companion · <span lang="ar">رفيق الزائر</span></h1>
+        <details>
+          <summary>Emergency · <span lang="ar">الطوارئ</span></summary>
+          <nav>
+            <a href="tel:999">Ambulance <span>999</span> <span lang="ar" dir="rtl">الإسعاف</span></a>
+            <a href="tel:999">Police <span>999</span> <span lang="ar" dir="rtl">الشرطة</span></a>
+            <a href="tel:999">Fire <span>999</span> <span lang="ar" dir="rtl">الإطفاء</span></a>
+          </nav>
+        </details>
       </main>
     </div>
   </body>

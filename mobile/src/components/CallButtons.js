@@ -32,7 +32,7 @@ export function CallButtons({ kinds = SERVICE_KINDS }) {
   }
 
   const words = { colour: colours.onPrimary, maxFontSizeMultiplier: LARGEST_TEXT };
-  const copy = (
+  const copy = dialled && (
     <Button small kind="secondary" icon="content-copy" onPress={() => copyText(dialled)}>
       {t('emergency.copyNumber', { number: leftToRight(dialled) })}
     </Button>

@@ -1,12 +1,10 @@
 import { useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { Snackbar } from 'react-native-paper';
 import { useText } from '../hooks/useText';
 import { attachFeedbackHost } from '../services/feedback';
-import { size, space } from '../styles/theme';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
+import { Toast } from './Toast';
 
 /** Draws what services/feedback.js is asked for. */
 export function FeedbackHost() {
@@ -44,27 +42,14 @@ export function FeedbackHost() {
         </Sheet>
       )}
       {toast && (
-        <Snackbar
+        <Toast
           key={toast.n}
-          testID="toast"
-          visible
-          duration={toast.action ? 8000 : 4000}
+          text={toast.text}
+          action={toast.action}
           // Its action may have shown the next toast already.
           onDismiss={() => setToast((shown) => (shown === toast ? undefined : shown))}
-          action={toast.action && { ...toast.action, contentStyle: styles.action }}
-          wrapperStyle={styles.place}
-          style={styles.toast}
-        >
-          {toast.text}
-        </Snackbar>
+        />
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  // Above the tabs, a footer and a floating button.
-  place: { bottom: size.button * 2 + space.xxxl, alignItems: 'center', paddingHorizontal: space.lg },
-  toast: { width: '100%', maxWidth: size.phone - space.xxxl },
-  action: { minHeight: size.touch },
-});

@@ -1,7 +1,8 @@
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { toResources } from './resources';
-import { VISITOR_STRINGS } from './strings';
+import common from './strings/common';
+import emergency from './strings/emergency';
 
 export const i18n = createInstance();
 
@@ -9,15 +10,15 @@ i18n
   .use(initReactI18next)
   .init({ lng: 'en', fallbackLng: 'en', initAsync: false, resources: {}, interpolation: { escapeValue: false } });
 
-/** The editor's screens add their own tables when they load. */
+/** The launch screen's tables are added here. Each navigator adds those of its screens when it loads. */
 export function addStrings(...tables) {
   for (const table of tables) {
     for (const [language, strings] of Object.entries(toResources(table)))
-      i18n.addResourceBundle(language, 'translation', strings, true, true);
+      i18n.addResourceBundle(language, 'translation', strings, true, true, { skipCopy: true });
   }
 }
 
-addStrings(...VISITOR_STRINGS);
+addStrings(common, emergency);
 
 /** For code outside a component. Components use `useText`, which redraws them when the language changes. */
 export const t = (key, values) => i18n.t(key, values);

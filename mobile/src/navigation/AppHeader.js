@@ -1,38 +1,26 @@
-import { I18nManager, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { I18nManager } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Spinner } from '../components/StateViews';
 import { IconButton } from '../components/IconButton';
-import { Text } from '../components/Text';
+import { Spinner } from '../components/StateViews';
+import { TitleBar } from '../components/TitleBar';
 import { useText } from '../hooks/useText';
-import { colours, size, space } from '../styles/theme';
+import { colours } from '../styles/theme';
 
-/** The blue bar over every screen but Home. `options.headerRight` adds a screen's own buttons. */
+/** The bar over every screen but Home. `options.headerRight` adds a screen's own buttons. */
 export function AppHeader({ navigation, route, options, back }) {
   const t = useText();
-  const { top } = useSafeAreaInsets();
   const waiting = useSelector((state) => state.connection.slowCalls > 0);
+  const backButton = back && (
+    <IconButton
+      icon={I18nManager.isRTL ? 'arrow-right' : 'arrow-left'}
+      label={t('common.back')}
+      colour={colours.onPrimary}
+      onPress={navigation.goBack}
+    />
+  );
 
   return (
-    <View style={[styles.bar, { paddingTop: top + space.xs }]}>
-      {back && (
-        <IconButton
-          icon={I18nManager.isRTL ? 'arrow-right' : 'arrow-left'}
-          label={t('common.back')}
-          colour={colours.onPrimary}
-          onPress={navigation.goBack}
-        />
-      )}
-      <Text
-        variant="heading"
-        level={1}
-        colour={colours.onPrimary}
-        numberOfLines={2}
-        maxFontSizeMultiplier={1.3}
-        style={styles.title}
-      >
-        {options.title}
-      </Text>
+    <TitleBar leading={backButton} title={options.title}>
       {waiting && <Spinner colour={colours.onPrimary} />}
       {options.headerRight?.()}
       {route.name !== 'Emergency' && (
@@ -44,19 +32,6 @@ export function AppHeader({ navigation, route, options, back }) {
           onPress={() => navigation.navigate('Emergency')}
         />
       )}
-    </View>
+    </TitleBar>
   );
 }
-
-const styles = StyleSheet.create({
-  bar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.xs,
-    paddingHorizontal: space.sm,
-    paddingBottom: space.xs,
-    minHeight: size.touch + space.md,
-    backgroundColor: colours.primary,
-  },
-  title: { flex: 1, paddingHorizontal: space.sm },
-});

@@ -1,19 +1,25 @@
-import { NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer, useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useState } from 'react';
-import { I18nManager, Platform, StyleSheet, View } from 'react-native';
+import { memo, useDeferredValue, useEffect, useState } from 'react';
+import { I18nManager, View } from 'react-native';
+import { PaperProvider } from 'react-native-paper';
 import { useSelector } from 'react-redux';
+import { Icon } from '../components/Icon';
 import { useSession } from '../hooks/useSession';
 import { useText } from '../hooks/useText';
+import { addStrings } from '../i18n';
+import { VISITOR_STRINGS } from '../i18n/strings';
 import { SignIn, Welcome } from '../screens/auth/signIn';
 import { navigationRef } from '../services/navigationRef';
-import { size } from '../styles/theme';
-import { navigationTheme } from '../styles/theme/libraries';
+import { layout } from '../styles/layout';
+import { navigationTheme, paperTheme } from '../styles/theme/libraries';
 import { AppHeader } from './AppHeader';
 import { linking } from './linking';
 import { screenComponent } from './screenComponent';
 import { SCREENS } from './screens';
 import { TabNavigator } from './TabNavigator';
+
+addStrings(...VISITOR_STRINGS);
 
 const Stack = createNativeStackNavigator();
 const STACKED = SCREENS.filter((screen) => !screen.tab).map((screen) => ({
@@ -22,17 +28,23 @@ const STACKED = SCREENS.filter((screen) => !screen.tab).map((screen) => ({
 }));
 const Editor = screenComponent({ load: () => import('./EditorNavigator'), signedIn: true });
 const NO_HEADER = { headerShown: false };
+const paperSettings = { icon: ({ name, color, size }) => <Icon name={name} colour={color} size={size} /> };
 
 /** Welcome stands where the tabs will be, until the visitor signs in or continues as a guest. */
 function Start() {
   const welcomed = useSelector((state) => state.preferences.welcomed);
   const { user } = useSession();
+  // The screen that a link opens is drawn first, and this one behind it afterwards.
+  const drawn = useDeferredValue(true, useIsFocused());
+  if (!drawn) return null;
   return welcomed || user ? <TabNavigator /> : <Welcome />;
 }
 
-export function RootNavigator({ initialState }) {
+export const RootNavigator = memo(function RootNavigator({ initialState, onReady }) {
   const t = useText();
   const { expired } = useSession();
+  // The container starts again if this is taken away before the system has said which link opened the app.
+  const [firstState] = useState(initialState);
   const [route, setRoute] = useState();
   const noteRoute = () => {
     const { routes, index } = navigationRef.getRootState();
@@ -46,31 +58,31 @@ export function RootNavigator({ initialState }) {
   }, [expired, ready]);
 
   return (
-    <View style={[styles.app, Platform.OS === 'web' && route !== 'Editor' && styles.phoneWidth]}>
-      <NavigationContainer
-        ref={navigationRef}
-        initialState={initialState}
-        linking={linking}
-        theme={navigationTheme}
-        direction={I18nManager.isRTL ? 'rtl' : 'ltr'}
-        documentTitle={{ formatter: (options) => [options?.title, t('common.appName')].filter(Boolean).join(' – ') }}
-        onReady={noteRoute}
-        onStateChange={noteRoute}
-      >
-        <Stack.Navigator screenOptions={{ header: (props) => <AppHeader {...props} /> }}>
-          <Stack.Screen name="Tabs" component={Start} options={NO_HEADER} />
-          <Stack.Screen name="SignIn" component={SignIn} options={{ title: t('auth.signIn') }} />
-          <Stack.Screen name="Editor" component={Editor} options={NO_HEADER} />
-          {STACKED.map(({ name, title, component, options }) => (
-            <Stack.Screen key={name} name={name} component={component} options={{ title: t(title), ...options }} />
-          ))}
-        </Stack.Navigator>
-      </NavigationContainer>
-    </View>
+    <PaperProvider theme={paperTheme} settings={paperSettings}>
+      <View style={route === 'Editor' ? layout.fill : layout.phoneColumn}>
+        <NavigationContainer
+          ref={navigationRef}
+          initialState={firstState}
+          linking={linking}
+          theme={navigationTheme}
+          direction={I18nManager.isRTL ? 'rtl' : 'ltr'}
+          documentTitle={{ formatter: (options) => [options?.title, t('common.appName')].filter(Boolean).join(' – ') }}
+          onReady={() => {
+            noteRoute();
+            onReady();
+          }}
+          onStateChange={noteRoute}
+        >
+          <Stack.Navigator screenOptions={{ header: (props) => <AppHeader {...props} /> }}>
+            <Stack.Screen name="Tabs" component={Start} options={NO_HEADER} />
+            <Stack.Screen name="SignIn" component={SignIn} options={{ title: t('auth.signIn') }} />
+            <Stack.Screen name="Editor" component={Editor} options={NO_HEADER} />
+            {STACKED.map(({ name, title, component, options }) => (
+              <Stack.Screen key={name} name={name} component={component} options={{ title: t(title), ...options }} />
+            ))}
+          </Stack.Navigator>
+        </NavigationContainer>
+      </View>
+    </PaperProvider>
   );
-}
-
-const styles = StyleSheet.create({
-  app: { flex: 1, width: '100%', alignSelf: 'center' },
-  phoneWidth: { maxWidth: size.phone },
 });

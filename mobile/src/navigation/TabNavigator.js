@@ -2,14 +2,13 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/Icon';
 import { useText } from '../hooks/useText';
-import { colours, type } from '../styles/theme';
+import { colours, size, type } from '../styles/theme';
 import { AppHeader } from './AppHeader';
 import { screenComponent } from './screenComponent';
 import { SCREENS } from './screens';
 
 const Tabs = createBottomTabNavigator();
 const ORDER = ['Home', 'Plan', 'Permit', 'Profile'];
-const BAR_HEIGHT = 60;
 
 const TABS = SCREENS.filter((screen) => screen.tab)
   .sort((a, b) => ORDER.indexOf(a.name) - ORDER.indexOf(b.name))
@@ -28,7 +27,7 @@ export function TabNavigator() {
         // The bar's height is fixed. iOS shows a label large on a long press.
         tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
-        tabBarStyle: { height: BAR_HEIGHT + bottom },
+        tabBarStyle: { height: size.tabBar + bottom },
       }}
     >
       {TABS.map(({ name, title, tab, component, options }) => (

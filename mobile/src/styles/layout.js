@@ -1,5 +1,5 @@
-import { StyleSheet } from 'react-native';
-import { space } from './theme';
+import { Platform, StyleSheet } from 'react-native';
+import { size, space } from './theme';
 
 /** Arrangements that most screens need. */
 export const layout = StyleSheet.create({
@@ -12,5 +12,7 @@ export const layout = StyleSheet.create({
   between: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: space.sm },
   stack: { gap: space.md },
   padded: { padding: space.lg, gap: space.md },
+  // A wide browser window shows the visitor's screens at a phone's width.
+  phoneColumn: { flex: 1, width: '100%', alignSelf: 'center', maxWidth: Platform.select({ web: size.phone }) },
   pressed: { opacity: 0.7 },
 });

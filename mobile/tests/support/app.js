@@ -6,7 +6,6 @@ import { t } from '../../src/i18n';
 import { SCREENS } from '../../src/navigation/screens';
 import { closeAccount, saveChanges } from '../../src/services/account';
 import { http, setCredentials } from '../../src/services/api';
-import { navigationRef } from '../../src/services/navigationRef';
 import { queryClient } from '../../src/services/queryClient';
 import { refreshAll } from '../../src/services/refresh';
 import { pack } from '../../src/services/storage/records';
@@ -62,10 +61,10 @@ function stateAt(name, params) {
 }
 
 /**
- * Starts the app, or starts it again, and resolves to the fake API and the signed-in user.
+ * Starts the app, or starts it again, and resolves at its first frame to the fake API and the signed-in user.
  * `as` is an email to be signed in with; `at` and `params` are the first screen; `fresh` is a first launch, at Welcome.
  */
-export async function launchApp({ api = createFakeApi(), as, at, params, language = 'en', fresh } = {}) {
+export async function startApp({ api = createFakeApi(), as, at, params, language = 'en', fresh } = {}) {
   await closeApp();
   const { token, user } = as ? api.signIn(as) : {};
   if (as) {
@@ -75,9 +74,20 @@ export async function launchApp({ api = createFakeApi(), as, at, params, languag
   if (!fresh) device.storage.set('preferences', pack({ language, welcomed: true }));
   http.defaults.adapter = adapterFor(api);
   running = render(<App initialState={at && stateAt(at, params)} />);
-  await waitFor(() => expect(navigationRef.isReady()).toBe(true));
-  await settle();
   return { api, user };
+}
+
+/** Waits until the launch screen has gone and the background work has begun. */
+export async function appOpened() {
+  await waitFor(() => expect(device.networkListeners.size).toBe(1), { interval: 5, timeout: 10_000 });
+  await settle();
+}
+
+/** As `startApp`, but waits for the app to open. */
+export async function launchApp(options) {
+  const started = await startApp(options);
+  await appOpened();
+  return started;
 }
 
 /** Lets work that needs no timer finish. */

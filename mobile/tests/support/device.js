@@ -10,6 +10,8 @@ const newDevice = () => ({
   /** Addresses given to the system. Those that start with one of `cannotOpen` are refused. */
   opened: [],
   cannotOpen: [],
+  /** The link that started the app. */
+  openedBy: null,
   clipboard: null,
   /** `{uri, mimeType}` for each file given to the share sheet. */
   shared: [],
@@ -114,6 +116,7 @@ export const location = {
 };
 
 export const linking = {
+  getLinkingURL: () => device.openedBy,
   createURL: (path) => `visitorcompanion://${path}`,
   async openURL(url) {
     if (device.cannotOpen.some((start) => url.startsWith(start))) throw new Error('No activity found');

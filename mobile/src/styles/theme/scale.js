@@ -7,6 +7,7 @@ export const size = {
   iconSmall: 16,
   icon: 24,
   iconLarge: 32,
+  tabBar: 60,
   phone: 480,
   sidebar: 256,
   wide: 900,

@@ -1,29 +1,57 @@
-import { useEffect, useState } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CallButtons } from '../../../components/CallButtons';
+import { FloatingButton } from '../../../components/FloatingButton';
 import { Logo } from '../../../components/Logo';
-import { colours, space } from '../../../styles/theme';
+import { TitleBar } from '../../../components/TitleBar';
+import { useText } from '../../../hooks/useText';
+import { inBothLanguages } from '../../../i18n/bothLanguages';
+import { layout } from '../../../styles/layout';
+import { colours, size, space } from '../../../styles/theme';
 
-const PATIENCE_MS = 400;
-// In a browser the page has been showing the calls since before the app arrived.
-const SHOWN_ALREADY = Platform.OS === 'web';
-
-/** Shown while the device's storage is read. Should that be slow, the emergency calls do not wait for it. */
-export function Launch() {
-  const [slow, setSlow] = useState(SHOWN_ALREADY);
-  useEffect(() => {
-    const timer = setTimeout(() => setSlow(true), PATIENCE_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
+/** The visitor's language is not known yet. */
+function Greeting({ onEmergency }) {
+  const { bottom } = useSafeAreaInsets();
+  const { en, ar } = inBothLanguages('common.emergency');
   return (
-    <View style={styles.ground}>
+    <View style={styles.greeting}>
       <Logo />
-      {slow && <CallButtons />}
+      <View style={[styles.floating, { bottom: bottom + size.tabBar + space.lg }]}>
+        <FloatingButton icon="ambulance" ground={colours.emergency} onPress={onEmergency}>
+          {`${en} · ${ar}`}
+        </FloatingButton>
+      </View>
+    </View>
+  );
+}
+
+function Calls() {
+  const t = useText();
+  return (
+    <>
+      <TitleBar title={t('emergency.title')} />
+      <View style={[layout.padded, styles.calls]}>
+        <CallButtons />
+      </View>
+    </>
+  );
+}
+
+/**
+ * The first frame. Its Emergency button is where Home's will be, and its calls are where the Emergency screen's will be.
+ * It is quick only while it uses neither Paper nor the navigators. public/index.html is its likeness.
+ */
+export function Launch({ emergency, onEmergency, ...touchHandlers }) {
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.ground]} {...touchHandlers}>
+      <View style={layout.phoneColumn}>{emergency ? <Calls /> : <Greeting onEmergency={onEmergency} />}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  ground: { flex: 1, justifyContent: 'center', gap: space.xxl, padding: space.lg, backgroundColor: colours.primary },
+  ground: { backgroundColor: colours.primary },
+  greeting: { flex: 1, justifyContent: 'center' },
+  floating: { position: 'absolute', end: space.lg },
+  calls: { flex: 1, backgroundColor: colours.page },
 });

@@ -1,0 +1,22 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import { t } from '../i18n';
+import { layout } from '../styles/layout';
+import { colours } from '../styles/theme';
+import { CallButtons } from './CallButtons';
+import { EmptyState } from './StateViews';
+
+export const CrashScreen = ({ onRetry }) => (
+  <ScrollView style={styles.page} contentContainerStyle={[layout.padded, styles.content]}>
+    <CallButtons />
+    <EmptyState
+      icon="alert-circle-outline"
+      tone="danger"
+      title={t('common.crashed')}
+      action={{ label: t('common.tryAgain'), onPress: onRetry }}
+    >
+      {t('common.crashedHint')}
+    </EmptyState>
+  </ScrollView>
+);
+
+const styles = StyleSheet.create({ page: { backgroundColor: colours.page }, content: { marginVertical: 'auto' } });
