@@ -32,10 +32,9 @@ export async function createApp() {
   const app = express().set('trust proxy', settings.trustProxy).set('etag', false).disable('x-powered-by');
 
   if (logger.isLevelEnabled('http')) app.use(logRequests());
-  app.use(compression());
   // Calls carry a bearer token and no cookie, so another origin gains nothing by making them.
   app.use('/api', apiHeaders(), cors({ maxAge: 86_400 }), buildRouter(routes));
-  app.use(await pageHeaders());
+  app.use(compression(), await pageHeaders());
   app.get('/api/openapi.json', (_request, response) => response.json(reference));
   app.use('/api/docs', swaggerUi.serve, swaggerUi.setup(reference, { swaggerOptions: { validatorUrl: null } }));
   app.use('/api', refuseUnknown);
