@@ -16,16 +16,32 @@ const starter = createCatalogue(STARTER.places(), KINDS);
 const names = (places) => places.map((place) => place.name_en);
 const ids = (rows) => rows.map(({ place }) => place.id);
 const between = (min, max) => fc.integer({ min: min * 1000, max: max * 1000 }).map((value) => value / 1000);
-const aPlace = (name_en, fields) => ({ id: name_en, name_en, section: 'eat', subcategory: 'cafe', ...CENTRAL_DOHA, ...fields });
+const aPlace = (name_en, fields) => ({
+  id: name_en,
+  name_en,
+  section: 'eat',
+  subcategory: 'cafe',
+  ...CENTRAL_DOHA,
+  ...fields,
+});
 
 test('the nearest places are those that a scan finds, anywhere on Earth', () => {
   const point = fc.record({ lat: between(-90, 90), lng: between(-180, 180) });
   const maxKm = fc.constantFrom(0, 25, 3000, 15_000, Infinity);
-  const property = fc.property(fc.array(point, { maxLength: 80, size: 'max' }), point, fc.nat(20), maxKm, (points, from, limit, reach) => {
-    const expected = points.map((to) => distanceKm(from, to)).filter((km) => km <= reach).sort((a, b) => a - b);
-    const found = createCatalogue(points).nearest(from, { limit, maxKm: reach });
-    expect(found.map(({ km }) => km)).toEqual(expected.slice(0, limit));
-  });
+  const property = fc.property(
+    fc.array(point, { maxLength: 80, size: 'max' }),
+    point,
+    fc.nat(20),
+    maxKm,
+    (points, from, limit, reach) => {
+      const expected = points
+        .map((to) => distanceKm(from, to))
+        .filter((km) => km <= reach)
+        .sort((a, b) => a - b);
+      const found = createCatalogue(points).nearest(from, { limit, maxKm: reach });
+      expect(found.map(({ km }) => km)).toEqual(expected.slice(0, limit));
+    },
+  );
   fc.assert(property, SEEDED);
 });
 
@@ -46,7 +62,9 @@ test('a list filters first, then takes the nearest 50 within 25 km', () => {
     const expected = places
       .filter((place) => place.active && place.section === list.section)
       .filter((place) => !list.subcategory || place.subcategory === list.subcategory)
-      .filter((place) => (!list.alwaysOpen || place.open_24_7) && (!list.openAt || openState(place, list.openAt) === 'open'))
+      .filter(
+        (place) => (!list.alwaysOpen || place.open_24_7) && (!list.openAt || openState(place, list.openAt) === 'open'),
+      )
       .filter((place) => !list.query || hasParts(`${place.name_en} ${place.name_ar}`, queryParts(list.query)))
       .map((place) => ({ place, km: distanceKm(list.origin, place) }))
       .filter(({ km }) => km <= 25)
@@ -57,7 +75,11 @@ test('a list filters first, then takes the nearest 50 within 25 km', () => {
 });
 
 test('without a position a list is by name, whatever the case or accent, and still holds 50 at most', () => {
-  const catalogue = createCatalogue([aPlace('Zaatar', { name_ar: 'زعتر' }), aPlace('Éclair', { name_ar: 'يمن' }), aPlace('fig', { name_ar: 'التين' })]);
+  const catalogue = createCatalogue([
+    aPlace('Zaatar', { name_ar: 'زعتر' }),
+    aPlace('Éclair', { name_ar: 'يمن' }),
+    aPlace('fig', { name_ar: 'التين' }),
+  ]);
   expect(ids(listPlaces(catalogue, { section: 'eat' }))).toEqual(['Éclair', 'fig', 'Zaatar']);
   expect(ids(listPlaces(catalogue, { section: 'eat', language: 'ar' }))).toEqual(['fig', 'Zaatar', 'Éclair']);
   expect(listPlaces(createCatalogue(manyPlaces(1000)), { section: 'eat' })).toHaveLength(50);
@@ -65,7 +87,11 @@ test('without a position a list is by name, whatever the case or accent, and sti
 
 test('a visitor with nothing in range is measured from central Doha', () => {
   const inTown = { lat: 25.3, lng: 51.5 };
-  expect([LONDON, inTown, null].map((position) => listOrigin(starter, 'eat', position))).toEqual([CENTRAL_DOHA, inTown, null]);
+  expect([LONDON, inTown, null].map((position) => listOrigin(starter, 'eat', position))).toEqual([
+    CENTRAL_DOHA,
+    inTown,
+    null,
+  ]);
 });
 
 test('a retired place is in no list, count or search, and is still found by its id', () => {
@@ -105,26 +131,42 @@ test('a name is found at every keystroke of typing it, in either language', () =
 });
 
 test('a word is found behind a joined article, and when it starts like one', () => {
-  const catalogue = createCatalogue([aPlace('Arts', { name_ar: 'مركز للفنون' }), aPlace('Games', { name_ar: 'مدينة الألعاب' })]);
-  expect(['فنون', 'الفنون', 'ألعاب'].map((query) => names(catalogue.search(query)))).toEqual([['Arts'], ['Arts'], ['Games']]);
+  const catalogue = createCatalogue([
+    aPlace('Arts', { name_ar: 'مركز للفنون' }),
+    aPlace('Games', { name_ar: 'مدينة الألعاب' }),
+  ]);
+  expect(['فنون', 'الفنون', 'ألعاب'].map((query) => names(catalogue.search(query)))).toEqual([
+    ['Arts'],
+    ['Arts'],
+    ['Games'],
+  ]);
 });
 
 test('search reaches the whole country, and takes any text', () => {
   expect(starter.search('desert trip').some((place) => distanceKm(CENTRAL_DOHA, place) > 25)).toBe(true);
   expect(starter.search('constructor')).toEqual([]);
-  fc.assert(fc.property(fc.string({ unit: 'binary' }), (query) => starter.search(query).length <= 50), SEEDED);
+  fc.assert(
+    fc.property(fc.string({ unit: 'binary' }), (query) => starter.search(query).length <= 50),
+    SEEDED,
+  );
 });
 
 test('well-known places lead a search by name, and the nearest a search by kind', () => {
   const kind = { subcategory: 'museum' };
-  const catalogue = createCatalogue([aPlace('Pearl Room', kind), aPlace('Pearl Hall', { ...kind, lat: 25.5, well_known: true })], KINDS);
+  const catalogue = createCatalogue(
+    [aPlace('Pearl Room', kind), aPlace('Pearl Hall', { ...kind, lat: 25.5, well_known: true })],
+    KINDS,
+  );
   expect(names(catalogue.search('pearl'))).toEqual(['Pearl Hall', 'Pearl Room']);
   expect(names(catalogue.search('museum'))).toEqual(['Pearl Room', 'Pearl Hall']);
 });
 
 test('only web addresses are offered, and a hotel is booked on its site when it has no booking link', () => {
   const url = 'https://hotel.example/';
-  expect(placeLinks({ section: 'stay', url, booking_url: 'javascript:alert(1)' })).toEqual({ website: url, booking: url });
+  expect(placeLinks({ section: 'stay', url, booking_url: 'javascript:alert(1)' })).toEqual({
+    website: url,
+    booking: url,
+  });
   expect(placeLinks({ section: 'eat', url })).toEqual({ website: url, booking: null });
   expect(placeLinks({ section: 'stay', url: 'file:///etc' })).toEqual({ website: null, booking: null });
   expect(hostOf('https://hotel.example@www.other.example/a@b')).toBe('other.example');

@@ -23,10 +23,14 @@ function firstByName(catalogue, { section, query, language, filter }) {
  * A section's rows, `[{place, km}]`: filtered first, then the nearest in range of `origin`, or with none by name.
  * `openAt` is a Date.
  */
-export function listPlaces(catalogue, { section, origin, query = '', language = 'en', subcategory, alwaysOpen, openAt }) {
+export function listPlaces(
+  catalogue,
+  { section, origin, query = '', language = 'en', subcategory, alwaysOpen, openAt },
+) {
   const isOpen = openAt && openTest(openAt);
   const [limit, maxKm] = [LIST_LIMIT, LIST_RADIUS_KM];
-  if (origin && !query) return catalogue.nearest(origin, { section, subcategory, alwaysOpen, filter: isOpen, limit, maxKm });
+  if (origin && !query)
+    return catalogue.nearest(origin, { section, subcategory, alwaysOpen, filter: isOpen, limit, maxKm });
 
   const isOfKind = kindTest({ subcategory, alwaysOpen });
   const filter = (place) => isOfKind(place) && (!isOpen || isOpen(place));

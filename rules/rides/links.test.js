@@ -31,7 +31,10 @@ test('a placeholder in the path is filled, or the path ends before it', () => {
 });
 
 test('a name stays one value, whatever it holds', () => {
-  const anyName = fc.oneof(fc.constantFrom('A&action=x#y', '{pickup_lat} $&'), fc.string({ unit: 'binary', minLength: 1 }));
+  const anyName = fc.oneof(
+    fc.constantFrom('A&action=x#y', '{pickup_lat} $&'),
+    fc.string({ unit: 'binary', minLength: 1 }),
+  );
   const property = fc.property(anyName, (name) => {
     const parameters = parametersOf(rideLink(uber, { pickup, dropoff: { ...dropoff, name } }));
     expect(parameters).toMatchObject({ action: 'setPickup', 'dropoff[nickname]': name });
@@ -39,9 +42,12 @@ test('a name stays one value, whatever it holds', () => {
   fc.assert(property, { seed: 7 });
 });
 
-test.each([null, '', 'not a link', 'JavaScript://%0aalert(1)', 'file:///data'])('the template %j opens nothing', (template) => {
-  expect(rideLink({ deep_link_template: template }, { dropoff })).toBeNull();
-});
+test.each([null, '', 'not a link', 'JavaScript://%0aalert(1)', 'file:///data'])(
+  'the template %j opens nothing',
+  (template) => {
+    expect(rideLink({ deep_link_template: template }, { dropoff })).toBeNull();
+  },
+);
 
 test('each system has its own store, or else the general one', () => {
   expect(storeLink(karwa, 'ios')).toBe('https://apps.apple.com/app/id1050410517');

@@ -1,4 +1,5 @@
 // What an offer gives and costs. Prices have two decimals, so sums in whole dirhams (a hundredth of a riyal) are exact.
+import { groupBy } from '../common/groups.js';
 import { compareText } from '../common/text.js';
 
 export const MAX_COMPARED = 3;
@@ -52,12 +53,6 @@ export const filterOffers = (offers, { kind, operator, covering }) =>
   );
 
 /** Lists of items, one for each SIM that `offerOf(item)` names. */
-export function groupBySim(items, offerOf = (offer) => offer) {
-  const groups = new Map();
-  for (const item of items) {
-    const key = simKey(offerOf(item));
-    if (groups.has(key)) groups.get(key).push(item);
-    else groups.set(key, [item]);
-  }
-  return [...groups.values()];
-}
+export const groupBySim = (items, offerOf = (offer) => offer) => [
+  ...groupBy(items, (item) => simKey(offerOf(item))).values(),
+];

@@ -48,6 +48,7 @@ export default {
     toMinutes: [time],
     toTime: [upTo(2000)],
   },
+  'common/groups.js': { groupBy: (groupBy) => [...groupBy([words(), words(), words()], (text) => text.length % 2)] },
   'common/fields.js': {
     ...withNoArguments('line', 'text', 'id', 'date', 'time', 'instant', 'email', 'phone', 'webAddress'),
     ...withNoArguments('decimal', 'positiveDecimal', 'number', 'flag', 'version'),

@@ -1,5 +1,6 @@
 // Which record a row is about: the one with its id; or else the one that is exactly alike; or else the one that is
 // nearly so. No record is taken by two rows.
+import { groupBy } from '../../../rules/common/groups.js';
 import { tidy } from '../../../rules/common/text.js';
 import { indexNearby } from './nearby.js';
 
@@ -20,12 +21,7 @@ const comparable = (name, value) => (NUMBERS.includes(name) ? Number(value) : ti
 const keyBy = (names) => (record) => names.map((name) => comparable(name, record[name])).join('\n');
 
 function indexBy(records, keyOf) {
-  const groups = new Map();
-  for (const record of records) {
-    const key = keyOf(record);
-    if (!groups.has(key)) groups.set(key, []);
-    groups.get(key).push(record);
-  }
+  const groups = groupBy(records, keyOf);
   return (row) => groups.get(keyOf(row)) ?? [];
 }
 
