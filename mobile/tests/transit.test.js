@@ -1,4 +1,4 @@
-import { screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { createFakeApi, device, goOffline, launchApp, press, refresh, setDate, standAt, type } from './support/app';
 
 const AIRPORT = { fromLat: 25.25704, fromLng: 51.61486, fromName: 'Airport' };
@@ -46,6 +46,14 @@ test('without location the visitor chooses a start, which may be a station', asy
   await press('Choose a starting point');
   await type(/^Search/, 'al wakra');
   await press('Metro station');
+  expect(await screen.findByText('Board at Al Wakra')).toBeVisible();
+});
+
+test('Enter picks the station at the top of the matches, not a place under it', async () => {
+  await launchApp({ at: 'Route', params: SOUQ });
+  await press('Choose a starting point');
+  await type(/^Search/, 'al wakra');
+  fireEvent(screen.getByLabelText(/^Search/), 'submitEditing');
   expect(await screen.findByText('Board at Al Wakra')).toBeVisible();
 });
 

@@ -16,8 +16,8 @@ import { placeLook } from './looks';
 
 /**
  * A sheet to choose a place in, of any section unless one is given; `bySection` adds chips to change it. With `near`,
- * rows show their distance from that point. Enter picks the first match. Children are further choices, shown above
- * the places until something is typed; `matchesFor(query)` gives those that follow the query, or null.
+ * rows show their distance from that point. Enter picks the top row. Children are further choices, shown above
+ * the places until something is typed; `matchesFor(query)` gives those that follow the query, as `{choice, icon, hint}`.
  */
 export function PlacePicker({ title, near, section: firstSection, bySection, matchesFor, onPick, onClose, children }) {
   const t = useText();
@@ -26,8 +26,9 @@ export function PlacePicker({ title, near, section: firstSection, bySection, mat
   const [section, setSection] = useState(firstSection);
   const sections = PLACE_SECTIONS.map((value) => ({ value, label: t(`sections.${value}`) }));
   const found = search(query, { section, near });
-  const others = matchesFor?.(query);
-  const nothing = others ? null : <EmptyState icon="magnify" title={t('common.noMatches')} />;
+  const others = matchesFor?.(query) ?? [];
+  const top = others[0]?.choice ?? found[0];
+  const nothing = others.length ? null : <EmptyState icon="magnify" title={t('common.noMatches')} />;
   const hintOf = (place) =>
     [t(`subcategories.${place.subcategory}`), near && formatKm(distanceKm(near, place))].filter(Boolean).join(' · ');
 
@@ -38,7 +39,7 @@ export function PlacePicker({ title, near, section: firstSection, bySection, mat
         label={t('home.search')}
         value={query}
         onChange={setQuery}
-        onSubmitEditing={() => query.trim() && found[0] && onPick(found[0])}
+        onSubmitEditing={() => query.trim() && top && onPick(top)}
         style={styles.search}
       />
       {bySection && (
@@ -51,10 +52,12 @@ export function PlacePicker({ title, near, section: firstSection, bySection, mat
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={layout.padded}
         ListHeaderComponent={
-          (!query && children) || others ? (
+          (!query && children) || others.length ? (
             <>
               {!query && children}
-              {others}
+              {others.map(({ choice, ...look }) => (
+                <LinkRow key={choice.id} {...look} title={localised(choice, 'name')} onPress={() => onPick(choice)} />
+              ))}
             </>
           ) : null
         }

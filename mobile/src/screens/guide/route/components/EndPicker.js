@@ -16,16 +16,11 @@ export function EndPicker({ end, timetable, near, onPick, onClose }) {
     const found = query.trim()
       ? listStations(timetable, { query, near, language: i18n.language, limit: MOST_STATIONS })
       : [];
-    if (!found.length) return null;
-    return found.map(({ stop, mode }) => (
-      <LinkRow
-        key={stop.id}
-        icon={MODE_ICONS[mode]}
-        title={localised(stop, 'name')}
-        hint={t(`transit.stopKinds.${mode}`)}
-        onPress={() => onPick(stop)}
-      />
-    ));
+    return found.map(({ stop, mode }) => ({
+      choice: stop,
+      icon: MODE_ICONS[mode],
+      hint: t(`transit.stopKinds.${mode}`),
+    }));
   }
 
   return (
