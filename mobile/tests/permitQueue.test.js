@@ -1,10 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Platform } from 'react-native';
 import { apiClient, EDITOR_EMAIL } from '../../testing/apiClient.js';
 import { FAKE_CODE } from '../../testing/fakeApi/handlers/auth.js';
 import { anApplication, aPdf, setStatus } from '../../testing/permits.js';
 import { inDays } from '../../testing/samples.js';
+import { dropSharedCopies } from '../src/services/shareFile';
 import { createFakeApi, device, launchApp, press, type } from './support/app';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
@@ -62,6 +63,13 @@ test('the queue marks a near arrival, finds a match in another state, and export
   await press('Export CSV');
   const file = Buffer.from(device.files.get(device.shared[0].uri)).toString();
   expect(file.trim().split('\r\n')).toEqual([expect.stringMatching(/^reference,/), expect.stringMatching(/XY765432/)]);
+
+  await act(dropSharedCopies);
+  expect(device.files.has(device.shared[0].uri)).toBe(true);
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 11 * 60_000);
+  await launchApp({ api });
+  clock.mockRestore();
+  expect(device.files.has(device.shared[0].uri)).toBe(false);
 });
 
 test('an approval needs a number and a real PDF within the limit, and outlives a lost connection', async () => {

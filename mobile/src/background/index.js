@@ -2,6 +2,7 @@ import { keepFresh } from '../services/refresh';
 import { keepPermitCopies } from './permitCopies';
 import { followNotifications } from './notifications';
 import { followOtherTabs } from './otherTabs';
+import { clearSharedCopies } from './sharedCopies';
 import { keepSimReminders } from './simReminders';
 import { keepAppOffline } from './serviceWorker';
 
@@ -14,6 +15,7 @@ export function startBackgroundWork() {
     keepPermitCopies,
     followNotifications,
     keepSimReminders,
+    clearSharedCopies,
   ].map((start) => start());
   return () => stops.forEach((stop) => stop?.());
 }

@@ -1,0 +1,2 @@
+/** A browser is handed a file from memory. */
+export function clearSharedCopies() {}
