@@ -3,3 +3,6 @@ export async function shareFile({ name, mimeType, content }) {
   Object.assign(document.createElement('a'), { href, download: name }).click();
   setTimeout(() => URL.revokeObjectURL(href), 60_000);
 }
+
+/** A browser is handed the file from memory, so there is no copy. */
+export async function dropSharedCopies() {}

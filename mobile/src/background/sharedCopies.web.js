@@ -1,2 +1,0 @@
-/** A browser is handed a file from memory. */
-export function clearSharedCopies() {}
