@@ -4,7 +4,6 @@ import { LinkRow } from '../../../../components/Rows';
 import { MODE_ICONS } from '../../../../components/transit/looks';
 import { useText } from '../../../../hooks/useText';
 import { i18n } from '../../../../i18n';
-import { localised } from '../../../../i18n/format';
 
 const MOST_STATIONS = 5;
 
