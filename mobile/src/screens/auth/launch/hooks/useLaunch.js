@@ -21,9 +21,9 @@ function useTouch() {
 }
 
 /**
- * The launch screen is painted first, and covers the app while that starts behind it, in renders that give way to a tap.
+ * The launch screen is painted first. The app starts behind it, in renders that give way to a tap.
  *
- *   cover     the launch screen's props, until it is lifted, which is never from under a finger
+ *   cover     the launch screen's props, until the app is drawn and no finger is on it
  *   opening   where to draw the app: nowhere until the device is read, then 'usual' or 'emergency'
  *   onOpened  to be called once the app is drawn there, or has crashed
  */
