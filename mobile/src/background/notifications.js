@@ -1,5 +1,5 @@
-import { AppState } from 'react-native';
 import { api } from '../services/api';
+import { onForeground } from '../services/foreground';
 import { navigationRef } from '../services/navigationRef';
 import {
   checkNotifications,
@@ -43,13 +43,13 @@ function keepRegistered() {
     if (!now.offline && Object.keys(now).some((key) => now[key] !== last[key])) attempt();
   });
   const stopStatus = watchNotificationStatus(attempt);
-  const foreground = AppState.addEventListener('change', (state) => state === 'active' && check());
+  const stopForeground = onForeground(check);
   check();
 
   return () => {
     stopStore();
     stopStatus();
-    foreground.remove();
+    stopForeground();
   };
 }
 

@@ -1,4 +1,4 @@
-import { AppState } from 'react-native';
+import { onForeground } from '../services/foreground';
 import { dropSharedCopies } from '../services/shareFile';
 
 const EVERY_MS = 60_000;
@@ -6,12 +6,12 @@ const EVERY_MS = 60_000;
 /** Clears away what was handed to the share sheet: at launch, on return to the app, and while it is open. */
 export function clearSharedCopies() {
   const clear = () => dropSharedCopies().catch(() => {});
-  const foreground = AppState.addEventListener('change', (state) => state === 'active' && clear());
+  const stopForeground = onForeground(clear);
   const timer = setInterval(clear, EVERY_MS);
   clear();
 
   return () => {
-    foreground.remove();
+    stopForeground();
     clearInterval(timer);
   };
 }

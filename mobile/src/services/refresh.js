@@ -1,9 +1,9 @@
 import NetInfo from '@react-native-community/netinfo';
-import { AppState } from 'react-native';
 import { API_URL } from '../config/apiUrl';
 import { store } from '../store';
 import { offlineChanged } from '../store/connectionSlice';
 import { syncAccount } from './account';
+import { onForeground } from './foreground';
 import { refreshGuide } from './guide';
 import { erasePurgedLeftovers, refreshUser, revokeOldTokens } from './session';
 
@@ -23,14 +23,14 @@ export function keepFresh() {
     else if (!connected) refreshAll();
     connected = isConnected !== false;
   });
-  const foreground = AppState.addEventListener('change', (state) => state === 'active' && refreshAll());
+  const stopForeground = onForeground(refreshAll);
   // Signing in to a hotel's Wi-Fi, or a server coming back, raises no event.
   const timer = setInterval(() => store.getState().connection.offline && refreshAll(), OFFLINE_RETRY_MS);
   refreshAll();
 
   return () => {
     stopNetwork();
-    foreground.remove();
+    stopForeground();
     clearInterval(timer);
   };
 }
