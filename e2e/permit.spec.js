@@ -4,6 +4,7 @@ import { anApplication, aPdf, passportLines, PERMIT_NUMBER, REJECTION, setStatus
 import { inDays } from '../testing/samples.js';
 import { button, expectAccessible, goOffline, openApp, shown } from './support/app.js';
 import { expect, test } from './support/fixtures.js';
+import { shownPdf } from './support/pdf.js';
 
 const field = (page, label) => page.getByLabel(label, { exact: true });
 const applicationsOf = async (visitor) => (await visitor.get('/sync/permits')).body.items;
@@ -14,14 +15,9 @@ async function typeDate(page, label, date) {
     await field(page, `${label}: ${part}`).fill(text);
 }
 
-/** "View permit" shows the PDF that the editor uploaded, in the page or, where the browser cannot, beside it. */
-async function expectPermitOpen(page, openLabel) {
-  const inPage = await page.evaluate(() => navigator.pdfViewerEnabled);
-  if (!inPage) await button(page, openLabel).click();
-  const url = await (inPage ? page.locator('iframe').getAttribute('src') : page.evaluate(() => window.opened.at(-1)));
-  const text = await page.evaluate(async (address) => (await fetch(address)).text(), url);
-  expect(text).toBe(Buffer.from(aPdf().bytes).toString());
-}
+/** "View permit" shows the PDF that the editor uploaded. */
+const expectPermitOpen = async (page, openLabel) =>
+  expect(await shownPdf(page, openLabel)).toBe(Buffer.from(aPdf().bytes).toString());
 
 test('acceptance 2: a passport that expires 3 months after arrival cannot be submitted', async ({ page, backend }) => {
   const visitor = await backend.signIn();

@@ -4,6 +4,7 @@ import { inDays } from '../testing/samples.js';
 import { button, expectAccessible, openApp, shown } from './support/app.js';
 import { DESK, PHONE } from './support/browser.js';
 import { expect, test } from './support/fixtures.js';
+import { shownPdf } from './support/pdf.js';
 
 test.use(DESK);
 
@@ -22,13 +23,6 @@ const WORDS = {
   view: ['View permit', 'عرض التصريح'],
   open: ['Open PDF', 'افتح ملف PDF'],
 };
-
-/** The text of the PDF that a page shows, in a frame or, where the browser cannot, beside it. */
-async function shownPdf(page, openLabel) {
-  if (!(await page.evaluate(() => navigator.pdfViewerEnabled))) await button(page, openLabel).click();
-  const source = await page.waitForFunction(() => document.querySelector('iframe')?.src ?? window.opened.at(-1));
-  return page.evaluate(async (url) => (await fetch(url)).text(), await source.jsonValue());
-}
 
 for (const [index, language] of ['en', 'ar'].entries()) {
   test(`acceptance 4: an editor approves in the console, and the visitor opens the PDF (${language})`, async ({
