@@ -1,6 +1,6 @@
 import fs from 'node:fs/promises';
-import { mailsTo } from '../testing/mailFolder.js';
-import { anExpense } from '../testing/samples.js';
+import { mailsTo } from '#testing/mailFolder.js';
+import { anExpense } from '#testing/samples.js';
 import { button, expectAccessible, goOffline, openApp, shown } from './support/app.js';
 import { expect, test } from './support/fixtures.js';
 

@@ -1,5 +1,5 @@
-import { SIM_OFFERS } from '../rules/starter/simOffers.data.js';
-import { aTrip, inDays } from '../testing/samples.js';
+import { SIM_OFFERS } from '#rules/starter/simOffers.data.js';
+import { aTrip, inDays } from '#testing/samples.js';
 import { button, expectAccessible, goOffline, openApp, shown } from './support/app.js';
 import { expect, test } from './support/fixtures.js';
 

@@ -1,5 +1,5 @@
-import { CENTRAL_DOHA } from '../rules/common/geo.js';
-import { aPhoto, aPlace } from '../testing/contentSamples.js';
+import { CENTRAL_DOHA } from '#rules/common/geo.js';
+import { aPhoto, aPlace } from '#testing/contentSamples.js';
 import { button, expectAccessible, openApp, shown, standAt } from './support/app.js';
 import { DESK, PHONE } from './support/browser.js';
 import { expect, test } from './support/fixtures.js';

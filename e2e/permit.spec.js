@@ -1,7 +1,7 @@
 import fs from 'node:fs/promises';
-import { addMonths } from '../rules/common/dates.js';
-import { anApplication, aPdf, passportLines, PERMIT_NUMBER, REJECTION, setStatus } from '../testing/permits.js';
-import { inDays } from '../testing/samples.js';
+import { addMonths } from '#rules/common/dates.js';
+import { anApplication, aPdf, passportLines, PERMIT_NUMBER, REJECTION, setStatus } from '#testing/permits.js';
+import { inDays } from '#testing/samples.js';
 import { button, expectAccessible, goOffline, openApp, shown } from './support/app.js';
 import { expect, test } from './support/fixtures.js';
 import { shownPdf } from './support/pdf.js';

@@ -1,6 +1,6 @@
 import fs from 'node:fs/promises';
-import { anApplication, aPdf, REJECTION, setStatus } from '../testing/permits.js';
-import { inDays } from '../testing/samples.js';
+import { anApplication, aPdf, REJECTION, setStatus } from '#testing/permits.js';
+import { inDays } from '#testing/samples.js';
 import { button, expectAccessible, openApp, shown } from './support/app.js';
 import { DESK, PHONE } from './support/browser.js';
 import { expect, test } from './support/fixtures.js';

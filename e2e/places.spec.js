@@ -1,7 +1,7 @@
 import sharp from 'sharp';
-import { WEEKDAYS } from '../rules/common/dates.js';
-import { CENTRAL_DOHA } from '../rules/common/geo.js';
-import { STARTER } from '../rules/starter/index.js';
+import { WEEKDAYS } from '#rules/common/dates.js';
+import { CENTRAL_DOHA } from '#rules/common/geo.js';
+import { STARTER } from '#rules/starter/index.js';
 import { button, expectAccessible, goOffline, openApp, openedAddresses, shown, standAt } from './support/app.js';
 import { expect, test } from './support/fixtures.js';
 

@@ -1,8 +1,8 @@
 import fs from 'node:fs/promises';
 import ICAL from 'ical.js';
-import { byDayAndPosition, placeFields } from '../rules/plan/days.js';
-import { STARTER } from '../rules/starter/index.js';
-import { aPlanItem, aTrip } from '../testing/samples.js';
+import { byDayAndPosition, placeFields } from '#rules/plan/days.js';
+import { STARTER } from '#rules/starter/index.js';
+import { aPlanItem, aTrip } from '#testing/samples.js';
 import { button, expectAccessible, goOffline, goOnline, openApp, shown } from './support/app.js';
 import { expect, test } from './support/fixtures.js';
 import { lift, stopTitles, touchDrag } from './support/plan.js';

@@ -1,4 +1,4 @@
-import { anEmail, anExpense } from '../testing/samples.js';
+import { anEmail, anExpense } from '#testing/samples.js';
 import { button, expectAccessible, goOffline, openApp, shown } from './support/app.js';
 import { expect, test } from './support/fixtures.js';
 

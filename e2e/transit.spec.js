@@ -1,4 +1,4 @@
-import { SAMPLE_FEED, sampleUpload } from '../testing/transit/sampleFeed.js';
+import { SAMPLE_FEED, sampleUpload } from '#testing/transit/sampleFeed.js';
 import { button, expectAccessible, openApp, shown, standAt } from './support/app.js';
 import { expect, test } from './support/fixtures.js';
 

@@ -1,3 +1,5 @@
+const fs = require('node:fs');
+
 const ES_MODULES = [
   '(jest-)?react-native',
   '@react-native',
@@ -26,6 +28,8 @@ const project = (platform) => ({
       { configFile: require.resolve('./babel.config.js'), caller: { name: 'metro', bundler: 'metro', platform } },
     ],
   },
+  // Jest, too, takes a target of package.json's `imports` as an exact file.
+  moduleNameMapper: { [`^#((${fs.readdirSync(`${__dirname}/src`).join('|')})(/.*)?)$`]: '<rootDir>/src/$1' },
   transformIgnorePatterns: [`/node_modules/(?!${ES_MODULES.join('|')})`],
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/support/mocks.js'],
   setupFilesAfterEnv: ['<rootDir>/tests/support/eachTest.js'],

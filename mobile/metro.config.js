@@ -13,6 +13,9 @@ config.transformer.getTransformOptions = async () => ({
 });
 
 config.resolver.resolveRequest = (context, name, platform) => {
+  // Metro takes a target of package.json's `imports` as an exact file, and would miss its `.web.js` twin.
+  if (name.startsWith('#') && !context.originModulePath.includes('node_modules'))
+    return context.resolveRequest(context, path.join(__dirname, 'src', name.slice(1)), platform);
   // Each of React Query's packages brings its own copy.
   if (name === '@tanstack/query-core')
     return context.resolveRequest({ ...context, originModulePath: QUERY }, name, platform);

@@ -4,7 +4,7 @@ import { announce, EXPO_CLI, EXPO_ENV, fromRoot, run } from './run.js';
 
 await ensureInstalled();
 (await import('dotenv')).config({ quiet: true });
-const { startServer } = await import('../backend/server.js');
+const { startServer } = await import('#backend/server.js');
 const { url, stop } = await startServer({ HOST: '0.0.0.0', ...process.env });
 
 announce('Scan the code with Expo Go, on the same network. Sign-in codes are printed here.');

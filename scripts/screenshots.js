@@ -6,10 +6,10 @@ import sharp from 'sharp';
 import { openApp } from '../e2e/support/app.js';
 import { DESK, launchOptions, PHONE } from '../e2e/support/browser.js';
 import { aVisit } from '../e2e/support/visit.js';
-import { anApplication } from '../testing/permits.js';
-import { inDays } from '../testing/samples.js';
-import { scratchDatabase } from '../testing/scratchDatabase.js';
-import { spawnServer } from '../testing/serverProcess.js';
+import { anApplication } from '#testing/permits.js';
+import { inDays } from '#testing/samples.js';
+import { scratchDatabase } from '#testing/scratchDatabase.js';
+import { spawnServer } from '#testing/serverProcess.js';
 
 const FOLDER = new URL('../docs/screenshots/', import.meta.url);
 const SCREENS = ['home', 'permit', 'plan', 'sim', 'emergency'];

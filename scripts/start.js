@@ -3,4 +3,4 @@ import { announce } from './run.js';
 await import('./build.js');
 announce('Starting the server');
 process.argv.splice(2, 0, 'serve');
-await import('../backend/cli.js');
+await import('#backend/cli.js');

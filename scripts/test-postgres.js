@@ -1,4 +1,4 @@
-import { startCluster } from '../testing/postgresCluster.js';
+import { startCluster } from '#testing/postgresCluster.js';
 import { ensureInstalled } from './install.js';
 import { run } from './run.js';
 

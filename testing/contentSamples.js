@@ -1,6 +1,6 @@
 // Records that an editor can add. None is real.
 import { v4 as uuid } from 'uuid';
-import { CENTRAL_DOHA } from '../rules/common/geo.js';
+import { CENTRAL_DOHA } from '#rules/common/geo.js';
 
 const sample = (values) => (fields) => ({ id: uuid(), ...values, ...fields });
 

@@ -1,7 +1,7 @@
-import { WEEKDAYS } from '../rules/common/dates.js';
-import { CENTRAL_DOHA } from '../rules/common/geo.js';
-import { SUBCATEGORIES } from '../rules/places/sections.js';
-import { PLACES } from '../rules/starter/places.data.js';
+import { WEEKDAYS } from '#rules/common/dates.js';
+import { CENTRAL_DOHA } from '#rules/common/geo.js';
+import { SUBCATEGORIES } from '#rules/places/sections.js';
+import { PLACES } from '#rules/starter/places.data.js';
 
 const SECTIONS = ['eat', 'eat', 'eat', 'shop', 'shop', ...Object.keys(SUBCATEGORIES)];
 const SYLLABLES = {

@@ -1,6 +1,6 @@
 // Seeded days for the tests and the benchmarks of the trip plan. It runs on Hermes too.
-import { toTime } from '../rules/common/dates.js';
-import { stopsOf } from '../rules/plan/stops.js';
+import { toTime } from '#rules/common/dates.js';
+import { stopsOf } from '#rules/plan/stops.js';
 
 function seeded(seed) {
   let state = ((seed * 7919) % 2147483646) + 1;

@@ -1,5 +1,5 @@
 import { v4 as uuid } from 'uuid';
-import { addDays, qatarDate } from '../rules/common/dates.js';
+import { addDays, qatarDate } from '#rules/common/dates.js';
 
 export const inDays = (days) => addDays(qatarDate(new Date()), days);
 export const anEmail = () => `visitor-${uuid().slice(0, 8)}@example.test`;

@@ -11,7 +11,7 @@ const TEMPLATE = fileURLToPath(new URL('../node_modules/.cache/empty-cluster', i
 export async function prepareTemplate() {
   if (await fs.stat(TEMPLATE).catch(() => false)) return;
   await fs.mkdir(path.dirname(TEMPLATE), { recursive: true });
-  await (await import('../backend/database/embedded.js')).createCluster(TEMPLATE);
+  await (await import('#backend/database/embedded.js')).createCluster(TEMPLATE);
 }
 
 async function administer(serverUrl, sql) {

@@ -1,6 +1,6 @@
 import { aPdf } from './permits.js';
 import { aDraft, anExpense, aPlanItem, aTrip } from './samples.js';
-import { OWN_SECTIONS } from '../rules/sync/sections.js';
+import { OWN_SECTIONS } from '#rules/sync/sections.js';
 
 export const SMALL_PDF = Buffer.from(aPdf().bytes);
 

@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { Argument } from 'commander';
-import { IMPORT_SECTIONS } from '../../rules/content/imports.js';
+import { IMPORT_SECTIONS } from '#rules/content/imports.js';
 import { importContent } from '../services/imports/index.js';
 import { importTransit } from '../services/transitImport.service.js';
 import { OperatorError } from '../utils/errors.js';

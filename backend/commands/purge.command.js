@@ -1,4 +1,4 @@
-import { GRACE_DAYS } from '../../rules/account/deletion.js';
+import { GRACE_DAYS } from '#rules/account/deletion.js';
 import { purgeDueAccounts } from '../services/purge.service.js';
 import { runCommand } from './runCommand.js';
 

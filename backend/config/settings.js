@@ -1,6 +1,6 @@
 import path from 'node:path';
-import { check } from '../../rules/common/check.js';
-import { email, integer, line, list, record, rule, verbatim, webAddress } from '../../rules/common/fields.js';
+import { check } from '#rules/common/check.js';
+import { email, integer, line, list, record, rule, verbatim, webAddress } from '#rules/common/fields.js';
 import { OperatorError } from '../utils/errors.js';
 
 const DEFAULT_EDITOR = 'editor@example.test';

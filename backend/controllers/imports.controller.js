@@ -1,4 +1,4 @@
-import { qatarDate } from '../../rules/common/dates.js';
+import { qatarDate } from '#rules/common/dates.js';
 import { exportContent, importContent } from '../services/imports/index.js';
 import { CSV_TYPE } from '../utils/csv.js';
 import { invalid } from '../utils/errors.js';

@@ -1,4 +1,4 @@
-import { pdfFileName } from '../../rules/permit/document.js';
+import { pdfFileName } from '#rules/permit/document.js';
 import * as permits from '../services/permit.service.js';
 
 export const submit = ({ user, body }) => permits.submit(user, body);

@@ -1,6 +1,6 @@
 import { pipeline } from 'node:stream/promises';
-import { qatarDate } from '../../rules/common/dates.js';
-import { exportFileName } from '../../rules/permit/queue.js';
+import { qatarDate } from '#rules/common/dates.js';
+import { exportFileName } from '#rules/permit/queue.js';
 import { exportPermits, listPermits } from '../services/permitQueue.service.js';
 
 export const list = ({ query }) => listPermits(query);

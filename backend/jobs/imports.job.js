@@ -1,4 +1,4 @@
-import { IMPORT_SECTIONS } from '../../rules/content/imports.js';
+import { IMPORT_SECTIONS } from '#rules/content/imports.js';
 import { dropAbandonedPages, moveAllPages } from '../services/imports/staging.js';
 
 export const everySeconds = 60;

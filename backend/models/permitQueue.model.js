@@ -1,5 +1,5 @@
 // Each statement here sees only applications that have a `submitted_at`: no other has search words or a tally.
-import { joinCursor, QUEUE_FILTERS, QUEUE_ORDERS, splitCursor } from '../../rules/permit/queue.js';
+import { joinCursor, QUEUE_FILTERS, QUEUE_ORDERS, splitCursor } from '#rules/permit/queue.js';
 import { columnsOf, query } from '../database/connection.js';
 import { PermitApplication } from './permit.model.js';
 

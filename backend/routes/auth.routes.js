@@ -1,4 +1,4 @@
-import { codeRequestSchema, codeSignInSchema, passwordSignInSchema } from '../../rules/account/schemas.js';
+import { codeRequestSchema, codeSignInSchema, passwordSignInSchema } from '#rules/account/schemas.js';
 import * as auth from '../controllers/auth.controller.js';
 
 export default [

@@ -1,7 +1,7 @@
-import { id, version } from '../../rules/common/fields.js';
-import { MAX_PHOTO_MEGABYTES } from '../../rules/content/fields.js';
-import { listQuerySchema } from '../../rules/content/listing.js';
-import { CONTENT_SCHEMAS } from '../../rules/content/schemas.js';
+import { id, version } from '#rules/common/fields.js';
+import { MAX_PHOTO_MEGABYTES } from '#rules/content/fields.js';
+import { listQuerySchema } from '#rules/content/listing.js';
+import { CONTENT_SCHEMAS } from '#rules/content/schemas.js';
 import * as photo from '../controllers/photo.controller.js';
 import { listContent } from '../services/content/lists.js';
 import { overview } from '../services/content/overview.js';

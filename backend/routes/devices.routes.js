@@ -1,4 +1,4 @@
-import { pushTokenSchema } from '../../rules/account/devices.js';
+import { pushTokenSchema } from '#rules/account/devices.js';
 import * as devices from '../controllers/devices.controller.js';
 
 const registration = { method: 'post', status: 204, repeatable: true, body: pushTokenSchema, handle: devices.register };

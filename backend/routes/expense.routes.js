@@ -1,4 +1,4 @@
-import { expenseSchema } from '../../rules/spending/schemas.js';
+import { expenseSchema } from '#rules/spending/schemas.js';
 import { expenses } from '../services/expense.service.js';
 import { ownRecordRoutes } from './ownRecords.js';
 

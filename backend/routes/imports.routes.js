@@ -1,5 +1,5 @@
-import { choice, record } from '../../rules/common/fields.js';
-import { IMPORT_MEGABYTES, IMPORT_SECTIONS } from '../../rules/content/imports.js';
+import { choice, record } from '#rules/common/fields.js';
+import { IMPORT_MEGABYTES, IMPORT_SECTIONS } from '#rules/content/imports.js';
 import { exportFrom, importInto } from '../controllers/imports.controller.js';
 
 export default IMPORT_SECTIONS.flatMap((section) => [

@@ -1,5 +1,5 @@
-import { id, record, version } from '../../rules/common/fields.js';
-import { OWN_PATHS } from '../../rules/sync/sections.js';
+import { id, record, version } from '#rules/common/fields.js';
+import { OWN_PATHS } from '#rules/sync/sections.js';
 
 export const idParams = record({ id: id().required() });
 export const versionQuery = record({ version: version() });

@@ -1,5 +1,5 @@
-import { PDF_MEGABYTES, PDF_TYPE } from '../../rules/permit/document.js';
-import { applicationRefSchema, draftSchema, replacementSchema, statusSchema } from '../../rules/permit/schemas.js';
+import { PDF_MEGABYTES, PDF_TYPE } from '#rules/permit/document.js';
+import { applicationRefSchema, draftSchema, replacementSchema, statusSchema } from '#rules/permit/schemas.js';
 import * as permit from '../controllers/permit.controller.js';
 import { drafts } from '../services/permit.service.js';
 import { idParams, ownRecordRoutes } from './ownRecords.js';

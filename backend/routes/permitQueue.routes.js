@@ -1,4 +1,4 @@
-import { queueSchema, selectionSchema } from '../../rules/permit/queue.js';
+import { queueSchema, selectionSchema } from '#rules/permit/queue.js';
 import * as queue from '../controllers/permitQueue.controller.js';
 
 export default [

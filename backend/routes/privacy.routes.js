@@ -1,4 +1,4 @@
-import { GRACE_DAYS } from '../../rules/account/deletion.js';
+import { GRACE_DAYS } from '#rules/account/deletion.js';
 import * as privacy from '../controllers/privacy.controller.js';
 
 export default [

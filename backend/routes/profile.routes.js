@@ -1,5 +1,5 @@
-import { newPasswordSchema, profileSchema } from '../../rules/account/schemas.js';
-import { version } from '../../rules/common/fields.js';
+import { newPasswordSchema, profileSchema } from '#rules/account/schemas.js';
+import { version } from '#rules/common/fields.js';
 import * as profile from '../controllers/profile.controller.js';
 
 export default [

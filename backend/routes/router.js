@@ -15,7 +15,7 @@
 import fs from 'node:fs/promises';
 import compression from 'compression';
 import express from 'express';
-import { line, record } from '../../rules/common/fields.js';
+import { line, record } from '#rules/common/fields.js';
 import { GUARDS } from '../middlewares/access.middleware.js';
 import { readJson, readUpload } from '../middlewares/body.middleware.js';
 import { applyOnce } from '../services/idempotency.service.js';

@@ -1,5 +1,5 @@
-import { record, verbatim } from '../../rules/common/fields.js';
-import { OWN_SECTIONS, PUBLIC_SECTIONS } from '../../rules/sync/sections.js';
+import { record, verbatim } from '#rules/common/fields.js';
+import { OWN_SECTIONS, PUBLIC_SECTIONS } from '#rules/sync/sections.js';
 import * as sync from '../controllers/sync.controller.js';
 
 const syncRoute = (access, handlerFor, more) => (section) => ({

@@ -1,5 +1,5 @@
-import { choice, record } from '../../rules/common/fields.js';
-import { FEED_MEGABYTES, feedSchema, sunday, suspensionSchema } from '../../rules/transit/schemas.js';
+import { choice, record } from '#rules/common/fields.js';
+import { FEED_MEGABYTES, feedSchema, sunday, suspensionSchema } from '#rules/transit/schemas.js';
 import * as transit from '../controllers/transit.controller.js';
 
 const ROUTES = [

@@ -1,5 +1,5 @@
-import { date } from '../../rules/common/fields.js';
-import { dayOrderSchema, planItemSchema, tripSchema } from '../../rules/plan/schemas.js';
+import { date } from '#rules/common/fields.js';
+import { dayOrderSchema, planItemSchema, tripSchema } from '#rules/plan/schemas.js';
 import { orderDay, planItems, trips } from '../services/trip.service.js';
 import { idParams, ownRecordRoutes } from './ownRecords.js';
 

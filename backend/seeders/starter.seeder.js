@@ -1,4 +1,4 @@
-import { STARTER } from '../../rules/starter/index.js';
+import { STARTER } from '#rules/starter/index.js';
 import { inScope, query } from '../database/connection.js';
 import { SECTIONS } from '../services/sync/sections.js';
 

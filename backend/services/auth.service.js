@@ -1,6 +1,6 @@
 import { createHash, randomInt } from 'node:crypto';
 import bcrypt from 'bcrypt';
-import { CODE_MINUTES, CODE_TRIES } from '../../rules/account/schemas.js';
+import { CODE_MINUTES, CODE_TRIES } from '#rules/account/schemas.js';
 import { keyedHash } from '../config/secret.js';
 import { settings } from '../config/settings.js';
 import { inTransaction, query } from '../database/connection.js';

@@ -1,4 +1,4 @@
-import { canCancelDeletion } from '../../rules/account/deletion.js';
+import { canCancelDeletion } from '#rules/account/deletion.js';
 import { inScope } from '../database/connection.js';
 import { presentUser, User } from '../models/user.model.js';
 import { conflict, notFound } from '../utils/errors.js';

@@ -1,4 +1,4 @@
-import { deletionDueAt } from '../../rules/account/deletion.js';
+import { deletionDueAt } from '#rules/account/deletion.js';
 import { settings } from '../config/settings.js';
 import { queueMail } from './messages/index.js';
 

@@ -1,4 +1,4 @@
-import { EXPORT_COLUMNS, filterCounts, QUEUE_PAGE_SIZE, readSelection } from '../../rules/permit/queue.js';
+import { EXPORT_COLUMNS, filterCounts, QUEUE_PAGE_SIZE, readSelection } from '#rules/permit/queue.js';
 import { countByState, readPage } from '../models/permitQueue.model.js';
 import { toCsv } from '../utils/csv.js';
 

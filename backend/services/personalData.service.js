@@ -1,4 +1,4 @@
-import { OWN_SECTIONS } from '../../rules/sync/sections.js';
+import { OWN_SECTIONS } from '#rules/sync/sections.js';
 import { inScope, query } from '../database/connection.js';
 import { loadPdf, withEvents } from '../models/permit.model.js';
 import { presentUser } from '../models/user.model.js';

@@ -1,4 +1,4 @@
-import { GRACE_DAYS } from '../../rules/account/deletion.js';
+import { GRACE_DAYS } from '#rules/account/deletion.js';
 import { keyedHash } from '../config/secret.js';
 import { inTransaction, lockScope, query } from '../database/connection.js';
 import { removeLocalMail } from './messages/localMail.js';

@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { CODE_MINUTES } from '../../rules/account/schemas.js';
+import { CODE_MINUTES } from '#rules/account/schemas.js';
 import { logFailure } from '../utils/logger.js';
 import { sendMail } from './mail.service.js';
 

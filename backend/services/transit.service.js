@@ -1,5 +1,5 @@
-import { compareText } from '../../rules/common/text.js';
-import { headId } from '../../rules/transit/format.js';
+import { compareText } from '#rules/common/text.js';
+import { headId } from '#rules/transit/format.js';
 import { inScope, query } from '../database/connection.js';
 import { TransitPart } from '../models/transit.model.js';
 import { notFound } from '../utils/errors.js';

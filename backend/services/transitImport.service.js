@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { qatarDate } from '../../rules/common/dates.js';
-import { headId } from '../../rules/transit/format.js';
-import { feedImportSchema } from '../../rules/transit/schemas.js';
+import { qatarDate } from '#rules/common/dates.js';
+import { headId } from '#rules/transit/format.js';
+import { feedImportSchema } from '#rules/transit/schemas.js';
 import { inScope, query } from '../database/connection.js';
 import { TransitPart } from '../models/transit.model.js';
 import { ApiError } from '../utils/errors.js';

@@ -1,5 +1,5 @@
-import { reorder } from '../../rules/plan/order.js';
-import { planItemSchema, tripSchema } from '../../rules/plan/schemas.js';
+import { reorder } from '#rules/plan/order.js';
+import { planItemSchema, tripSchema } from '#rules/plan/schemas.js';
 import { inScope, query } from '../database/connection.js';
 import { PlanItem, Trip } from '../models/trip.model.js';
 import { notFound } from '../utils/errors.js';

@@ -1,6 +1,6 @@
-import { LANGUAGES } from '../../rules/common/countries.js';
-import { inLanguage } from '../../rules/common/text.js';
-import { UPDATES as STARTER_UPDATES } from '../../rules/starter/updates.data.js';
+import { LANGUAGES } from '#rules/common/countries.js';
+import { inLanguage } from '#rules/common/text.js';
+import { UPDATES as STARTER_UPDATES } from '#rules/starter/updates.data.js';
 import { inScope, query } from '../database/connection.js';
 import { followRelease, queueAnnouncement } from './messages/pushQueue.js';
 

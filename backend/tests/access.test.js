@@ -1,6 +1,6 @@
 // Each `access/*.access.js` maps 'METHOD /path' to `[statuses, prepare]`. The statuses are for a guest, the visitor who
 // owns the record, another visitor and an editor. `prepare(owner, backend)` returns `{path, body, form}`, all optional.
-import { anEmail } from '../../testing/samples.js';
+import { anEmail } from '#testing/samples.js';
 import { presentUser, User } from '../models/user.model.js';
 import { loadRoutes } from '../routes/router.js';
 import { startSession } from '../services/session.service.js';

@@ -1,4 +1,4 @@
-import { anEmail } from '../../testing/samples.js';
+import { anEmail } from '#testing/samples.js';
 import { query } from '../database/connection.js';
 import { useBackend } from './support/useBackend.js';
 

@@ -1,5 +1,5 @@
 import request from 'supertest';
-import { anExpense } from '../../testing/samples.js';
+import { anExpense } from '#testing/samples.js';
 import { useBackend } from './support/useBackend.js';
 
 const backend = useBackend();

@@ -1,5 +1,5 @@
-import { scratchDatabase } from '../../testing/scratchDatabase.js';
-import { spawnServer } from '../../testing/serverProcess.js';
+import { scratchDatabase } from '#testing/scratchDatabase.js';
+import { spawnServer } from '#testing/serverProcess.js';
 import { closeRuntime, openRuntime } from '../runtime.js';
 import { checkReceipts } from '../services/messages/pushReceipts.js';
 import { eventually } from './support/eventually.js';

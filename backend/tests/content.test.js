@@ -1,6 +1,6 @@
 import sharp from 'sharp';
-import { aPhoto, aPlace, aSimOffer } from '../../testing/contentSamples.js';
-import { aDraft } from '../../testing/samples.js';
+import { aPhoto, aPlace, aSimOffer } from '#testing/contentSamples.js';
+import { aDraft } from '#testing/samples.js';
 import { query } from '../database/connection.js';
 import * as unusedPhotos from '../jobs/unusedPhotos.job.js';
 import { useBackend } from './support/useBackend.js';

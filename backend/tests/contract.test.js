@@ -1,6 +1,6 @@
-import { apiClient } from '../../testing/apiClient.js';
-import { FAKE_CODE } from '../../testing/fakeApi/handlers/auth.js';
-import { createFakeApi } from '../../testing/fakeApi/index.js';
+import { apiClient } from '#testing/apiClient.js';
+import { FAKE_CODE } from '#testing/fakeApi/handlers/auth.js';
+import { createFakeApi } from '#testing/fakeApi/index.js';
 import { loadModules } from '../utils/loadModules.js';
 import { useBackend } from './support/useBackend.js';
 

@@ -1,7 +1,7 @@
 // Every route of the API reference, with inputs that fit its schema but for a field or two, and some that fit nothing.
 import fc from 'fast-check';
-import { makeVisit, recordsOf, SMALL_PDF } from '../../testing/visit.js';
-import { PUBLIC_SECTIONS } from '../../rules/sync/sections.js';
+import { makeVisit, recordsOf, SMALL_PDF } from '#testing/visit.js';
+import { PUBLIC_SECTIONS } from '#rules/sync/sections.js';
 import { describeApi } from '../routes/openapi.js';
 import { loadRoutes } from '../routes/router.js';
 import { useBackend } from './support/useBackend.js';

@@ -1,12 +1,12 @@
 import fs from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
-import { qatarInstant, toMinutes } from '../../rules/common/dates.js';
-import { nextDepartures } from '../../rules/transit/departures.js';
-import { planRoute } from '../../rules/transit/planner.js';
-import { loadTimetable } from '../../rules/transit/timetable.js';
-import { SAMPLE_FEED } from '../../testing/transit/sampleFeed.js';
-import { zipOf } from '../../testing/transit/zip.js';
+import { qatarInstant, toMinutes } from '#rules/common/dates.js';
+import { nextDepartures } from '#rules/transit/departures.js';
+import { planRoute } from '#rules/transit/planner.js';
+import { loadTimetable } from '#rules/transit/timetable.js';
+import { SAMPLE_FEED } from '#testing/transit/sampleFeed.js';
+import { zipOf } from '#testing/transit/zip.js';
 import { readFeed } from '../services/gtfs/readFeed.js';
 
 let folder;

@@ -1,8 +1,8 @@
 import fs from 'node:fs';
 import fc from 'fast-check';
-import { IMPORT_ROWS, IMPORT_SECTIONS } from '../../rules/content/imports.js';
-import { blankRecord, CONTENT_SCHEMAS } from '../../rules/content/schemas.js';
-import { STARTER } from '../../rules/starter/index.js';
+import { IMPORT_ROWS, IMPORT_SECTIONS } from '#rules/content/imports.js';
+import { blankRecord, CONTENT_SCHEMAS } from '#rules/content/schemas.js';
+import { STARTER } from '#rules/starter/index.js';
 import { columnsOf } from '../services/imports/columns.js';
 import { PROBLEMS } from '../services/imports/messages.js';
 import { OSM_KINDS } from '../services/imports/osmKinds.js';

@@ -1,5 +1,5 @@
-import { aPushToken } from '../../testing/fakePush.js';
-import { anEmail } from '../../testing/samples.js';
+import { aPushToken } from '#testing/fakePush.js';
+import { anEmail } from '#testing/samples.js';
 import { inTransaction, query } from '../database/connection.js';
 import { queueMail, queuePush, sendQueued } from '../services/messages/index.js';
 import { checkReceipts } from '../services/messages/pushReceipts.js';

@@ -1,7 +1,7 @@
-import { aPushToken } from '../../testing/fakePush.js';
-import { mailsTo } from '../../testing/mailFolder.js';
-import { anApplication, aPdf, PERMIT_NUMBER, REJECTION, replacePdf, setStatus } from '../../testing/permits.js';
-import { aDraft } from '../../testing/samples.js';
+import { aPushToken } from '#testing/fakePush.js';
+import { mailsTo } from '#testing/mailFolder.js';
+import { anApplication, aPdf, PERMIT_NUMBER, REJECTION, replacePdf, setStatus } from '#testing/permits.js';
+import { aDraft } from '#testing/samples.js';
 import { query } from '../database/connection.js';
 import * as waitingPermits from '../jobs/waitingPermits.job.js';
 import { sendQueued } from '../services/messages/index.js';

@@ -1,11 +1,11 @@
 import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { promisify } from 'node:util';
-import { aPushToken } from '../../testing/fakePush.js';
-import { mailsTo } from '../../testing/mailFolder.js';
-import { aPdf } from '../../testing/permits.js';
-import { aDraft, anEmail, anExpense, aPlanItem, aTrip } from '../../testing/samples.js';
-import { CLI } from '../../testing/serverProcess.js';
+import { aPushToken } from '#testing/fakePush.js';
+import { mailsTo } from '#testing/mailFolder.js';
+import { aPdf } from '#testing/permits.js';
+import { aDraft, anEmail, anExpense, aPlanItem, aTrip } from '#testing/samples.js';
+import { CLI } from '#testing/serverProcess.js';
 import { keyedHash } from '../config/secret.js';
 import { query } from '../database/connection.js';
 import { run as purge } from '../jobs/purge.job.js';

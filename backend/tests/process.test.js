@@ -1,7 +1,7 @@
 import fs from 'node:fs/promises';
-import { aDraft } from '../../testing/samples.js';
-import { scratchDatabase } from '../../testing/scratchDatabase.js';
-import { spawnServer } from '../../testing/serverProcess.js';
+import { aDraft } from '#testing/samples.js';
+import { scratchDatabase } from '#testing/scratchDatabase.js';
+import { spawnServer } from '#testing/serverProcess.js';
 import { readSettings } from '../config/settings.js';
 
 test.each([

@@ -2,7 +2,7 @@
 import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import { fileURLToPath } from 'node:url';
-import { recordsOf } from '../../testing/visit.js';
+import { recordsOf } from '#testing/visit.js';
 import { restoreBackup } from '../services/backup/restore.js';
 import { loadModules } from '../utils/loadModules.js';
 import { useBackend } from './support/useBackend.js';

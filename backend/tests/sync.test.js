@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import request from 'supertest';
-import { anExpense } from '../../testing/samples.js';
+import { anExpense } from '#testing/samples.js';
 import { inTransaction, query } from '../database/connection.js';
 import { Note, Place } from '../models/content.model.js';
 import { useBackend } from './support/useBackend.js';

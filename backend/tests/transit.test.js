@@ -1,13 +1,13 @@
 import fs from 'node:fs';
-import { addDays, qatarInstant } from '../../rules/common/dates.js';
-import { nextDepartures } from '../../rules/transit/departures.js';
-import { planRoute } from '../../rules/transit/planner.js';
-import { loadTimetable } from '../../rules/transit/timetable.js';
-import { exhaustiveSearch } from '../../testing/transit/exhaustive.js';
-import { seeded } from '../../testing/transit/network.js';
-import { hasPublicFeeds, plainNetwork, PUBLIC_FEEDS, tablesOf } from '../../testing/transit/publicFeeds.js';
-import { SAMPLE_FEED, sampleUpload } from '../../testing/transit/sampleFeed.js';
-import { zipOf } from '../../testing/transit/zip.js';
+import { addDays, qatarInstant } from '#rules/common/dates.js';
+import { nextDepartures } from '#rules/transit/departures.js';
+import { planRoute } from '#rules/transit/planner.js';
+import { loadTimetable } from '#rules/transit/timetable.js';
+import { exhaustiveSearch } from '#testing/transit/exhaustive.js';
+import { seeded } from '#testing/transit/network.js';
+import { hasPublicFeeds, plainNetwork, PUBLIC_FEEDS, tablesOf } from '#testing/transit/publicFeeds.js';
+import { SAMPLE_FEED, sampleUpload } from '#testing/transit/sampleFeed.js';
+import { zipOf } from '#testing/transit/zip.js';
 import { query } from '../database/connection.js';
 import { useBackend } from './support/useBackend.js';
 

@@ -1,4 +1,4 @@
-import { UPDATES as STARTER_UPDATES } from '../../rules/starter/updates.data.js';
+import { UPDATES as STARTER_UPDATES } from '#rules/starter/updates.data.js';
 import { query } from '../database/connection.js';
 import { sendQueued } from '../services/messages/index.js';
 import { releaseDueUpdates } from '../services/updates.service.js';

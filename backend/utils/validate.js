@@ -1,4 +1,4 @@
-import { check } from '../../rules/common/check.js';
+import { check } from '#rules/common/check.js';
 import { conflict, invalid } from './errors.js';
 
 /** The tidied input, or a 422 that names each wrong field. */

@@ -1,6 +1,6 @@
 import { test as base, expect } from '@playwright/test';
-import { scratchDatabase } from '../../testing/scratchDatabase.js';
-import { spawnServer } from '../../testing/serverProcess.js';
+import { scratchDatabase } from '#testing/scratchDatabase.js';
+import { spawnServer } from '#testing/serverProcess.js';
 
 async function serve(use) {
   const database = await scratchDatabase();

@@ -1,8 +1,8 @@
 import { expect as baseExpect } from '@playwright/test';
-import { addDays, weekdayOf } from '../../rules/common/dates.js';
-import { STARTER } from '../../rules/starter/index.js';
-import { passportLines, PERMIT_NUMBER, setStatus } from '../../testing/permits.js';
-import { anEmail, inDays } from '../../testing/samples.js';
+import { addDays, weekdayOf } from '#rules/common/dates.js';
+import { STARTER } from '#rules/starter/index.js';
+import { passportLines, PERMIT_NUMBER, setStatus } from '#testing/permits.js';
+import { anEmail, inDays } from '#testing/samples.js';
 import { button, goOffline, goOnline, openApp, shown, standAt } from './app.js';
 import { stopTitles } from './plan.js';
 import { starting, wordsIn } from './words.js';

@@ -1,4 +1,4 @@
-import { PERMIT_STATES } from '../../rules/permit/states.js';
+import { PERMIT_STATES } from '#rules/permit/states.js';
 import { EDITOR_EMAIL } from '../apiClient.js';
 import { anApplication, aPdf, PERMIT_NUMBER, REJECTION, replacePdf, setStatus } from '../permits.js';
 import { inDays } from '../samples.js';

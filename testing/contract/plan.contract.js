@@ -1,4 +1,4 @@
-import { byPosition } from '../../rules/plan/order.js';
+import { byPosition } from '#rules/plan/order.js';
 import { aPlanItem, aTrip } from '../samples.js';
 
 export default function planContract(api) {

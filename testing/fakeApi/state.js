@@ -1,5 +1,5 @@
-import { check } from '../../rules/common/check.js';
-import { STARTER } from '../../rules/starter/index.js';
+import { check } from '#rules/common/check.js';
+import { STARTER } from '#rules/starter/index.js';
 
 export class Refusal extends Error {
   constructor(status, code, fields) {

@@ -1,9 +1,9 @@
 // Recipes for the shared rules, accounts and the editors' content.
-import * as fields from '../../rules/common/fields.js';
-import { parseHours } from '../../rules/content/hoursText.js';
-import { listEntry } from '../../rules/content/listing.js';
-import { CONTENT_SECTIONS } from '../../rules/content/schemas.js';
-import { STARTER } from '../../rules/starter/index.js';
+import * as fields from '#rules/common/fields.js';
+import { parseHours } from '#rules/content/hoursText.js';
+import { listEntry } from '#rules/content/listing.js';
+import { CONTENT_SECTIONS } from '#rules/content/schemas.js';
+import { STARTER } from '#rules/starter/index.js';
 import {
   anyDate,
   anyText,

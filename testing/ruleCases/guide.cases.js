@@ -1,8 +1,8 @@
 // Recipes for places, emergency help, the map and rides.
-import { createCatalogue } from '../../rules/places/catalogue.js';
-import { PLACE_SECTIONS, SUBCATEGORIES } from '../../rules/places/sections.js';
-import { queryParts } from '../../rules/places/words.js';
-import { STARTER } from '../../rules/starter/index.js';
+import { createCatalogue } from '#rules/places/catalogue.js';
+import { PLACE_SECTIONS, SUBCATEGORIES } from '#rules/places/sections.js';
+import { queryParts } from '#rules/places/words.js';
+import { STARTER } from '#rules/starter/index.js';
 import {
   anyText,
   below,

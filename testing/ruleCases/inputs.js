@@ -1,5 +1,5 @@
 // Seeded inputs for the rules. They are the same on Node and on Hermes.
-import { addDays, toTime } from '../../rules/common/dates.js';
+import { addDays, toTime } from '#rules/common/dates.js';
 import { manyPlaces } from '../manyPlaces.js';
 import { seeded } from '../transit/network.js';
 

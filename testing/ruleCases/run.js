@@ -3,8 +3,8 @@
 // A recipe says how to call a function: a list with a maker for each argument, or `(theFunction) => answer`.
 // Constants and schemas need none.
 import { isSchema } from 'yup';
-import { check } from '../../rules/common/check.js';
-import { PHOTO_PATH } from '../../rules/content/fields.js';
+import { check } from '#rules/common/check.js';
+import { PHOTO_PATH } from '#rules/content/fields.js';
 import common from './common.cases.js';
 import guide from './guide.cases.js';
 import { anyDate, below, pick, point, reseed, TODAY, TYPED, UUID } from './inputs.js';

@@ -1,10 +1,10 @@
 // Recipes for the timetable and the route planner.
-import { STARTER } from '../../rules/starter/index.js';
-import { METRO, TRAM } from '../../rules/starter/transit.data.js';
-import { DAY_TYPES, serviceDays } from '../../rules/transit/days.js';
-import { writeNumbers, writeSteps } from '../../rules/transit/numbers.js';
-import { writeTimes } from '../../rules/transit/times.js';
-import { callsAt, loadTimetable, tripsOf } from '../../rules/transit/timetable.js';
+import { STARTER } from '#rules/starter/index.js';
+import { METRO, TRAM } from '#rules/starter/transit.data.js';
+import { DAY_TYPES, serviceDays } from '#rules/transit/days.js';
+import { writeNumbers, writeSteps } from '#rules/transit/numbers.js';
+import { writeTimes } from '#rules/transit/times.js';
+import { callsAt, loadTimetable, tripsOf } from '#rules/transit/timetable.js';
 import {
   below,
   fixed,

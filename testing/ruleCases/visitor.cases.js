@@ -1,12 +1,12 @@
 // Recipes for the permit, the trip plan, SIM advice and spending.
-import { ANSWER_FIELDS } from '../../rules/permit/answers.js';
-import { QUEUE_FILTERS } from '../../rules/permit/queue.js';
-import { PERMIT_STATES } from '../../rules/permit/states.js';
-import { stopOf } from '../../rules/plan/stops.js';
-import { problemOf } from '../../rules/plan/tidy/problem.js';
-import { tariffsFrom } from '../../rules/sim/lowerBound.js';
-import { OFFER_ORDERS } from '../../rules/sim/offers.js';
-import { EXPENSE_CATEGORIES } from '../../rules/spending/schemas.js';
+import { ANSWER_FIELDS } from '#rules/permit/answers.js';
+import { QUEUE_FILTERS } from '#rules/permit/queue.js';
+import { PERMIT_STATES } from '#rules/permit/states.js';
+import { stopOf } from '#rules/plan/stops.js';
+import { problemOf } from '#rules/plan/tidy/problem.js';
+import { tariffsFrom } from '#rules/sim/lowerBound.js';
+import { OFFER_ORDERS } from '#rules/sim/offers.js';
+import { EXPENSE_CATEGORIES } from '#rules/spending/schemas.js';
 import { randomDay } from '../planDays.js';
 import { madeUpOffers } from '../simOracle.js';
 import {

@@ -1,7 +1,7 @@
 // The planner's rules as docs/transit.md states them, by trying every trip and every pair of trips. A network is
 // `{stops, trips}`, and a trip is `{line, dayTypes, calls: [{stop, arrival, departure, noBoarding, noAlighting}]}`.
-import { qatarMinutes, toTime } from '../../rules/common/dates.js';
-import { distanceKm } from '../../rules/common/geo.js';
+import { qatarMinutes, toTime } from '#rules/common/dates.js';
+import { distanceKm } from '#rules/common/geo.js';
 
 // Under Jest, each look-up of a global is slow.
 const { min, max } = Math;

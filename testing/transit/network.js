@@ -1,4 +1,4 @@
-import { packFeed } from '../../rules/transit/pack.js';
+import { packFeed } from '#rules/transit/pack.js';
 
 /** The items of `/sync/transit` for a network in the exhaustive search's form. */
 export function packNetwork({ stops, trips }, feed = 'test') {

@@ -5,7 +5,7 @@ import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { parse } from 'csv-parse/sync';
 import yauzl from 'yauzl';
-import { addDays } from '../../rules/common/dates.js';
+import { addDays } from '#rules/common/dates.js';
 
 const pathOf = (name) => fileURLToPath(new URL(`../../../shared/gtfs/${name}.zip`, import.meta.url));
 

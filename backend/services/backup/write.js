@@ -4,9 +4,9 @@ import { randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import { pipeline } from 'node:stream/promises';
 import { createGzip } from 'node:zlib';
-import { inTransaction, query } from '../../database/connection.js';
-import { appliedMigrations } from '../../database/migrate.js';
-import { OperatorError } from '../../utils/errors.js';
+import { inTransaction, query } from '#backend/database/connection.js';
+import { appliedMigrations } from '#backend/database/migrate.js';
+import { OperatorError } from '#backend/utils/errors.js';
 import { listTables } from './tables.js';
 
 export const BACKUP_FORMAT = 'visitor-companion-backup/1';

@@ -1,6 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { qatarDate } from '../../../rules/common/dates.js';
-import { inListOrder, LISTED_PLACE_COLUMNS, listEntry, listPage } from '../../../rules/content/listing.js';
+import { qatarDate } from '#rules/common/dates.js';
+import { inListOrder, LISTED_PLACE_COLUMNS, listEntry, listPage } from '#rules/content/listing.js';
 import { changesSince, newestTick } from '../sync/changes.js';
 import { SECTIONS } from '../sync/sections.js';
 

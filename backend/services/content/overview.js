@@ -1,5 +1,5 @@
-import { WAITING_STATES } from '../../../rules/permit/queue.js';
-import { PermitApplication } from '../../models/permit.model.js';
+import { WAITING_STATES } from '#rules/permit/queue.js';
+import { PermitApplication } from '#backend/models/permit.model.js';
 import { countContent } from './lists.js';
 
 export const overview = async () => ({

@@ -1,8 +1,8 @@
 import { Op } from 'sequelize';
-import { blankRecord, CONTENT_SCHEMAS, UNIQUE_FIELDS } from '../../../rules/content/schemas.js';
-import { inScope } from '../../database/connection.js';
-import { conflict, invalid, notFound } from '../../utils/errors.js';
-import { requireVersion, validate } from '../../utils/validate.js';
+import { blankRecord, CONTENT_SCHEMAS, UNIQUE_FIELDS } from '#rules/content/schemas.js';
+import { inScope } from '#backend/database/connection.js';
+import { conflict, invalid, notFound } from '#backend/utils/errors.js';
+import { requireVersion, validate } from '#backend/utils/validate.js';
 import { movePage } from '../imports/staging.js';
 import { SECTIONS } from '../sync/sections.js';
 import { releaseDueUpdates } from '../updates.service.js';

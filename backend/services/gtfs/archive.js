@@ -2,8 +2,8 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import { crc32 } from 'node:zlib';
 import yauzl from 'yauzl';
-import { FEED_MEGABYTES } from '../../../rules/transit/schemas.js';
-import { overLimit } from '../../utils/fileProblems.js';
+import { FEED_MEGABYTES } from '#rules/transit/schemas.js';
+import { overLimit } from '#backend/utils/fileProblems.js';
 import { readTable } from './table.js';
 
 const MOST_FILES = 1000;

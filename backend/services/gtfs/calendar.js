@@ -1,4 +1,4 @@
-import { addDays, WEEKDAYS, weekdayOf } from '../../../rules/common/dates.js';
+import { addDays, WEEKDAYS, weekdayOf } from '#rules/common/dates.js';
 
 const COLUMNS = ['sunday', 'monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday'];
 const ADDED = 1;

@@ -1,4 +1,4 @@
-import { isInQatar } from '../../../rules/common/geo.js';
+import { isInQatar } from '#rules/common/geo.js';
 
 export const PLATFORM = 0;
 const STATION = 1;

@@ -1,5 +1,5 @@
-import { gatherProblems } from '../../utils/fileProblems.js';
-import { CSV_MESSAGES } from '../../utils/readCsv.js';
+import { gatherProblems } from '#backend/utils/fileProblems.js';
+import { CSV_MESSAGES } from '#backend/utils/readCsv.js';
 
 /** What each problem means. The console has the same in both languages, under the same codes. */
 const MESSAGES = {

@@ -1,6 +1,6 @@
-import { isInQatar } from '../../../rules/common/geo.js';
-import { DAY_TYPES } from '../../../rules/transit/days.js';
-import { packFeed } from '../../../rules/transit/pack.js';
+import { isInQatar } from '#rules/common/geo.js';
+import { DAY_TYPES } from '#rules/transit/days.js';
+import { packFeed } from '#rules/transit/pack.js';
 import { withArchive } from './archive.js';
 import { chooseDates, defaultWeek, readCalendar } from './calendar.js';
 import { otherTimeZones, readLines, readStops } from './network.js';

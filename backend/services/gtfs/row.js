@@ -1,5 +1,5 @@
-import { isDate } from '../../../rules/common/dates.js';
-import { tidy } from '../../../rules/common/text.js';
+import { isDate } from '#rules/common/dates.js';
+import { tidy } from '#rules/common/text.js';
 
 const LONGEST_TEXT = 300;
 const NUMBER = /^[-+]?(\d+(\.\d*)?|\.\d+)(e[-+]?\d+)?$/i;

@@ -1,5 +1,5 @@
-import { distanceKm } from '../../../rules/common/geo.js';
-import { NO_ALIGHTING, NO_BOARDING } from '../../../rules/transit/format.js';
+import { distanceKm } from '#rules/common/geo.js';
+import { NO_ALIGHTING, NO_BOARDING } from '#rules/transit/format.js';
 import { PLATFORM } from './network.js';
 
 const BLANK = -1;

@@ -1,4 +1,4 @@
-import { readCsv } from '../../utils/readCsv.js';
+import { readCsv } from '#backend/utils/readCsv.js';
 import { Row } from './row.js';
 
 /** Calls `onRow(row)` for each row of a CSV file that has a value. `columns` are those that the header must have. */

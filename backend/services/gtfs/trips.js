@@ -1,4 +1,4 @@
-import { overLimit } from '../../utils/fileProblems.js';
+import { overLimit } from '#backend/utils/fileProblems.js';
 
 const MOST_TRIPS = 2_000_000;
 

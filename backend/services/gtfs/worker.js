@@ -1,8 +1,8 @@
 // Reads one feed off the server's thread and compares it with the one held. Items come and go as JSON text.
 import { createHash } from 'node:crypto';
 import { parentPort, workerData } from 'node:worker_threads';
-import { loadTimetable } from '../../../rules/transit/timetable.js';
-import { FileRefused } from '../../utils/fileProblems.js';
+import { loadTimetable } from '#rules/transit/timetable.js';
+import { FileRefused } from '#backend/utils/fileProblems.js';
 import { readFeed } from './readFeed.js';
 
 const STAGES = { reading: [0, 75], packing: [75, 15] };

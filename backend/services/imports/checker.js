@@ -1,6 +1,6 @@
-import { check } from '../../../rules/common/check.js';
-import { id } from '../../../rules/common/fields.js';
-import { CONTENT_SCHEMAS } from '../../../rules/content/schemas.js';
+import { check } from '#rules/common/check.js';
+import { id } from '#rules/common/fields.js';
+import { CONTENT_SCHEMAS } from '#rules/content/schemas.js';
 
 const PARTNERS = { lat: 'lng', lng: 'lat', section: 'subcategory', subcategory: 'section' };
 

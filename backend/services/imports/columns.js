@@ -1,12 +1,12 @@
 // A section's CSV columns are its schema's fields. Each kind of field has `print(value)`, and `read(text)`, which gives
 // `{value}` or `{error}` for a cell that is not blank. The schema then checks the value.
 import countries from 'i18n-iso-countries/entry-node.js';
-import { COUNTRIES, LANGUAGES } from '../../../rules/common/countries.js';
-import { tidy } from '../../../rules/common/text.js';
-import { hoursOf, parseHours, printHours } from '../../../rules/content/hoursText.js';
-import { CONTENT_SCHEMAS } from '../../../rules/content/schemas.js';
-import { PLACE_SECTIONS, SUBCATEGORIES } from '../../../rules/places/sections.js';
-import { readTypedNumber } from '../../../rules/spending/typedNumber.js';
+import { COUNTRIES, LANGUAGES } from '#rules/common/countries.js';
+import { tidy } from '#rules/common/text.js';
+import { hoursOf, parseHours, printHours } from '#rules/content/hoursText.js';
+import { CONTENT_SCHEMAS } from '#rules/content/schemas.js';
+import { PLACE_SECTIONS, SUBCATEGORIES } from '#rules/places/sections.js';
+import { readTypedNumber } from '#rules/spending/typedNumber.js';
 
 const YES = /^(yes|y|true|1|نعم)$/i;
 const NO = /^(no|n|false|0|لا)$/i;

@@ -1,7 +1,7 @@
 // Which record a row is about: the one with its id; or else the one that is exactly alike; or else the one that is
 // nearly so. No record is taken by two rows.
-import { groupBy } from '../../../rules/common/groups.js';
-import { tidy } from '../../../rules/common/text.js';
+import { groupBy } from '#rules/common/groups.js';
+import { tidy } from '#rules/common/text.js';
 import { indexNearby } from './nearby.js';
 
 const SAME_SPOT_KM = 0.05;

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
-import { CONTENT_SCHEMAS, UNIQUE_FIELDS } from '../../../rules/content/schemas.js';
+import { CONTENT_SCHEMAS, UNIQUE_FIELDS } from '#rules/content/schemas.js';
 import { fieldChecker } from './checker.js';
 import { sectionOf } from './columns.js';
 import { IDENTITY, matchRows } from './csvMatch.js';

@@ -1,7 +1,7 @@
-import { IMPORT_ROWS } from '../../../rules/content/imports.js';
-import { unmarkCell } from '../../utils/csv.js';
-import { overLimit } from '../../utils/fileProblems.js';
-import { readCsv } from '../../utils/readCsv.js';
+import { IMPORT_ROWS } from '#rules/content/imports.js';
+import { unmarkCell } from '#backend/utils/csv.js';
+import { overLimit } from '#backend/utils/fileProblems.js';
+import { readCsv } from '#backend/utils/readCsv.js';
 import { renamer } from './columns.js';
 import { dateReader } from './dates.js';
 

@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import { parse } from 'date-fns/parse';
-import { isDate } from '../../../rules/common/dates.js';
-import { tidy } from '../../../rules/common/text.js';
+import { isDate } from '#rules/common/dates.js';
+import { tidy } from '#rules/common/text.js';
 
 const DAY_AND_MONTH = /^(\d\d?)([/.-])(\d\d?)\2(\d{4})$/;
 const SPELLINGS = ['yyyy M d', 'yyyyMMdd', 'd MMMM yyyy', 'MMMM d yyyy', 'd MMMM yy'];

@@ -1,4 +1,4 @@
-import { CSV_MESSAGES } from '../../utils/readCsv.js';
+import { CSV_MESSAGES } from '#backend/utils/readCsv.js';
 
 /** What each problem means. The console has the same in both languages, under the same codes. */
 export const PROBLEMS = {

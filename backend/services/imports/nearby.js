@@ -1,4 +1,4 @@
-import { distanceKm } from '../../../rules/common/geo.js';
+import { distanceKm } from '#rules/common/geo.js';
 
 // In Qatar a degree is at least this long, in either direction.
 const KM_PER_DEGREE = 99;

@@ -1,7 +1,7 @@
-import { isInQatar } from '../../../rules/common/geo.js';
-import { parseHours } from '../../../rules/content/hoursText.js';
-import { IMPORT_ROWS } from '../../../rules/content/imports.js';
-import { overLimit } from '../../utils/fileProblems.js';
+import { isInQatar } from '#rules/common/geo.js';
+import { parseHours } from '#rules/content/hoursText.js';
+import { IMPORT_ROWS } from '#rules/content/imports.js';
+import { overLimit } from '#backend/utils/fileProblems.js';
 import { fieldChecker } from './checker.js';
 import { sectionOf } from './columns.js';
 import { PLAIN_NAMES, subcategoryOf } from './osmKinds.js';

@@ -1,6 +1,6 @@
 // Which place an element is: the one that an earlier import linked to it; or else the one whose source names it; or
 // else one of the same kind, close by, with a like name. Deleted places take part, so that they are not added again.
-import { searchWords } from '../../../rules/common/text.js';
+import { searchWords } from '#rules/common/text.js';
 import { indexNearby } from './nearby.js';
 
 const NEAR_KM = 0.1;

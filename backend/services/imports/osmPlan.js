@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { v5 as uuidFrom } from 'uuid';
-import { STARTER } from '../../../rules/starter/index.js';
+import { STARTER } from '#rules/starter/index.js';
 import { readElements } from './osmElements.js';
 import { matchElements } from './osmMatch.js';
 

@@ -1,6 +1,6 @@
-import { compareText } from '../../../rules/common/text.js';
-import { blankRecord } from '../../../rules/content/schemas.js';
-import { gatherProblems } from '../../utils/fileProblems.js';
+import { compareText } from '#rules/common/text.js';
+import { blankRecord } from '#rules/content/schemas.js';
+import { gatherProblems } from '#backend/utils/fileProblems.js';
 import { columnsOf, nameOf } from './columns.js';
 import { planCsv } from './csvPlan.js';
 import { gatherNotes, PROBLEMS } from './messages.js';

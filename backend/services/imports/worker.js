@@ -1,7 +1,7 @@
 // Plans an import off the server's thread. Records come and go as pages of JSON text.
 import fs from 'node:fs/promises';
 import { parentPort, workerData } from 'node:worker_threads';
-import { FileRefused } from '../../utils/fileProblems.js';
+import { FileRefused } from '#backend/utils/fileProblems.js';
 import { planImport } from './plan.js';
 
 const { section, path, pageSize, photos } = workerData;

@@ -1,4 +1,4 @@
-import { settings } from '../../config/settings.js';
+import { settings } from '#backend/config/settings.js';
 
 export const MESSAGES_PER_REQUEST = 100;
 export const RECEIPTS_PER_REQUEST = 300;

@@ -1,5 +1,5 @@
-import { query } from '../../database/connection.js';
-import { logFailure, logger } from '../../utils/logger.js';
+import { query } from '#backend/database/connection.js';
+import { logFailure, logger } from '#backend/utils/logger.js';
 import { sendMail } from '../mail.service.js';
 import { wakeSender } from './wake.js';
 

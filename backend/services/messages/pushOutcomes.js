@@ -1,6 +1,6 @@
 // What becomes of deliveries. Tickets and receipts report the same errors, and both end here.
-import { query } from '../../database/connection.js';
-import { logger } from '../../utils/logger.js';
+import { query } from '#backend/database/connection.js';
+import { logger } from '#backend/utils/logger.js';
 
 // With pauses that double up to an hour, this is about two days.
 const MOST_ATTEMPTS = 60;

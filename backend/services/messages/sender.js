@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { logFailure } from '../../utils/logger.js';
+import { logFailure } from '#backend/utils/logger.js';
 import { sendNextMail } from './mailQueue.js';
 import { sendNextPushes } from './pushSender.js';
 import { queueEvents } from './wake.js';

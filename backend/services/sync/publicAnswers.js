@@ -4,7 +4,7 @@ import { createHash } from 'node:crypto';
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
 import { LRUCache } from 'lru-cache';
-import { batched } from '../../utils/batched.js';
+import { batched } from '#backend/utils/batched.js';
 import { changesSince, newestTick } from './changes.js';
 
 const gzip = promisify(zlib.gzip);

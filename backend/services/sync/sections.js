@@ -6,11 +6,11 @@ import {
   Place,
   RideProvider,
   SimOffer,
-} from '../../models/content.model.js';
-import { Expense } from '../../models/expense.model.js';
-import { PermitApplication, withEvents } from '../../models/permit.model.js';
-import { TransitPart } from '../../models/transit.model.js';
-import { PlanItem, Trip } from '../../models/trip.model.js';
+} from '#backend/models/content.model.js';
+import { Expense } from '#backend/models/expense.model.js';
+import { PermitApplication, withEvents } from '#backend/models/permit.model.js';
+import { TransitPart } from '#backend/models/transit.model.js';
+import { PlanItem, Trip } from '#backend/models/trip.model.js';
 
 /**
  * What each section syncs. `shownWhen` names a boolean column: other rows count as deleted.

@@ -1,4 +1,4 @@
-import { anEmail } from '../../../testing/samples.js';
+import { anEmail } from '#testing/samples.js';
 import { anyone, signedIn } from '../support/access.js';
 
 const password = 'a long password';

@@ -1,6 +1,6 @@
-import { CONTENT_SECTIONS } from '../../../rules/content/schemas.js';
-import { STARTER } from '../../../rules/starter/index.js';
-import { aPhoto } from '../../../testing/contentSamples.js';
+import { CONTENT_SECTIONS } from '#rules/content/schemas.js';
+import { STARTER } from '#rules/starter/index.js';
+import { aPhoto } from '#testing/contentSamples.js';
 import { anyone, editorsOnly } from '../support/access.js';
 
 const photoUpload = () => ({ form: { photo: aPhoto() } });

@@ -1,4 +1,4 @@
-import { anApplication, aPdf } from '../../../testing/permits.js';
+import { anApplication, aPdf } from '#testing/permits.js';
 import { editorsOnly, ownerOnly } from '../support/access.js';
 
 const ownerAndEditors = [401, 200, 404, 200];

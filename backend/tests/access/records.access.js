@@ -1,5 +1,5 @@
-import { OWN_SECTIONS, PUBLIC_SECTIONS } from '../../../rules/sync/sections.js';
-import { aDraft, anExpense, aPlanItem, aTrip } from '../../../testing/samples.js';
+import { OWN_SECTIONS, PUBLIC_SECTIONS } from '#rules/sync/sections.js';
+import { aDraft, anExpense, aPlanItem, aTrip } from '#testing/samples.js';
 import { anyone, ownerOnly, ownRecordAccess, signedIn } from '../support/access.js';
 
 const savedTrip = async (owner) => (await owner.post('/trips', aTrip())).body;

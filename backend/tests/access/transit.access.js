@@ -1,4 +1,4 @@
-import { sampleUpload } from '../../../testing/transit/sampleFeed.js';
+import { sampleUpload } from '#testing/transit/sampleFeed.js';
 import { editorsOnly } from '../support/access.js';
 
 export default {

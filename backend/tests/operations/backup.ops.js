@@ -1,9 +1,9 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import pg from 'pg';
-import { anExpense } from '../../../testing/samples.js';
-import { runCli } from '../../../testing/serverProcess.js';
-import { makeVisit, recordsOf, SMALL_PDF } from '../../../testing/visit.js';
+import { anExpense } from '#testing/samples.js';
+import { runCli } from '#testing/serverProcess.js';
+import { makeVisit, recordsOf, SMALL_PDF } from '#testing/visit.js';
 import { useDeployment } from './useDeployment.js';
 
 const deployment = useDeployment();

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { aPushToken, createFakePush } from '../../../testing/fakePush.js';
-import { httpClient } from '../../../testing/apiClient.js';
-import { makeVisit, recordsOf, visitWrites } from '../../../testing/visit.js';
+import { aPushToken, createFakePush } from '#testing/fakePush.js';
+import { httpClient } from '#testing/apiClient.js';
+import { makeVisit, recordsOf, visitWrites } from '#testing/visit.js';
 import { eventually } from '../support/eventually.js';
 import { useSmtpServer } from '../support/useSmtpServer.js';
 import { useDeployment } from './useDeployment.js';

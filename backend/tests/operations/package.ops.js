@@ -4,7 +4,7 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import request from 'supertest';
 import { ROOT } from '../../../scripts/run.js';
-import { makeVisit } from '../../../testing/visit.js';
+import { makeVisit } from '#testing/visit.js';
 import { useDeployment } from './useDeployment.js';
 
 const deployment = useDeployment();

@@ -1,6 +1,6 @@
-import { startCluster } from '../../../testing/postgresCluster.js';
-import { scratchDatabase } from '../../../testing/scratchDatabase.js';
-import { spawnServer } from '../../../testing/serverProcess.js';
+import { startCluster } from '#testing/postgresCluster.js';
+import { scratchDatabase } from '#testing/scratchDatabase.js';
+import { spawnServer } from '#testing/serverProcess.js';
 
 /** A PostgreSQL server for this test file, with databases and server processes that are cleared away after each test. */
 export function useDeployment() {

@@ -1,1 +1,1 @@
-export { prepareTemplate as default } from '../../../testing/scratchDatabase.js';
+export { prepareTemplate as default } from '#testing/scratchDatabase.js';

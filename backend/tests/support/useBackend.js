@@ -1,6 +1,6 @@
-import { httpClient } from '../../../testing/apiClient.js';
-import { scratchDatabase } from '../../../testing/scratchDatabase.js';
-import { startServer } from '../../server.js';
+import { httpClient } from '#testing/apiClient.js';
+import { scratchDatabase } from '#testing/scratchDatabase.js';
+import { startServer } from '#backend/server.js';
 
 /**
  * The real server, in this process, on a new database for this test file. Jobs do not run: call a job's `run`.

@@ -1,4 +1,4 @@
-import { createFakePush } from '../../../testing/fakePush.js';
+import { createFakePush } from '#testing/fakePush.js';
 
 /** A push service on loopback for this test file. Call it before `useBackend(() => push.settings)`. */
 export function useFakePush() {

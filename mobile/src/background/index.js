@@ -1,4 +1,4 @@
-import { keepFresh } from '../services/refresh';
+import { keepFresh } from '#services/refresh';
 import { keepPermitCopies } from './permitCopies';
 import { followNotifications } from './notifications';
 import { followOtherTabs } from './otherTabs';

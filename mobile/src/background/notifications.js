@@ -1,6 +1,6 @@
-import { api } from '../services/api';
-import { onForeground } from '../services/foreground';
-import { navigationRef } from '../services/navigationRef';
+import { api } from '#services/api';
+import { onForeground } from '#services/foreground';
+import { navigationRef } from '#services/navigationRef';
 import {
   checkNotifications,
   dismissNotifications,
@@ -8,10 +8,10 @@ import {
   pushToken,
   watchNotifications,
   watchNotificationStatus,
-} from '../services/notifications';
-import { refreshAll } from '../services/refresh';
-import { sharedTurns } from '../services/turns';
-import { store } from '../store';
+} from '#services/notifications';
+import { refreshAll } from '#services/refresh';
+import { sharedTurns } from '#services/turns';
+import { store } from '#store';
 
 /** Who and what the server should hold this device's token for. A new sign-in is a new session, so `expired` counts. */
 function audience() {

@@ -1,4 +1,4 @@
-import { followStoredSession, STORED_USER } from '../services/session';
+import { followStoredSession, STORED_USER } from '#services/session';
 
 /** Tabs share one session. One that missed a sign-out would go on showing that person's passport details. */
 export function followOtherTabs() {

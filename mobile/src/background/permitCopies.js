@@ -1,7 +1,7 @@
-import { currentRecords } from '../services/account';
-import { copyQuery } from '../services/permit/copies';
-import { queryClient } from '../services/queryClient';
-import { store } from '../store';
+import { currentRecords } from '#services/account';
+import { copyQuery } from '#services/permit/copies';
+import { queryClient } from '#services/queryClient';
+import { store } from '#store';
 
 const RETRY_MS = 60_000;
 

@@ -1,5 +1,5 @@
-import { onForeground } from '../services/foreground';
-import { dropSharedCopies } from '../services/shareFile';
+import { onForeground } from '#services/foreground';
+import { dropSharedCopies } from '#services/shareFile';
 
 const EVERY_MS = 60_000;
 

@@ -1,13 +1,13 @@
 import { qatarDate } from '@visitor-companion/rules/common/dates.js';
 import { packsInUse } from '@visitor-companion/rules/sim/purchases.js';
-import { i18n, t } from '../i18n';
-import { formatDay } from '../i18n/format';
-import { simName } from '../i18n/simOffers';
-import { accountKey, currentRecords } from '../services/account';
-import { guideKey, openGuide } from '../services/guide';
-import { setReminders } from '../services/notifications';
-import { queryClient } from '../services/queryClient';
-import { store } from '../store';
+import { i18n, t } from '#i18n';
+import { formatDay } from '#i18n/format';
+import { simName } from '#i18n/simOffers';
+import { accountKey, currentRecords } from '#services/account';
+import { guideKey, openGuide } from '#services/guide';
+import { setReminders } from '#services/notifications';
+import { queryClient } from '#services/queryClient';
+import { store } from '#store';
 
 const heldItems = (key) => queryClient.getQueryData(key)?.items;
 

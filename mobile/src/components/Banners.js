@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { useOffline, useSession } from '../hooks/useSession';
-import { useText } from '../hooks/useText';
-import { formatInstant } from '../i18n/format';
-import { size, space, tones } from '../styles/theme';
+import { useOffline, useSession } from '#hooks/useSession';
+import { useText } from '#hooks/useText';
+import { formatInstant } from '#i18n/format';
+import { size, space, tones } from '#styles/theme';
 import { IconRow } from './Rows';
 
 function Banner({ tone, icon, onPress, children }) {

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
-import { toastFailure } from '../services/feedback';
-import { colours, radius, size, space, tones } from '../styles/theme';
+import { toastFailure } from '#services/feedback';
+import { colours, radius, size, space, tones } from '#styles/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 

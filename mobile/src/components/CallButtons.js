@@ -1,12 +1,12 @@
 import { emergencyNumber, SERVICE_KINDS } from '@visitor-companion/rules/emergency/numbers.js';
 import { useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { useGuide } from '../hooks/useGuide';
-import { useText } from '../hooks/useText';
-import { leftToRight } from '../i18n/format';
-import { copyText, openDialler } from '../services/links';
-import { layout } from '../styles/layout';
-import { colours, radius, shadow, size, space } from '../styles/theme';
+import { useGuide } from '#hooks/useGuide';
+import { useText } from '#hooks/useText';
+import { leftToRight } from '#i18n/format';
+import { copyText, openDialler } from '#services/links';
+import { layout } from '#styles/layout';
+import { colours, radius, shadow, size, space } from '#styles/theme';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Notice } from './Notice';

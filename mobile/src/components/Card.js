@@ -1,6 +1,6 @@
 import { Pressable, StyleSheet, View } from 'react-native';
-import { layout } from '../styles/layout';
-import { colours, radius, shadow, size, space, tones } from '../styles/theme';
+import { layout } from '#styles/layout';
+import { colours, radius, shadow, size, space, tones } from '#styles/theme';
 
 /** A white card. `tone` stripes its leading edge. With `onPress` its body is one button; `actions` sit at its foot. */
 export function Card({ tone, onPress, label, actions, style, children, ...props }) {

@@ -1,7 +1,7 @@
 import { ScrollView, StyleSheet } from 'react-native';
-import { t } from '../i18n';
-import { layout } from '../styles/layout';
-import { colours } from '../styles/theme';
+import { t } from '#i18n';
+import { layout } from '#styles/layout';
+import { colours } from '#styles/theme';
 import { CallButtons } from './CallButtons';
 import { EmptyState } from './StateViews';
 

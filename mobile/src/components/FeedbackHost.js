@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
-import { useText } from '../hooks/useText';
-import { attachFeedbackHost } from '../services/feedback';
+import { useText } from '#hooks/useText';
+import { attachFeedbackHost } from '#services/feedback';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { Text } from './Text';

@@ -1,6 +1,6 @@
 import { Pressable, StyleSheet } from 'react-native';
-import { layout } from '../styles/layout';
-import { colours, radius, shadow, size, space } from '../styles/theme';
+import { layout } from '#styles/layout';
+import { colours, radius, shadow, size, space } from '#styles/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 

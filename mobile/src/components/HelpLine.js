@@ -1,5 +1,5 @@
-import { useNote } from '../hooks/useGuide';
-import { localised } from '../i18n/format';
+import { useNote } from '#hooks/useGuide';
+import { localised } from '#i18n/format';
 import { PhoneRow } from './PhoneRow';
 
 /** The phone line that editors keep as the note of this `name`. */

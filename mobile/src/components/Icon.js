@@ -1,6 +1,6 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { I18nManager, StyleSheet, View } from 'react-native';
-import { colours, radius, size as sizes, tones } from '../styles/theme';
+import { colours, radius, size as sizes, tones } from '#styles/theme';
 
 /** Decoration only: the control or the text beside it carries the meaning. `mirrored` flips it in Arabic. */
 export function Icon({ name, size = sizes.icon, colour = colours.textSoft, mirrored }) {

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
-import { colours, radius, size } from '../styles/theme';
+import { colours, radius, size } from '#styles/theme';
 import { usePress } from './Button';
 import { Icon } from './Icon';
 

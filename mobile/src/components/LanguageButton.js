@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
-import { useText } from '../hooks/useText';
-import { chooseLanguage } from '../services/preferences';
-import { refreshUser } from '../services/session';
+import { useText } from '#hooks/useText';
+import { chooseLanguage } from '#services/preferences';
+import { refreshUser } from '#services/session';
 import { Button } from './Button';
 
 /** Switches to the other language, and is named in it. */

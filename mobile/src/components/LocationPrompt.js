@@ -1,5 +1,5 @@
-import { useText } from '../hooks/useText';
-import { enableLocation, locate } from '../services/location';
+import { useText } from '#hooks/useText';
+import { enableLocation, locate } from '#services/location';
 import { Button } from './Button';
 import { Notice } from './Notice';
 

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { colours, radius, shadow, size } from '../styles/theme';
+import { colours, radius, shadow, size } from '#styles/theme';
 import { Icon } from './Icon';
 
 export const Logo = () => (

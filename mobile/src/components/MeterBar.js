@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { colours, radius, space, tones } from '../styles/theme';
+import { colours, radius, space, tones } from '#styles/theme';
 
 const percent = (share) => `${Math.min(1, share || 0) * 100}%`;
 

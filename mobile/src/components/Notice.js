@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { errorText } from '../i18n';
-import { layout } from '../styles/layout';
-import { radius, space, tones } from '../styles/theme';
+import { errorText } from '#i18n';
+import { layout } from '#styles/layout';
+import { radius, space, tones } from '#styles/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 

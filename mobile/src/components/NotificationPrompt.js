@@ -1,8 +1,8 @@
 import { useSelector } from 'react-redux';
-import { useNotificationStatus } from '../hooks/useNotificationStatus';
-import { useText } from '../hooks/useText';
-import { askForNotifications } from '../services/notifications';
-import { savePreferences } from '../services/preferences';
+import { useNotificationStatus } from '#hooks/useNotificationStatus';
+import { useText } from '#hooks/useText';
+import { askForNotifications } from '#services/notifications';
+import { savePreferences } from '#services/preferences';
 import { Button } from './Button';
 import { Notice } from './Notice';
 

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
-import { useText } from '../hooks/useText';
-import { leftToRight } from '../i18n/format';
-import { callNumber, copyText } from '../services/links';
-import { layout } from '../styles/layout';
-import { tones } from '../styles/theme';
+import { useText } from '#hooks/useText';
+import { leftToRight } from '#i18n/format';
+import { callNumber, copyText } from '#services/links';
+import { layout } from '#styles/layout';
+import { tones } from '#styles/theme';
 import { IconButton } from './IconButton';
 import { Detail } from './Rows';
 

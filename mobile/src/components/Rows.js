@@ -1,7 +1,7 @@
 import { Pressable, StyleSheet, View } from 'react-native';
-import { useLargeText } from '../hooks/useLargeText';
-import { layout } from '../styles/layout';
-import { size, space, tones } from '../styles/theme';
+import { useLargeText } from '#hooks/useLargeText';
+import { layout } from '#styles/layout';
+import { size, space, tones } from '#styles/theme';
 import { Icon, IconCircle } from './Icon';
 import { Text } from './Text';
 

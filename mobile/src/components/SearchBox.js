@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { useText } from '../hooks/useText';
-import { colours, radius, size, space, type } from '../styles/theme';
+import { useText } from '#hooks/useText';
+import { colours, radius, size, space, type } from '#styles/theme';
 import { inputAlignment } from './form/inputAlignment';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';

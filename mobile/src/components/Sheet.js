@@ -1,8 +1,8 @@
 import { I18nManager, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useText } from '../hooks/useText';
-import { layout } from '../styles/layout';
-import { colours, radius, size, space } from '../styles/theme';
+import { useText } from '#hooks/useText';
+import { layout } from '#styles/layout';
+import { colours, radius, size, space } from '#styles/theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 

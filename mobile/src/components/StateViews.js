@@ -1,7 +1,7 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { useText } from '../hooks/useText';
-import { errorText } from '../i18n';
-import { colours, size, space } from '../styles/theme';
+import { useText } from '#hooks/useText';
+import { errorText } from '#i18n';
+import { colours, size, space } from '#styles/theme';
 import { Button } from './Button';
 import { IconCircle } from './Icon';
 import { Text } from './Text';

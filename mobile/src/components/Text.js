@@ -1,5 +1,5 @@
 import { Text as NativeText, StyleSheet } from 'react-native';
-import { colours, tones, type } from '../styles/theme';
+import { colours, tones, type } from '#styles/theme';
 
 /** `variant` is a style of the theme's `type`. `level` makes it a heading. `soft`, `tone` or `colour` colour it. */
 export function Text({ variant = 'body', level, soft, tone, colour, centred, style, ...props }) {

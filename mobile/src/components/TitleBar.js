@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colours, size, space } from '../styles/theme';
+import { colours, size, space } from '#styles/theme';
 import { Text } from './Text';
 
 /** The blue bar, with `leading` before the title and `children` after it. */

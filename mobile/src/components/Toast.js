@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
-import { size, space } from '../styles/theme';
-import { paperTheme } from '../styles/theme/libraries';
+import { size, space } from '#styles/theme';
+import { paperTheme } from '#styles/theme/libraries';
 
 /** It also shows over the launch screen, where no provider gives Paper its theme. */
 export const Toast = ({ text, action, onDismiss }) => (

@@ -1,5 +1,5 @@
 import { I18nManager, StyleSheet, View } from 'react-native';
-import { space } from '../styles/theme';
+import { space } from '#styles/theme';
 import { Text } from './Text';
 
 /** `{en, ar}`, the visitor's own language first, each in its own direction. `styles` may enlarge either. */

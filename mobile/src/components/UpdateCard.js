@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { useText } from '../hooks/useText';
-import { formatInstant, localised } from '../i18n/format';
-import { layout } from '../styles/layout';
+import { useText } from '#hooks/useText';
+import { formatInstant, localised } from '#i18n/format';
+import { layout } from '#styles/layout';
 import { Card } from './Card';
 import { StatusChip } from './StatusChip';
 import { Text } from './Text';

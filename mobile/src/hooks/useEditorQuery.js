@@ -1,9 +1,9 @@
 // What an editor fetches lives in memory while a page shows it, and is never written to the device.
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { api } from '../services/api';
-import { queryClient } from '../services/queryClient';
-import { refreshUser } from '../services/session';
+import { api } from '#services/api';
+import { queryClient } from '#services/queryClient';
+import { refreshUser } from '#services/session';
 
 const TYPING_PAUSE_MS = 250;
 

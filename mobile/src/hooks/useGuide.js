@@ -1,6 +1,6 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { guideKey, openGuide } from '../services/guide';
+import { guideKey, openGuide } from '#services/guide';
 
 const NONE = [];
 

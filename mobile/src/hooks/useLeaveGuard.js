@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
-import { confirm } from '../services/feedback';
+import { confirm } from '#services/feedback';
 import { useText } from './useText';
 
 const askBrowser = (event) => event.preventDefault();

@@ -1,6 +1,6 @@
 import { useEffect, useSyncExternalStore } from 'react';
-import { onForeground } from '../services/foreground';
-import { locate, locationState, watchLocationState } from '../services/location';
+import { onForeground } from '#services/foreground';
+import { locate, locationState, watchLocationState } from '#services/location';
 
 /** `{status, fix}`; see services/location.js. It looks again when the visitor returns to the app. */
 export function useLocation() {

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { medicalCardKey, readMedicalCard } from '../services/medicalCard';
+import { medicalCardKey, readMedicalCard } from '#services/medicalCard';
 
 /** `{card, loading}` of a user, or with none of the guest. */
 export function useMedicalCard(user) {

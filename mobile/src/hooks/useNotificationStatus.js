@@ -1,4 +1,4 @@
 import { useSyncExternalStore } from 'react';
-import { notificationStatus, watchNotificationStatus } from '../services/notifications';
+import { notificationStatus, watchNotificationStatus } from '#services/notifications';
 
 export const useNotificationStatus = () => useSyncExternalStore(watchNotificationStatus, notificationStatus);

@@ -1,5 +1,5 @@
 import { createCatalogue } from '@visitor-companion/rules/places/catalogue.js';
-import strings from '../i18n/strings/places';
+import strings from '#i18n/strings/places';
 import { useGuide } from './useGuide';
 
 const KINDS = Object.fromEntries(Object.entries(strings.subcategories).map(([kind, names]) => [kind, names.join(' ')]));

@@ -1,8 +1,8 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
-import { accountKey } from '../services/account';
-import { withChanges } from '../services/account/changes';
+import { accountKey } from '#services/account';
+import { withChanges } from '#services/account/changes';
 
 const NONE = [];
 

@@ -1,5 +1,5 @@
 import { useWindowDimensions } from 'react-native';
-import { size } from '../styles/theme';
+import { size } from '#styles/theme';
 
 /** Whether there is room for the console's sidebar and tables. */
 export function useWide() {

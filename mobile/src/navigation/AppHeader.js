@@ -1,10 +1,10 @@
 import { I18nManager } from 'react-native';
 import { useSelector } from 'react-redux';
-import { IconButton } from '../components/IconButton';
-import { Spinner } from '../components/StateViews';
-import { TitleBar } from '../components/TitleBar';
-import { useText } from '../hooks/useText';
-import { colours } from '../styles/theme';
+import { IconButton } from '#components/IconButton';
+import { Spinner } from '#components/StateViews';
+import { TitleBar } from '#components/TitleBar';
+import { useText } from '#hooks/useText';
+import { colours } from '#styles/theme';
 
 /** The bar over every screen but Home. `options.headerRight` adds a screen's own buttons. */
 export function AppHeader({ navigation, route, options, back }) {

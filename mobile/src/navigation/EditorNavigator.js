@@ -1,11 +1,11 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { ConsoleFrame, ConsoleHeader } from '../components/console/ConsoleFrame';
-import { EmptyState } from '../components/StateViews';
-import { useSession } from '../hooks/useSession';
-import { useText } from '../hooks/useText';
-import { addStrings, errorText } from '../i18n';
-import consoleStrings from '../i18n/strings/editor/console';
-import Overview from '../screens/editor/overview';
+import { ConsoleFrame, ConsoleHeader } from '#components/console/ConsoleFrame';
+import { EmptyState } from '#components/StateViews';
+import { useSession } from '#hooks/useSession';
+import { useText } from '#hooks/useText';
+import { addStrings, errorText } from '#i18n';
+import consoleStrings from '#i18n/strings/editor/console';
+import Overview from '#screens/editor/overview';
 import content from './editorPages/content';
 import imports from './editorPages/imports';
 import permits from './editorPages/permits';

@@ -1,8 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon } from '../components/Icon';
-import { useText } from '../hooks/useText';
-import { colours, size, type } from '../styles/theme';
+import { Icon } from '#components/Icon';
+import { useText } from '#hooks/useText';
+import { colours, size, type } from '#styles/theme';
 import { AppHeader } from './AppHeader';
 import { screenComponent } from './screenComponent';
 import { SCREENS } from './screens';

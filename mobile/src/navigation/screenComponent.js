@@ -1,8 +1,8 @@
-import { CrashBoundary } from '../components/CrashBoundary';
-import { onDemand } from '../components/onDemand';
-import { Loading } from '../components/StateViews';
-import { useSession } from '../hooks/useSession';
-import { SignInGate } from '../screens/auth/signIn';
+import { CrashBoundary } from '#components/CrashBoundary';
+import { onDemand } from '#components/onDemand';
+import { Loading } from '#components/StateViews';
+import { useSession } from '#hooks/useSession';
+import { SignInGate } from '#screens/auth/signIn';
 
 /** The component for a declared screen. A guest signs in where the screen would be, and so lands on it. */
 export function screenComponent({ component, load, signedIn }) {

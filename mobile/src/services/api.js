@@ -1,7 +1,7 @@
 import { create } from 'axios';
-import { API_IS_SAFE, API_URL } from '../config/apiUrl';
-import { store } from '../store';
-import { offlineChanged, slowCallsChanged } from '../store/connectionSlice';
+import { API_IS_SAFE, API_URL } from '#config/apiUrl';
+import { store } from '#store';
+import { offlineChanged, slowCallsChanged } from '#store/connectionSlice';
 
 const TIMEOUT_MS = 15_000;
 const SLOW_MS = 600;

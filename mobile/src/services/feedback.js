@@ -1,5 +1,5 @@
 // Toasts and questions, asked for from anywhere and drawn by FeedbackHost.
-import { errorText } from '../i18n';
+import { errorText } from '#i18n';
 
 let host;
 

@@ -4,8 +4,8 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { persistQueryClientRestore, persistQueryClientSave } from '@tanstack/react-query-persist-client';
 import { STARTER } from '@visitor-companion/rules/starter/index.js';
 import { PUBLIC_SECTIONS } from '@visitor-companion/rules/sync/sections.js';
-import { store } from '../store';
-import { contentRefreshed } from '../store/connectionSlice';
+import { store } from '#store';
+import { contentRefreshed } from '#store/connectionSlice';
 import { api } from './api';
 import { queryClient } from './queryClient';
 import { files } from './storage/files';

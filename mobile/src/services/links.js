@@ -2,8 +2,8 @@
 import { isWebAddress } from '@visitor-companion/rules/common/fields.js';
 import * as Clipboard from 'expo-clipboard';
 import { Platform, Share } from 'react-native';
-import { t } from '../i18n';
-import { leftToRight } from '../i18n/format';
+import { t } from '#i18n';
+import { leftToRight } from '#i18n/format';
 import { confirm, toast } from './feedback';
 import { openUrl } from './openUrl';
 

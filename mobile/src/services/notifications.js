@@ -2,7 +2,7 @@
 import Constants from 'expo-constants';
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
-import { t } from '../i18n';
+import { t } from '#i18n';
 import { oneAtATime } from './turns';
 
 const CHANNEL = 'default';

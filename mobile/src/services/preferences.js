@@ -1,9 +1,9 @@
 import { LANGUAGES } from '@visitor-companion/rules/common/countries.js';
-import { i18n } from '../i18n';
-import { deviceLanguage } from '../i18n/deviceLanguage';
-import { applyDirection } from '../i18n/direction';
-import { store } from '../store';
-import { preferencesChanged } from '../store/preferencesSlice';
+import { i18n } from '#i18n';
+import { deviceLanguage } from '#i18n/deviceLanguage';
+import { applyDirection } from '#i18n/direction';
+import { store } from '#store';
+import { preferencesChanged } from '#store/preferencesSlice';
 import { storedRecord } from './storage/records';
 
 const spoken = (code) => LANGUAGES.find((language) => language === code);

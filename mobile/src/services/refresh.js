@@ -1,7 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
-import { API_URL } from '../config/apiUrl';
-import { store } from '../store';
-import { offlineChanged } from '../store/connectionSlice';
+import { API_URL } from '#config/apiUrl';
+import { store } from '#store';
+import { offlineChanged } from '#store/connectionSlice';
 import { syncAccount } from './account';
 import { onForeground } from './foreground';
 import { refreshGuide } from './guide';

@@ -1,5 +1,5 @@
-import { store } from '../store';
-import { sessionClosed, sessionExpired, sessionOpened } from '../store/sessionSlice';
+import { store } from '#store';
+import { sessionClosed, sessionExpired, sessionOpened } from '#store/sessionSlice';
 import { closeAccount, openAccount, syncAccount } from './account';
 import { eraseAccount } from './account/disk';
 import { api, setCredentials } from './api';

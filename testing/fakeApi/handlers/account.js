@@ -1,6 +1,6 @@
-import { canCancelDeletion } from '../../../rules/account/deletion.js';
-import { pushTokenSchema } from '../../../rules/account/devices.js';
-import { OWN_SECTIONS } from '../../../rules/sync/sections.js';
+import { canCancelDeletion } from '#rules/account/deletion.js';
+import { pushTokenSchema } from '#rules/account/devices.js';
+import { OWN_SECTIONS } from '#rules/sync/sections.js';
 import { Refusal, rowsOf, valid } from '../state.js';
 import { presentUser } from './auth.js';
 

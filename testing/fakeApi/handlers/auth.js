@@ -4,7 +4,7 @@ import {
   newPasswordSchema,
   passwordSignInSchema,
   profileSchema,
-} from '../../../rules/account/schemas.js';
+} from '#rules/account/schemas.js';
 import { newId, Refusal, valid } from '../state.js';
 
 export const FAKE_CODE = '012345';

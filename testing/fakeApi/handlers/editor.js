@@ -1,9 +1,9 @@
-import { qatarDate } from '../../../rules/common/dates.js';
-import { id } from '../../../rules/common/fields.js';
-import { PHOTO_PATH } from '../../../rules/content/fields.js';
-import { inListOrder, listEntry, listPage, listQuerySchema } from '../../../rules/content/listing.js';
-import { blankRecord, CONTENT_SCHEMAS, UNIQUE_FIELDS } from '../../../rules/content/schemas.js';
-import { WAITING_STATES } from '../../../rules/permit/queue.js';
+import { qatarDate } from '#rules/common/dates.js';
+import { id } from '#rules/common/fields.js';
+import { PHOTO_PATH } from '#rules/content/fields.js';
+import { inListOrder, listEntry, listPage, listQuerySchema } from '#rules/content/listing.js';
+import { blankRecord, CONTENT_SCHEMAS, UNIQUE_FIELDS } from '#rules/content/schemas.js';
+import { WAITING_STATES } from '#rules/permit/queue.js';
 import { drop, newId, put, Refusal, requireVersion, rowOf, rowsOf, valid } from '../state.js';
 
 function list(state, section, query) {

@@ -1,4 +1,4 @@
-import { expenseSchema } from '../../../rules/spending/schemas.js';
+import { expenseSchema } from '#rules/spending/schemas.js';
 import { ownRecordHandlers } from './ownRecords.js';
 
 export default ownRecordHandlers({

@@ -1,5 +1,5 @@
-import { id } from '../../../rules/common/fields.js';
-import { OWN_PATHS } from '../../../rules/sync/sections.js';
+import { id } from '#rules/common/fields.js';
+import { OWN_PATHS } from '#rules/sync/sections.js';
 import { drop, ownRow, put, requireVersion, rowOf, valid } from '../state.js';
 
 /** POST, PUT and DELETE for a section of a visitor's records, with the hooks of the server's `ownRecords`. */

@@ -1,14 +1,14 @@
 import { createHash, randomInt } from 'node:crypto';
-import { qatarDate } from '../../../rules/common/dates.js';
-import { newReference, PDF_TYPE, pdfFault, pdfPath } from '../../../rules/permit/document.js';
+import { qatarDate } from '#rules/common/dates.js';
+import { newReference, PDF_TYPE, pdfFault, pdfPath } from '#rules/permit/document.js';
 import {
   applicationRefSchema,
   applicationSchema,
   draftSchema,
   replacementSchema,
   statusSchema,
-} from '../../../rules/permit/schemas.js';
-import { canMove, isOpen, isRepeatedSubmit } from '../../../rules/permit/states.js';
+} from '#rules/permit/schemas.js';
+import { canMove, isOpen, isRepeatedSubmit } from '#rules/permit/states.js';
 import { newId, ownRow, put, Refusal, requireVersion, rowOf, rowsOf, valid } from '../state.js';
 import { ownRecordHandlers } from './ownRecords.js';
 

@@ -1,6 +1,6 @@
-import { toCsv } from '../../../backend/utils/csv.js';
-import { compareText, searchWords, wordMatcher } from '../../../rules/common/text.js';
-import { fullName } from '../../../rules/permit/answers.js';
+import { toCsv } from '#backend/utils/csv.js';
+import { compareText, searchWords, wordMatcher } from '#rules/common/text.js';
+import { fullName } from '#rules/permit/answers.js';
 import {
   EXPORT_COLUMNS,
   filterCounts,
@@ -10,7 +10,7 @@ import {
   QUEUE_PAGE_SIZE,
   queueSchema,
   readSelection,
-} from '../../../rules/permit/queue.js';
+} from '#rules/permit/queue.js';
 import { rowsOf, valid } from '../state.js';
 
 function isFound(row, phrases) {

@@ -1,4 +1,4 @@
-import { OWN_SECTIONS, PUBLIC_SECTIONS } from '../../../rules/sync/sections.js';
+import { OWN_SECTIONS, PUBLIC_SECTIONS } from '#rules/sync/sections.js';
 
 const page =
   (section) =>

@@ -1,6 +1,6 @@
-import { itemsOf, itemsOn } from '../../../rules/plan/days.js';
-import { nextPosition, reorder } from '../../../rules/plan/order.js';
-import { dayOrderSchema, planItemSchema, tripSchema } from '../../../rules/plan/schemas.js';
+import { itemsOf, itemsOn } from '#rules/plan/days.js';
+import { nextPosition, reorder } from '#rules/plan/order.js';
+import { dayOrderSchema, planItemSchema, tripSchema } from '#rules/plan/schemas.js';
 import { drop, ownRow, put, rowsOf, valid } from '../state.js';
 import { ownRecordHandlers } from './ownRecords.js';
 

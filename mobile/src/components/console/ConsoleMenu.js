@@ -1,7 +1,7 @@
 import { Pressable, StyleSheet, View } from 'react-native';
-import { useText } from '../../hooks/useText';
-import { layout } from '../../styles/layout';
-import { colours, radius, size, space, tones } from '../../styles/theme';
+import { useText } from '#hooks/useText';
+import { layout } from '#styles/layout';
+import { colours, radius, size, space, tones } from '#styles/theme';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 

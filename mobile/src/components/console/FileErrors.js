@@ -1,5 +1,5 @@
-import { useText } from '../../hooks/useText';
-import { leftToRight } from '../../i18n/format';
+import { useText } from '#hooks/useText';
+import { leftToRight } from '#i18n/format';
 import { Text } from '../Text';
 import { RecordTable } from './RecordTable';
 

@@ -1,8 +1,8 @@
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useText } from '../../hooks/useText';
-import { useWide } from '../../hooks/useWide';
-import { layout } from '../../styles/layout';
+import { useText } from '#hooks/useText';
+import { useWide } from '#hooks/useWide';
+import { layout } from '#styles/layout';
 import { ChipBar, ChipChoice } from '../Chips';
 import { IconButton } from '../IconButton';
 import { Screen } from '../Screen';

@@ -1,8 +1,8 @@
 import { Pressable, StyleSheet, View } from 'react-native';
-import { useText } from '../../hooks/useText';
-import { useWide } from '../../hooks/useWide';
-import { layout } from '../../styles/layout';
-import { colours, radius, shadow, size, space } from '../../styles/theme';
+import { useText } from '#hooks/useText';
+import { useWide } from '#hooks/useWide';
+import { layout } from '#styles/layout';
+import { colours, radius, shadow, size, space } from '#styles/theme';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { Text } from '../Text';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { layout } from '../../styles/layout';
-import { size, space } from '../../styles/theme';
+import { layout } from '#styles/layout';
+import { size, space } from '#styles/theme';
 import { Card } from '../Card';
 import { IconCircle } from '../Icon';
 import { Text } from '../Text';

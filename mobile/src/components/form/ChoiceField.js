@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { layout } from '../../styles/layout';
+import { layout } from '#styles/layout';
 import { Chip, ChipChoice } from '../Chips';
 import { asField, FieldFrame } from './Field';
 

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { useText } from '../../hooks/useText';
-import { layout } from '../../styles/layout';
+import { useText } from '#hooks/useText';
+import { layout } from '#styles/layout';
 import { IconButton } from '../IconButton';
 import { asField, FieldFrame } from './Field';
 import { SystemPicker } from './SystemPicker';

@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { errorText } from '../../i18n';
-import { colours, radius, size, space } from '../../styles/theme';
+import { errorText } from '#i18n';
+import { colours, radius, size, space } from '#styles/theme';
 import { Text } from '../Text';
 
 /** A label, a control, and under it the error or the hint. */

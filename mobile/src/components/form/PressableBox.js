@@ -1,6 +1,6 @@
 import { Pressable } from 'react-native';
-import { useText } from '../../hooks/useText';
-import { layout } from '../../styles/layout';
+import { useText } from '#hooks/useText';
+import { layout } from '#styles/layout';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { fieldStyles } from './Field';

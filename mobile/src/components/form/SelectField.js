@@ -1,9 +1,9 @@
 import { wordMatcher } from '@visitor-companion/rules/common/text.js';
 import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { useText } from '../../hooks/useText';
-import { layout } from '../../styles/layout';
-import { space } from '../../styles/theme';
+import { useText } from '#hooks/useText';
+import { layout } from '#styles/layout';
+import { space } from '#styles/theme';
 import { LinkRow } from '../Rows';
 import { SearchBox } from '../SearchBox';
 import { Sheet } from '../Sheet';

@@ -1,5 +1,5 @@
 import { StyleSheet, unstable_createElement as createElement } from 'react-native-web';
-import { colours, type } from '../../styles/theme';
+import { colours, type } from '#styles/theme';
 import { fieldStyles } from './Field';
 
 const Input = (props) => createElement('input', props);

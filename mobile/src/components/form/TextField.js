@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { TextInput as PaperInput } from 'react-native-paper';
-import { colours, size, space } from '../../styles/theme';
+import { colours, size, space } from '#styles/theme';
 import { asField, FieldFrame } from './Field';
 import { inputAlignment } from './inputAlignment';
 

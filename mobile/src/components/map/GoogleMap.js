@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, { Marker, Polyline, PROVIDER_GOOGLE } from 'react-native-maps';
-import { colours, size } from '../../styles/theme';
+import { colours, size } from '#styles/theme';
 import { Pin } from './Pin';
 
 const ROOM_AROUND = 1.3;

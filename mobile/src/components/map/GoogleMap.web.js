@@ -1,8 +1,8 @@
 import { APIProvider, Map, Marker, Polyline, useMap } from '@vis.gl/react-google-maps';
 import { useEffect } from 'react';
-import { useText } from '../../hooks/useText';
-import { i18n } from '../../i18n';
-import { colours, size, space } from '../../styles/theme';
+import { useText } from '#hooks/useText';
+import { i18n } from '#i18n';
+import { colours, size, space } from '#styles/theme';
 import { inkOn, PIN } from './Pin';
 
 const disc = (fillColor, width) => ({

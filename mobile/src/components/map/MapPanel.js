@@ -1,9 +1,9 @@
 import { boundsOf, hasPosition } from '@visitor-companion/rules/map/view.js';
 import { Suspense, useCallback, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useOffline } from '../../hooks/useSession';
-import { layout } from '../../styles/layout';
-import { radius } from '../../styles/theme';
+import { useOffline } from '#hooks/useSession';
+import { layout } from '#styles/layout';
+import { radius } from '#styles/theme';
 import { PartBoundary } from '../PartBoundary';
 import { googleMap } from './googleIfKeyed';
 import { Sketch } from './Sketch';

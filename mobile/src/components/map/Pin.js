@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { colours, radius, shadow, size, space } from '../../styles/theme';
+import { colours, radius, shadow, size, space } from '#styles/theme';
 import { Text } from '../Text';
 
 export const PIN = size.icon;

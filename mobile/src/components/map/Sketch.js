@@ -1,10 +1,10 @@
 import { scaleBar, toPlane } from '@visitor-companion/rules/map/view.js';
 import { useState } from 'react';
 import { Platform, Pressable, StyleSheet, View } from 'react-native';
-import { useText } from '../../hooks/useText';
-import { leftToRight } from '../../i18n/format';
-import { layout } from '../../styles/layout';
-import { colours, radius, shadow, size, space } from '../../styles/theme';
+import { useText } from '#hooks/useText';
+import { leftToRight } from '#i18n/format';
+import { layout } from '#styles/layout';
+import { colours, radius, shadow, size, space } from '#styles/theme';
 import { OptionSheet } from '../form/SelectField';
 import { Text } from '../Text';
 import { Pin } from './Pin';

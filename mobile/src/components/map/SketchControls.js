@@ -1,7 +1,7 @@
 import { SCALES, zoomed } from '@visitor-companion/rules/map/view.js';
 import { I18nManager, StyleSheet, View } from 'react-native';
-import { useText } from '../../hooks/useText';
-import { colours, radius, shadow, size, space, type } from '../../styles/theme';
+import { useText } from '#hooks/useText';
+import { colours, radius, shadow, size, space, type } from '#styles/theme';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';

@@ -2,7 +2,7 @@ import { COAST } from '@visitor-companion/rules/map/coast.data.js';
 import { toFrame, toPlane } from '@visitor-companion/rules/map/view.js';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
-import { colours, size, space, tones } from '../../styles/theme';
+import { colours, size, space, tones } from '#styles/theme';
 
 const pathOf = (view, points) =>
   points

@@ -1,10 +1,10 @@
 import { gatherPins, isWithin, overlap, placeLabels } from '@visitor-companion/rules/map/placement.js';
 import { hasPosition, toFrame, toPlane } from '@visitor-companion/rules/map/view.js';
 import { useMemo } from 'react';
-import { useGuide } from '../../hooks/useGuide';
-import { useText } from '../../hooks/useText';
-import { localised } from '../../i18n/format';
-import { colours, size, space, type } from '../../styles/theme';
+import { useGuide } from '#hooks/useGuide';
+import { useText } from '#hooks/useText';
+import { localised } from '#i18n/format';
+import { colours, size, space, type } from '#styles/theme';
 import { PIN } from './Pin';
 
 const WIDEST_LABEL = 150;

@@ -1,8 +1,8 @@
 import { ANSWER_FIELDS } from '@visitor-companion/rules/permit/answers.js';
-import { useText } from '../../hooks/useText';
-import { t } from '../../i18n';
-import { countryName } from '../../i18n/countries';
-import { formatDate, leftToRight } from '../../i18n/format';
+import { useText } from '#hooks/useText';
+import { t } from '#i18n';
+import { countryName } from '#i18n/countries';
+import { formatDate, leftToRight } from '#i18n/format';
 import { Detail } from '../Rows';
 
 const FORMATS = {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { useText } from '../../hooks/useText';
-import { layout } from '../../styles/layout';
+import { useText } from '#hooks/useText';
+import { layout } from '#styles/layout';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { Text } from '../Text';

@@ -1,4 +1,4 @@
-import { useText } from '../../hooks/useText';
+import { useText } from '#hooks/useText';
 import { IconRow } from '../Rows';
 
 /** Whether the PDF is on the device. `copy` is the result of `copyQuery`. */

@@ -1,7 +1,7 @@
 import { ANSWER_FIELDS, differingFields } from '@visitor-companion/rules/permit/answers.js';
 import { isOpen } from '@visitor-companion/rules/permit/states.js';
-import { useText } from '../../hooks/useText';
-import { discardDraft, keepDraft } from '../../services/permit/actions';
+import { useText } from '#hooks/useText';
+import { discardDraft, keepDraft } from '#services/permit/actions';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { Notice } from '../Notice';

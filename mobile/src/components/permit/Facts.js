@@ -1,8 +1,8 @@
 import { daysBetween, qatarDate } from '@visitor-companion/rules/common/dates.js';
 import { isOpen } from '@visitor-companion/rules/permit/states.js';
-import { useNow } from '../../hooks/useNow';
-import { useText } from '../../hooks/useText';
-import { formatAge, formatDate } from '../../i18n/format';
+import { useNow } from '#hooks/useNow';
+import { useText } from '#hooks/useText';
+import { formatAge, formatDate } from '#i18n/format';
 import { IconRow } from '../Rows';
 
 const SOON_DAYS = 3;

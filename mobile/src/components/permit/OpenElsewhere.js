@@ -1,4 +1,4 @@
-import { useText } from '../../hooks/useText';
+import { useText } from '#hooks/useText';
 import { EmptyState } from '../StateViews';
 
 /** Stands in for a PDF that only another app can show. */

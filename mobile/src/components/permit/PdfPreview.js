@@ -4,8 +4,8 @@ import { startActivityAsync } from 'expo-intent-launcher';
 import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 import { WebView } from 'react-native-webview';
-import { fileAt } from '../../services/storage/fileAt';
-import { layout } from '../../styles/layout';
+import { fileAt } from '#services/storage/fileAt';
+import { layout } from '#styles/layout';
 import { OpenElsewhere } from './OpenElsewhere';
 
 const GRANT_READ_PERMISSION = 1;

@@ -1,6 +1,6 @@
 import { PDF_TYPE } from '@visitor-companion/rules/permit/document.js';
 import { useEffect, useState } from 'react';
-import { files } from '../../services/storage/files';
+import { files } from '#services/storage/files';
 import { Loading } from '../StateViews';
 import { OpenElsewhere } from './OpenElsewhere';
 

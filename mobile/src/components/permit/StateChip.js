@@ -1,4 +1,4 @@
-import { useText } from '../../hooks/useText';
+import { useText } from '#hooks/useText';
 import { StatusChip } from '../StatusChip';
 
 export const STATE_LOOKS = {

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { useText } from '../../hooks/useText';
-import { formatInstant } from '../../i18n/format';
-import { colours, size, space } from '../../styles/theme';
+import { useText } from '#hooks/useText';
+import { formatInstant } from '#i18n/format';
+import { colours, size, space } from '#styles/theme';
 import { IconCircle } from '../Icon';
 import { Text } from '../Text';
 import { STATE_LOOKS } from './StateChip';

@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { useSelector } from 'react-redux';
-import { useText } from '../../hooks/useText';
-import { api } from '../../services/api';
-import { savePreferences } from '../../services/preferences';
+import { useText } from '#hooks/useText';
+import { api } from '#services/api';
+import { savePreferences } from '#services/preferences';
 import { Text } from '../Text';
 
 async function keepOperatorName() {

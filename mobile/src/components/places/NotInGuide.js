@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useText } from '../../hooks/useText';
+import { useText } from '#hooks/useText';
 import { Screen } from '../Screen';
 import { EmptyState } from '../StateViews';
 

@@ -1,6 +1,6 @@
 import { openStatus } from '@visitor-companion/rules/places/hours.js';
-import { useNow } from '../../hooks/useNow';
-import { useText } from '../../hooks/useText';
+import { useNow } from '#hooks/useNow';
+import { useText } from '#hooks/useText';
 import { StatusChip } from '../StatusChip';
 
 const LOOKS = {

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { useText } from '../../hooks/useText';
-import { formatKm, localised } from '../../i18n/format';
-import { layout } from '../../styles/layout';
-import { size, space } from '../../styles/theme';
+import { useText } from '#hooks/useText';
+import { formatKm, localised } from '#i18n/format';
+import { layout } from '#styles/layout';
+import { size, space } from '#styles/theme';
 import { Card } from '../Card';
 import { IconCircle } from '../Icon';
 import { StatusChip } from '../StatusChip';

@@ -1,4 +1,4 @@
-import { SECTION_LOOKS } from '../../styles/sections';
+import { SECTION_LOOKS } from '#styles/sections';
 
 const ICONS = {
   luxury: 'crown-outline',

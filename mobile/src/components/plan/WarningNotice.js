@@ -1,6 +1,6 @@
 import { toTime, weekdayOf } from '@visitor-companion/rules/common/dates.js';
-import { useText } from '../../hooks/useText';
-import { formatDay, formatDayAndMonth, formatMinutes, formatWeekday, leftToRight } from '../../i18n/format';
+import { useText } from '#hooks/useText';
+import { formatDay, formatDayAndMonth, formatMinutes, formatWeekday, leftToRight } from '#i18n/format';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
 

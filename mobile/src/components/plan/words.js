@@ -1,7 +1,7 @@
 import { weekdayOf } from '@visitor-companion/rules/common/dates.js';
 import { wordsOf } from '@visitor-companion/rules/plan/days.js';
-import { i18n, t } from '../../i18n';
-import { formatDate, formatDayAndMonth, formatDays, formatWeekday } from '../../i18n/format';
+import { i18n, t } from '#i18n';
+import { formatDate, formatDayAndMonth, formatDays, formatWeekday } from '#i18n/format';
 
 export function itemWords(item, place) {
   const { title, detail } = wordsOf(item, place, i18n.language);

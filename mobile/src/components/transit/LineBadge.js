@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { useText } from '../../hooks/useText';
-import { localised } from '../../i18n/format';
-import { layout } from '../../styles/layout';
-import { colours, radius, space } from '../../styles/theme';
+import { useText } from '#hooks/useText';
+import { localised } from '#i18n/format';
+import { layout } from '#styles/layout';
+import { colours, radius, space } from '#styles/theme';
 import { Text } from '../Text';
 import { lineColour } from './looks';
 

@@ -1,6 +1,6 @@
-import { useNote } from '../../hooks/useGuide';
-import { useText } from '../../hooks/useText';
-import { localised } from '../../i18n/format';
+import { useNote } from '#hooks/useGuide';
+import { useText } from '#hooks/useText';
+import { localised } from '#i18n/format';
 import { IconRow } from '../Rows';
 
 export function FaresNote() {

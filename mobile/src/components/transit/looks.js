@@ -1,6 +1,6 @@
-import { t } from '../../i18n';
-import { localised } from '../../i18n/format';
-import { tones } from '../../styles/theme';
+import { t } from '#i18n';
+import { localised } from '#i18n/format';
+import { tones } from '#styles/theme';
 
 export const MODE_ICONS = { metro: 'subway-variant', tram: 'tram', bus: 'bus' };
 

@@ -1,7 +1,7 @@
-import { addStrings } from '../../i18n';
-import contentStrings from '../../i18n/strings/editor/content';
-import fieldStrings from '../../i18n/strings/editor/fields';
-import { ContentForm, ContentList } from '../../screens/editor/content';
+import { addStrings } from '#i18n';
+import contentStrings from '#i18n/strings/editor/content';
+import fieldStrings from '#i18n/strings/editor/fields';
+import { ContentForm, ContentList } from '#screens/editor/content';
 import declared from '../screens/editor/content';
 
 addStrings(contentStrings, fieldStrings);

@@ -1,6 +1,6 @@
-import { addStrings } from '../../i18n';
-import strings from '../../i18n/strings/editor/imports';
-import Imports from '../../screens/editor/imports';
+import { addStrings } from '#i18n';
+import strings from '#i18n/strings/editor/imports';
+import Imports from '#screens/editor/imports';
 
 addStrings(strings);
 

@@ -1,7 +1,7 @@
-import { addStrings } from '../../i18n';
-import queueStrings from '../../i18n/strings/editor/permits';
-import Application from '../../screens/editor/permits/application';
-import Queue from '../../screens/editor/permits';
+import { addStrings } from '#i18n';
+import queueStrings from '#i18n/strings/editor/permits';
+import Application from '#screens/editor/permits/application';
+import Queue from '#screens/editor/permits';
 
 addStrings(queueStrings);
 

@@ -1,7 +1,7 @@
-import { addStrings } from '../../i18n';
-import strings from '../../i18n/strings/editor/transit';
-import FeedImport from '../../screens/editor/feedImport';
-import Feeds from '../../screens/editor/feeds';
+import { addStrings } from '#i18n';
+import strings from '#i18n/strings/editor/transit';
+import FeedImport from '#screens/editor/feedImport';
+import Feeds from '#screens/editor/feeds';
 
 addStrings(strings);
 

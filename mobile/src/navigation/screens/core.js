@@ -1,4 +1,4 @@
-import Home from '../../screens/guide/home';
+import Home from '#screens/guide/home';
 
 export default [
   { name: 'Home', path: '', title: 'tabs.Home', component: Home, tab: 'home', options: { headerShown: false } },
@@ -6,7 +6,7 @@ export default [
     name: 'Unsent',
     path: 'unsent',
     title: 'sync.title',
-    load: () => import('../../screens/visitor/unsent'),
+    load: () => import('#screens/visitor/unsent'),
     signedIn: true,
   },
 ];

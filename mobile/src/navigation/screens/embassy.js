@@ -1,3 +1,3 @@
 export default [
-  { name: 'Embassy', path: 'embassy', title: 'embassy.title', load: () => import('../../screens/guide/embassy') },
+  { name: 'Embassy', path: 'embassy', title: 'embassy.title', load: () => import('#screens/guide/embassy') },
 ];

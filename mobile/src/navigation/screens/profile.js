@@ -1,5 +1,5 @@
 // The pages behind Profile are small, so they arrive in its download.
-const page = (name) => () => import('../../screens/visitor/profile').then((pages) => ({ default: pages[name] }));
+const page = (name) => () => import('#screens/visitor/profile').then((pages) => ({ default: pages[name] }));
 
 export default [
   { name: 'Profile', path: 'profile', title: 'profile.title', load: page('default'), tab: 'account' },

@@ -1,8 +1,8 @@
 // The signed-in account's sync engine, joined to the API, the disk and the screens.
 import { notifyManager } from '@tanstack/react-query';
 import { OWN_SECTIONS } from '@visitor-companion/rules/sync/sections.js';
-import { store } from '../../store';
-import { queueChanged } from '../../store/queueSlice';
+import { store } from '#store';
+import { queueChanged } from '#store/queueSlice';
 import { request } from '../api';
 import { queryClient } from '../queryClient';
 import { withChanges } from './changes';

@@ -1,5 +1,5 @@
 import { answersOf, answersToReuse, differingFields } from '@visitor-companion/rules/permit/answers.js';
-import { store } from '../../store';
+import { store } from '#store';
 import { currentRecords, discardChange, retryChange, saveChanges, syncAccount } from '../account';
 import { creation, update } from '../account/changes';
 import { api, ApiFailure } from '../api';

@@ -1,4 +1,4 @@
-import { arabicPlural } from '../../resources';
+import { arabicPlural } from '#i18n/resources';
 
 export default {
   queue: {

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { CallButtons } from '../../../components/CallButtons';
-import { FloatingButton } from '../../../components/FloatingButton';
-import { Logo } from '../../../components/Logo';
-import { TitleBar } from '../../../components/TitleBar';
-import { useText } from '../../../hooks/useText';
-import { inBothLanguages } from '../../../i18n/bothLanguages';
-import { layout } from '../../../styles/layout';
-import { colours, size, space } from '../../../styles/theme';
+import { CallButtons } from '#components/CallButtons';
+import { FloatingButton } from '#components/FloatingButton';
+import { Logo } from '#components/Logo';
+import { TitleBar } from '#components/TitleBar';
+import { useText } from '#hooks/useText';
+import { inBothLanguages } from '#i18n/bothLanguages';
+import { layout } from '#styles/layout';
+import { colours, size, space } from '#styles/theme';
 
 /** The visitor's language is not known yet. */
 function Greeting({ onEmergency }) {

@@ -1,9 +1,9 @@
 import { qatarDate } from '@visitor-companion/rules/common/dates.js';
-import { Button } from '../../../components/Button';
-import { PagedList } from '../../../components/console/PagedList';
-import { useEditorList } from '../../../hooks/useEditorQuery';
-import { useText } from '../../../hooks/useText';
-import { toast, toastFailure } from '../../../services/feedback';
+import { Button } from '#components/Button';
+import { PagedList } from '#components/console/PagedList';
+import { useEditorList } from '#hooks/useEditorQuery';
+import { useText } from '#hooks/useText';
+import { toast, toastFailure } from '#services/feedback';
 import { contentApi } from './contentApi';
 import { filterLabel } from './labels';
 import { SECTIONS } from './sections';

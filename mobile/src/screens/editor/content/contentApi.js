@@ -1,6 +1,6 @@
-import { editorWrite } from '../../../hooks/useEditorQuery';
-import { api } from '../../../services/api';
-import { refreshGuide } from '../../../services/guide';
+import { editorWrite } from '#hooks/useEditorQuery';
+import { api } from '#services/api';
+import { refreshGuide } from '#services/guide';
 
 /** The calls on one section. After a write the editor's own guide is refreshed, so that it shows what visitors get. */
 export function contentApi(section) {

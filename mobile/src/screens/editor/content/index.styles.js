@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colours, radius, size, space } from '../../../styles/theme';
+import { colours, radius, size, space } from '#styles/theme';
 
 const PHOTO_WIDTH = size.touch * 3;
 

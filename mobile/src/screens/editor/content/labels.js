@@ -1,5 +1,5 @@
 import { PLACE_SECTIONS } from '@visitor-companion/rules/places/sections.js';
-import { t } from '../../../i18n';
+import { t } from '#i18n';
 
 export const fieldLabel = (field) => t(`editor.fields.${field}`);
 

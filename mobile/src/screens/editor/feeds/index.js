@@ -1,18 +1,18 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../../components/Button';
-import { QueryState } from '../../../components/console/QueryState';
-import { RecordTable } from '../../../components/console/RecordTable';
-import { Screen } from '../../../components/Screen';
-import { EmptyState } from '../../../components/StateViews';
-import { StatusChip } from '../../../components/StatusChip';
-import { Text } from '../../../components/Text';
-import { editorWrite, useEditorQuery } from '../../../hooks/useEditorQuery';
-import { useText } from '../../../hooks/useText';
-import { formatDate, formatInstant } from '../../../i18n/format';
-import { api } from '../../../services/api';
-import { confirm, toast } from '../../../services/feedback';
-import { layout } from '../../../styles/layout';
+import { Button } from '#components/Button';
+import { QueryState } from '#components/console/QueryState';
+import { RecordTable } from '#components/console/RecordTable';
+import { Screen } from '#components/Screen';
+import { EmptyState } from '#components/StateViews';
+import { StatusChip } from '#components/StatusChip';
+import { Text } from '#components/Text';
+import { editorWrite, useEditorQuery } from '#hooks/useEditorQuery';
+import { useText } from '#hooks/useText';
+import { formatDate, formatInstant } from '#i18n/format';
+import { api } from '#services/api';
+import { confirm, toast } from '#services/feedback';
+import { layout } from '#styles/layout';
 import { feedPath, LineList } from './components/LineList';
 
 function columnsOf(t) {

@@ -1,17 +1,17 @@
 import { IMPORT_MEGABYTES, IMPORT_ROWS, IMPORT_SECTIONS } from '@visitor-companion/rules/content/imports.js';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
-import { ChipChoice } from '../../../components/Chips';
-import { FileErrors } from '../../../components/console/FileErrors';
-import { Notice } from '../../../components/Notice';
-import { Screen } from '../../../components/Screen';
-import { Spinner } from '../../../components/StateViews';
-import { Text } from '../../../components/Text';
-import { useText } from '../../../hooks/useText';
-import { errorText } from '../../../i18n';
-import { layout } from '../../../styles/layout';
+import { Button } from '#components/Button';
+import { Card } from '#components/Card';
+import { ChipChoice } from '#components/Chips';
+import { FileErrors } from '#components/console/FileErrors';
+import { Notice } from '#components/Notice';
+import { Screen } from '#components/Screen';
+import { Spinner } from '#components/StateViews';
+import { Text } from '#components/Text';
+import { useText } from '#hooks/useText';
+import { errorText } from '#i18n';
+import { layout } from '#styles/layout';
 import { ImportReport } from './components/ImportReport';
 import { exportSection, useImport } from './hooks/useImport';
 

@@ -1,10 +1,10 @@
 import { STALE_DAYS } from '@visitor-companion/rules/sim/freshness.js';
-import { QueryState } from '../../../components/console/QueryState';
-import { StatCard, StatCards } from '../../../components/console/StatCard';
-import { Screen } from '../../../components/Screen';
-import { SectionHeading } from '../../../components/Text';
-import { useEditorQuery } from '../../../hooks/useEditorQuery';
-import { useText } from '../../../hooks/useText';
+import { QueryState } from '#components/console/QueryState';
+import { StatCard, StatCards } from '#components/console/StatCard';
+import { Screen } from '#components/Screen';
+import { SectionHeading } from '#components/Text';
+import { useEditorQuery } from '#hooks/useEditorQuery';
+import { useText } from '#hooks/useText';
 
 const COUNTS = [
   { name: 'permits_waiting', icon: 'passport', screen: 'EditorPermits', params: { state: 'waiting' } },

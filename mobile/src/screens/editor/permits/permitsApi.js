@@ -1,9 +1,9 @@
 import { qatarDate } from '@visitor-companion/rules/common/dates.js';
 import { PDF_TYPE } from '@visitor-companion/rules/permit/document.js';
 import { exportFileName } from '@visitor-companion/rules/permit/queue.js';
-import { editorWrite } from '../../../hooks/useEditorQuery';
-import { api } from '../../../services/api';
-import { shareFile } from '../../../services/shareFile';
+import { editorWrite } from '#hooks/useEditorQuery';
+import { api } from '#services/api';
+import { shareFile } from '#services/shareFile';
 
 /** A file may take longer than the usual limit. */
 const FOR_FILES = { timeout: 180_000 };

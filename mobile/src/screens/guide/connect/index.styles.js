@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colours, radius, size, space, tones, type } from '../../../styles/theme';
+import { colours, radius, size, space, tones, type } from '#styles/theme';
 
 const rule = { borderColor: colours.line, borderTopWidth: StyleSheet.hairlineWidth };
 

@@ -1,15 +1,15 @@
 import { COUNTRIES } from '@visitor-companion/rules/common/countries.js';
 import { useMemo } from 'react';
-import { Card } from '../../../components/Card';
-import { SelectInput } from '../../../components/form/SelectField';
-import { HelpLine } from '../../../components/HelpLine';
-import { Screen } from '../../../components/Screen';
-import { EmptyState } from '../../../components/StateViews';
-import { SectionHeading, Text } from '../../../components/Text';
-import { useGuide } from '../../../hooks/useGuide';
-import { useNationality } from '../../../hooks/useNationality';
-import { useText } from '../../../hooks/useText';
-import { countryName, countryOptions } from '../../../i18n/countries';
+import { Card } from '#components/Card';
+import { SelectInput } from '#components/form/SelectField';
+import { HelpLine } from '#components/HelpLine';
+import { Screen } from '#components/Screen';
+import { EmptyState } from '#components/StateViews';
+import { SectionHeading, Text } from '#components/Text';
+import { useGuide } from '#hooks/useGuide';
+import { useNationality } from '#hooks/useNationality';
+import { useText } from '#hooks/useText';
+import { countryName, countryOptions } from '#i18n/countries';
 import { EmbassyDetails } from './components/EmbassyDetails';
 
 const HOST = 'QA';

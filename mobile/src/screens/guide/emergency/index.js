@@ -1,12 +1,12 @@
 import { useState } from 'react';
-import { Button } from '../../../components/Button';
-import { CallButtons } from '../../../components/CallButtons';
-import { Notice } from '../../../components/Notice';
-import { onDemand } from '../../../components/onDemand';
-import { PartBoundary } from '../../../components/PartBoundary';
-import { Screen } from '../../../components/Screen';
-import { Spinner } from '../../../components/StateViews';
-import { useText } from '../../../hooks/useText';
+import { Button } from '#components/Button';
+import { CallButtons } from '#components/CallButtons';
+import { Notice } from '#components/Notice';
+import { onDemand } from '#components/onDemand';
+import { PartBoundary } from '#components/PartBoundary';
+import { Screen } from '#components/Screen';
+import { Spinner } from '#components/StateViews';
+import { useText } from '#hooks/useText';
 
 const Help = onDemand(() => import('./components/Help'), Spinner);
 

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colours, radius, size, space, tones } from '../../../styles/theme';
+import { colours, radius, size, space, tones } from '#styles/theme';
 
 export const MAP_HEIGHT = size.button * 6;
 

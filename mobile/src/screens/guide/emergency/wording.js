@@ -2,8 +2,8 @@
 import { qatarDate, qatarMinutes, toTime } from '@visitor-companion/rules/common/dates.js';
 import { inLanguage } from '@visitor-companion/rules/common/text.js';
 import { coordinatesOf, plusCodeOf, spokenMetres } from '@visitor-companion/rules/emergency/position.js';
-import { t } from '../../../i18n';
-import { inBothLanguages } from '../../../i18n/bothLanguages';
+import { t } from '#i18n';
+import { inBothLanguages } from '#i18n/bothLanguages';
 
 const distanceIn = (lng, metres) =>
   metres < 1000 ? t('map.metres', { lng, metres }) : t('format.km', { lng, km: metres / 1000 });

@@ -1,5 +1,5 @@
 import { Platform } from 'react-native';
-import { openUrl } from '../../../services/openUrl';
+import { openUrl } from '#services/openUrl';
 
 // A browser may be on either system, and both read its form.
 const BODY = { ios: '&body=', android: '?body=', web: '?&body=' };

@@ -1,13 +1,13 @@
 import { hasPosition } from '@visitor-companion/rules/map/view.js';
 import { View } from 'react-native';
-import { Button } from '../../../components/Button';
-import { MapPanel } from '../../../components/map/MapPanel';
-import { Screen } from '../../../components/Screen';
-import { EmptyState } from '../../../components/StateViews';
-import { Text } from '../../../components/Text';
-import { useLocation } from '../../../hooks/useLocation';
-import { useText } from '../../../hooks/useText';
-import { layout } from '../../../styles/layout';
+import { Button } from '#components/Button';
+import { MapPanel } from '#components/map/MapPanel';
+import { Screen } from '#components/Screen';
+import { EmptyState } from '#components/StateViews';
+import { Text } from '#components/Text';
+import { useLocation } from '#hooks/useLocation';
+import { useText } from '#hooks/useText';
+import { layout } from '#styles/layout';
 
 /** One point on the whole screen, with the ways to get there. */
 export default function PointMap({ navigation, route }) {

@@ -1,20 +1,20 @@
 import { MEDICAL_FACTS } from '@visitor-companion/rules/emergency/medicalCard.js';
 import { View } from 'react-native';
-import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
-import { Notice } from '../../../components/Notice';
-import { PhoneRow } from '../../../components/PhoneRow';
-import { IconRow } from '../../../components/Rows';
-import { Screen } from '../../../components/Screen';
-import { EmptyState } from '../../../components/StateViews';
-import { Text } from '../../../components/Text';
-import { useMedicalCard } from '../../../hooks/useMedicalCard';
-import { useSession } from '../../../hooks/useSession';
-import { useText } from '../../../hooks/useText';
-import { inBothLanguages } from '../../../i18n/bothLanguages';
-import { confirm } from '../../../services/feedback';
-import { claimGuestCard, saveMedicalCard } from '../../../services/medicalCard';
-import { layout } from '../../../styles/layout';
+import { Button } from '#components/Button';
+import { Card } from '#components/Card';
+import { Notice } from '#components/Notice';
+import { PhoneRow } from '#components/PhoneRow';
+import { IconRow } from '#components/Rows';
+import { Screen } from '#components/Screen';
+import { EmptyState } from '#components/StateViews';
+import { Text } from '#components/Text';
+import { useMedicalCard } from '#hooks/useMedicalCard';
+import { useSession } from '#hooks/useSession';
+import { useText } from '#hooks/useText';
+import { inBothLanguages } from '#i18n/bothLanguages';
+import { confirm } from '#services/feedback';
+import { claimGuestCard, saveMedicalCard } from '#services/medicalCard';
+import { layout } from '#styles/layout';
 
 /** Its heading is in both languages, for whoever comes to help. A blank is never shown as "none". */
 function Fact({ field, tone, children }) {

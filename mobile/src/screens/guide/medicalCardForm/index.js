@@ -1,15 +1,15 @@
 import { MEDICAL_FACTS, medicalCardSchema } from '@visitor-companion/rules/emergency/medicalCard.js';
-import { Button } from '../../../components/Button';
-import { TextField } from '../../../components/form/TextField';
-import { FailureNotice } from '../../../components/Notice';
-import { IconRow } from '../../../components/Rows';
-import { Screen } from '../../../components/Screen';
-import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
-import { useMedicalCard } from '../../../hooks/useMedicalCard';
-import { useSchemaForm } from '../../../hooks/useSchemaForm';
-import { useSession } from '../../../hooks/useSession';
-import { useText } from '../../../hooks/useText';
-import { saveMedicalCard } from '../../../services/medicalCard';
+import { Button } from '#components/Button';
+import { TextField } from '#components/form/TextField';
+import { FailureNotice } from '#components/Notice';
+import { IconRow } from '#components/Rows';
+import { Screen } from '#components/Screen';
+import { useLeaveGuard } from '#hooks/useLeaveGuard';
+import { useMedicalCard } from '#hooks/useMedicalCard';
+import { useSchemaForm } from '#hooks/useSchemaForm';
+import { useSession } from '#hooks/useSession';
+import { useText } from '#hooks/useText';
+import { saveMedicalCard } from '#services/medicalCard';
 
 function Form({ user, card, onSaved }) {
   const t = useText();

@@ -1,17 +1,17 @@
 import { SERVICE_KINDS } from '@visitor-companion/rules/emergency/numbers.js';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { CallButtons, SERVICE_ICONS } from '../../../components/CallButtons';
-import { Card } from '../../../components/Card';
-import { ChipBar, ChipChoice } from '../../../components/Chips';
-import { IconRow } from '../../../components/Rows';
-import { Screen } from '../../../components/Screen';
-import { Sheet } from '../../../components/Sheet';
-import { SectionHeading, Text } from '../../../components/Text';
-import { TwoLanguages } from '../../../components/TwoLanguages';
-import { useText } from '../../../hooks/useText';
-import { inBothLanguages } from '../../../i18n/bothLanguages';
-import { layout } from '../../../styles/layout';
+import { CallButtons, SERVICE_ICONS } from '#components/CallButtons';
+import { Card } from '#components/Card';
+import { ChipBar, ChipChoice } from '#components/Chips';
+import { IconRow } from '#components/Rows';
+import { Screen } from '#components/Screen';
+import { Sheet } from '#components/Sheet';
+import { SectionHeading, Text } from '#components/Text';
+import { TwoLanguages } from '#components/TwoLanguages';
+import { useText } from '#hooks/useText';
+import { inBothLanguages } from '#i18n/bothLanguages';
+import { layout } from '#styles/layout';
 import { enlarged, styles } from './index.styles';
 
 const PHRASES = {

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { radius, size, space, tones, type } from '../../../styles/theme';
+import { radius, size, space, tones, type } from '#styles/theme';
 
 export const styles = StyleSheet.create({
   step: { alignItems: 'flex-start' },

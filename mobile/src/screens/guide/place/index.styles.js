@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colours, radius, space } from '../../../styles/theme';
+import { colours, radius, space } from '#styles/theme';
 
 export const styles = StyleSheet.create({
   panel: { alignItems: 'center', padding: space.xxxl, borderRadius: radius.tile },

@@ -1,15 +1,15 @@
 import { endName, inOrder } from '@visitor-companion/rules/rides/links.js';
 import { useState } from 'react';
-import { Card } from '../../../components/Card';
-import { Notice } from '../../../components/Notice';
-import { PlacePicker } from '../../../components/places/PlacePicker';
-import { LinkRow } from '../../../components/Rows';
-import { Screen } from '../../../components/Screen';
-import { EmptyState } from '../../../components/StateViews';
-import { SectionHeading, Text } from '../../../components/Text';
-import { useGuide } from '../../../hooks/useGuide';
-import { useText } from '../../../hooks/useText';
-import { localised } from '../../../i18n/format';
+import { Card } from '#components/Card';
+import { Notice } from '#components/Notice';
+import { PlacePicker } from '#components/places/PlacePicker';
+import { LinkRow } from '#components/Rows';
+import { Screen } from '#components/Screen';
+import { EmptyState } from '#components/StateViews';
+import { SectionHeading, Text } from '#components/Text';
+import { useGuide } from '#hooks/useGuide';
+import { useText } from '#hooks/useText';
+import { localised } from '#i18n/format';
 import { ProviderCard } from './components/ProviderCard';
 import { useRideEnds } from './hooks/useRideEnds';
 

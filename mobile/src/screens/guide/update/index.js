@@ -1,13 +1,13 @@
 import { isWebAddress } from '@visitor-companion/rules/common/fields.js';
-import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
-import { Screen } from '../../../components/Screen';
-import { EmptyState, ErrorState } from '../../../components/StateViews';
-import { Text } from '../../../components/Text';
-import { UpdateByline } from '../../../components/UpdateCard';
-import { useText } from '../../../hooks/useText';
-import { localised } from '../../../i18n/format';
-import { openWebsite } from '../../../services/links';
+import { Button } from '#components/Button';
+import { Card } from '#components/Card';
+import { Screen } from '#components/Screen';
+import { EmptyState, ErrorState } from '#components/StateViews';
+import { Text } from '#components/Text';
+import { UpdateByline } from '#components/UpdateCard';
+import { useText } from '#hooks/useText';
+import { localised } from '#i18n/format';
+import { openWebsite } from '#services/links';
 import { useUpdate } from './hooks/useUpdate';
 
 function Source({ source }) {

@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
-import { NotificationPrompt } from '../../../components/NotificationPrompt';
-import { Screen } from '../../../components/Screen';
-import { EmptyState } from '../../../components/StateViews';
-import { UpdateCard } from '../../../components/UpdateCard';
-import { useText } from '../../../hooks/useText';
-import { useUpdates } from '../../../hooks/useUpdates';
-import { refreshGuide } from '../../../services/guide';
+import { NotificationPrompt } from '#components/NotificationPrompt';
+import { Screen } from '#components/Screen';
+import { EmptyState } from '#components/StateViews';
+import { UpdateCard } from '#components/UpdateCard';
+import { useText } from '#hooks/useText';
+import { useUpdates } from '#hooks/useUpdates';
+import { refreshGuide } from '#services/guide';
 
 const refresh = () => refreshGuide(['updates']);
 

@@ -1,9 +1,9 @@
 import { isWebAddress } from '@visitor-companion/rules/common/fields.js';
-import { Button } from '../../../components/Button';
-import { Screen } from '../../../components/Screen';
-import { EmptyState } from '../../../components/StateViews';
-import { useText } from '../../../hooks/useText';
-import { openWebsite } from '../../../services/links';
+import { Button } from '#components/Button';
+import { Screen } from '#components/Screen';
+import { EmptyState } from '#components/StateViews';
+import { useText } from '#hooks/useText';
+import { openWebsite } from '#services/links';
 import { Page } from './components/Page';
 
 export default function WebPage({ route, navigation }) {

@@ -1,8 +1,8 @@
-import { Button } from '../../../components/Button';
-import { Screen } from '../../../components/Screen';
-import { ErrorState } from '../../../components/StateViews';
-import { useRecords } from '../../../hooks/useRecords';
-import { useText } from '../../../hooks/useText';
+import { Button } from '#components/Button';
+import { Screen } from '#components/Screen';
+import { ErrorState } from '#components/StateViews';
+import { useRecords } from '#hooks/useRecords';
+import { useText } from '#hooks/useText';
 import { Status } from './components/Status';
 
 export default function EarlierPermit({ navigation, route }) {

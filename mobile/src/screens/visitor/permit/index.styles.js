@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colours, radius, shadow, size, space } from '../../../styles/theme';
+import { colours, radius, shadow, size, space } from '#styles/theme';
 
 export const styles = StyleSheet.create({
   opening: { alignItems: 'center', gap: space.sm, paddingVertical: space.sm },

@@ -1,12 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
-import { Button } from '../../../components/Button';
-import { CopyState } from '../../../components/permit/CopyState';
-import { PdfPreview } from '../../../components/permit/PdfPreview';
-import { Screen } from '../../../components/Screen';
-import { ErrorState } from '../../../components/StateViews';
-import { useRecords } from '../../../hooks/useRecords';
-import { useText } from '../../../hooks/useText';
-import { copyQuery, shareCopy } from '../../../services/permit/copies';
+import { Button } from '#components/Button';
+import { CopyState } from '#components/permit/CopyState';
+import { PdfPreview } from '#components/permit/PdfPreview';
+import { Screen } from '#components/Screen';
+import { ErrorState } from '#components/StateViews';
+import { useRecords } from '#hooks/useRecords';
+import { useText } from '#hooks/useText';
+import { copyQuery, shareCopy } from '#services/permit/copies';
 
 function Document({ application }) {
   const t = useText();

@@ -1,12 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { isOpen } from '@visitor-companion/rules/permit/states.js';
 import { useEffect, useState } from 'react';
-import { Notice } from '../../../components/Notice';
-import { DraftChoice } from '../../../components/permit/DraftChoice';
-import { Screen } from '../../../components/Screen';
-import { useApplications } from '../../../hooks/useApplications';
-import { useText } from '../../../hooks/useText';
-import { wizardProgress } from '../../../services/permit/progress';
+import { Notice } from '#components/Notice';
+import { DraftChoice } from '#components/permit/DraftChoice';
+import { Screen } from '#components/Screen';
+import { useApplications } from '#hooks/useApplications';
+import { useText } from '#hooks/useText';
+import { wizardProgress } from '#services/permit/progress';
 import { PassportStep } from './components/PassportStep';
 import { PersonalStep } from './components/PersonalStep';
 import { Review } from './components/Review';

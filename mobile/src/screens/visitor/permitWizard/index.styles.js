@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colours, radius, size, space } from '../../../styles/theme';
+import { colours, radius, size, space } from '#styles/theme';
 
 export const styles = StyleSheet.create({
   progress: {

@@ -1,10 +1,10 @@
-import { Screen } from '../../../components/Screen';
-import { EmptyState } from '../../../components/StateViews';
-import { usePlaces } from '../../../hooks/usePlaces';
-import { useRecords } from '../../../hooks/useRecords';
-import { useText } from '../../../hooks/useText';
-import { useTrip } from '../../../hooks/useTrip';
-import { refreshAll } from '../../../services/refresh';
+import { Screen } from '#components/Screen';
+import { EmptyState } from '#components/StateViews';
+import { usePlaces } from '#hooks/usePlaces';
+import { useRecords } from '#hooks/useRecords';
+import { useText } from '#hooks/useText';
+import { useTrip } from '#hooks/useTrip';
+import { refreshAll } from '#services/refresh';
 import { TripPlan } from './components/TripPlan';
 
 /** `tripId` and `day` choose what is shown. Without them it is the current or next trip, or else the last. */

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colours, radius, shadow, size, space, tones } from '../../../styles/theme';
+import { colours, radius, shadow, size, space, tones } from '#styles/theme';
 
 const BADGE = size.icon + space.xs;
 

@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
-import { Screen } from '../../../components/Screen';
-import { EmptyState, ErrorState } from '../../../components/StateViews';
-import { usePlaces } from '../../../hooks/usePlaces';
-import { useRecords } from '../../../hooks/useRecords';
-import { useText } from '../../../hooks/useText';
-import { useTrip } from '../../../hooks/useTrip';
+import { Screen } from '#components/Screen';
+import { EmptyState, ErrorState } from '#components/StateViews';
+import { usePlaces } from '#hooks/usePlaces';
+import { useRecords } from '#hooks/useRecords';
+import { useText } from '#hooks/useText';
+import { useTrip } from '#hooks/useTrip';
 import { ItemForm } from './components/ItemForm';
 import { openingValues } from './openingValues';
 

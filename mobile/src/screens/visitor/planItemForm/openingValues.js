@@ -1,7 +1,7 @@
 import { placeFields } from '@visitor-companion/rules/plan/days.js';
 import { currentTrip, isTripDay, openingDay } from '@visitor-companion/rules/plan/trips.js';
 import { isDate } from '@visitor-companion/rules/common/dates.js';
-import { contentsOf } from '../../../services/planChanges';
+import { contentsOf } from '#services/planChanges';
 
 /** What the form starts with, or undefined while there is no trip to put the item in. */
 export function openingValues({ item, params: { tripId, placeId, note, day }, trips, today, placesById }) {

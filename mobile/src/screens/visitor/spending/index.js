@@ -1,11 +1,11 @@
 import { newestFirst } from '@visitor-companion/rules/spending/log.js';
 import { useMemo } from 'react';
-import { FloatingButton } from '../../../components/FloatingButton';
-import { Screen } from '../../../components/Screen';
-import { EmptyState } from '../../../components/StateViews';
-import { useRecords } from '../../../hooks/useRecords';
-import { useText } from '../../../hooks/useText';
-import { syncAccount } from '../../../services/account';
+import { FloatingButton } from '#components/FloatingButton';
+import { Screen } from '#components/Screen';
+import { EmptyState } from '#components/StateViews';
+import { useRecords } from '#hooks/useRecords';
+import { useText } from '#hooks/useText';
+import { syncAccount } from '#services/account';
 import { ExpenseRow } from './components/ExpenseRow';
 import { TotalsCard } from './components/TotalsCard';
 

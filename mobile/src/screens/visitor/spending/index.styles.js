@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { size, space } from '../../../styles/theme';
+import { size, space } from '#styles/theme';
 
 export const CATEGORY_ICONS = {
   stay: 'bed',

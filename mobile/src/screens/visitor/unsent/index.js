@@ -1,15 +1,15 @@
 import { useSelector } from 'react-redux';
-import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
-import { Screen } from '../../../components/Screen';
-import { EmptyState } from '../../../components/StateViews';
-import { SyncMark } from '../../../components/StatusChip';
-import { Text } from '../../../components/Text';
-import { useText } from '../../../hooks/useText';
-import { errorText } from '../../../i18n';
-import { localised } from '../../../i18n/format';
-import { discardChange, retryChange, syncAccount } from '../../../services/account';
-import { confirm } from '../../../services/feedback';
+import { Button } from '#components/Button';
+import { Card } from '#components/Card';
+import { Screen } from '#components/Screen';
+import { EmptyState } from '#components/StateViews';
+import { SyncMark } from '#components/StatusChip';
+import { Text } from '#components/Text';
+import { useText } from '#hooks/useText';
+import { errorText } from '#i18n';
+import { localised } from '#i18n/format';
+import { discardChange, retryChange, syncAccount } from '#services/account';
+import { confirm } from '#services/feedback';
 
 /** Where each kind of record is edited. Saving it there replaces the refused change. */
 const EDITORS = {

@@ -1,7 +1,7 @@
 import { startTransition, useCallback, useEffect, useRef, useState } from 'react';
-import { startBackgroundWork } from '../../../../background';
-import { afterPaint } from '../../../../services/afterPaint';
-import { readDevice } from '../../../../services/launch';
+import { startBackgroundWork } from '#background';
+import { afterPaint } from '#services/afterPaint';
+import { readDevice } from '#services/launch';
 import { startsInEmergency } from '../startsInEmergency';
 
 // A finger's lift goes unheard if what it was on has been drawn anew. A browser sends its click a moment after the lift.

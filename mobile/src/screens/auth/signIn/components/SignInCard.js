@@ -5,16 +5,16 @@ import {
   passwordSignInSchema,
 } from '@visitor-companion/rules/account/schemas.js';
 import { useState } from 'react';
-import { Button } from '../../../../components/Button';
-import { Card } from '../../../../components/Card';
-import { TextField } from '../../../../components/form/TextField';
-import { FailureNotice } from '../../../../components/Notice';
-import { Text } from '../../../../components/Text';
-import { useSchemaForm } from '../../../../hooks/useSchemaForm';
-import { useText } from '../../../../hooks/useText';
-import { leftToRight } from '../../../../i18n/format';
-import { toast } from '../../../../services/feedback';
-import { requestCode, signInWithCode, signInWithPassword } from '../../../../services/session';
+import { Button } from '#components/Button';
+import { Card } from '#components/Card';
+import { TextField } from '#components/form/TextField';
+import { FailureNotice } from '#components/Notice';
+import { Text } from '#components/Text';
+import { useSchemaForm } from '#hooks/useSchemaForm';
+import { useText } from '#hooks/useText';
+import { leftToRight } from '#i18n/format';
+import { toast } from '#services/feedback';
+import { requestCode, signInWithCode, signInWithPassword } from '#services/session';
 
 const SCHEMAS = { email: codeRequestSchema, code: codeSignInSchema, password: passwordSignInSchema };
 const PLAIN = { leftToRight: true, autoCapitalize: 'none', autoCorrect: false };

@@ -1,12 +1,12 @@
 import { qatarDate, qatarInstant, qatarMinutes, toMinutes, toTime } from '@visitor-companion/rules/common/dates.js';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../../../components/Button';
-import { DateInput } from '../../../../components/form/DateField';
-import { asField, FieldFrame } from '../../../../components/form/Field';
-import { SystemPicker } from '../../../../components/form/SystemPicker';
-import { useText } from '../../../../hooks/useText';
-import { layout } from '../../../../styles/layout';
+import { Button } from '#components/Button';
+import { DateInput } from '#components/form/DateField';
+import { asField, FieldFrame } from '#components/form/Field';
+import { SystemPicker } from '#components/form/SystemPicker';
+import { useText } from '#hooks/useText';
+import { layout } from '#styles/layout';
 import { styles } from '../index.styles';
 
 export const CheckedOnField = asField(function CheckedOnInput(props) {

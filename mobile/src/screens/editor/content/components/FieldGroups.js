@@ -1,8 +1,8 @@
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { Card } from '../../../../components/Card';
-import { Text } from '../../../../components/Text';
-import { useText } from '../../../../hooks/useText';
+import { Card } from '#components/Card';
+import { Text } from '#components/Text';
+import { useText } from '#hooks/useText';
 import { styles } from '../index.styles';
 import { SECTIONS } from '../sections';
 import { SchemaField } from './SchemaField';

@@ -1,9 +1,9 @@
 import { hoursOf, parseHours, printHours } from '@visitor-companion/rules/content/hoursText.js';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { asField } from '../../../../components/form/Field';
-import { TextInput } from '../../../../components/form/TextField';
-import { layout } from '../../../../styles/layout';
+import { asField } from '#components/form/Field';
+import { TextInput } from '#components/form/TextField';
+import { layout } from '#styles/layout';
 import { WeekEditor } from './WeekEditor';
 
 const EXAMPLE = 'Sa-Th 09:00-22:00; Fr 16:00-22:00';

@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../../../components/Button';
-import { FieldFrame } from '../../../../components/form/Field';
-import { IconButton } from '../../../../components/IconButton';
-import { PlacePicker } from '../../../../components/places/PlacePicker';
-import { IconRow } from '../../../../components/Rows';
-import { usePlaces } from '../../../../hooks/usePlaces';
-import { useText } from '../../../../hooks/useText';
-import { localised } from '../../../../i18n/format';
-import { layout } from '../../../../styles/layout';
+import { Button } from '#components/Button';
+import { FieldFrame } from '#components/form/Field';
+import { IconButton } from '#components/IconButton';
+import { PlacePicker } from '#components/places/PlacePicker';
+import { IconRow } from '#components/Rows';
+import { usePlaces } from '#hooks/usePlaces';
+import { useText } from '#hooks/useText';
+import { localised } from '#i18n/format';
+import { layout } from '#styles/layout';
 import { asCompoundField } from './asCompoundField';
 
 export const PlacesField = asCompoundField(function PlacesInput({ value: ids, onChange, ...frame }) {

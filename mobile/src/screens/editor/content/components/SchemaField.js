@@ -1,8 +1,8 @@
-import { CheckField, ChoiceField } from '../../../../components/form/ChoiceField';
-import { SelectField } from '../../../../components/form/SelectField';
-import { TextField } from '../../../../components/form/TextField';
-import { useText } from '../../../../hooks/useText';
-import { countryOptions } from '../../../../i18n/countries';
+import { CheckField, ChoiceField } from '#components/form/ChoiceField';
+import { SelectField } from '#components/form/SelectField';
+import { TextField } from '#components/form/TextField';
+import { useText } from '#hooks/useText';
+import { countryOptions } from '#i18n/countries';
 import { choiceLabel, fieldHint, fieldLabel } from '../labels';
 import { CheckedOnField, InstantField } from './DateFields';
 import { HoursField } from './HoursField';

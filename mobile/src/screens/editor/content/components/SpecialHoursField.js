@@ -1,9 +1,9 @@
 import { View } from 'react-native';
-import { Button } from '../../../../components/Button';
-import { DateInput } from '../../../../components/form/DateField';
-import { FieldFrame } from '../../../../components/form/Field';
-import { useText } from '../../../../hooks/useText';
-import { layout } from '../../../../styles/layout';
+import { Button } from '#components/Button';
+import { DateInput } from '#components/form/DateField';
+import { FieldFrame } from '#components/form/Field';
+import { useText } from '#hooks/useText';
+import { layout } from '#styles/layout';
 import { styles } from '../index.styles';
 import { asCompoundField } from './asCompoundField';
 import { HoursInput } from './HoursField';

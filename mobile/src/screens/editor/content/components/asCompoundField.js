@@ -1,5 +1,5 @@
 import { useController } from 'react-hook-form';
-import { errorText } from '../../../../i18n';
+import { errorText } from '#i18n';
 
 const firstCode = (error) => error?.message ?? (error && Object.values(error).map(firstCode).find(Boolean));
 

@@ -3,10 +3,10 @@ import { qatarDate } from '@visitor-companion/rules/common/dates.js';
 import { blankRecord, CONTENT_SCHEMAS } from '@visitor-companion/rules/content/schemas.js';
 import { useEffect, useState } from 'react';
 import { v4 as uuid } from 'uuid';
-import { useLeaveGuard } from '../../../../hooks/useLeaveGuard';
-import { useSchemaForm } from '../../../../hooks/useSchemaForm';
-import { t } from '../../../../i18n';
-import { confirm, toast } from '../../../../services/feedback';
+import { useLeaveGuard } from '#hooks/useLeaveGuard';
+import { useSchemaForm } from '#hooks/useSchemaForm';
+import { t } from '#i18n';
+import { confirm, toast } from '#services/feedback';
 import { contentApi } from '../contentApi';
 import { SECTIONS } from '../sections';
 

@@ -1,6 +1,6 @@
-import { StatusChip } from '../../../../components/StatusChip';
-import { t } from '../../../../i18n';
-import { formatDate, leftToRight } from '../../../../i18n/format';
+import { StatusChip } from '#components/StatusChip';
+import { t } from '#i18n';
+import { formatDate, leftToRight } from '#i18n/format';
 
 export const activeColumn = {
   field: 'active',

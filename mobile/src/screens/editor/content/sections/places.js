@@ -1,8 +1,8 @@
 import { printHours } from '@visitor-companion/rules/content/hoursText.js';
 import { SUBCATEGORIES } from '@visitor-companion/rules/places/sections.js';
-import { StatusChip } from '../../../../components/StatusChip';
-import { t } from '../../../../i18n';
-import { leftToRight, localised } from '../../../../i18n/format';
+import { StatusChip } from '#components/StatusChip';
+import { t } from '#i18n';
+import { leftToRight, localised } from '#i18n/format';
 import { activeColumn } from './columns';
 
 const hoursOf = (place) =>

@@ -1,7 +1,7 @@
-import { StatusChip } from '../../../../components/StatusChip';
-import { t } from '../../../../i18n';
-import { countryName } from '../../../../i18n/countries';
-import { formatInstant, localised } from '../../../../i18n/format';
+import { StatusChip } from '#components/StatusChip';
+import { t } from '#i18n';
+import { countryName } from '#i18n/countries';
+import { formatInstant, localised } from '#i18n/format';
 import { checkedColumn, phoneColumn } from './columns';
 
 const releaseOf = ({ released, pinned }) => (

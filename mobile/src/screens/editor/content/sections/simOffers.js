@@ -1,8 +1,8 @@
 import { qatarDate } from '@visitor-companion/rules/common/dates.js';
 import { isStale } from '@visitor-companion/rules/sim/freshness.js';
-import { StatusChip } from '../../../../components/StatusChip';
-import { t } from '../../../../i18n';
-import { formatDays, formatQar } from '../../../../i18n/format';
+import { StatusChip } from '#components/StatusChip';
+import { t } from '#i18n';
+import { formatDays, formatQar } from '#i18n/format';
 import { activeColumn, checkedColumn } from './columns';
 
 const needsChecking = (offer) => offer.active && isStale(offer, qatarDate(new Date()));

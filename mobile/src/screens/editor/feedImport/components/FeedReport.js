@@ -1,11 +1,11 @@
 import { DAY_TYPES } from '@visitor-companion/rules/transit/days.js';
-import { StatCard, StatCards } from '../../../../components/console/StatCard';
-import { Card } from '../../../../components/Card';
-import { Notice } from '../../../../components/Notice';
-import { Detail } from '../../../../components/Rows';
-import { SectionHeading } from '../../../../components/Text';
-import { useText } from '../../../../hooks/useText';
-import { formatDate, leftToRight } from '../../../../i18n/format';
+import { StatCard, StatCards } from '#components/console/StatCard';
+import { Card } from '#components/Card';
+import { Notice } from '#components/Notice';
+import { Detail } from '#components/Rows';
+import { SectionHeading } from '#components/Text';
+import { useText } from '#hooks/useText';
+import { formatDate, leftToRight } from '#i18n/format';
 
 const ICONS = { stops: 'bus-stop', lines: 'transit-connection-variant' };
 

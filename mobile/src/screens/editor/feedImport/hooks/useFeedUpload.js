@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { editorWrite, useEditorQuery } from '../../../../hooks/useEditorQuery';
-import { api } from '../../../../services/api';
+import { editorWrite, useEditorQuery } from '#hooks/useEditorQuery';
+import { api } from '#services/api';
 
 const POLL_MS = 500;
 // A large feed takes minutes to send and to read, and its progress shows that it is alive.

@@ -1,19 +1,19 @@
 import { wordMatcher } from '@visitor-companion/rules/common/text.js';
 import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { Button } from '../../../../components/Button';
-import { FailureNotice } from '../../../../components/Notice';
-import { SearchBox } from '../../../../components/SearchBox';
-import { Sheet } from '../../../../components/Sheet';
-import { EmptyState } from '../../../../components/StateViews';
-import { StatusChip } from '../../../../components/StatusChip';
-import { Text } from '../../../../components/Text';
-import { editorWrite } from '../../../../hooks/useEditorQuery';
-import { useText } from '../../../../hooks/useText';
-import { localised } from '../../../../i18n/format';
-import { api } from '../../../../services/api';
-import { layout } from '../../../../styles/layout';
-import { space } from '../../../../styles/theme';
+import { Button } from '#components/Button';
+import { FailureNotice } from '#components/Notice';
+import { SearchBox } from '#components/SearchBox';
+import { Sheet } from '#components/Sheet';
+import { EmptyState } from '#components/StateViews';
+import { StatusChip } from '#components/StatusChip';
+import { Text } from '#components/Text';
+import { editorWrite } from '#hooks/useEditorQuery';
+import { useText } from '#hooks/useText';
+import { localised } from '#i18n/format';
+import { api } from '#services/api';
+import { layout } from '#styles/layout';
+import { space } from '#styles/theme';
 
 export const feedPath = ({ name }) => `/editor/transit/${encodeURIComponent(name)}`;
 

@@ -1,11 +1,11 @@
 import { View } from 'react-native';
-import { Card } from '../../../../components/Card';
-import { RecordTable } from '../../../../components/console/RecordTable';
-import { StatCard, StatCards } from '../../../../components/console/StatCard';
-import { Notice } from '../../../../components/Notice';
-import { SectionHeading, Text } from '../../../../components/Text';
-import { useText } from '../../../../hooks/useText';
-import { leftToRight } from '../../../../i18n/format';
+import { Card } from '#components/Card';
+import { RecordTable } from '#components/console/RecordTable';
+import { StatCard, StatCards } from '#components/console/StatCard';
+import { Notice } from '#components/Notice';
+import { SectionHeading, Text } from '#components/Text';
+import { useText } from '#hooks/useText';
+import { leftToRight } from '#i18n/format';
 
 const COUNTS = {
   added: { icon: 'plus', tone: 'success' },

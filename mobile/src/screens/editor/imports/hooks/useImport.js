@@ -1,11 +1,11 @@
 import { qatarDate } from '@visitor-companion/rules/common/dates.js';
 import { IMPORT_MEGABYTES } from '@visitor-companion/rules/content/imports.js';
 import { useRef, useState } from 'react';
-import { editorWrite } from '../../../../hooks/useEditorQuery';
-import { api } from '../../../../services/api';
-import { refreshGuide } from '../../../../services/guide';
-import { pickFile } from '../../../../services/pickFile';
-import { shareFile } from '../../../../services/shareFile';
+import { editorWrite } from '#hooks/useEditorQuery';
+import { api } from '#services/api';
+import { refreshGuide } from '#services/guide';
+import { pickFile } from '#services/pickFile';
+import { shareFile } from '#services/shareFile';
 
 // A large file takes minutes to send and to read.
 const PATIENT = { timeout: 15 * 60_000, quiet: true };

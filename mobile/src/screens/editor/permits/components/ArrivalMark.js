@@ -1,6 +1,6 @@
 import { imminentDays } from '@visitor-companion/rules/permit/queue.js';
-import { StatusChip } from '../../../../components/StatusChip';
-import { useText } from '../../../../hooks/useText';
+import { StatusChip } from '#components/StatusChip';
+import { useText } from '#hooks/useText';
 
 /** Marks an undecided application whose arrival is near or past. */
 export function ArrivalMark({ application, today }) {

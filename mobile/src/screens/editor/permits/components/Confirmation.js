@@ -1,7 +1,7 @@
-import { Button } from '../../../../components/Button';
-import { FailureNotice } from '../../../../components/Notice';
-import { Text } from '../../../../components/Text';
-import { useText } from '../../../../hooks/useText';
+import { Button } from '#components/Button';
+import { FailureNotice } from '#components/Notice';
+import { Text } from '#components/Text';
+import { useText } from '#hooks/useText';
 
 /** The foot of a form: what `change` will do and its button. A `conflict` takes their place, where the editor looks. */
 export function Confirmation({ form, change, conflict, onConfirm }) {

@@ -1,11 +1,11 @@
-import { Card } from '../../../../components/Card';
-import { IconButton } from '../../../../components/IconButton';
-import { Answers, answerText } from '../../../../components/permit/Answers';
-import { Detail } from '../../../../components/Rows';
-import { SectionHeading } from '../../../../components/Text';
-import { useText } from '../../../../hooks/useText';
-import { leftToRight } from '../../../../i18n/format';
-import { copyText } from '../../../../services/links';
+import { Card } from '#components/Card';
+import { IconButton } from '#components/IconButton';
+import { Answers, answerText } from '#components/permit/Answers';
+import { Detail } from '#components/Rows';
+import { SectionHeading } from '#components/Text';
+import { useText } from '#hooks/useText';
+import { leftToRight } from '#i18n/format';
+import { copyText } from '#services/links';
 
 function CopyButton({ label, value }) {
   const t = useText();

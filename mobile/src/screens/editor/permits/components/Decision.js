@@ -1,11 +1,11 @@
 import { nextStates } from '@visitor-companion/rules/permit/states.js';
 import { useState } from 'react';
-import { Button } from '../../../../components/Button';
-import { Card } from '../../../../components/Card';
-import { Notice } from '../../../../components/Notice';
-import { useText } from '../../../../hooks/useText';
-import { formatInstant, leftToRight } from '../../../../i18n/format';
-import { toast } from '../../../../services/feedback';
+import { Button } from '#components/Button';
+import { Card } from '#components/Card';
+import { Notice } from '#components/Notice';
+import { useText } from '#hooks/useText';
+import { formatInstant, leftToRight } from '#i18n/format';
+import { toast } from '#services/feedback';
 import { IssuedPermit } from './IssuedPermit';
 import { StatusForm } from './StatusForm';
 

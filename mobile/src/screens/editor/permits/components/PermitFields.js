@@ -1,16 +1,16 @@
 import { PDF_MEGABYTES, PDF_TYPE } from '@visitor-companion/rules/permit/document.js';
 import { fullName } from '@visitor-companion/rules/permit/answers.js';
 import { View } from 'react-native';
-import { Button } from '../../../../components/Button';
-import { asField, FieldFrame } from '../../../../components/form/Field';
-import { TextField } from '../../../../components/form/TextField';
-import { answerText } from '../../../../components/permit/Answers';
-import { PdfPreview } from '../../../../components/permit/PdfPreview';
-import { Text } from '../../../../components/Text';
-import { useText } from '../../../../hooks/useText';
-import { toastFailure } from '../../../../services/feedback';
-import { pickFile } from '../../../../services/pickFile';
-import { layout } from '../../../../styles/layout';
+import { Button } from '#components/Button';
+import { asField, FieldFrame } from '#components/form/Field';
+import { TextField } from '#components/form/TextField';
+import { answerText } from '#components/permit/Answers';
+import { PdfPreview } from '#components/permit/PdfPreview';
+import { Text } from '#components/Text';
+import { useText } from '#hooks/useText';
+import { toastFailure } from '#services/feedback';
+import { pickFile } from '#services/pickFile';
+import { layout } from '#styles/layout';
 import { styles } from '../index.styles';
 
 const LIMIT = { megabytes: PDF_MEGABYTES };

@@ -9,16 +9,16 @@ import {
   priceWithSim,
 } from '@visitor-companion/rules/sim/offers.js';
 import { View } from 'react-native';
-import { Button } from '../../../../components/Button';
-import { Card } from '../../../../components/Card';
-import { MeterBar } from '../../../../components/MeterBar';
-import { Screen } from '../../../../components/Screen';
-import { EmptyState } from '../../../../components/StateViews';
-import { Text } from '../../../../components/Text';
-import { useGuide } from '../../../../hooks/useGuide';
-import { useText } from '../../../../hooks/useText';
-import { formatDays, formatQar } from '../../../../i18n/format';
-import { formatGb, fullOfferName, offerName, simName } from '../../../../i18n/simOffers';
+import { Button } from '#components/Button';
+import { Card } from '#components/Card';
+import { MeterBar } from '#components/MeterBar';
+import { Screen } from '#components/Screen';
+import { EmptyState } from '#components/StateViews';
+import { Text } from '#components/Text';
+import { useGuide } from '#hooks/useGuide';
+import { useText } from '#hooks/useText';
+import { formatDays, formatQar } from '#i18n/format';
+import { formatGb, fullOfferName, offerName, simName } from '#i18n/simOffers';
 import { NeedLine } from '../components/NeedLine';
 import { OfferMarks } from '../components/OfferMarks';
 import { useNeed, useStay } from '../hooks/useNeed';

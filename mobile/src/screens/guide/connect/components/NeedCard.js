@@ -1,9 +1,9 @@
 import { BACKGROUND_MB_PER_DAY, MB_PER_DAY, MB_PER_HOUR, NEED_LIMITS } from '@visitor-companion/rules/sim/need.js';
 import { View } from 'react-native';
-import { Card } from '../../../../components/Card';
-import { CheckInput, ChoiceInput } from '../../../../components/form/ChoiceField';
-import { SectionHeading } from '../../../../components/Text';
-import { useText } from '../../../../hooks/useText';
+import { Card } from '#components/Card';
+import { CheckInput, ChoiceInput } from '#components/form/ChoiceField';
+import { SectionHeading } from '#components/Text';
+import { useText } from '#hooks/useText';
 import { styles } from '../index.styles';
 import { Stepper } from './Stepper';
 

@@ -1,7 +1,7 @@
-import { IconRow } from '../../../../components/Rows';
-import { useText } from '../../../../hooks/useText';
-import { formatDays } from '../../../../i18n/format';
-import { formatGb } from '../../../../i18n/simOffers';
+import { IconRow } from '#components/Rows';
+import { useText } from '#hooks/useText';
+import { formatDays } from '#i18n/format';
+import { formatGb } from '#i18n/simOffers';
 
 export function NeedLine({ need }) {
   const t = useText();

@@ -1,14 +1,14 @@
 import { View } from 'react-native';
-import { Button } from '../../../../components/Button';
-import { Card } from '../../../../components/Card';
-import { Icon } from '../../../../components/Icon';
-import { SectionHeading, Text } from '../../../../components/Text';
-import { useNote } from '../../../../hooks/useGuide';
-import { useText } from '../../../../hooks/useText';
-import { localised } from '../../../../i18n/format';
-import { openWebsite } from '../../../../services/links';
-import { layout } from '../../../../styles/layout';
-import { colours } from '../../../../styles/theme';
+import { Button } from '#components/Button';
+import { Card } from '#components/Card';
+import { Icon } from '#components/Icon';
+import { SectionHeading, Text } from '#components/Text';
+import { useNote } from '#hooks/useGuide';
+import { useText } from '#hooks/useText';
+import { localised } from '#i18n/format';
+import { openWebsite } from '#services/links';
+import { layout } from '#styles/layout';
+import { colours } from '#styles/theme';
 
 /** A note that editors keep, if there is one under `noteKey`. */
 export function NoteCard({ noteKey, icon, title }) {

@@ -1,6 +1,6 @@
 import { filterOffers } from '@visitor-companion/rules/sim/offers.js';
-import { Chip, ChipBar } from '../../../../components/Chips';
-import { useText } from '../../../../hooks/useText';
+import { Chip, ChipBar } from '#components/Chips';
+import { useText } from '#hooks/useText';
 
 const KINDS = ['sim', 'esim'];
 

@@ -1,8 +1,8 @@
 import { isStale, STALE_DAYS } from '@visitor-companion/rules/sim/freshness.js';
 import { View } from 'react-native';
-import { StatusChip } from '../../../../components/StatusChip';
-import { useText } from '../../../../hooks/useText';
-import { layout } from '../../../../styles/layout';
+import { StatusChip } from '#components/StatusChip';
+import { useText } from '#hooks/useText';
+import { layout } from '#styles/layout';
 
 /** What to know before relying on any of `offers`. */
 export function OfferMarks({ offers, today }) {

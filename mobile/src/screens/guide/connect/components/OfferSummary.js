@@ -1,11 +1,11 @@
 import { hasSimFee, pricePerDay, pricePerGb } from '@visitor-companion/rules/sim/offers.js';
 import { View } from 'react-native';
-import { IconRow } from '../../../../components/Rows';
-import { Text } from '../../../../components/Text';
-import { useText } from '../../../../hooks/useText';
-import { formatDays, formatQar } from '../../../../i18n/format';
-import { formatGb, offerName, simName } from '../../../../i18n/simOffers';
-import { layout } from '../../../../styles/layout';
+import { IconRow } from '#components/Rows';
+import { Text } from '#components/Text';
+import { useText } from '#hooks/useText';
+import { formatDays, formatQar } from '#i18n/format';
+import { formatGb, offerName, simName } from '#i18n/simOffers';
+import { layout } from '#styles/layout';
 import { styles } from '../index.styles';
 import { OfferMarks } from './OfferMarks';
 

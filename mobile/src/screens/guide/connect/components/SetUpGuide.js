@@ -1,10 +1,10 @@
 import { View } from 'react-native';
-import { Card } from '../../../../components/Card';
-import { IconRow } from '../../../../components/Rows';
-import { SectionHeading, Text } from '../../../../components/Text';
-import { useText } from '../../../../hooks/useText';
-import { leftToRight } from '../../../../i18n/format';
-import { layout } from '../../../../styles/layout';
+import { Card } from '#components/Card';
+import { IconRow } from '#components/Rows';
+import { SectionHeading, Text } from '#components/Text';
+import { useText } from '#hooks/useText';
+import { leftToRight } from '#i18n/format';
+import { layout } from '#styles/layout';
 import { styles } from '../index.styles';
 
 const TO_BRING = { passport: 'passport', phone: 'cellphone-lock', payment: 'credit-card-outline' };

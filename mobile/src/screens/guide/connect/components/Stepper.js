@@ -1,9 +1,9 @@
 import { readTypedNumber } from '@visitor-companion/rules/spending/typedNumber.js';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { TextInput, View } from 'react-native';
-import { FieldFrame } from '../../../../components/form/Field';
-import { IconButton } from '../../../../components/IconButton';
-import { useText } from '../../../../hooks/useText';
+import { FieldFrame } from '#components/form/Field';
+import { IconButton } from '#components/IconButton';
+import { useText } from '#hooks/useText';
 import { styles } from '../index.styles';
 
 const REPEAT_MS = 90;

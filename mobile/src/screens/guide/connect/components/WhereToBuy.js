@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { distanceKm } from '@visitor-companion/rules/common/geo.js';
-import { Button } from '../../../../components/Button';
-import { Card } from '../../../../components/Card';
-import { LocationPrompt } from '../../../../components/LocationPrompt';
-import { PlaceRow } from '../../../../components/places/PlaceRow';
-import { SectionHeading, Text } from '../../../../components/Text';
-import { useLocation } from '../../../../hooks/useLocation';
-import { useNow } from '../../../../hooks/useNow';
-import { usePlaces } from '../../../../hooks/usePlaces';
-import { useText } from '../../../../hooks/useText';
-import { localised } from '../../../../i18n/format';
-import { openWebsite } from '../../../../services/links';
+import { Button } from '#components/Button';
+import { Card } from '#components/Card';
+import { LocationPrompt } from '#components/LocationPrompt';
+import { PlaceRow } from '#components/places/PlaceRow';
+import { SectionHeading, Text } from '#components/Text';
+import { useLocation } from '#hooks/useLocation';
+import { useNow } from '#hooks/useNow';
+import { usePlaces } from '#hooks/usePlaces';
+import { useText } from '#hooks/useText';
+import { localised } from '#i18n/format';
+import { openWebsite } from '#services/links';
 
 /** Nearest first; with no position, in the editor's order. */
 function Shops({ placeIds, onAddToPlan }) {

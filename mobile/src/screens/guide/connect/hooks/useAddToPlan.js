@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useText } from '../../../../hooks/useText';
-import { formatQar } from '../../../../i18n/format';
+import { useText } from '#hooks/useText';
+import { formatQar } from '#i18n/format';
 import { useStay } from './useNeed';
 
 /** Opens the plan's form with a purchase on the arrival day, or today once the trip has begun. */

@@ -1,7 +1,7 @@
 import { gbFor, MB_PER_DAY, mbPerDayOf, NEED_LIMITS, stayAhead } from '@visitor-companion/rules/sim/need.js';
 import { useState } from 'react';
-import { usePermit } from '../../../../hooks/usePermit';
-import { useTrip } from '../../../../hooks/useTrip';
+import { usePermit } from '#hooks/usePermit';
+import { useTrip } from '#hooks/useTrip';
 
 const USUAL_HOURS = { maps: 1, social: 1, calls: 0.5, streaming: 0 };
 

@@ -1,17 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { Button } from '../../../../components/Button';
-import { SERVICE_ICONS } from '../../../../components/CallButtons';
-import { Card } from '../../../../components/Card';
-import { Pin } from '../../../../components/map/Pin';
-import { OpenChip } from '../../../../components/places/OpenChip';
-import { StatusChip } from '../../../../components/StatusChip';
-import { Text } from '../../../../components/Text';
-import { useLargeText } from '../../../../hooks/useLargeText';
-import { useText } from '../../../../hooks/useText';
-import { formatKm, localised } from '../../../../i18n/format';
-import { callNumber } from '../../../../services/links';
-import { layout } from '../../../../styles/layout';
+import { Button } from '#components/Button';
+import { SERVICE_ICONS } from '#components/CallButtons';
+import { Card } from '#components/Card';
+import { Pin } from '#components/map/Pin';
+import { OpenChip } from '#components/places/OpenChip';
+import { StatusChip } from '#components/StatusChip';
+import { Text } from '#components/Text';
+import { useLargeText } from '#hooks/useLargeText';
+import { useText } from '#hooks/useText';
+import { formatKm, localised } from '#i18n/format';
+import { callNumber } from '#services/links';
+import { layout } from '#styles/layout';
 import { styles } from '../index.styles';
 
 const CARE_LOOKS = {

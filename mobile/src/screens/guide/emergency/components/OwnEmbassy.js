@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { Card } from '../../../../components/Card';
-import { PhoneRow } from '../../../../components/PhoneRow';
-import { LinkRow } from '../../../../components/Rows';
-import { useGuide } from '../../../../hooks/useGuide';
-import { useNationality } from '../../../../hooks/useNationality';
-import { useText } from '../../../../hooks/useText';
-import { countryName } from '../../../../i18n/countries';
+import { Card } from '#components/Card';
+import { PhoneRow } from '#components/PhoneRow';
+import { LinkRow } from '#components/Rows';
+import { useGuide } from '#hooks/useGuide';
+import { useNationality } from '#hooks/useNationality';
+import { useText } from '#hooks/useText';
+import { countryName } from '#i18n/countries';
 
 export function OwnEmbassy() {
   const t = useText();

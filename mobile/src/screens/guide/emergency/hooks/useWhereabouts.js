@@ -1,10 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { landmarkFor } from '@visitor-companion/rules/emergency/position.js';
 import { useEffect, useMemo } from 'react';
-import { useGuide } from '../../../../hooks/useGuide';
-import { useLocation } from '../../../../hooks/useLocation';
-import { usePermit } from '../../../../hooks/usePermit';
-import { locate } from '../../../../services/location';
+import { useGuide } from '#hooks/useGuide';
+import { useLocation } from '#hooks/useLocation';
+import { usePermit } from '#hooks/usePermit';
+import { locate } from '#services/location';
 
 const FOLLOW_MS = 30_000;
 

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { Pressable, View } from 'react-native';
-import { Icon } from '../../../../components/Icon';
-import { IconButton } from '../../../../components/IconButton';
-import { Text } from '../../../../components/Text';
-import { useSession } from '../../../../hooks/useSession';
-import { useText } from '../../../../hooks/useText';
-import { layout } from '../../../../styles/layout';
-import { colours } from '../../../../styles/theme';
+import { Icon } from '#components/Icon';
+import { IconButton } from '#components/IconButton';
+import { Text } from '#components/Text';
+import { useSession } from '#hooks/useSession';
+import { useText } from '#hooks/useText';
+import { layout } from '#styles/layout';
+import { colours } from '#styles/theme';
 import { styles } from '../index.styles';
 
 export function Hero() {

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { Button } from '../../../../components/Button';
-import { SectionHeading } from '../../../../components/Text';
-import { UpdateCard } from '../../../../components/UpdateCard';
-import { useText } from '../../../../hooks/useText';
-import { useUpdates } from '../../../../hooks/useUpdates';
-import { layout } from '../../../../styles/layout';
+import { Button } from '#components/Button';
+import { SectionHeading } from '#components/Text';
+import { UpdateCard } from '#components/UpdateCard';
+import { useText } from '#hooks/useText';
+import { useUpdates } from '#hooks/useUpdates';
+import { layout } from '#styles/layout';
 
 export function LatestUpdates() {
   const t = useText();

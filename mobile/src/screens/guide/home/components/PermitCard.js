@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { qatarDate } from '@visitor-companion/rules/common/dates.js';
-import { Card } from '../../../../components/Card';
-import { ApplicationCard } from '../../../../components/permit/ApplicationCard';
-import { LinkRow } from '../../../../components/Rows';
-import { useApplications } from '../../../../hooks/useApplications';
-import { useNow } from '../../../../hooks/useNow';
-import { useText } from '../../../../hooks/useText';
+import { Card } from '#components/Card';
+import { ApplicationCard } from '#components/permit/ApplicationCard';
+import { LinkRow } from '#components/Rows';
+import { useApplications } from '#hooks/useApplications';
+import { useNow } from '#hooks/useNow';
+import { useText } from '#hooks/useText';
 
 /** The current application, and any earlier permit whose journey is not over. */
 export function PermitCard() {

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { Pressable, View } from 'react-native';
-import { IconCircle } from '../../../../components/Icon';
-import { Text } from '../../../../components/Text';
-import { useLargeText } from '../../../../hooks/useLargeText';
-import { useText } from '../../../../hooks/useText';
-import { layout } from '../../../../styles/layout';
-import { SECTION_LOOKS } from '../../../../styles/sections';
+import { IconCircle } from '#components/Icon';
+import { Text } from '#components/Text';
+import { useLargeText } from '#hooks/useLargeText';
+import { useText } from '#hooks/useText';
+import { layout } from '#styles/layout';
+import { SECTION_LOOKS } from '#styles/sections';
 import { styles } from '../index.styles';
 
 /** Sections with a screen of their own. The rest are lists of places. */

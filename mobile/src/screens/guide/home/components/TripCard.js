@@ -3,17 +3,17 @@ import { daysBetween, qatarMinutes } from '@visitor-companion/rules/common/dates
 import { itemsOn, nextItem } from '@visitor-companion/rules/plan/days.js';
 import { openingDay, tripLength } from '@visitor-companion/rules/plan/trips.js';
 import { View } from 'react-native';
-import { Card } from '../../../../components/Card';
-import { Icon, IconCircle } from '../../../../components/Icon';
-import { showPlan } from '../../../../components/plan/showPlan';
-import { formatTrip, itemWords } from '../../../../components/plan/words';
-import { Text } from '../../../../components/Text';
-import { useNow } from '../../../../hooks/useNow';
-import { useRecords } from '../../../../hooks/useRecords';
-import { useText } from '../../../../hooks/useText';
-import { useTrip } from '../../../../hooks/useTrip';
-import { layout } from '../../../../styles/layout';
-import { space } from '../../../../styles/theme';
+import { Card } from '#components/Card';
+import { Icon, IconCircle } from '#components/Icon';
+import { showPlan } from '#components/plan/showPlan';
+import { formatTrip, itemWords } from '#components/plan/words';
+import { Text } from '#components/Text';
+import { useNow } from '#hooks/useNow';
+import { useRecords } from '#hooks/useRecords';
+import { useText } from '#hooks/useText';
+import { useTrip } from '#hooks/useTrip';
+import { layout } from '#styles/layout';
+import { space } from '#styles/theme';
 
 function useSummary(trip, today) {
   const t = useText();

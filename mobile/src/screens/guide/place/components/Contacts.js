@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { hostOf, placeLinks } from '@visitor-companion/rules/places/links.js';
 import { Platform } from 'react-native';
-import { Button } from '../../../../components/Button';
-import { Card } from '../../../../components/Card';
-import { IconRow, LinkRow } from '../../../../components/Rows';
-import { useText } from '../../../../hooks/useText';
-import { leftToRight, localised } from '../../../../i18n/format';
-import { callNumber, openWebsite } from '../../../../services/links';
+import { Button } from '#components/Button';
+import { Card } from '#components/Card';
+import { IconRow, LinkRow } from '#components/Rows';
+import { useText } from '#hooks/useText';
+import { leftToRight, localised } from '#i18n/format';
+import { callNumber, openWebsite } from '#services/links';
 
 export function BookButton({ place }) {
   const t = useText();

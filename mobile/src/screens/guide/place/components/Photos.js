@@ -1,11 +1,11 @@
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { Icon } from '../../../../components/Icon';
-import { placeLook } from '../../../../components/places/looks';
-import { SERVER_URL } from '../../../../config/apiUrl';
-import { useText } from '../../../../hooks/useText';
-import { size, space, tones } from '../../../../styles/theme';
+import { Icon } from '#components/Icon';
+import { placeLook } from '#components/places/looks';
+import { SERVER_URL } from '#config/apiUrl';
+import { useText } from '#hooks/useText';
+import { size, space, tones } from '#styles/theme';
 import { styles } from '../index.styles';
 
 /** A place's photos side by side, or an icon panel when none can be shown. */

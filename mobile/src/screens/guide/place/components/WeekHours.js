@@ -1,11 +1,11 @@
 import { qatarDate, toTime, weekdayOf } from '@visitor-companion/rules/common/dates.js';
 import { weekAhead } from '@visitor-companion/rules/places/hours.js';
 import { View } from 'react-native';
-import { Card } from '../../../../components/Card';
-import { SectionHeading, Text } from '../../../../components/Text';
-import { useText } from '../../../../hooks/useText';
-import { formatWeekday, leftToRight } from '../../../../i18n/format';
-import { layout } from '../../../../styles/layout';
+import { Card } from '#components/Card';
+import { SectionHeading, Text } from '#components/Text';
+import { useText } from '#hooks/useText';
+import { formatWeekday, leftToRight } from '#i18n/format';
+import { layout } from '#styles/layout';
 import { styles } from '../index.styles';
 
 function Day({ date, ranges, special, today }) {

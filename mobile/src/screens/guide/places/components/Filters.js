@@ -1,11 +1,11 @@
 import { SUBCATEGORIES } from '@visitor-companion/rules/places/sections.js';
 import { View } from 'react-native';
-import { Chip, ChipBar, ChipChoice } from '../../../../components/Chips';
-import { IconButton } from '../../../../components/IconButton';
-import { SearchBox } from '../../../../components/SearchBox';
-import { useText } from '../../../../hooks/useText';
-import { layout } from '../../../../styles/layout';
-import { tones } from '../../../../styles/theme';
+import { Chip, ChipBar, ChipChoice } from '#components/Chips';
+import { IconButton } from '#components/IconButton';
+import { SearchBox } from '#components/SearchBox';
+import { useText } from '#hooks/useText';
+import { layout } from '#styles/layout';
+import { tones } from '#styles/theme';
 import { styles } from '../index.styles';
 
 export function Filters({ section, filters, counts, onChange, onMap, onToggleMap }) {

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { LIST_LIMIT } from '@visitor-companion/rules/places/catalogue.js';
 import { LIST_RADIUS_KM } from '@visitor-companion/rules/places/list.js';
 import { View } from 'react-native';
-import { Button } from '../../../../components/Button';
-import { EmptyState } from '../../../../components/StateViews';
-import { Text } from '../../../../components/Text';
-import { useText } from '../../../../hooks/useText';
-import { layout } from '../../../../styles/layout';
+import { Button } from '#components/Button';
+import { EmptyState } from '#components/StateViews';
+import { Text } from '#components/Text';
+import { useText } from '#hooks/useText';
+import { layout } from '#styles/layout';
 
 /** Says what the list leaves out, and how to reach it. */
 export function ListEnd({ count, measured, filters: { query, subcategory, openNow, alwaysOpen }, onClear }) {

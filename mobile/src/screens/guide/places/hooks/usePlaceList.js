@@ -1,10 +1,10 @@
 import { CENTRAL_DOHA } from '@visitor-companion/rules/common/geo.js';
 import { countInRange, listOrigin, listPlaces } from '@visitor-companion/rules/places/list.js';
 import { useMemo } from 'react';
-import { useLocation } from '../../../../hooks/useLocation';
-import { useNow } from '../../../../hooks/useNow';
-import { usePlaces } from '../../../../hooks/usePlaces';
-import { i18n } from '../../../../i18n';
+import { useLocation } from '#hooks/useLocation';
+import { useNow } from '#hooks/useNow';
+import { usePlaces } from '#hooks/usePlaces';
+import { i18n } from '#i18n';
 
 export function usePlaceList(section, { query, subcategory, openNow, alwaysOpen }) {
   const catalogue = usePlaces();

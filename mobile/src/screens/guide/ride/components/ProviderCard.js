@@ -1,14 +1,14 @@
 import { endName, rideLink, storeLink, takesDropoff } from '@visitor-companion/rules/rides/links.js';
 import { Platform, View } from 'react-native';
-import { Button } from '../../../../components/Button';
-import { Card } from '../../../../components/Card';
-import { LinkRow } from '../../../../components/Rows';
-import { useText } from '../../../../hooks/useText';
-import { localised } from '../../../../i18n/format';
-import { copyText, openWebsite } from '../../../../services/links';
-import { openUrl } from '../../../../services/openUrl';
-import { layout } from '../../../../styles/layout';
-import { SECTION_LOOKS } from '../../../../styles/sections';
+import { Button } from '#components/Button';
+import { Card } from '#components/Card';
+import { LinkRow } from '#components/Rows';
+import { useText } from '#hooks/useText';
+import { localised } from '#i18n/format';
+import { copyText, openWebsite } from '#services/links';
+import { openUrl } from '#services/openUrl';
+import { layout } from '#styles/layout';
+import { SECTION_LOOKS } from '#styles/sections';
 
 const ON_WEB = Platform.OS === 'web';
 

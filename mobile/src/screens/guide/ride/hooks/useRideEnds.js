@@ -1,7 +1,7 @@
 import { isGoodPickup, rideEnd } from '@visitor-companion/rules/rides/links.js';
-import { useLocation } from '../../../../hooks/useLocation';
-import { useNow } from '../../../../hooks/useNow';
-import { usePlaces } from '../../../../hooks/usePlaces';
+import { useLocation } from '#hooks/useLocation';
+import { useNow } from '#hooks/useNow';
+import { usePlaces } from '#hooks/usePlaces';
 
 const SAME_POINT_KM = 0.001;
 

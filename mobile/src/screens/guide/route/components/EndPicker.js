@@ -1,9 +1,9 @@
 import { listStations } from '@visitor-companion/rules/transit/stations.js';
-import { PlacePicker } from '../../../../components/places/PlacePicker';
-import { LinkRow } from '../../../../components/Rows';
-import { MODE_ICONS } from '../../../../components/transit/looks';
-import { useText } from '../../../../hooks/useText';
-import { i18n } from '../../../../i18n';
+import { PlacePicker } from '#components/places/PlacePicker';
+import { LinkRow } from '#components/Rows';
+import { MODE_ICONS } from '#components/transit/looks';
+import { useText } from '#hooks/useText';
+import { i18n } from '#i18n';
 
 const MOST_STATIONS = 5;
 

@@ -1,12 +1,12 @@
 import { endName } from '@visitor-companion/rules/rides/links.js';
-import { Card } from '../../../../components/Card';
-import { MapPanel } from '../../../../components/map/MapPanel';
-import { Notice } from '../../../../components/Notice';
-import { SectionHeading, Text } from '../../../../components/Text';
-import { mapLine, stopMarker, timeText } from '../../../../components/transit/looks';
-import { EstimateNote, FaresNote } from '../../../../components/transit/Notes';
-import { useText } from '../../../../hooks/useText';
-import { formatMinutes } from '../../../../i18n/format';
+import { Card } from '#components/Card';
+import { MapPanel } from '#components/map/MapPanel';
+import { Notice } from '#components/Notice';
+import { SectionHeading, Text } from '#components/Text';
+import { mapLine, stopMarker, timeText } from '#components/transit/looks';
+import { EstimateNote, FaresNote } from '#components/transit/Notes';
+import { useText } from '#hooks/useText';
+import { formatMinutes } from '#i18n/format';
 import { MAP_HEIGHT } from '../index.styles';
 import { Steps } from './Steps';
 

@@ -1,8 +1,8 @@
 import { linesAt } from '@visitor-companion/rules/transit/stations.js';
 import { stopsWithin, WALK_KM } from '@visitor-companion/rules/transit/walking.js';
-import { EmptyState } from '../../../../components/StateViews';
-import { useText } from '../../../../hooks/useText';
-import { formatKm, localised } from '../../../../i18n/format';
+import { EmptyState } from '#components/StateViews';
+import { useText } from '#hooks/useText';
+import { formatKm, localised } from '#i18n/format';
 
 /** Says why there is no journey: which end has no stop, or that no lines join them, and which near them are suspended. */
 export function NoJourney({ reason, timetable, from, to }) {

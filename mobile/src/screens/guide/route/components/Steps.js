@@ -1,12 +1,12 @@
 import { endName } from '@visitor-companion/rules/rides/links.js';
 import { View } from 'react-native';
-import { Icon } from '../../../../components/Icon';
-import { Text } from '../../../../components/Text';
-import { LineBadge } from '../../../../components/transit/LineBadge';
-import { lineColour, MODE_ICONS, timeText, towardsText } from '../../../../components/transit/looks';
-import { useText } from '../../../../hooks/useText';
-import { formatKm, formatMinutes, localised } from '../../../../i18n/format';
-import { colours } from '../../../../styles/theme';
+import { Icon } from '#components/Icon';
+import { Text } from '#components/Text';
+import { LineBadge } from '#components/transit/LineBadge';
+import { lineColour, MODE_ICONS, timeText, towardsText } from '#components/transit/looks';
+import { useText } from '#hooks/useText';
+import { formatKm, formatMinutes, localised } from '#i18n/format';
+import { colours } from '#styles/theme';
 import { styles } from '../index.styles';
 
 const NOTICEABLE_WALK_KM = 0.05;

@@ -1,9 +1,9 @@
 import { rideEnd } from '@visitor-companion/rules/rides/links.js';
 import { planRoute } from '@visitor-companion/rules/transit/planner.js';
 import { useMemo } from 'react';
-import { useLocation } from '../../../../hooks/useLocation';
-import { useNow } from '../../../../hooks/useNow';
-import { useTimetable } from '../../../../hooks/useTimetable';
+import { useLocation } from '#hooks/useLocation';
+import { useNow } from '#hooks/useNow';
+import { useTimetable } from '#hooks/useTimetable';
 
 /** Today's journey; or, once today's are over, tomorrow's first, marked `tomorrow`. */
 function planFromNow(timetable, from, to, now) {

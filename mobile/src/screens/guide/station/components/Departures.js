@@ -1,12 +1,12 @@
 import { View } from 'react-native';
-import { Card } from '../../../../components/Card';
-import { Text } from '../../../../components/Text';
-import { LineBadge } from '../../../../components/transit/LineBadge';
-import { timeText, towardsText } from '../../../../components/transit/looks';
-import { EstimateNote } from '../../../../components/transit/Notes';
-import { useText } from '../../../../hooks/useText';
-import { formatMinutes } from '../../../../i18n/format';
-import { layout } from '../../../../styles/layout';
+import { Card } from '#components/Card';
+import { Text } from '#components/Text';
+import { LineBadge } from '#components/transit/LineBadge';
+import { timeText, towardsText } from '#components/transit/looks';
+import { EstimateNote } from '#components/transit/Notes';
+import { useText } from '#hooks/useText';
+import { formatMinutes } from '#i18n/format';
+import { layout } from '#styles/layout';
 import { styles } from '../index.styles';
 
 export function Departures({ departures, lineById }) {

@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { Card } from '../../../../components/Card';
-import { IconCircle } from '../../../../components/Icon';
-import { Text } from '../../../../components/Text';
-import { LineBadges } from '../../../../components/transit/LineBadge';
-import { MODE_ICONS } from '../../../../components/transit/looks';
-import { useLargeText } from '../../../../hooks/useLargeText';
-import { useText } from '../../../../hooks/useText';
-import { formatKm, localised } from '../../../../i18n/format';
-import { layout } from '../../../../styles/layout';
-import { size } from '../../../../styles/theme';
+import { Card } from '#components/Card';
+import { IconCircle } from '#components/Icon';
+import { Text } from '#components/Text';
+import { LineBadges } from '#components/transit/LineBadge';
+import { MODE_ICONS } from '#components/transit/looks';
+import { useLargeText } from '#hooks/useLargeText';
+import { useText } from '#hooks/useText';
+import { formatKm, localised } from '#i18n/format';
+import { layout } from '#styles/layout';
+import { size } from '#styles/theme';
 import { styles } from '../index.styles';
 
 const MOST_LINES = 8;

@@ -1,10 +1,10 @@
 import { isInQatar } from '@visitor-companion/rules/common/geo.js';
 import { listStations, MODES, pathsThrough } from '@visitor-companion/rules/transit/stations.js';
 import { useMemo } from 'react';
-import { mapLine, stopMarker } from '../../../../components/transit/looks';
-import { useLocation } from '../../../../hooks/useLocation';
-import { useTimetable } from '../../../../hooks/useTimetable';
-import { i18n } from '../../../../i18n';
+import { mapLine, stopMarker } from '#components/transit/looks';
+import { useLocation } from '#hooks/useLocation';
+import { useTimetable } from '#hooks/useTimetable';
+import { i18n } from '#i18n';
 
 export const MOST_STATIONS = 100;
 

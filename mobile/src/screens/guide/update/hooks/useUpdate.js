@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
-import { useGuide } from '../../../../hooks/useGuide';
-import { refreshGuide } from '../../../../services/guide';
+import { useGuide } from '#hooks/useGuide';
+import { refreshGuide } from '#services/guide';
 
 /** A notification or a link can come before the update itself does, so one that is not held is fetched. */
 export function useUpdate(id) {

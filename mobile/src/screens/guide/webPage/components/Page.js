@@ -4,9 +4,9 @@ import { hostOf } from '@visitor-companion/rules/places/links.js';
 import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { BackHandler, StyleSheet, View } from 'react-native';
 import { WebView } from 'react-native-webview';
-import { EmptyState, Loading } from '../../../../components/StateViews';
-import { useText } from '../../../../hooks/useText';
-import { colours } from '../../../../styles/theme';
+import { EmptyState, Loading } from '#components/StateViews';
+import { useText } from '#hooks/useText';
+import { colours } from '#styles/theme';
 
 // Payment forms are built in `about:` frames.
 const mayLoad = ({ url }) => isWebAddress(url) || url.startsWith('about:');

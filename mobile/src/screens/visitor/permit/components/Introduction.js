@@ -1,16 +1,16 @@
 import { PASSPORT_VALID_MONTHS } from '@visitor-companion/rules/permit/schemas.js';
 import { View } from 'react-native';
-import { Button } from '../../../../components/Button';
-import { Card } from '../../../../components/Card';
-import { IconCircle } from '../../../../components/Icon';
-import { Notice } from '../../../../components/Notice';
-import { WhoDecides } from '../../../../components/permit/WhoDecides';
-import { IconRow } from '../../../../components/Rows';
-import { SectionHeading, Text } from '../../../../components/Text';
-import { useNote } from '../../../../hooks/useGuide';
-import { useText } from '../../../../hooks/useText';
-import { localised } from '../../../../i18n/format';
-import { openWebsite } from '../../../../services/links';
+import { Button } from '#components/Button';
+import { Card } from '#components/Card';
+import { IconCircle } from '#components/Icon';
+import { Notice } from '#components/Notice';
+import { WhoDecides } from '#components/permit/WhoDecides';
+import { IconRow } from '#components/Rows';
+import { SectionHeading, Text } from '#components/Text';
+import { useNote } from '#hooks/useGuide';
+import { useText } from '#hooks/useText';
+import { localised } from '#i18n/format';
+import { openWebsite } from '#services/links';
 import { styles } from '../index.styles';
 
 /** What to know before applying. `headed`: it opens the page. */

@@ -1,12 +1,12 @@
 import { fullName } from '@visitor-companion/rules/permit/answers.js';
 import { View } from 'react-native';
-import { Icon } from '../../../../components/Icon';
-import { answerText } from '../../../../components/permit/Answers';
-import { Text } from '../../../../components/Text';
-import { useText } from '../../../../hooks/useText';
-import { leftToRight } from '../../../../i18n/format';
-import { layout } from '../../../../styles/layout';
-import { colours, size } from '../../../../styles/theme';
+import { Icon } from '#components/Icon';
+import { answerText } from '#components/permit/Answers';
+import { Text } from '#components/Text';
+import { useText } from '#hooks/useText';
+import { leftToRight } from '#i18n/format';
+import { layout } from '#styles/layout';
+import { colours, size } from '#styles/theme';
 import { styles } from '../index.styles';
 
 function Line({ label, variant = 'strong', style, children }) {

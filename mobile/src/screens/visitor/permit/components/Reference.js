@@ -1,10 +1,10 @@
 import { View } from 'react-native';
-import { IconButton } from '../../../../components/IconButton';
-import { Text } from '../../../../components/Text';
-import { useText } from '../../../../hooks/useText';
-import { leftToRight } from '../../../../i18n/format';
-import { copyText } from '../../../../services/links';
-import { layout } from '../../../../styles/layout';
+import { IconButton } from '#components/IconButton';
+import { Text } from '#components/Text';
+import { useText } from '#hooks/useText';
+import { leftToRight } from '#i18n/format';
+import { copyText } from '#services/links';
+import { layout } from '#styles/layout';
 import { styles } from '../index.styles';
 
 export function Reference({ reference }) {

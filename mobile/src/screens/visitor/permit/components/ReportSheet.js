@@ -1,11 +1,11 @@
-import { Button } from '../../../../components/Button';
-import { Notice } from '../../../../components/Notice';
-import { Sheet } from '../../../../components/Sheet';
-import { Text } from '../../../../components/Text';
-import { useNote } from '../../../../hooks/useGuide';
-import { useText } from '../../../../hooks/useText';
-import { localised } from '../../../../i18n/format';
-import { callNumber, copyText, openWebsite, writeEmail } from '../../../../services/links';
+import { Button } from '#components/Button';
+import { Notice } from '#components/Notice';
+import { Sheet } from '#components/Sheet';
+import { Text } from '#components/Text';
+import { useNote } from '#hooks/useGuide';
+import { useText } from '#hooks/useText';
+import { localised } from '#i18n/format';
+import { callNumber, copyText, openWebsite, writeEmail } from '#services/links';
 import { Reference } from './Reference';
 
 const EMAIL = /[\w.+-]+@[\w-]+(\.[\w-]+)+/;

@@ -1,15 +1,15 @@
 import { useQuery } from '@tanstack/react-query';
 import { View } from 'react-native';
-import { Card } from '../../../../components/Card';
-import { Notice } from '../../../../components/Notice';
-import { CopyState } from '../../../../components/permit/CopyState';
-import { Facts } from '../../../../components/permit/Facts';
-import { STATE_LOOKS, StateChip } from '../../../../components/permit/StateChip';
-import { SyncMark } from '../../../../components/StatusChip';
-import { Text } from '../../../../components/Text';
-import { useText } from '../../../../hooks/useText';
-import { copyQuery } from '../../../../services/permit/copies';
-import { layout } from '../../../../styles/layout';
+import { Card } from '#components/Card';
+import { Notice } from '#components/Notice';
+import { CopyState } from '#components/permit/CopyState';
+import { Facts } from '#components/permit/Facts';
+import { STATE_LOOKS, StateChip } from '#components/permit/StateChip';
+import { SyncMark } from '#components/StatusChip';
+import { Text } from '#components/Text';
+import { useText } from '#hooks/useText';
+import { copyQuery } from '#services/permit/copies';
+import { layout } from '#styles/layout';
 import { Reference } from './Reference';
 
 const KeptCopy = ({ application }) => <CopyState copy={useQuery(copyQuery(application))} />;

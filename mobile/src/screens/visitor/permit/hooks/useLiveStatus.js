@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { useSession } from '../../../../hooks/useSession';
-import { refreshPermits } from '../../../../services/permit/actions';
+import { useSession } from '#hooks/useSession';
+import { refreshPermits } from '#services/permit/actions';
 
 const EVERY_MS = 15_000;
 

@@ -1,12 +1,12 @@
 import { earliestExpiry } from '@visitor-companion/rules/permit/schemas.js';
 import { isDate } from '@visitor-companion/rules/common/dates.js';
 import { Pressable, View } from 'react-native';
-import { Notice } from '../../../../components/Notice';
-import { Text } from '../../../../components/Text';
-import { useText } from '../../../../hooks/useText';
-import { errorText } from '../../../../i18n';
-import { formatDate } from '../../../../i18n/format';
-import { layout } from '../../../../styles/layout';
+import { Notice } from '#components/Notice';
+import { Text } from '#components/Text';
+import { useText } from '#hooks/useText';
+import { errorText } from '#i18n';
+import { formatDate } from '#i18n/format';
+import { layout } from '#styles/layout';
 import { useAttention } from '../hooks/useAttention';
 import { styles } from '../index.styles';
 

@@ -1,12 +1,12 @@
 import { readPassportLines } from '@visitor-companion/rules/permit/passportLines.js';
 import { useState } from 'react';
-import { Button } from '../../../../components/Button';
-import { TextInput } from '../../../../components/form/TextField';
-import { Notice } from '../../../../components/Notice';
-import { Sheet } from '../../../../components/Sheet';
-import { Text } from '../../../../components/Text';
-import { useText } from '../../../../hooks/useText';
-import { errorText } from '../../../../i18n';
+import { Button } from '#components/Button';
+import { TextInput } from '#components/form/TextField';
+import { Notice } from '#components/Notice';
+import { Sheet } from '#components/Sheet';
+import { Text } from '#components/Text';
+import { useText } from '#hooks/useText';
+import { errorText } from '#i18n';
 import { PassportPicture } from './PassportPicture';
 
 /** The lines hold more than is asked for, so they are neither stored nor sent. */

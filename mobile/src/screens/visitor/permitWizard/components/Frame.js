@@ -1,10 +1,10 @@
 import { STEPS } from '@visitor-companion/rules/permit/answers.js';
 import { View } from 'react-native';
-import { Button } from '../../../../components/Button';
-import { Screen } from '../../../../components/Screen';
-import { Text } from '../../../../components/Text';
-import { useText } from '../../../../hooks/useText';
-import { layout } from '../../../../styles/layout';
+import { Button } from '#components/Button';
+import { Screen } from '#components/Screen';
+import { Text } from '#components/Text';
+import { useText } from '#hooks/useText';
+import { layout } from '#styles/layout';
 import { useAttention } from '../hooks/useAttention';
 import { styles } from '../index.styles';
 

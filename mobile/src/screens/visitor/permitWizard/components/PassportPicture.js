@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '../../../../components/Icon';
-import { layout } from '../../../../styles/layout';
-import { colours, radius, size, space, tones } from '../../../../styles/theme';
+import { Icon } from '#components/Icon';
+import { layout } from '#styles/layout';
+import { colours, radius, size, space, tones } from '#styles/theme';
 
 const PRINT_WIDTHS = ['70%', '100%', '50%'];
 const LETTERS = Array.from({ length: 22 }, (_, index) => index);

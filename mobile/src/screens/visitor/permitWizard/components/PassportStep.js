@@ -1,6 +1,6 @@
-import { Button } from '../../../../components/Button';
-import { TextField } from '../../../../components/form/TextField';
-import { useText } from '../../../../hooks/useText';
+import { Button } from '#components/Button';
+import { TextField } from '#components/form/TextField';
+import { useText } from '#hooks/useText';
 import { useStepForm } from '../hooks/useStepForm';
 import { faultValues } from './Faults';
 import { FillFromPassport } from './FillFromPassport';

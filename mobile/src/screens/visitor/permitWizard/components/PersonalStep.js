@@ -1,12 +1,12 @@
 import { NATIONALITIES } from '@visitor-companion/rules/common/countries.js';
 import { machineSpelling } from '@visitor-companion/rules/permit/wizard.js';
 import { useState } from 'react';
-import { Button } from '../../../../components/Button';
-import { CheckInput } from '../../../../components/form/ChoiceField';
-import { SelectField } from '../../../../components/form/SelectField';
-import { TextField } from '../../../../components/form/TextField';
-import { useText } from '../../../../hooks/useText';
-import { countryOptions } from '../../../../i18n/countries';
+import { Button } from '#components/Button';
+import { CheckInput } from '#components/form/ChoiceField';
+import { SelectField } from '#components/form/SelectField';
+import { TextField } from '#components/form/TextField';
+import { useText } from '#hooks/useText';
+import { countryOptions } from '#i18n/countries';
 import { useStepForm } from '../hooks/useStepForm';
 import { FillFromPassport } from './FillFromPassport';
 import { LEADS_ON, StepPage, useFieldProps } from './StepPage';

@@ -1,16 +1,16 @@
 import { ANSWER_FIELDS, STEP_FIELDS } from '@visitor-companion/rules/permit/answers.js';
 import { useState } from 'react';
-import { Button } from '../../../../components/Button';
-import { Card } from '../../../../components/Card';
-import { FailureNotice, Notice } from '../../../../components/Notice';
-import { Answers } from '../../../../components/permit/Answers';
-import { WhoDecides } from '../../../../components/permit/WhoDecides';
-import { Screen } from '../../../../components/Screen';
-import { EmptyState } from '../../../../components/StateViews';
-import { Text } from '../../../../components/Text';
-import { useText } from '../../../../hooks/useText';
-import { leftToRight } from '../../../../i18n/format';
-import { submitApplication } from '../../../../services/permit/actions';
+import { Button } from '#components/Button';
+import { Card } from '#components/Card';
+import { FailureNotice, Notice } from '#components/Notice';
+import { Answers } from '#components/permit/Answers';
+import { WhoDecides } from '#components/permit/WhoDecides';
+import { Screen } from '#components/Screen';
+import { EmptyState } from '#components/StateViews';
+import { Text } from '#components/Text';
+import { useText } from '#hooks/useText';
+import { leftToRight } from '#i18n/format';
+import { submitApplication } from '#services/permit/actions';
 import { Faults } from './Faults';
 import { Frame } from './Frame';
 

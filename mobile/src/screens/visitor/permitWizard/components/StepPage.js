@@ -1,8 +1,8 @@
 import { STEP_FIELDS } from '@visitor-companion/rules/permit/answers.js';
 import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
-import { FailureNotice } from '../../../../components/Notice';
-import { useText } from '../../../../hooks/useText';
+import { FailureNotice } from '#components/Notice';
+import { useText } from '#hooks/useText';
 import { styles } from '../index.styles';
 import { Faults } from './Faults';
 import { Frame } from './Frame';

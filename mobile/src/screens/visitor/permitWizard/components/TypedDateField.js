@@ -1,10 +1,10 @@
 import { useImperativeHandle, useRef } from 'react';
 import { Platform, View } from 'react-native';
-import { asField, FieldFrame, fieldStyles } from '../../../../components/form/Field';
-import { TextInput } from '../../../../components/form/TextField';
-import { Text } from '../../../../components/Text';
-import { useText } from '../../../../hooks/useText';
-import { layout } from '../../../../styles/layout';
+import { asField, FieldFrame, fieldStyles } from '#components/form/Field';
+import { TextInput } from '#components/form/TextField';
+import { Text } from '#components/Text';
+import { useText } from '#hooks/useText';
+import { layout } from '#styles/layout';
 import { styles } from '../index.styles';
 import { LEADS_ON } from './StepPage';
 

@@ -1,6 +1,6 @@
 import { STEP_SCHEMAS } from '@visitor-companion/rules/permit/wizard.js';
 import { useEffect, useEffectEvent } from 'react';
-import { useSchemaForm } from '../../../../hooks/useSchemaForm';
+import { useSchemaForm } from '#hooks/useSchemaForm';
 
 /** A step's form, which mirrors the wizard's answers: they also change by a passport's lines and by another device. */
 export function useStepForm({ step, answers, faults, today, focus, type }) {

@@ -2,11 +2,11 @@ import { qatarDate } from '@visitor-companion/rules/common/dates.js';
 import { answersOf, differingFields, STEP_FIELDS, STEPS } from '@visitor-companion/rules/permit/answers.js';
 import { faultsOf, firstUnfinished, shownAnswers, splitTyping } from '@visitor-companion/rules/permit/wizard.js';
 import { useEffect, useState } from 'react';
-import { useNow } from '../../../../hooks/useNow';
-import { saveChanges } from '../../../../services/account';
-import { creation, update } from '../../../../services/account/changes';
-import { toastFailure } from '../../../../services/feedback';
-import { wizardProgress } from '../../../../services/permit/progress';
+import { useNow } from '#hooks/useNow';
+import { saveChanges } from '#services/account';
+import { creation, update } from '#services/account/changes';
+import { toastFailure } from '#services/feedback';
+import { wizardProgress } from '#services/permit/progress';
 
 const stepOf = (field) => Object.keys(STEP_FIELDS).find((step) => STEP_FIELDS[step].includes(field));
 

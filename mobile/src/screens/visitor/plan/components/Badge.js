@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import { Icon } from '../../../../components/Icon';
-import { Text } from '../../../../components/Text';
-import { colours, size } from '../../../../styles/theme';
+import { Icon } from '#components/Icon';
+import { Text } from '#components/Text';
+import { colours, size } from '#styles/theme';
 import { styles } from '../index.styles';
 
 /** A stop's number, as on the map. What is not on the map has none. */

@@ -4,16 +4,16 @@ import { tidyDay } from '@visitor-companion/rules/plan/tidy/index.js';
 import { tripLength } from '@visitor-companion/rules/plan/trips.js';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../../../components/Button';
-import { Chip } from '../../../../components/Chips';
-import { formatFullDay } from '../../../../components/plan/words';
-import { SyncMark } from '../../../../components/StatusChip';
-import { SectionHeading, Text } from '../../../../components/Text';
-import { useOffline } from '../../../../hooks/useSession';
-import { useText } from '../../../../hooks/useText';
-import { formatKm } from '../../../../i18n/format';
-import { toast, toastFailure } from '../../../../services/feedback';
-import { layout } from '../../../../styles/layout';
+import { Button } from '#components/Button';
+import { Chip } from '#components/Chips';
+import { formatFullDay } from '#components/plan/words';
+import { SyncMark } from '#components/StatusChip';
+import { SectionHeading, Text } from '#components/Text';
+import { useOffline } from '#hooks/useSession';
+import { useText } from '#hooks/useText';
+import { formatKm } from '#i18n/format';
+import { toast, toastFailure } from '#services/feedback';
+import { layout } from '#styles/layout';
 import { TidySheet } from './TidySheet';
 
 /** Less than this would show as 0.0 km. */

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
-import { MapPanel } from '../../../../components/map/MapPanel';
-import { colours, size } from '../../../../styles/theme';
+import { MapPanel } from '#components/map/MapPanel';
+import { colours, size } from '#styles/theme';
 
 export function DayMap({ rows, onPressStop }) {
   const { markers, lines } = useMemo(() => {

@@ -3,13 +3,13 @@ import { countsByDay } from '@visitor-companion/rules/plan/days.js';
 import { tripDays } from '@visitor-companion/rules/plan/trips.js';
 import { memo, useEffect, useMemo, useRef } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
-import { IconButton } from '../../../../components/IconButton';
-import { formatFullDay, formatStops } from '../../../../components/plan/words';
-import { Text } from '../../../../components/Text';
-import { useText } from '../../../../hooks/useText';
-import { formatWeekday } from '../../../../i18n/format';
-import { layout } from '../../../../styles/layout';
-import { colours, size } from '../../../../styles/theme';
+import { IconButton } from '#components/IconButton';
+import { formatFullDay, formatStops } from '#components/plan/words';
+import { Text } from '#components/Text';
+import { useText } from '#hooks/useText';
+import { formatWeekday } from '#i18n/format';
+import { layout } from '#styles/layout';
+import { colours, size } from '#styles/theme';
 import { styles } from '../index.styles';
 
 /** A longer trip is shown this many days at a time. */

@@ -1,12 +1,12 @@
 import { itemsOutside, shiftToFit } from '@visitor-companion/rules/plan/days.js';
 import { useState } from 'react';
-import { Button } from '../../../../components/Button';
-import { Card } from '../../../../components/Card';
-import { itemWords } from '../../../../components/plan/words';
-import { LinkRow } from '../../../../components/Rows';
-import { SectionHeading, Text } from '../../../../components/Text';
-import { useText } from '../../../../hooks/useText';
-import { formatDay } from '../../../../i18n/format';
+import { Button } from '#components/Button';
+import { Card } from '#components/Card';
+import { itemWords } from '#components/plan/words';
+import { LinkRow } from '#components/Rows';
+import { SectionHeading, Text } from '#components/Text';
+import { useText } from '#hooks/useText';
+import { formatDay } from '#i18n/format';
 
 const AT_FIRST = 2;
 const MORE_EACH_TIME = 20;

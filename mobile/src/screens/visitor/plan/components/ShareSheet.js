@@ -1,17 +1,17 @@
 import { planAsCalendar } from '@visitor-companion/rules/plan/asCalendar.js';
 import { planAsText } from '@visitor-companion/rules/plan/asText.js';
 import { itemsOf } from '@visitor-companion/rules/plan/days.js';
-import { formatFullDay, formatTrip } from '../../../../components/plan/words';
-import { LinkRow } from '../../../../components/Rows';
-import { Sheet } from '../../../../components/Sheet';
-import { usePlaces } from '../../../../hooks/usePlaces';
-import { useRecords } from '../../../../hooks/useRecords';
-import { useText } from '../../../../hooks/useText';
-import { i18n } from '../../../../i18n';
-import { formatMinutes } from '../../../../i18n/format';
-import { toastFailure } from '../../../../services/feedback';
-import { shareText } from '../../../../services/links';
-import { shareFile } from '../../../../services/shareFile';
+import { formatFullDay, formatTrip } from '#components/plan/words';
+import { LinkRow } from '#components/Rows';
+import { Sheet } from '#components/Sheet';
+import { usePlaces } from '#hooks/usePlaces';
+import { useRecords } from '#hooks/useRecords';
+import { useText } from '#hooks/useText';
+import { i18n } from '#i18n';
+import { formatMinutes } from '#i18n/format';
+import { toastFailure } from '#services/feedback';
+import { shareText } from '#services/links';
+import { shareFile } from '#services/shareFile';
 
 export function ShareSheet({ trip, onClose }) {
   const t = useText();

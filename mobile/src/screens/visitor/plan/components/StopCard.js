@@ -1,15 +1,15 @@
 import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 import Sortable from 'react-native-sortables';
-import { Icon } from '../../../../components/Icon';
-import { IconButton } from '../../../../components/IconButton';
-import { WarningNotice } from '../../../../components/plan/WarningNotice';
-import { StatusChip, SyncMark } from '../../../../components/StatusChip';
-import { Text } from '../../../../components/Text';
-import { useText } from '../../../../hooks/useText';
-import { formatMinutes } from '../../../../i18n/format';
-import { layout } from '../../../../styles/layout';
-import { colours, tones } from '../../../../styles/theme';
+import { Icon } from '#components/Icon';
+import { IconButton } from '#components/IconButton';
+import { WarningNotice } from '#components/plan/WarningNotice';
+import { StatusChip, SyncMark } from '#components/StatusChip';
+import { Text } from '#components/Text';
+import { useText } from '#hooks/useText';
+import { formatMinutes } from '#i18n/format';
+import { layout } from '#styles/layout';
+import { colours, tones } from '#styles/theme';
 import { styles } from '../index.styles';
 
 export const HOLD_MS = 250;

@@ -1,12 +1,12 @@
 import { View } from 'react-native';
-import { Button } from '../../../../components/Button';
-import { Notice } from '../../../../components/Notice';
-import { itemWords } from '../../../../components/plan/words';
-import { Sheet } from '../../../../components/Sheet';
-import { Text } from '../../../../components/Text';
-import { useText } from '../../../../hooks/useText';
-import { formatKm } from '../../../../i18n/format';
-import { layout } from '../../../../styles/layout';
+import { Button } from '#components/Button';
+import { Notice } from '#components/Notice';
+import { itemWords } from '#components/plan/words';
+import { Sheet } from '#components/Sheet';
+import { Text } from '#components/Text';
+import { useText } from '#hooks/useText';
+import { formatKm } from '#i18n/format';
+import { layout } from '#styles/layout';
 import { Badge } from './Badge';
 
 export function TidySheet({ proposal: { stops, km, savedKm }, onAccept, onClose }) {

@@ -1,9 +1,9 @@
 import { memo, useCallback, useState } from 'react';
 import Sortable from 'react-native-sortables';
-import { Text } from '../../../../components/Text';
-import { useText } from '../../../../hooks/useText';
-import { toastFailure } from '../../../../services/feedback';
-import { space } from '../../../../styles/theme';
+import { Text } from '#components/Text';
+import { useText } from '#hooks/useText';
+import { toastFailure } from '#services/feedback';
+import { space } from '#styles/theme';
 import { HOLD_MS } from './StopCard';
 import { TimelineRow } from './TimelineRow';
 

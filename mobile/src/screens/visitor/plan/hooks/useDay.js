@@ -3,8 +3,8 @@ import { itemsOn } from '@visitor-companion/rules/plan/days.js';
 import { legsOf, stopsOf } from '@visitor-companion/rules/plan/stops.js';
 import { dayWarnings } from '@visitor-companion/rules/plan/warnings.js';
 import { useMemo, useState } from 'react';
-import { itemWords } from '../../../../components/plan/words';
-import { usePlaces } from '../../../../hooks/usePlaces';
+import { itemWords } from '#components/plan/words';
+import { usePlaces } from '#hooks/usePlaces';
 
 /** Gives back the earlier object for whatever has not changed in a row, so that only the rest is drawn again. */
 function createRowMemory() {

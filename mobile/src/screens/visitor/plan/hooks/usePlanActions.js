@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { placeFields } from '@visitor-companion/rules/plan/days.js';
 import { idsByTime, idsWith } from '@visitor-companion/rules/plan/order.js';
 import { useMemo } from 'react';
-import { formatShift } from '../../../../components/plan/words';
-import { t } from '../../../../i18n';
-import { formatDay } from '../../../../i18n/format';
-import { currentRecords, saveChanges } from '../../../../services/account';
-import { dayOrder, deletion } from '../../../../services/account/changes';
-import { confirm, toast, toastFailure } from '../../../../services/feedback';
-import { adding, changing, contentsOf, currentDay, currentItem, shifting } from '../../../../services/planChanges';
+import { formatShift } from '#components/plan/words';
+import { t } from '#i18n';
+import { formatDay } from '#i18n/format';
+import { currentRecords, saveChanges } from '#services/account';
+import { dayOrder, deletion } from '#services/account/changes';
+import { confirm, toast, toastFailure } from '#services/feedback';
+import { adding, changing, contentsOf, currentDay, currentItem, shifting } from '#services/planChanges';
 
 const indexOf = (item) => currentDay(item).findIndex(({ id }) => id === item.id);
 

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { isTripDay, openingDay, tripDays } from '@visitor-companion/rules/plan/trips.js';
-import { Button } from '../../../../components/Button';
-import { ChoiceField, ChoiceInput } from '../../../../components/form/ChoiceField';
-import { SelectField } from '../../../../components/form/SelectField';
-import { Notice } from '../../../../components/Notice';
-import { formatTrip } from '../../../../components/plan/words';
-import { useText } from '../../../../hooks/useText';
-import { formatDay } from '../../../../i18n/format';
+import { Button } from '#components/Button';
+import { ChoiceField, ChoiceInput } from '#components/form/ChoiceField';
+import { SelectField } from '#components/form/SelectField';
+import { Notice } from '#components/Notice';
+import { formatTrip } from '#components/plan/words';
+import { useText } from '#hooks/useText';
+import { formatDay } from '#i18n/format';
 
 const MOST_CHIPS = 9;
 

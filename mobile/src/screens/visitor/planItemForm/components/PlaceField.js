@@ -3,15 +3,15 @@ import { slotFor } from '@visitor-companion/rules/plan/order.js';
 import { stopsOf } from '@visitor-companion/rules/plan/stops.js';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { FieldFrame } from '../../../../components/form/Field';
-import { PressableBox } from '../../../../components/form/PressableBox';
-import { IconButton } from '../../../../components/IconButton';
-import { PlacePicker } from '../../../../components/places/PlacePicker';
-import { itemWords } from '../../../../components/plan/words';
-import { usePlaces } from '../../../../hooks/usePlaces';
-import { useText } from '../../../../hooks/useText';
-import { currentDay } from '../../../../services/planChanges';
-import { layout } from '../../../../styles/layout';
+import { FieldFrame } from '#components/form/Field';
+import { PressableBox } from '#components/form/PressableBox';
+import { IconButton } from '#components/IconButton';
+import { PlacePicker } from '#components/places/PlacePicker';
+import { itemWords } from '#components/plan/words';
+import { usePlaces } from '#hooks/usePlaces';
+import { useText } from '#hooks/useText';
+import { currentDay } from '#services/planChanges';
+import { layout } from '#styles/layout';
 
 function previousPlace(values, itemId, placesById) {
   const day = currentDay(values);

@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { placeFields } from '@visitor-companion/rules/plan/days.js';
 import { planItemFormSchema } from '@visitor-companion/rules/plan/schemas.js';
-import { showPlan } from '../../../../components/plan/showPlan';
-import { useLeaveGuard } from '../../../../hooks/useLeaveGuard';
-import { useSchemaForm } from '../../../../hooks/useSchemaForm';
-import { useText } from '../../../../hooks/useText';
-import { formatDay } from '../../../../i18n/format';
-import { saveChanges } from '../../../../services/account';
-import { changedFields } from '../../../../services/account/changes';
-import { toast } from '../../../../services/feedback';
-import { navigationRef } from '../../../../services/navigationRef';
-import { adding, changing } from '../../../../services/planChanges';
+import { showPlan } from '#components/plan/showPlan';
+import { useLeaveGuard } from '#hooks/useLeaveGuard';
+import { useSchemaForm } from '#hooks/useSchemaForm';
+import { useText } from '#hooks/useText';
+import { formatDay } from '#i18n/format';
+import { saveChanges } from '#services/account';
+import { changedFields } from '#services/account/changes';
+import { toast } from '#services/feedback';
+import { navigationRef } from '#services/navigationRef';
+import { adding, changing } from '#services/planChanges';
 
 /** Only what was changed here is sent, so that another device's changes survive. A refused item is sent whole. */
 function changesFor(item, opening, values) {

@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { Button } from '../../../../components/Button';
-import { Card } from '../../../../components/Card';
-import { Icon } from '../../../../components/Icon';
-import { StatusChip } from '../../../../components/StatusChip';
-import { LinkRow } from '../../../../components/Rows';
-import { useText } from '../../../../hooks/useText';
-import { countryName } from '../../../../i18n/countries';
-import { leftToRight } from '../../../../i18n/format';
-import { colours, size } from '../../../../styles/theme';
+import { Button } from '#components/Button';
+import { Card } from '#components/Card';
+import { Icon } from '#components/Icon';
+import { StatusChip } from '#components/StatusChip';
+import { LinkRow } from '#components/Rows';
+import { useText } from '#hooks/useText';
+import { countryName } from '#i18n/countries';
+import { leftToRight } from '#i18n/format';
+import { colours, size } from '#styles/theme';
 import { styles } from '../index.styles';
 import { Topic } from './Topic';
 

@@ -1,16 +1,16 @@
 import { Linking, Platform, View } from 'react-native';
-import { Button } from '../../../../components/Button';
-import { Card } from '../../../../components/Card';
-import { IconCircle } from '../../../../components/Icon';
-import { LanguageButton } from '../../../../components/LanguageButton';
-import { Text } from '../../../../components/Text';
-import { useLargeText } from '../../../../hooks/useLargeText';
-import { useLocation } from '../../../../hooks/useLocation';
-import { useNotificationStatus } from '../../../../hooks/useNotificationStatus';
-import { useText } from '../../../../hooks/useText';
-import { enableLocation } from '../../../../services/location';
-import { askForNotifications } from '../../../../services/notifications';
-import { size, space } from '../../../../styles/theme';
+import { Button } from '#components/Button';
+import { Card } from '#components/Card';
+import { IconCircle } from '#components/Icon';
+import { LanguageButton } from '#components/LanguageButton';
+import { Text } from '#components/Text';
+import { useLargeText } from '#hooks/useLargeText';
+import { useLocation } from '#hooks/useLocation';
+import { useNotificationStatus } from '#hooks/useNotificationStatus';
+import { useText } from '#hooks/useText';
+import { enableLocation } from '#services/location';
+import { askForNotifications } from '#services/notifications';
+import { size, space } from '#styles/theme';
 import { styles } from '../index.styles';
 
 const ON_WEB = Platform.OS === 'web';

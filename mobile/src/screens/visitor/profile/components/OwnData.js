@@ -1,13 +1,13 @@
 import { canCancelDeletion, deletionDueAt, GRACE_DAYS } from '@visitor-companion/rules/account/deletion.js';
-import { Button } from '../../../../components/Button';
-import { Card } from '../../../../components/Card';
-import { Notice } from '../../../../components/Notice';
-import { Text } from '../../../../components/Text';
-import { useNow } from '../../../../hooks/useNow';
-import { useText } from '../../../../hooks/useText';
-import { formatDays, formatInstant } from '../../../../i18n/format';
-import { confirm, toast } from '../../../../services/feedback';
-import { cancelDeletion, downloadOwnData, requestDeletion } from '../../../../services/ownData';
+import { Button } from '#components/Button';
+import { Card } from '#components/Card';
+import { Notice } from '#components/Notice';
+import { Text } from '#components/Text';
+import { useNow } from '#hooks/useNow';
+import { useText } from '#hooks/useText';
+import { formatDays, formatInstant } from '#i18n/format';
+import { confirm, toast } from '#services/feedback';
+import { cancelDeletion, downloadOwnData, requestDeletion } from '#services/ownData';
 
 function DeletionPending({ requested }) {
   const t = useText();

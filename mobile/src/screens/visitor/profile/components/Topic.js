@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { Text } from '../../../../components/Text';
-import { layout } from '../../../../styles/layout';
+import { Text } from '#components/Text';
+import { layout } from '#styles/layout';
 
 /** A heading and a few words beside a `picture`. `style` arranges the two. */
 export function Topic({ picture, title, variant = 'strong', style, children }) {

@@ -1,10 +1,10 @@
-import { Card } from '../../../../components/Card';
-import { LinkRow } from '../../../../components/Rows';
-import { Screen } from '../../../../components/Screen';
-import { Text } from '../../../../components/Text';
-import { useText } from '../../../../hooks/useText';
-import { leftToRight } from '../../../../i18n/format';
-import { openWebsite } from '../../../../services/links';
+import { Card } from '#components/Card';
+import { LinkRow } from '#components/Rows';
+import { Screen } from '#components/Screen';
+import { Text } from '#components/Text';
+import { useText } from '#hooks/useText';
+import { leftToRight } from '#i18n/format';
+import { openWebsite } from '#services/links';
 
 // Names and licences are given as their owners write them.
 const SOURCES = [

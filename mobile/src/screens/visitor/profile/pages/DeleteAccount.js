@@ -1,12 +1,12 @@
 import { GRACE_DAYS } from '@visitor-companion/rules/account/deletion.js';
-import { Button } from '../../../../components/Button';
-import { Card } from '../../../../components/Card';
-import { Detail } from '../../../../components/Rows';
-import { Screen } from '../../../../components/Screen';
-import { Text } from '../../../../components/Text';
-import { useSession } from '../../../../hooks/useSession';
-import { useText } from '../../../../hooks/useText';
-import { formatDays, leftToRight } from '../../../../i18n/format';
+import { Button } from '#components/Button';
+import { Card } from '#components/Card';
+import { Detail } from '#components/Rows';
+import { Screen } from '#components/Screen';
+import { Text } from '#components/Text';
+import { useSession } from '#hooks/useSession';
+import { useText } from '#hooks/useText';
+import { formatDays, leftToRight } from '#i18n/format';
 import { OwnData } from '../components/OwnData';
 
 /** Someone who has removed the app arrives here from a store listing, so it explains itself before any sign-in. */

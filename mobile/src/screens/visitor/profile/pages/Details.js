@@ -1,13 +1,13 @@
 import { profileSchema } from '@visitor-companion/rules/account/schemas.js';
 import { NATIONALITIES } from '@visitor-companion/rules/common/countries.js';
 import { useMemo } from 'react';
-import { SelectField } from '../../../../components/form/SelectField';
-import { TextField } from '../../../../components/form/TextField';
-import { useSchemaForm } from '../../../../hooks/useSchemaForm';
-import { useSession } from '../../../../hooks/useSession';
-import { useText } from '../../../../hooks/useText';
-import { countryOptions } from '../../../../i18n/countries';
-import { updateUser } from '../../../../services/session';
+import { SelectField } from '#components/form/SelectField';
+import { TextField } from '#components/form/TextField';
+import { useSchemaForm } from '#hooks/useSchemaForm';
+import { useSession } from '#hooks/useSession';
+import { useText } from '#hooks/useText';
+import { countryOptions } from '#i18n/countries';
+import { updateUser } from '#services/session';
 import { FormPage } from '../components/FormPage';
 
 export function Details() {

@@ -1,13 +1,13 @@
 import { newPasswordSchema } from '@visitor-companion/rules/account/schemas.js';
 import { useState } from 'react';
-import { CheckInput } from '../../../../components/form/ChoiceField';
-import { TextField } from '../../../../components/form/TextField';
-import { Text } from '../../../../components/Text';
-import { useSchemaForm } from '../../../../hooks/useSchemaForm';
-import { useSession } from '../../../../hooks/useSession';
-import { useText } from '../../../../hooks/useText';
-import { api } from '../../../../services/api';
-import { rememberUser } from '../../../../services/session';
+import { CheckInput } from '#components/form/ChoiceField';
+import { TextField } from '#components/form/TextField';
+import { Text } from '#components/Text';
+import { useSchemaForm } from '#hooks/useSchemaForm';
+import { useSession } from '#hooks/useSession';
+import { useText } from '#hooks/useText';
+import { api } from '#services/api';
+import { rememberUser } from '#services/session';
 import { FormPage } from '../components/FormPage';
 
 export function Password() {

@@ -1,9 +1,9 @@
-import { Button } from '../../../../components/Button';
-import { Card } from '../../../../components/Card';
-import { IconCircle } from '../../../../components/Icon';
-import { Screen } from '../../../../components/Screen';
-import { useText } from '../../../../hooks/useText';
-import { size } from '../../../../styles/theme';
+import { Button } from '#components/Button';
+import { Card } from '#components/Card';
+import { IconCircle } from '#components/Icon';
+import { Screen } from '#components/Screen';
+import { useText } from '#hooks/useText';
+import { size } from '#styles/theme';
 import { Topic } from '../components/Topic';
 import { styles } from '../index.styles';
 

@@ -2,9 +2,9 @@ import { CURRENCIES, QAR } from '@visitor-companion/rules/spending/currencies.js
 import { currenciesUsed, lastRate } from '@visitor-companion/rules/spending/log.js';
 import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
-import { SelectField } from '../../../../components/form/SelectField';
-import { useText } from '../../../../hooks/useText';
-import { countryName } from '../../../../i18n/countries';
+import { SelectField } from '#components/form/SelectField';
+import { useText } from '#hooks/useText';
+import { countryName } from '#i18n/countries';
 
 const COMMON = ['USD', 'EUR', 'GBP', 'SAR', 'AED', 'INR'];
 

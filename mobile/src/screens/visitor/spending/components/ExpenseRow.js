@@ -1,13 +1,13 @@
 import { QAR, withCurrencyDecimals } from '@visitor-companion/rules/spending/currencies.js';
 import { expenseInQar } from '@visitor-companion/rules/spending/totals.js';
 import { View } from 'react-native';
-import { Card } from '../../../../components/Card';
-import { IconCircle } from '../../../../components/Icon';
-import { SyncMark } from '../../../../components/StatusChip';
-import { Text } from '../../../../components/Text';
-import { useText } from '../../../../hooks/useText';
-import { formatDay, formatQar, leftToRight } from '../../../../i18n/format';
-import { size } from '../../../../styles/theme';
+import { Card } from '#components/Card';
+import { IconCircle } from '#components/Icon';
+import { SyncMark } from '#components/StatusChip';
+import { Text } from '#components/Text';
+import { useText } from '#hooks/useText';
+import { formatDay, formatQar, leftToRight } from '#i18n/format';
+import { size } from '#styles/theme';
 import { CATEGORY_ICONS, styles } from '../index.styles';
 
 export function ExpenseRow({ expense, onPress }) {

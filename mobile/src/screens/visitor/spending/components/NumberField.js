@@ -1,10 +1,10 @@
 import { readingsOf } from '@visitor-companion/rules/spending/schemas.js';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { Button } from '../../../../components/Button';
-import { TextField } from '../../../../components/form/TextField';
-import { errorText } from '../../../../i18n';
-import { layout } from '../../../../styles/layout';
+import { Button } from '#components/Button';
+import { TextField } from '#components/form/TextField';
+import { errorText } from '#i18n';
+import { layout } from '#styles/layout';
 
 /** The amount or the rate. Once a save has stopped at a number with two readings, it asks which was meant. */
 export function NumberField({ form, name, ...props }) {

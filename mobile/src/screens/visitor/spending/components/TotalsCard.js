@@ -1,14 +1,14 @@
 import { spendingSummary } from '@visitor-companion/rules/spending/totals.js';
 import { useMemo } from 'react';
 import { View } from 'react-native';
-import { Card } from '../../../../components/Card';
-import { Icon } from '../../../../components/Icon';
-import { MeterBar } from '../../../../components/MeterBar';
-import { Text } from '../../../../components/Text';
-import { useText } from '../../../../hooks/useText';
-import { formatQar } from '../../../../i18n/format';
-import { layout } from '../../../../styles/layout';
-import { size } from '../../../../styles/theme';
+import { Card } from '#components/Card';
+import { Icon } from '#components/Icon';
+import { MeterBar } from '#components/MeterBar';
+import { Text } from '#components/Text';
+import { useText } from '#hooks/useText';
+import { formatQar } from '#i18n/format';
+import { layout } from '#styles/layout';
+import { size } from '#styles/theme';
 import { CATEGORY_ICONS, styles } from '../index.styles';
 
 export function TotalsCard({ expenses }) {

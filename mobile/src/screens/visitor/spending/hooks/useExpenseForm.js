@@ -5,13 +5,13 @@ import { QAR, withCurrencyDecimals } from '@visitor-companion/rules/spending/cur
 import { currenciesUsed, lastRate } from '@visitor-companion/rules/spending/log.js';
 import { typedExpenseSchema } from '@visitor-companion/rules/spending/schemas.js';
 import { useEffect, useState } from 'react';
-import { useLeaveGuard } from '../../../../hooks/useLeaveGuard';
-import { useSchemaForm } from '../../../../hooks/useSchemaForm';
-import { t } from '../../../../i18n';
-import { fullOfferName } from '../../../../i18n/simOffers';
-import { saveChanges } from '../../../../services/account';
-import { changedFields, creation, deletion, update } from '../../../../services/account/changes';
-import { confirm } from '../../../../services/feedback';
+import { useLeaveGuard } from '#hooks/useLeaveGuard';
+import { useSchemaForm } from '#hooks/useSchemaForm';
+import { t } from '#i18n';
+import { fullOfferName } from '#i18n/simOffers';
+import { saveChanges } from '#services/account';
+import { changedFields, creation, deletion, update } from '#services/account/changes';
+import { confirm } from '#services/feedback';
 
 function firstValues({ expense, offer, day, expenses, offers }) {
   if (expense) {

@@ -1,11 +1,11 @@
 import { check } from '@visitor-companion/rules/common/check.js';
 import { tripSchema } from '@visitor-companion/rules/plan/schemas.js';
 import { useWatch } from 'react-hook-form';
-import { Button } from '../../../../components/Button';
-import { Notice } from '../../../../components/Notice';
-import { formatTrip } from '../../../../components/plan/words';
-import { usePermit } from '../../../../hooks/usePermit';
-import { useText } from '../../../../hooks/useText';
+import { Button } from '#components/Button';
+import { Notice } from '#components/Notice';
+import { formatTrip } from '#components/plan/words';
+import { usePermit } from '#hooks/usePermit';
+import { useText } from '#hooks/useText';
 
 /** Offers the dates of the visitor's permit, unless the form has them or they are over. */
 export function PermitDates({ form, today }) {

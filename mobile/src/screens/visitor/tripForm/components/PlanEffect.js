@@ -1,9 +1,9 @@
 import { addDays } from '@visitor-companion/rules/common/dates.js';
 import { isTripDay } from '@visitor-companion/rules/plan/trips.js';
-import { CheckInput } from '../../../../components/form/ChoiceField';
-import { Notice } from '../../../../components/Notice';
-import { formatShift } from '../../../../components/plan/words';
-import { useText } from '../../../../hooks/useText';
+import { CheckInput } from '#components/form/ChoiceField';
+import { Notice } from '#components/Notice';
+import { formatShift } from '#components/plan/words';
+import { useText } from '#hooks/useText';
 
 /** What new dates mean for the items, and the choice to move them all by `shift` days. */
 export function PlanEffect({ dates, items, shift, moveAll, onMoveAll }) {
