@@ -3,6 +3,7 @@ import { loadSecret } from './config/secret.js';
 import { readSettings, settings } from './config/settings.js';
 import { closeDatabase, openDatabase } from './database/connection.js';
 import { migrate } from './database/migrate.js';
+import { initModels } from './database/models.js';
 import { seedStarterContent } from './seeders/starter.seeder.js';
 import { configureLogger } from './utils/logger.js';
 
@@ -16,6 +17,7 @@ export async function openRuntime(env) {
   }
   await loadSecret();
   await openDatabase(settings);
+  initModels();
   await migrate();
   await seedStarterContent();
 }

@@ -1,4 +1,4 @@
-import { query } from '#backend/database/connection.js';
+import { query } from '#backend/database/queries.js';
 
 const GIVEN = ['Anna', 'Mohammed', 'Wei', 'Priya', 'José', 'فاطمة', 'John', 'Olga', 'Kwame', 'Yuki', 'Ali'];
 const SURNAMES = ['Khan', 'Smith', 'Nguyễn', 'García', 'العلي', 'Chen', 'Singh', 'Okafor', 'Müller', 'Silva'];

@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { settings } from '../config/settings.js';
-import { query } from '../database/connection.js';
+import { query } from '../database/queries.js';
 import { unavailable } from '../utils/errors.js';
 
 const PATIENCE_MS = 3000;

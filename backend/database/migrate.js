@@ -1,7 +1,8 @@
 import { Umzug } from 'umzug';
 import { OperatorError } from '../utils/errors.js';
 import { loadModules } from '../utils/loadModules.js';
-import { inScope, query, sequelize } from './connection.js';
+import { sequelize } from './connection.js';
+import { inScope, query } from './queries.js';
 
 export const appliedMigrations = async () =>
   (await query('SELECT name FROM migrations ORDER BY name')).map(({ name }) => name);

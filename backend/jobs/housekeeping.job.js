@@ -1,5 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { embedded, query } from '../database/connection.js';
+import { embedded } from '../database/connection.js';
+import { query } from '../database/queries.js';
 
 export const everySeconds = 15 * 60;
 

@@ -1,4 +1,4 @@
-import { defineModel } from '../database/connection.js';
+import { defineModel } from '../database/models.js';
 import { BOOLEAN, DATE, DECIMAL, DOUBLE, INSTANT, INTEGER, JSONB, synced, TEXT, TEXTS, UUIDS } from './columns.js';
 
 const sourced = (columns) => synced({ ...columns, source: TEXT, checked_on: DATE });

@@ -1,4 +1,4 @@
-import { defineModel } from '../database/connection.js';
+import { defineModel } from '../database/models.js';
 import { DATE, DECIMAL, INSTANT, synced, TEXT, UUID } from './columns.js';
 
 export const Expense = defineModel(

@@ -1,4 +1,5 @@
-import { defineModel, query } from '../database/connection.js';
+import { defineModel } from '../database/models.js';
+import { query } from '../database/queries.js';
 import { DATE, INSTANT, INTEGER, synced, TEXT, UUID } from './columns.js';
 
 export const PermitApplication = defineModel(

@@ -1,6 +1,7 @@
 // Each statement here sees only applications that have a `submitted_at`: no other has search words or a tally.
 import { joinCursor, QUEUE_FILTERS, QUEUE_ORDERS, splitCursor } from '#rules/permit/queue.js';
-import { columnsOf, query } from '../database/connection.js';
+import { columnsOf } from '../database/models.js';
+import { query } from '../database/queries.js';
 import { PermitApplication } from './permit.model.js';
 
 /** Search words hold no punctuation, so none can end its quotes. */

@@ -1,5 +1,5 @@
 import { DataTypes } from 'sequelize';
-import { defineModel } from '../database/connection.js';
+import { defineModel } from '../database/models.js';
 import { synced, TEXT } from './columns.js';
 
 export const TransitPart = defineModel(

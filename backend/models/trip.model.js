@@ -1,4 +1,4 @@
-import { defineModel } from '../database/connection.js';
+import { defineModel } from '../database/models.js';
 import { DATE, INTEGER, synced, TEXT, UUID } from './columns.js';
 
 export const Trip = defineModel('trips', synced({ user_id: UUID, start_date: DATE, end_date: DATE }));

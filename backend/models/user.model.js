@@ -1,4 +1,4 @@
-import { defineModel } from '../database/connection.js';
+import { defineModel } from '../database/models.js';
 import { INSTANT, INTEGER, TEXT, withId } from './columns.js';
 
 export const User = defineModel(

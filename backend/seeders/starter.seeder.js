@@ -1,5 +1,5 @@
 import { STARTER } from '#rules/starter/index.js';
-import { inScope, query } from '../database/connection.js';
+import { inScope, query } from '../database/queries.js';
 import { SECTIONS } from '../services/sync/sections.js';
 
 /** Loads each section's starter content once in a database's life, so that what editors change or delete stays so. */

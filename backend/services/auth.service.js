@@ -3,7 +3,7 @@ import bcrypt from 'bcrypt';
 import { CODE_MINUTES, CODE_TRIES } from '#rules/account/schemas.js';
 import { keyedHash } from '../config/secret.js';
 import { settings } from '../config/settings.js';
-import { inTransaction, query } from '../database/connection.js';
+import { inTransaction, query } from '../database/queries.js';
 import { presentUser, User } from '../models/user.model.js';
 import { ApiError } from '../utils/errors.js';
 import { defineLimit } from './limits.service.js';

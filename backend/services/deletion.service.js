@@ -1,5 +1,5 @@
 import { canCancelDeletion } from '#rules/account/deletion.js';
-import { inScope } from '../database/connection.js';
+import { inScope } from '../database/queries.js';
 import { presentUser, User } from '../models/user.model.js';
 import { conflict, notFound } from '../utils/errors.js';
 import { mailDeletionCancelled, mailDeletionRequested } from './deletionMail.js';

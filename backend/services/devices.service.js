@@ -1,4 +1,4 @@
-import { query } from '../database/connection.js';
+import { query } from '../database/queries.js';
 import { defineLimit } from './limits.service.js';
 
 const perClient = defineLimit('devices', 1000, 15);

@@ -1,4 +1,4 @@
-import { inScope, prepared } from '../database/connection.js';
+import { inScope, prepared } from '../database/queries.js';
 
 export const recordedAnswer = async (userId, key) =>
   (await prepared('SELECT answer FROM idempotency_keys WHERE user_id = $1 AND key = $2', [userId, key]))[0];

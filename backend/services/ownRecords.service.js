@@ -1,4 +1,5 @@
-import { columnsOf, inScope, prepared, query } from '../database/connection.js';
+import { columnsOf } from '../database/models.js';
+import { inScope, prepared, query } from '../database/queries.js';
 import { ApiError, notFound } from '../utils/errors.js';
 import { requireVersion, validate } from '../utils/validate.js';
 import { recordedAnswer } from './idempotency.service.js';

@@ -3,7 +3,7 @@ import { qatarDate } from '#rules/common/dates.js';
 import { newReference, pdfFault, pdfPath } from '#rules/permit/document.js';
 import { applicationSchema, draftSchema } from '#rules/permit/schemas.js';
 import { canMove, isRepeatedSubmit, OPEN_STATES } from '#rules/permit/states.js';
-import { inScope } from '../database/connection.js';
+import { inScope } from '../database/queries.js';
 import { addEvent, loadPdf, PermitApplication, savePdf, withEvents } from '../models/permit.model.js';
 import { User } from '../models/user.model.js';
 import { conflict, invalid, notFound } from '../utils/errors.js';

@@ -1,7 +1,7 @@
 // Mail and push pass through other companies' servers and show on lock screens. They name the reference alone: no
 // answer from the application, and not a rejection's reason, which may quote one. The Arabic is model-translated.
 import { settings } from '../config/settings.js';
-import { inTransaction } from '../database/connection.js';
+import { inTransaction } from '../database/queries.js';
 import { PermitApplication } from '../models/permit.model.js';
 import { User } from '../models/user.model.js';
 import { queueMail, queuePush } from './messages/index.js';

@@ -1,5 +1,5 @@
 import { OWN_SECTIONS } from '#rules/sync/sections.js';
-import { inScope, query } from '../database/connection.js';
+import { inScope, query } from '../database/queries.js';
 import { loadPdf, withEvents } from '../models/permit.model.js';
 import { presentUser } from '../models/user.model.js';
 import { SECTIONS } from './sync/sections.js';

@@ -1,4 +1,4 @@
-import { inScope } from '../database/connection.js';
+import { inScope } from '../database/queries.js';
 import { presentUser, User } from '../models/user.model.js';
 import { requireVersion } from '../utils/validate.js';
 

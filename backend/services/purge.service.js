@@ -1,6 +1,6 @@
 import { GRACE_DAYS } from '#rules/account/deletion.js';
 import { keyedHash } from '../config/secret.js';
-import { inTransaction, lockScope, query } from '../database/connection.js';
+import { inTransaction, lockScope, query } from '../database/queries.js';
 import { removeLocalMail } from './messages/localMail.js';
 import { purgedHash } from './session.service.js';
 

@@ -1,7 +1,7 @@
 // Runs each `jobs/*.job.js`, which exports `everySeconds` and `run`. The database records when a job last
 // started, so among several processes one takes each turn, and a turn missed in downtime is taken at start.
 import cron from 'node-cron';
-import { query } from '../database/connection.js';
+import { query } from '../database/queries.js';
 import { loadModules } from '../utils/loadModules.js';
 import { logFailure } from '../utils/logger.js';
 

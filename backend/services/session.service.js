@@ -1,7 +1,8 @@
 import { createHash } from 'node:crypto';
 import jwt from 'jsonwebtoken';
 import { signingKey } from '../config/secret.js';
-import { columnsOf, prepared, query } from '../database/connection.js';
+import { columnsOf } from '../database/models.js';
+import { prepared, query } from '../database/queries.js';
 import { User } from '../models/user.model.js';
 import { batched } from '../utils/batched.js';
 import { ApiError } from '../utils/errors.js';

@@ -1,6 +1,6 @@
 import { compareText } from '#rules/common/text.js';
 import { headId } from '#rules/transit/format.js';
-import { inScope, query } from '../database/connection.js';
+import { inScope, query } from '../database/queries.js';
 import { TransitPart } from '../models/transit.model.js';
 import { notFound } from '../utils/errors.js';
 

@@ -3,7 +3,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { qatarDate } from '#rules/common/dates.js';
 import { headId } from '#rules/transit/format.js';
 import { feedImportSchema } from '#rules/transit/schemas.js';
-import { inScope, query } from '../database/connection.js';
+import { inScope, query } from '../database/queries.js';
 import { TransitPart } from '../models/transit.model.js';
 import { ApiError } from '../utils/errors.js';
 import { nothingImported } from '../utils/fileProblems.js';

@@ -1,6 +1,6 @@
 import { reorder } from '#rules/plan/order.js';
 import { planItemSchema, tripSchema } from '#rules/plan/schemas.js';
-import { inScope, query } from '../database/connection.js';
+import { inScope, query } from '../database/queries.js';
 import { PlanItem, Trip } from '../models/trip.model.js';
 import { notFound } from '../utils/errors.js';
 import { ownRecords } from './ownRecords.service.js';

@@ -1,7 +1,7 @@
 import { LANGUAGES } from '#rules/common/countries.js';
 import { inLanguage } from '#rules/common/text.js';
 import { UPDATES as STARTER_UPDATES } from '#rules/starter/updates.data.js';
-import { inScope, query } from '../database/connection.js';
+import { inScope, query } from '../database/queries.js';
 import { followRelease, queueAnnouncement } from './messages/pushQueue.js';
 
 const wordingOf = (update) =>

@@ -1,5 +1,5 @@
 import { anEmail } from '#testing/samples.js';
-import { query } from '../database/connection.js';
+import { query } from '../database/queries.js';
 import { useBackend } from './support/useBackend.js';
 
 const backend = useBackend();

@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { aPhoto, aPlace, aSimOffer } from '#testing/contentSamples.js';
 import { aDraft } from '#testing/samples.js';
-import { query } from '../database/connection.js';
+import { query } from '../database/queries.js';
 import * as unusedPhotos from '../jobs/unusedPhotos.job.js';
 import { useBackend } from './support/useBackend.js';
 

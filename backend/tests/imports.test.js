@@ -6,7 +6,7 @@ import { IMPORT_MEGABYTES, IMPORT_SECTIONS } from '#rules/content/imports.js';
 import { aPhoto, aPlace, aSimOffer } from '#testing/contentSamples.js';
 import { runCli } from '#testing/serverProcess.js';
 import { sampleUpload } from '#testing/transit/sampleFeed.js';
-import { query } from '../database/connection.js';
+import { query } from '../database/queries.js';
 import * as job from '../jobs/imports.job.js';
 import { planImport } from '../services/imports/plan.js';
 import { commitPages } from '../services/imports/staging.js';

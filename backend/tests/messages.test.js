@@ -1,6 +1,6 @@
 import { aPushToken } from '#testing/fakePush.js';
 import { anEmail } from '#testing/samples.js';
-import { inTransaction, query } from '../database/connection.js';
+import { inTransaction, query } from '../database/queries.js';
 import { queueMail, queuePush, sendQueued } from '../services/messages/index.js';
 import { checkReceipts } from '../services/messages/pushReceipts.js';
 import { keepSending } from '../services/messages/sender.js';

@@ -2,7 +2,7 @@ import { aPushToken } from '#testing/fakePush.js';
 import { mailsTo } from '#testing/mailFolder.js';
 import { anApplication, aPdf, PERMIT_NUMBER, REJECTION, replacePdf, setStatus } from '#testing/permits.js';
 import { aDraft } from '#testing/samples.js';
-import { query } from '../database/connection.js';
+import { query } from '../database/queries.js';
 import * as waitingPermits from '../jobs/waitingPermits.job.js';
 import { sendQueued } from '../services/messages/index.js';
 import { useBackend } from './support/useBackend.js';

@@ -2,7 +2,7 @@ import { parse } from 'csv-parse/sync';
 import { addApplications } from '#testing/manyApplications.js';
 import { setStatus } from '#testing/permits.js';
 import { filterCounts } from '#rules/permit/queue.js';
-import { inTransaction, query } from '../database/connection.js';
+import { inTransaction, query } from '../database/queries.js';
 import { useBackend } from './support/useBackend.js';
 
 const backend = useBackend();

@@ -7,7 +7,7 @@ import { aPdf } from '#testing/permits.js';
 import { aDraft, anEmail, anExpense, aPlanItem, aTrip } from '#testing/samples.js';
 import { CLI } from '#testing/serverProcess.js';
 import { keyedHash } from '../config/secret.js';
-import { query } from '../database/connection.js';
+import { query } from '../database/queries.js';
 import { run as purge } from '../jobs/purge.job.js';
 import { queueMail, queuePush, sendQueued } from '../services/messages/index.js';
 import { purgedHash } from '../services/session.service.js';

@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import request from 'supertest';
 import { anExpense } from '#testing/samples.js';
-import { inTransaction, query } from '../database/connection.js';
+import { inTransaction, query } from '../database/queries.js';
 import { Note, Place } from '../models/content.model.js';
 import { useBackend } from './support/useBackend.js';
 

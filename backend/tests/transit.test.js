@@ -8,7 +8,7 @@ import { seeded } from '#testing/transit/network.js';
 import { hasPublicFeeds, plainNetwork, PUBLIC_FEEDS, tablesOf } from '#testing/transit/publicFeeds.js';
 import { SAMPLE_FEED, sampleUpload } from '#testing/transit/sampleFeed.js';
 import { zipOf } from '#testing/transit/zip.js';
-import { query } from '../database/connection.js';
+import { query } from '../database/queries.js';
 import { useBackend } from './support/useBackend.js';
 
 const backend = useBackend();

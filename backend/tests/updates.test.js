@@ -1,5 +1,5 @@
 import { UPDATES as STARTER_UPDATES } from '#rules/starter/updates.data.js';
-import { query } from '../database/connection.js';
+import { query } from '../database/queries.js';
 import { sendQueued } from '../services/messages/index.js';
 import { releaseDueUpdates } from '../services/updates.service.js';
 import { addDevices, addUpdate, deviceNumber, passTime } from './support/messages.js';

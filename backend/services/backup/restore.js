@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import readline from 'node:readline';
 import { pipeline } from 'node:stream';
 import { createGunzip } from 'node:zlib';
-import { inScope, query } from '#backend/database/connection.js';
+import { inScope, query } from '#backend/database/queries.js';
 import { migrate } from '#backend/database/migrate.js';
 import { OperatorError } from '#backend/utils/errors.js';
 import { eraseUsers } from '../purge.service.js';

@@ -1,4 +1,4 @@
-import { query } from '#backend/database/connection.js';
+import { query } from '#backend/database/queries.js';
 
 /** The tables that hold data, each after those that it refers to. The catalogue is asked, so none can be forgotten. */
 export async function listTables() {

@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import { pipeline } from 'node:stream/promises';
 import { createGzip } from 'node:zlib';
-import { inTransaction, query } from '#backend/database/connection.js';
+import { inTransaction, query } from '#backend/database/queries.js';
 import { appliedMigrations } from '#backend/database/migrate.js';
 import { OperatorError } from '#backend/utils/errors.js';
 import { listTables } from './tables.js';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { fileTypeFromBuffer } from 'file-type';
 import { PHOTO_PATH } from '#rules/content/fields.js';
-import { inScope, query } from '#backend/database/connection.js';
+import { inScope, query } from '#backend/database/queries.js';
 import { invalid, notFound } from '#backend/utils/errors.js';
 
 // Checked before the decoder sees the file, since that would also draw an SVG.

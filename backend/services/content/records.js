@@ -1,6 +1,6 @@
 import { Op } from 'sequelize';
 import { blankRecord, CONTENT_SCHEMAS, UNIQUE_FIELDS } from '#rules/content/schemas.js';
-import { inScope } from '#backend/database/connection.js';
+import { inScope } from '#backend/database/queries.js';
 import { conflict, invalid, notFound } from '#backend/utils/errors.js';
 import { requireVersion, validate } from '#backend/utils/validate.js';
 import { movePage } from '../imports/staging.js';

@@ -3,7 +3,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { compareText } from '#rules/common/text.js';
 import { PHOTO_PATH } from '#rules/content/fields.js';
 import { IMPORT_MEGABYTES } from '#rules/content/imports.js';
-import { query } from '#backend/database/connection.js';
+import { query } from '#backend/database/queries.js';
 import { toCsv } from '#backend/utils/csv.js';
 import { ApiError, conflict } from '#backend/utils/errors.js';
 import { nothingImported } from '#backend/utils/fileProblems.js';

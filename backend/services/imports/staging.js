@@ -3,7 +3,8 @@
 // with the table, and they are moved into it one by one, by this process or, after a crash, by the next.
 import { randomUUID } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { columnsOf, inScope, query } from '#backend/database/connection.js';
+import { columnsOf } from '#backend/database/models.js';
+import { inScope, query } from '#backend/database/queries.js';
 import { SECTIONS } from '../sync/sections.js';
 
 export const STAGED_PAGE_SIZE = 250;

@@ -1,4 +1,4 @@
-import { query } from '#backend/database/connection.js';
+import { query } from '#backend/database/queries.js';
 import { logFailure, logger } from '#backend/utils/logger.js';
 import { sendMail } from '../mail.service.js';
 import { wakeSender } from './wake.js';

@@ -1,5 +1,5 @@
 // What becomes of deliveries. Tickets and receipts report the same errors, and both end here.
-import { query } from '#backend/database/connection.js';
+import { query } from '#backend/database/queries.js';
 import { logger } from '#backend/utils/logger.js';
 
 // With pauses that double up to an hour, this is about two days.

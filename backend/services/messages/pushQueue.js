@@ -1,4 +1,4 @@
-import { inTransaction, query } from '#backend/database/connection.js';
+import { inTransaction, query } from '#backend/database/queries.js';
 import { wakeSender } from './wake.js';
 
 // At six bytes a character, which is JSON's worst, these leave room under Expo's 4,096 bytes.

@@ -1,4 +1,4 @@
-import { inTransaction, query } from '#backend/database/connection.js';
+import { inTransaction, query } from '#backend/database/queries.js';
 import { fetchReceipts, RECEIPTS_PER_REQUEST } from './expo.js';
 import { forget, settleErrors } from './pushOutcomes.js';
 

@@ -1,6 +1,6 @@
 // All processes share one turn at the push service, so one request is under way at a time. Requests start at least
 // 2 ms a message apart, which keeps any second under Expo's 600 however late a request arrives.
-import { inTransaction, query } from '#backend/database/connection.js';
+import { inTransaction, query } from '#backend/database/queries.js';
 import { logFailure } from '#backend/utils/logger.js';
 import { fetchTickets, MESSAGES_PER_REQUEST, TIMEOUT_SECONDS } from './expo.js';
 import { forget, retryLater, settleErrors } from './pushOutcomes.js';

@@ -1,6 +1,7 @@
 // A cursor is `<tick>`, meaning all up to that tick, or `<tick>.<id>` part-way through one. See the sync migration.
 import { compareText } from '#rules/common/text.js';
-import { columnsOf, prepared, query } from '#backend/database/connection.js';
+import { columnsOf } from '#backend/database/models.js';
+import { prepared, query } from '#backend/database/queries.js';
 import { stagedChanges } from '../imports/staging.js';
 import { SECTIONS } from './sections.js';
 

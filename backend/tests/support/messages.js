@@ -1,4 +1,4 @@
-import { query } from '#backend/database/connection.js';
+import { query } from '#backend/database/queries.js';
 
 export const countOf = async (table) => (await query(`SELECT count(*)::int FROM ${table}`))[0].count;
 

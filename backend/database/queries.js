@@ -1,0 +1,57 @@
+import { AsyncLocalStorage } from 'node:async_hooks';
+import { QueryTypes, Sequelize } from 'sequelize';
+import { sequelize } from './connection.js';
+
+// Each query joins the transaction that its caller is in. On the embedded database's one connection,
+// a query outside it would wait for ever.
+const context = new AsyncLocalStorage();
+Sequelize.useCLS({
+  run: (work) => context.run(new Map(), work),
+  bind: (work) => work,
+  get: (key) => context.getStore()?.get(key),
+  set: (key, value) => context.getStore()?.set(key, value),
+});
+
+const openTransaction = () => context.getStore()?.get('transaction');
+
+/** Runs `work` in a transaction, joining one that is already open. */
+export const inTransaction = (work) => (openTransaction() ? work() : sequelize.transaction(() => work()));
+
+/** Calls `work`, unawaited, once the open transaction has committed; at once where there is none. */
+export function afterCommit(work) {
+  const detached = () => void context.exit(() => setImmediate(work));
+  if (openTransaction()) openTransaction().afterCommit(detached);
+  else detached();
+}
+
+/** The rows of a statement whose values are `$1`, `$2`, … */
+export const query = (sql, values) => sequelize.query(sql, { bind: values, type: QueryTypes.SELECT });
+
+const statementNames = new Map();
+
+/**
+ * As `query`, for the few fixed statements that most requests run. Each is planned once for a connection, and goes
+ * straight to the driver. It must name its columns, since a migration would invalidate a prepared `*`.
+ */
+export async function prepared(text, values) {
+  if (!statementNames.has(text)) statementNames.set(text, `statement_${statementNames.size}`);
+  const joined = openTransaction()?.connection;
+  const connection = joined ?? (await sequelize.connectionManager.getConnection({}));
+  try {
+    return (await connection.query({ name: statementNames.get(text), text, values })).rows;
+  } finally {
+    if (!joined) sequelize.connectionManager.releaseConnection(connection);
+  }
+}
+
+/**
+ * Holds a named lock until the transaction ends. A write to a synced table takes its scope's lock (the owner's id,
+ * or the public section's name) before it reads or changes any row, so that two such writes never deadlock.
+ */
+export const lockScope = (scope) => prepared('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [scope]);
+
+export const inScope = (scope, work) =>
+  inTransaction(async () => {
+    await lockScope(scope);
+    return work();
+  });
