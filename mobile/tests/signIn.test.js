@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createFakeApi, device, launchApp, press, refresh, type } from './support/app';
 
 async function signInWithCode(email) {
@@ -29,6 +29,17 @@ test('a wrong email, a wrong code and no connection are each explained', async (
   await type('Six-digit code', '999999');
   await press('Sign in');
   expect(screen.getByText(/That code is wrong/)).toBeVisible();
+});
+
+test('Enter pressed twice sends a form once', async () => {
+  const { api } = await launchApp({ fresh: true });
+  const handle = jest.spyOn(api, 'handle');
+  await type('Email', 'anna@example.test');
+  const field = screen.getByLabelText('Email');
+  fireEvent(field, 'submitEditing');
+  fireEvent(field, 'submitEditing');
+  await screen.findByLabelText('Six-digit code');
+  expect(handle.mock.calls.filter(([{ path }]) => path === '/auth/code')).toHaveLength(1);
 });
 
 test('a 422 lands on its field', async () => {

@@ -4,6 +4,7 @@ import { TouchableRipple } from 'react-native-paper';
 import { toastFailure } from '#services/feedback';
 import { colours, radius, size, space, tones } from '#styles/theme';
 import { Icon } from './Icon';
+import { absorbSecondTap } from './TapShield';
 import { Text } from './Text';
 
 const KINDS = {
@@ -28,7 +29,7 @@ export function usePress(onPress) {
   return { busy, press };
 }
 
-/** Unlike Paper's own button, its label wraps, so long words and large text are not cut. */
+/** A double tap is one press. Unlike Paper's own button, its label wraps, so long words and large text are not cut. */
 export function Button({ kind = 'primary', icon, label, small, disabled, onPress, style, children, ...props }) {
   const { busy, press } = usePress(onPress);
   const { ground, ink, border } = KINDS[disabled ? 'disabled' : kind];
@@ -39,7 +40,10 @@ export function Button({ kind = 'primary', icon, label, small, disabled, onPress
       aria-busy={busy}
       borderless
       disabled={disabled}
-      onPress={press}
+      onPress={(event) => {
+        absorbSecondTap(event);
+        press();
+      }}
       style={[
         styles.button,
         small && styles.small,

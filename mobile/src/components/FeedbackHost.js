@@ -3,6 +3,7 @@ import { useText } from '#hooks/useText';
 import { attachFeedbackHost } from '#services/feedback';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
+import { TapShield } from './TapShield';
 import { Text } from './Text';
 import { Toast } from './Toast';
 
@@ -50,6 +51,7 @@ export function FeedbackHost() {
           onDismiss={() => setToast((shown) => (shown === toast ? undefined : shown))}
         />
       )}
+      <TapShield />
     </>
   );
 }

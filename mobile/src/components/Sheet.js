@@ -4,6 +4,7 @@ import { useText } from '#hooks/useText';
 import { layout } from '#styles/layout';
 import { colours, radius, size, space } from '#styles/theme';
 import { IconButton } from './IconButton';
+import { TapShield } from './TapShield';
 import { Text } from './Text';
 
 /**
@@ -39,6 +40,7 @@ export function Sheet({ title, onClose, actions, tall, children }) {
           </View>
         </View>
       </KeyboardAvoidingView>
+      <TapShield />
     </Modal>
   );
 }

@@ -1,4 +1,5 @@
 import { check } from '@visitor-companion/rules/common/check.js';
+import { useRef } from 'react';
 import { set, useForm } from 'react-hook-form';
 
 const resolverFor = (schema) => (input, context) => {
@@ -10,21 +11,23 @@ const resolverFor = (schema) => (input, context) => {
 
 /**
  * react-hook-form on a schema from rules/. `submit(work)` makes a press handler that validates and then runs
- * `work(values)`: a 422's codes go onto their fields, and any other failure becomes `failure`.
+ * `work(values)`: a 422's codes go onto their fields, and any other failure becomes `failure`. While one
+ * submission runs, a second tap or Enter joins it.
  */
 export function useSchemaForm(schema, options) {
   const form = useForm({ resolver: resolverFor(schema), ...options });
 
+  const running = useRef();
+
+  function showFailure(error) {
+    for (const [field, code] of Object.entries(error.fields ?? {})) form.setError(field, { type: code, message: code });
+    form.setError('root', { message: error.code ?? 'unexpected' });
+  }
+
   const submit = (work) => () =>
-    form.handleSubmit(async (values) => {
-      try {
-        await work(values);
-      } catch (error) {
-        for (const [field, code] of Object.entries(error.fields ?? {}))
-          form.setError(field, { type: code, message: code });
-        form.setError('root', { message: error.code ?? 'unexpected' });
-      }
-    })();
+    (running.current ??= form
+      .handleSubmit((values) => Promise.resolve(values).then(work).catch(showFailure))()
+      .finally(() => (running.current = undefined)));
 
   return { ...form, submit, failure: form.formState.errors.root?.message };
 }
