@@ -29,36 +29,55 @@ export function rangesOpeningOn(place, date) {
     .sort((a, b) => a[0] - b[0]);
 }
 
-/** As `rangesOpeningOn`, led by what is left of yesterday's ranges after midnight. */
-export function openRangesOn(place, date) {
+/** What is left of yesterday's ranges after midnight. */
+const overnightInto = (place, date) =>
+  (rangesOpeningOn(place, addDays(date, -1)) ?? [])
+    .filter(([, close]) => close > MINUTES_PER_DAY)
+    .map(([, close]) => [0, close - MINUTES_PER_DAY]);
+
+function openRangesOn(place, date) {
   const today = rangesOpeningOn(place, date);
-  if (!today) return null;
-  const overnight = (rangesOpeningOn(place, addDays(date, -1)) ?? []).filter(([, close]) => close > MINUTES_PER_DAY);
-  return [...overnight.map(([, close]) => [0, close - MINUTES_PER_DAY]), ...today];
+  return today && [...overnightInto(place, date), ...today];
 }
 
-/** `{state}`, with `closes` while open and `opens` when it opens later that day. */
+/** When a place that is open until `close` on `date` shuts, as a range may begin where another ends. */
+function closingAfter(place, date, close) {
+  const tomorrow = (rangesOpeningOn(place, addDays(date, 1)) ?? []).map((range) =>
+    range.map((at) => at + MINUTES_PER_DAY),
+  );
+  return [...rangesOpeningOn(place, date), ...tomorrow].reduce(
+    (end, range) => (range[0] <= end ? Math.max(end, range[1]) : end),
+    close,
+  );
+}
+
+/** `{state}`, with `closes` where it shuts within 24 hours, and `opens` where it opens later that day. */
 export function openStatusOn(place, date, minutes) {
   if (place.open_24_7) return { state: 'open' };
   const ranges = place.hours || place.special_hours?.length ? openRangesOn(place, date) : null;
   if (!ranges) return { state: 'unknown' };
   const next = ranges.find(([, close]) => minutes < close);
   if (!next) return { state: 'closed' };
-  return next[0] <= minutes ? { state: 'open', closes: toTime(next[1]) } : { state: 'closed', opens: toTime(next[0]) };
+  if (minutes < next[0]) return { state: 'closed', opens: toTime(next[0]) };
+  const closes = closingAfter(place, date, next[1]);
+  return closes - minutes <= MINUTES_PER_DAY ? { state: 'open', closes: toTime(closes) } : { state: 'open' };
 }
 
 export const openStatus = (place, at) => openStatusOn(place, qatarDate(at), qatarMinutes(at));
 export const openState = (place, at) => openStatus(place, at).state;
 
-/** Seven days from `first`, each `{date, ranges, special}`. */
-export const weekAhead = (place, first) =>
-  WEEKDAYS.map((_, days) => addDays(first, days)).map((date) => ({
+/** Seven days from the one of `at`, each `{date, ranges, special}`. The first has last night's hours while they run. */
+export function weekAhead(place, at) {
+  const week = WEEKDAYS.map((_, days) => addDays(qatarDate(at), days)).map((date) => ({
     date,
     ranges: rangesOpeningOn(place, date),
     special: Boolean(specialOn(place, date)),
   }));
+  week[0].ranges?.unshift(...overnightInto(place, week[0].date).filter(([, close]) => qatarMinutes(at) < close));
+  return week;
+}
 
-// Places are never changed in place, so one that the list has looked at keeps its ranges until the date changes.
+// Each place's ranges for one date. A changed place is a new object, so no entry goes stale.
 let known = { date: null };
 
 /** A test of whether a place is open `at` an instant, for going through many. */

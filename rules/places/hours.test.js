@@ -1,5 +1,5 @@
 import { qatarInstant, toMinutes } from '../common/dates.js';
-import { openState, openStatus } from './hours.js';
+import { openState, openStatus, weekAhead } from './hours.js';
 
 const [THURSDAY, FRIDAY] = ['2027-03-11', '2027-03-12'];
 const at = (date, time) => qatarInstant(date, toMinutes(time));
@@ -37,4 +37,19 @@ test('special hours replace the usual ones on their dates', () => {
     special_hours: [{ from: FRIDAY, to: FRIDAY, hours: {} }],
   };
   expect([THURSDAY, FRIDAY].map((date) => openState(place, at(date, '12:00')))).toEqual(['open', 'closed']);
+});
+
+test.each([
+  [{ thu: ['09:00', '24:00'], fri: ['00:00', '03:00'] }, '23:00', '03:00'],
+  [{ thu: ['18:00', '02:00'], fri: ['01:00', '06:00'] }, '23:00', '06:00'],
+  [{ wed: ['18:00', '02:00'], thu: ['02:00', '05:00'] }, '01:00', '05:00'],
+  [{ thu: ['09:00', '24:00'], fri: ['00:30', '03:00'] }, '23:00', '00:00'],
+  [{ thu: ['09:00', '24:00'], fri: ['00:00', '18:00'] }, '10:00', undefined],
+])('hours that run on, %j, close on Thursday at %s with the last of them: %s', (hours, time, closes) =>
+  expect(openStatus({ hours }, at(THURSDAY, time))).toEqual({ state: 'open', closes }),
+);
+
+test("today is not listed as closed while last night's hours run", () => {
+  const today = (time) => weekAhead({ hours: { thu: ['18:00', '02:00'] } }, at(FRIDAY, time))[0].ranges;
+  expect([today('01:00'), today('02:00')]).toEqual([[[0, 120]], []]);
 });

@@ -57,11 +57,10 @@ export default {
   'places/hours.js': {
     pairsOf: [() => place().hours?.sun],
     rangesOpeningOn: [timedPlace, day],
-    openRangesOn: [timedPlace, day],
     openStatusOn: [timedPlace, day, minutes],
     openStatus: [timedPlace, instant],
     openState: [timedPlace, instant],
-    weekAhead: [timedPlace, day],
+    weekAhead: [timedPlace, instant],
     openTest: (test) => many(timedPlace)().map(test(instant())),
   },
   'places/links.js': {

@@ -1,4 +1,4 @@
-import { qatarDate, toTime, weekdayOf } from '@visitor-companion/rules/common/dates.js';
+import { toTime, weekdayOf } from '@visitor-companion/rules/common/dates.js';
 import { weekAhead } from '@visitor-companion/rules/places/hours.js';
 import { View } from 'react-native';
 import { Card } from '#components/Card';
@@ -38,7 +38,7 @@ function Day({ date, ranges, special, today }) {
 /** The next seven days. The chip under the name says all there is when a place never shuts or has no known hours. */
 export function WeekHours({ place, at }) {
   const t = useText();
-  const days = weekAhead(place, qatarDate(at));
+  const days = weekAhead(place, at);
   if (place.open_24_7 || days.every(({ ranges }) => !ranges)) return null;
   return (
     <Card>
