@@ -1,7 +1,10 @@
 import { compareText } from '../common/text.js';
 
 export const newestFirst = (updates) =>
-  updates
-    .map((update) => ({ update, at: Date.parse(update.published_at) }))
-    .sort((a, b) => b.at - a.at || compareText(a.update.id, b.update.id))
-    .map(({ update }) => update);
+  [...updates].sort((a, b) => Date.parse(b.published_at) - Date.parse(a.published_at) || compareText(a.id, b.id));
+
+/** Each of the two groups keeps its order. */
+export const pinnedFirst = (updates) => [
+  ...updates.filter(({ pinned }) => pinned),
+  ...updates.filter(({ pinned }) => !pinned),
+];

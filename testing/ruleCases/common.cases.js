@@ -72,7 +72,10 @@ export default {
     compareText: [words, words],
   },
   'account/deletion.js': { deletionDueAt: [serverTime], canCancelDeletion: [oneOf('2027-03-03T08:00:00Z'), instant] },
-  'updates/order.js': { newestFirst: [many(shaped({ id, published_at: serverTime }))] },
+  'updates/order.js': {
+    newestFirst: [many(shaped({ id, published_at: serverTime }))],
+    pinnedFirst: [many(shaped({ id, pinned: oneOf(true, false) }))],
+  },
   'content/fields.js': {
     ...withNoArguments('phoneNumber', 'placeIds', 'photos', 'riyals', 'weeklyHours', 'specialHours', 'rideTemplate'),
     paragraphs: [fixed(20)],

@@ -1,3 +1,4 @@
+import { pinnedFirst } from '@visitor-companion/rules/updates/order.js';
 import { useEffect } from 'react';
 import { NotificationPrompt } from '#components/NotificationPrompt';
 import { Screen } from '#components/Screen';
@@ -15,7 +16,7 @@ export default function Updates() {
   useEffect(() => void refresh().catch(() => {}), []);
 
   const list = {
-    data: updates,
+    data: pinnedFirst(updates),
     renderItem: ({ item }) => <UpdateCard update={item} />,
     ListEmptyComponent: (
       <EmptyState icon="bullhorn-outline" title={t('updates.none')}>
