@@ -4,11 +4,26 @@ import { byDayAndPosition, wordsOf } from './days.js';
 import { stopOf } from './stops.js';
 
 const USUAL_MINUTES = 60;
+const MAX_LINE_BYTES = 75;
 
 const dateParts = (date) => date.split('-').map(Number);
 const inUtc = (at) => at.toISOString().replace(/[-:]|\.\d+/g, '');
 /** The format allows no control character but a tab, and the library escapes only line feeds. */
 const printable = (text) => text.replace(/\r\n?/g, '\n').replace(/[\0-\x08\x0b-\x1f\x7f]/g, '');
+
+const bytesIn = (letter) => [0, 0x80, 0x800, 0x10000].filter((from) => letter.codePointAt(0) >= from).length;
+
+/** The format limits a line in bytes, and the library folds it by letters, of which an Arabic one takes two. */
+function foldedByBytes(file) {
+  let used = 0;
+  return Array.from(file.replace(/\r\n\t/g, ''), (letter) => {
+    const bytes = bytesIn(letter);
+    used = letter === '\r' || letter === '\n' ? 0 : used + bytes;
+    if (used <= MAX_LINE_BYTES) return letter;
+    used = 1 + bytes;
+    return `\r\n ${letter}`;
+  }).join('');
+}
 
 function whenOf({ item: { day }, at, stay }) {
   if (at === undefined) return { start: dateParts(day), end: dateParts(addDays(day, 1)), transp: 'TRANSPARENT' };
@@ -40,5 +55,5 @@ export function planAsCalendar(tripItems, placesById, words, now) {
     calName: words.heading,
   });
   if (error) throw new Error(error.message);
-  return value;
+  return foldedByBytes(value);
 }

@@ -174,6 +174,13 @@ describe('sharing', () => {
     expect(span(untimed)).toEqual([FRI, '2027-03-13']);
   });
 
+  test('no line is over 75 bytes, and no letter is cut in two', () => {
+    const text = 'عشاء مع العائلة 👨‍👩‍👧 夕食'.repeat(9);
+    const file = planAsCalendar([at(museum, { note: text })], byId, { language: 'ar', heading: text }, NOW);
+    expect(Math.max(...file.split('\r\n').map((line) => Buffer.byteLength(line)))).toBe(75);
+    expect(eventsIn(Buffer.from(file).toString())[0].description).toBe(text);
+  });
+
   test('any note comes back as it was typed', () =>
     fc.assert(
       fc.property(
