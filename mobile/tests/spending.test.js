@@ -51,6 +51,21 @@ test('a rate of 0 is refused, and a corrected rate changes only its expense, off
   expect(api.calls.findLast(({ method }) => method === 'PUT').body).toEqual({ rate_to_qar: '3.70' });
 });
 
+test('a currency that is changed and changed back keeps its rate', async () => {
+  await open();
+  await save(
+    creation('expenses', anExpense({ note: 'Lunch', rate_to_qar: '3.5' })),
+    creation('expenses', anExpense({ note: 'Dinner' })),
+  );
+  await press(/Lunch/);
+  await chooseCurrency('EUR');
+  await type('Rate to QAR', '4');
+  await chooseCurrency('USD');
+  expect(screen.getByLabelText('Rate to QAR')).toHaveDisplayValue('3.5');
+  await chooseCurrency('EUR');
+  expect(screen.getByLabelText('Rate to QAR')).toHaveDisplayValue('4');
+});
+
 test('saving a refused expense repairs it', async () => {
   const { api } = await open();
   api.refuse('POST /expenses', 422, 'invalid', { fields: { amount: 'too_large' }, times: 1 });
