@@ -5,7 +5,8 @@ import { STARTER } from '#rules/starter/index.js';
 import { aPlanItem, aTrip } from '#testing/samples.js';
 import { button, expectAccessible, goOffline, goOnline, openApp, shown } from './support/app.js';
 import { expect, test } from './support/fixtures.js';
-import { lift, stopTitles, touchDrag } from './support/plan.js';
+import { expectStopsInView, lift, stopTitles, touchDrag } from './support/plan.js';
+import { wordsIn } from './support/words.js';
 
 const BEFORE_THE_TRIP = new Date('2027-03-01T09:00:00Z');
 const dayTab = (page, name) => page.getByRole('tab', { name });
@@ -113,6 +114,30 @@ test('a mouse drags too, and letting go opens nothing', async ({ page, backend }
   await page.mouse.up();
   await expect(stopTitles(page)).toHaveText(['Two', 'One']);
 });
+
+for (const language of ['en', 'ar']) {
+  test(`a stop that is added, duplicated, restored or dragged is in view (${language})`, async ({ page, backend }) => {
+    const t = wordsIn(language);
+    await openApp(page, '/plan?day=2027-03-10', { as: await visitorWith(backend, [{ note: 'One' }]), language });
+    async function choose(title, action) {
+      await button(page, t('plan.menu.open', { name: title })).click();
+      await button(page, t(action)).click();
+    }
+    await expectStopsInView(page, ['One']);
+    await button(page, t('plan.add')).click();
+    await page.getByLabel(t('plan.form.note')).fill('Two');
+    await button(page, t('plan.form.title')).click();
+    await expectStopsInView(page, ['One', 'Two']);
+    await choose('One', 'plan.menu.duplicate');
+    await expectStopsInView(page, ['One', 'One', 'Two']);
+    await choose('Two', 'common.delete');
+    await expectStopsInView(page, ['One', 'One']);
+    await button(page, t('plan.undo')).click();
+    await expectStopsInView(page, ['One', 'One', 'Two']);
+    await touchDrag(page, stopTitles(page).last(), -110);
+    await expectStopsInView(page, ['One', 'Two', 'One']);
+  });
+}
 
 for (const timezoneId of ['Asia/Qatar', 'America/Los_Angeles', 'Pacific/Auckland']) {
   test.describe(timezoneId, () => {

@@ -4,6 +4,16 @@ const STEPS = 12;
 
 export const stopTitles = (page) => page.getByTestId('stop-title').filter({ visible: true });
 
+/** A row far off to one side counts as visible, and a script could scroll to it, so its side is checked first. */
+export async function expectStopsInView(page, titles) {
+  await expect(stopTitles(page)).toHaveText(titles);
+  for (const title of await stopTitles(page).all()) {
+    await expect.poll(async () => Math.abs((await title.boundingBox()).x)).toBeLessThan(page.viewportSize().width);
+    await title.scrollIntoViewIfNeeded();
+    await expect(title).toBeInViewport();
+  }
+}
+
 async function centreOf(locator) {
   await locator.hover();
   const { x, y, width, height } = await locator.boundingBox();

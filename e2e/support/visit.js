@@ -4,7 +4,7 @@ import { STARTER } from '#rules/starter/index.js';
 import { passportLines, PERMIT_NUMBER, setStatus } from '#testing/permits.js';
 import { anEmail, inDays } from '#testing/samples.js';
 import { button, goOffline, goOnline, openApp, shown, standAt } from './app.js';
-import { stopTitles } from './plan.js';
+import { expectStopsInView, stopTitles } from './plan.js';
 import { starting, wordsIn } from './words.js';
 
 // The steps also run outside the test runner, where its settings do not reach.
@@ -98,6 +98,7 @@ export function aVisit({ page, backend, language, look }) {
       const days = page.getByRole('tab', { name: /\d{4}/ });
       await expect(days).toHaveCount(TRIP_DAYS);
 
+      const added = [];
       for (const [place, time] of [
         ['Museum of Islamic Art', '15:00'],
         ['Souq Waqif', '18:30'],
@@ -107,12 +108,14 @@ export function aVisit({ page, backend, language, look }) {
         await choose(nameOf(place));
         await field('plan.form.time').fill(time);
         await press('plan.form.title');
-        await expect(stopTitles(page).last()).toHaveText(nameOf(place));
+        added.push(nameOf(place));
+        await expectStopsInView(page, added);
       }
       for (let day = 1; day < TRIP_DAYS; day += 1) {
         await days.nth(day).click();
         await press('plan.suggest.add');
         await expect(stopTitles(page).first()).toBeVisible();
+        await expectStopsInView(page, await stopTitles(page).allTextContents());
       }
       await days.first().click();
       await expect(stopTitles(page)).toHaveCount(2);

@@ -1,4 +1,5 @@
 import { memo, useCallback, useState } from 'react';
+import { I18nManager, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 import { Text } from '#components/Text';
 import { useText } from '#hooks/useText';
@@ -14,7 +15,9 @@ export const Timeline = memo(function Timeline({ day, rows, actions, drop, scrol
   const count = rows.length;
   const renderRow = useCallback(
     ({ item, index }) => (
-      <TimelineRow {...item} first={index === 0} last={index === count - 1} actions={actions} onMenu={onMenu} />
+      <View dir={I18nManager.isRTL ? 'rtl' : 'ltr'}>
+        <TimelineRow {...item} first={index === 0} last={index === count - 1} actions={actions} onMenu={onMenu} />
+      </View>
     ),
     [actions, count, onMenu],
   );
@@ -33,25 +36,28 @@ export const Timeline = memo(function Timeline({ day, rows, actions, drop, scrol
 
   return (
     <>
-      <Sortable.Grid
-        key={failures}
-        data={rows}
-        renderItem={renderRow}
-        customHandle
-        hapticsEnabled
-        scrollableRef={scrollRef}
-        dragActivationDelay={HOLD_MS}
-        dragActivationFailOffset={space.sm}
-        enableActiveItemSnap={false}
-        activeItemScale={1.02}
-        activeItemShadowOpacity={0}
-        inactiveItemOpacity={1}
-        overDrag="vertical"
-        itemsLayoutTransitionMode="reorder"
-        onDragStart={() => drop.start(day)}
-        onDragMove={({ touchData }) => drop.move(touchData)}
-        onDragEnd={(result) => void save(result)}
-      />
+      {/* The list parks a new row at `left: 9999`. In Arabic the web mirrors that to a `right` that is never undone. */}
+      <View dir="ltr">
+        <Sortable.Grid
+          key={failures}
+          data={rows}
+          renderItem={renderRow}
+          customHandle
+          hapticsEnabled
+          scrollableRef={scrollRef}
+          dragActivationDelay={HOLD_MS}
+          dragActivationFailOffset={space.sm}
+          enableActiveItemSnap={false}
+          activeItemScale={1.02}
+          activeItemShadowOpacity={0}
+          inactiveItemOpacity={1}
+          overDrag="vertical"
+          itemsLayoutTransitionMode="reorder"
+          onDragStart={() => drop.start(day)}
+          onDragMove={({ touchData }) => drop.move(touchData)}
+          onDragEnd={(result) => void save(result)}
+        />
+      </View>
       <Text variant="caption" soft centred>
         {t('plan.dragHint')}
       </Text>
