@@ -5,7 +5,7 @@ import morgan from 'morgan';
 import swaggerUi from 'swagger-ui-express';
 import { settings } from './config/settings.js';
 import { answerError } from './middlewares/error.middleware.js';
-import { apiHeaders, pageHeaders } from './middlewares/headers.middleware.js';
+import { securityHeaders } from './middlewares/headers.middleware.js';
 import { webApp } from './middlewares/web.middleware.js';
 import { describeApi } from './routes/openapi.js';
 import { buildRouter, loadRoutes } from './routes/router.js';
@@ -32,9 +32,9 @@ export async function createApp() {
   const app = express().set('trust proxy', settings.trustProxy).set('etag', false).disable('x-powered-by');
 
   if (logger.isLevelEnabled('http')) app.use(logRequests());
+  app.use(await securityHeaders(), compression());
   // Calls carry a bearer token and no cookie, so another origin gains nothing by making them.
-  app.use('/api', apiHeaders(), cors({ maxAge: 86_400 }), buildRouter(routes));
-  app.use(compression(), await pageHeaders());
+  app.use('/api', cors({ maxAge: 86_400 }), buildRouter(routes));
   app.get('/api/openapi.json', (_request, response) => response.json(reference));
   app.use('/api/docs', swaggerUi.serve, swaggerUi.setup(reference, { swaggerOptions: { validatorUrl: null } }));
   app.use('/api', refuseUnknown);

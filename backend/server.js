@@ -31,7 +31,7 @@ export async function startServer(env, { jobs = true } = {}) {
     throw new OperatorError(`Cannot listen on ${settings.host}:${settings.port} (${error.code}). Set HOST or PORT.`);
   });
   embedded?.lock.removeAllListeners('request').on('request', answerCommand);
-  const stopJobs = jobs ? await startJobs() : undefined;
+  const stopJobs = jobs ? startJobs() : undefined;
   const host = ['127.0.0.1', '0.0.0.0', '::'].includes(settings.host) ? 'localhost' : settings.host;
 
   return {

@@ -15,6 +15,8 @@ const ES_MODULES = [
   'mrz',
   'ics',
   'nanoid',
+  'p-limit',
+  'yocto-queue',
 ];
 
 const project = (platform) => ({

@@ -7,7 +7,7 @@ import { WEB_BUILD } from './web.middleware.js';
 const GOOGLE_MAPS = ['https://*.googleapis.com', 'https://*.gstatic.com'];
 
 /** The page may reach its own server alone, and Google's map servers where the web app was built with a key for them. */
-export async function pageHeaders() {
+export async function securityHeaders() {
   const { googleMaps } = await fs.readFile(path.join(WEB_BUILD, 'features.json')).then(JSON.parse, () => ({}));
   const own = ["'self'", ...(googleMaps ? GOOGLE_MAPS : [])];
   return helmet({
@@ -35,17 +35,4 @@ export async function pageHeaders() {
       },
     },
   });
-}
-
-/** The API's answers are data, never pages, so most of a page's headers would only be weight. */
-export function apiHeaders() {
-  const headers = new Map([
-    ['Content-Security-Policy', "default-src 'none';frame-ancestors 'none'"],
-    ['X-Content-Type-Options', 'nosniff'],
-    ...(settings.production ? [['Strict-Transport-Security', 'max-age=31536000; includeSubDomains']] : []),
-  ]);
-  return (_request, response, next) => {
-    response.setHeaders(headers);
-    next();
-  };
 }

@@ -2,13 +2,11 @@ import { id, version } from '#rules/common/fields.js';
 import { MAX_PHOTO_MEGABYTES } from '#rules/content/fields.js';
 import { listQuerySchema } from '#rules/content/listing.js';
 import { CONTENT_SCHEMAS } from '#rules/content/schemas.js';
-import * as photo from '../controllers/photo.controller.js';
-import { listContent } from '../services/content/lists.js';
-import { overview } from '../services/content/overview.js';
-import { createContent, findContent, removeContent, updateContent } from '../services/content/records.js';
+import * as content from '../controllers/content.controller.js';
 import { idParams, versionQuery } from './ownRecords.js';
 
 function sectionRoutes([section, schema]) {
+  const handlers = content.handlersFor(section);
   const all = { path: `/editor/${section}`, access: 'editor' };
   const one = { path: `/editor/${section}/:id`, access: 'editor', params: idParams };
   return [
@@ -17,27 +15,27 @@ function sectionRoutes([section, schema]) {
       method: 'get',
       summary: `Search ${section}, a page at a time`,
       query: listQuerySchema(section),
-      handle: ({ query }) => listContent(section, query),
+      handle: handlers.list,
     },
     {
       ...all,
       method: 'post',
       summary: `Add to ${section}. With the client's id, sending it again changes nothing`,
       body: schema.shape({ id: id() }),
-      handle: ({ body }) => createContent(section, body),
+      handle: handlers.create,
     },
     {
       ...one,
       method: 'get',
       summary: `Read one record of ${section}`,
-      handle: ({ params }) => findContent(section, params.id),
+      handle: handlers.show,
     },
     {
       ...one,
       method: 'put',
       summary: `Change some fields of a record of ${section}`,
       body: schema.partial().shape({ version: version() }),
-      handle: ({ params, body }) => updateContent(section, params.id, body),
+      handle: handlers.update,
     },
     {
       ...one,
@@ -45,7 +43,7 @@ function sectionRoutes([section, schema]) {
       summary: section === 'emergency' ? 'Refused: each service needs a number' : `Delete a record of ${section}`,
       status: 204,
       query: versionQuery,
-      handle: ({ params, query }) => removeContent(section, params.id, query.version),
+      handle: handlers.remove,
     },
   ];
 }
@@ -56,7 +54,7 @@ export default [
     path: '/editor/overview',
     access: 'editor',
     summary: 'Count applications waiting, stale SIM prices and places without hours',
-    handle: overview,
+    handle: content.overview,
   },
   ...Object.entries(CONTENT_SCHEMAS).flatMap(sectionRoutes),
   {
@@ -66,7 +64,7 @@ export default [
     summary: "Store a JPEG, PNG or WebP picture, resized and without metadata. Its `path` goes into a place's `photos`",
     upload: { field: 'photo', megabytes: MAX_PHOTO_MEGABYTES },
     repeatable: true,
-    handle: photo.upload,
+    handle: content.uploadPhoto,
   },
   {
     method: 'get',
@@ -75,6 +73,6 @@ export default [
     summary: "A place's photo",
     params: idParams,
     produces: 'image/jpeg',
-    handle: photo.show,
+    handle: content.showPhoto,
   },
 ];

@@ -1,7 +1,13 @@
 import { pushTokenSchema } from '#rules/account/devices.js';
-import * as devices from '../controllers/devices.controller.js';
+import * as account from '../controllers/account.controller.js';
 
-const registration = { method: 'post', status: 204, repeatable: true, body: pushTokenSchema, handle: devices.register };
+const registration = {
+  method: 'post',
+  status: 204,
+  repeatable: true,
+  body: pushTokenSchema,
+  handle: account.addDevice,
+};
 
 export default [
   { ...registration, path: '/push-token', access: 'guest', summary: "Register a guest's device for official updates" },

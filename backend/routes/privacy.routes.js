@@ -1,5 +1,5 @@
 import { GRACE_DAYS } from '#rules/account/deletion.js';
-import * as privacy from '../controllers/privacy.controller.js';
+import * as account from '../controllers/account.controller.js';
 
 export default [
   {
@@ -7,20 +7,20 @@ export default [
     path: '/me/export',
     access: 'visitor',
     summary: "All of one's own data, permit PDFs included",
-    handle: privacy.exportData,
+    handle: account.exportData,
   },
   {
     method: 'post',
     path: '/me/deletion',
     access: 'visitor',
     summary: `Ask for the account and all its data to be deleted after ${GRACE_DAYS} days`,
-    handle: privacy.askForDeletion,
+    handle: account.askForDeletion,
   },
   {
     method: 'delete',
     path: '/me/deletion',
     access: 'visitor',
     summary: 'Cancel a deletion request',
-    handle: privacy.keepAccount,
+    handle: account.keepAccount,
   },
 ];

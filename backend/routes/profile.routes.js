@@ -1,16 +1,16 @@
 import { newPasswordSchema, profileSchema } from '#rules/account/schemas.js';
 import { version } from '#rules/common/fields.js';
-import * as profile from '../controllers/profile.controller.js';
+import * as account from '../controllers/account.controller.js';
 
 export default [
-  { method: 'get', path: '/me', access: 'visitor', summary: 'The signed-in user', handle: profile.show },
+  { method: 'get', path: '/me', access: 'visitor', summary: 'The signed-in user', handle: account.show },
   {
     method: 'put',
     path: '/me',
     access: 'visitor',
     summary: 'Change name, nationality or language',
     body: profileSchema.shape({ version: version() }),
-    handle: profile.update,
+    handle: account.update,
   },
   {
     method: 'put',
@@ -19,6 +19,6 @@ export default [
     summary: 'Set a password, and sign other devices out',
     status: 204,
     body: newPasswordSchema,
-    handle: profile.changePassword,
+    handle: account.changePassword,
   },
 ];

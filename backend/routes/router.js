@@ -7,13 +7,11 @@
  *   upload     {field, megabytes, toDisk}, for a multipart file; one on disk is removed when the handler ends
  *   status     of a success, where it is not 200; a handler that returns nothing answers 204
  *   produces   the media type, where it is not JSON
- *   compressed true where the handler sends bytes that it keeps compressed
  *   repeatable true where the handler itself makes a repeat harmless; others run once for an Idempotency-Key
  *   answerAgain  a handler for a key seen before, where a kept answer would outlive the deletion of what it holds
  *   handle     ({user, params, query, body, file, ip, key}, response) => the JSON answer
  */
 import fs from 'node:fs/promises';
-import compression from 'compression';
 import express from 'express';
 import { line, record } from '#rules/common/fields.js';
 import { GUARDS } from '../middlewares/access.middleware.js';
@@ -52,20 +50,11 @@ async function answer(route, request, response) {
 const answerAndTidy = (route) => (request, response) =>
   answer(route, request, response).finally(() => request.file?.path && fs.rm(request.file.path, { force: true }));
 
-const firstSegment = (path) => path.split('/', 2)[1];
-
-/** Express tries routes one by one, so there is a router for each first segment of a path. */
 export function buildRouter(routes) {
-  const routers = new Map(routes.map(({ path }) => [firstSegment(path), express.Router()]));
-  const compress = compression();
+  const router = express.Router();
   for (const route of routes) {
     const readers = [route.body ? readJson : [], route.upload ? readUpload(route.upload) : []];
-    routers
-      .get(firstSegment(route.path))
-      [route.method](route.path, route.compressed ? [] : compress, GUARDS[route.access], readers, answerAndTidy(route));
+    router[route.method](route.path, GUARDS[route.access], readers, answerAndTidy(route));
   }
-  return (request, response, next) => {
-    const router = routers.get(firstSegment(request.path));
-    return router ? router(request, response, next) : next();
-  };
+  return router;
 }

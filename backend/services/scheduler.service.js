@@ -1,9 +1,10 @@
-// Runs each `jobs/*.job.js`, which exports `everySeconds` and `run`. The database records when a job last
-// started, so among several processes one takes each turn, and a turn missed in downtime is taken at start.
+// The database records when each job last started, so among several processes one takes each turn, and a turn
+// missed in downtime is taken at start.
 import cron from 'node-cron';
 import { query } from '../database/queries.js';
-import { loadModules } from '../utils/loadModules.js';
+import { JOBS } from '../jobs.js';
 import { logFailure } from '../utils/logger.js';
+import { keepSending } from './messages/sender.js';
 
 const LONGEST_CHECK_SECONDS = 60;
 
@@ -16,9 +17,9 @@ async function claimTurn(name, everySeconds) {
   return claimed.length > 0;
 }
 
-/** Returns a function that stops the jobs and waits for those under way. `run` is given an AbortSignal for that. */
-export async function startJobs() {
-  const jobs = (await loadModules('jobs', '.job.js')).map(({ name, exports }) => ({ name, ...exports, checkAt: 0 }));
+/** Starts the jobs and the message sender. Returns a function that stops them, and waits for work under way. */
+export function startJobs() {
+  const jobs = Object.entries(JOBS).map(([name, job]) => ({ name, ...job, checkAt: 0 }));
   const stopping = new AbortController();
 
   async function attempt(job) {
@@ -37,10 +38,11 @@ export async function startJobs() {
     }
   }
 
+  const sending = keepSending(stopping.signal);
   const timer = cron.schedule('* * * * * *', tick, { suppressMissedWarning: true });
   return async () => {
     stopping.abort();
     await timer.destroy();
-    await Promise.all(jobs.map((job) => job.running));
+    await Promise.all([sending, ...jobs.map((job) => job.running)]);
   };
 }

@@ -2,7 +2,7 @@ import sharp from 'sharp';
 import { aPhoto, aPlace, aSimOffer } from '#testing/contentSamples.js';
 import { aDraft } from '#testing/samples.js';
 import { query } from '../database/queries.js';
-import * as unusedPhotos from '../jobs/unusedPhotos.job.js';
+import { JOBS } from '../jobs.js';
 import { useBackend } from './support/useBackend.js';
 
 const backend = useBackend();
@@ -43,7 +43,7 @@ test('the job removes only old photos that no place shows', async () => {
   await editor.post('/editor/places', aPlace({ photos: [used.path], active: false }));
   await query("UPDATE photos SET created_at = now() - interval '8 days'");
   const fresh = await add();
-  await unusedPhotos.run();
+  await JOBS.unusedPhotos.run();
 
   const statuses = [used, unused, fresh].map(async ({ id }) => (await backend.guest.get(`/photos/${id}`)).status);
   expect(await Promise.all(statuses)).toEqual([200, 404, 200]);

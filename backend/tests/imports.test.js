@@ -7,7 +7,7 @@ import { aPhoto, aPlace, aSimOffer } from '#testing/contentSamples.js';
 import { runCli } from '#testing/serverProcess.js';
 import { sampleUpload } from '#testing/transit/sampleFeed.js';
 import { query } from '../database/queries.js';
-import * as job from '../jobs/imports.job.js';
+import { JOBS } from '../jobs.js';
 import { planImport } from '../services/imports/plan.js';
 import { commitPages } from '../services/imports/staging.js';
 import { useBackend } from './support/useBackend.js';
@@ -133,7 +133,7 @@ describe('an import that stops part-way', () => {
 
   test('before the switch leaves nothing', async () => {
     await stage('Early', () => false);
-    await job.run();
+    await JOBS.imports.run();
     expect(await named('Early')).toEqual([]);
     expect(await query('SELECT number FROM import_pages')).toEqual([]);
   });
@@ -143,7 +143,7 @@ describe('an import that stops part-way', () => {
     await backend.restart();
     expect(await named('Late')).toHaveLength(4);
     await editor.put(`/editor/places/${records[2].id}`, { phone: '123', version: 1 });
-    await job.run();
+    await JOBS.imports.run();
     expect(await named('Late')).toHaveLength(4);
     expect((await editor.get(`/editor/places/${records[2].id}`)).body).toMatchObject({ phone: '123', version: 2 });
     expect(await query('SELECT number FROM import_pages')).toEqual([]);

@@ -3,7 +3,7 @@ import { mailsTo } from '#testing/mailFolder.js';
 import { anApplication, aPdf, PERMIT_NUMBER, REJECTION, replacePdf, setStatus } from '#testing/permits.js';
 import { aDraft } from '#testing/samples.js';
 import { query } from '../database/queries.js';
-import * as waitingPermits from '../jobs/waitingPermits.job.js';
+import { JOBS } from '../jobs.js';
 import { sendQueued } from '../services/messages/index.js';
 import { useBackend } from './support/useBackend.js';
 import { useFakePush } from './support/useFakePush.js';
@@ -102,12 +102,12 @@ describe('messages', () => {
   test('editors are mailed, at most hourly, only while applications wait', async () => {
     await query("UPDATE permit_applications SET state = 'under_review' WHERE state = 'submitted'");
     await anApplication('draft', await backend.signIn());
-    await waitingPermits.run();
+    await JOBS.waitingPermits.run();
     expect(await mailAfterSignIn(editor)).toEqual([]);
     await anApplication('submitted', owner);
-    await waitingPermits.run();
+    await JOBS.waitingPermits.run();
     expect(await mailAfterSignIn(editor)).toMatchObject([{ subject: 'Permit applications waiting: 1' }]);
-    expect(waitingPermits.everySeconds).toBe(3600);
+    expect(JOBS.waitingPermits.everySeconds).toBe(3600);
   });
 
   test("each change is mailed and pushed in the visitor's language, with none of the answers", async () => {

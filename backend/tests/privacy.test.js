@@ -8,7 +8,7 @@ import { aDraft, anEmail, anExpense, aPlanItem, aTrip } from '#testing/samples.j
 import { CLI } from '#testing/serverProcess.js';
 import { keyedHash } from '../config/secret.js';
 import { query } from '../database/queries.js';
-import { run as purge } from '../jobs/purge.job.js';
+import { JOBS } from '../jobs.js';
 import { queueMail, queuePush, sendQueued } from '../services/messages/index.js';
 import { purgedHash } from '../services/session.service.js';
 import { useBackend } from './support/useBackend.js';
@@ -89,12 +89,12 @@ test('a request and its cancellation are each confirmed by one mail, in their la
 test('it can be cancelled for seven days, and is purged only after them', async () => {
   const anna = await backend.signIn();
   await backdate(anna, '6 days 23 hours');
-  expect(await purge()).toBe(0);
+  expect(await JOBS.purge.run()).toBe(0);
   expect((await anna.delete('/me/deletion')).status).toBe(200);
 
   await backdate(anna, '168 hours');
   expect((await anna.delete('/me/deletion')).body.error.code).toBe('too_late_to_cancel');
-  expect(await purge()).toBe(1);
+  expect(await JOBS.purge.run()).toBe(1);
   expect((await anna.get('/sync/trips')).status).toBe(410);
   expect((await (await backend.signIn(anna.user.email)).get('/me')).body.deletion_requested_at).toBeNull();
 });
@@ -168,7 +168,7 @@ test("a purged editor's decisions stay, without them", async () => {
   const anna = await aFullLife(editor, 'CC0000003');
   const { events } = (await anna.get(`/permit/${anna.draft.id}`)).body;
   await backdate(editor, '8 days');
-  await purge();
+  await JOBS.purge.run();
   expect(mentioning(await everyRow(), [editor.user.id, editor.user.email])).toEqual([]);
   expect((await anna.get(`/permit/${anna.draft.id}`)).body.events).toEqual(events);
 });
@@ -178,6 +178,6 @@ test('a backlog is purged in one run', async () => {
     `INSERT INTO users (email, deletion_requested_at)
      SELECT n || '@example.test', now() - interval '9 days' FROM generate_series(1, 250) n`,
   );
-  const counts = await Promise.all([purge(), purge()]);
+  const counts = await Promise.all([JOBS.purge.run(), JOBS.purge.run()]);
   expect(counts[0] + counts[1]).toBe(250);
 });

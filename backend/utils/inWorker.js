@@ -1,4 +1,5 @@
 import { Worker } from 'node:worker_threads';
+import pLimit from 'p-limit';
 
 const WORKER_MEGABYTES = 2048;
 
@@ -17,11 +18,5 @@ export function inWorker(url, workerData, { onProgress, tooLarge }) {
   }).finally(() => worker.terminate());
 }
 
-let last = Promise.resolve();
-
 /** Imports take turns, since each may need much memory. */
-export function inTurn(work) {
-  const done = last.then(work);
-  last = done.catch(() => {});
-  return done;
-}
+export const inTurn = pLimit(1);

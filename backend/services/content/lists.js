@@ -1,12 +1,15 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import pLimit from 'p-limit';
 import { qatarDate } from '#rules/common/dates.js';
 import { inListOrder, LISTED_PLACE_COLUMNS, listEntry, listPage } from '#rules/content/listing.js';
+import { WAITING_STATES } from '#rules/permit/queue.js';
+import { PermitApplication } from '#backend/models/permit.model.js';
 import { changesSince, newestTick } from '../sync/changes.js';
 import { SECTIONS } from '../sync/sections.js';
 
 // Places are too many to read for each search. Their entries are kept, and brought up to date as a phone's copy is,
 // so a change made by an import or by another process shows at once.
-const places = { byId: new Map(), ordered: [], cursor: undefined, turn: Promise.resolve() };
+const places = { byId: new Map(), ordered: [], cursor: undefined, inTurn: pLimit(1) };
 
 async function catchUpWithPlaces() {
   const upTo = await newestTick('places');
@@ -27,7 +30,7 @@ async function catchUpWithPlaces() {
 const others = new Map();
 
 async function entriesOf(section) {
-  if (section === 'places') return (places.turn = places.turn.then(catchUpWithPlaces, catchUpWithPlaces));
+  if (section === 'places') return places.inTurn(catchUpWithPlaces);
   const tick = await newestTick(section);
   if (others.get(section)?.tick !== tick) {
     const rows = await SECTIONS[section].model.findAll({ raw: true });
@@ -38,7 +41,12 @@ async function entriesOf(section) {
 
 const pageOf = async (section, query) => listPage(section, await entriesOf(section), query, qatarDate(new Date()));
 
-export const countContent = async (section, filter) => (await pageOf(section, { filter })).total;
+/** What waits for an editor. */
+export const countWork = async () => ({
+  permits_waiting: await PermitApplication.count({ where: { state: WAITING_STATES } }),
+  stale_sim_offers: (await pageOf('sim-offers', { filter: 'stale' })).total,
+  places_without_hours: (await pageOf('places', { filter: 'no_hours' })).total,
+});
 
 export async function listContent(section, query) {
   const page = await pageOf(section, query);

@@ -4,7 +4,6 @@ import { createHash } from 'node:crypto';
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
 import { LRUCache } from 'lru-cache';
-import { batched } from '#backend/utils/batched.js';
 import { changesSince, newestTick } from './changes.js';
 
 const gzip = promisify(zlib.gzip);
@@ -19,12 +18,8 @@ const answers = new LRUCache({
   },
 });
 
-const sharedNewestTick = batched(
-  async (sections) => new Map(await Promise.all(sections.map(async (section) => [section, await newestTick(section)]))),
-);
-
 /** `{gzipped, etag}` of the page after `since`. */
 export async function publicAnswer(section, since) {
-  const upTo = await sharedNewestTick(section);
+  const upTo = await newestTick(section);
   return answers.fetch(`${section} ${upTo} ${since ?? ''}`, { context: { section, since, upTo } });
 }

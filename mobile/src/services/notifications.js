@@ -1,9 +1,9 @@
 // Pushes from the server, and reminders that the phone keeps itself.
 import Constants from 'expo-constants';
 import * as Notifications from 'expo-notifications';
+import pLimit from 'p-limit';
 import { Linking, Platform } from 'react-native';
 import { t } from '#i18n';
-import { oneAtATime } from './turns';
 
 const CHANNEL = 'default';
 
@@ -18,7 +18,7 @@ export function watchNotificationStatus(listener) {
   return () => listeners.delete(listener);
 }
 
-const inTurn = oneAtATime();
+const inTurn = pLimit(1);
 const reminders = new Map();
 
 /** Android shows its question only to an app that has a channel. */

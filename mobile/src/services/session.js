@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { store } from '#store';
 import { sessionClosed, sessionExpired, sessionOpened } from '#store/sessionSlice';
 import { closeAccount, openAccount, syncAccount } from './account';
@@ -6,7 +7,6 @@ import { api, setCredentials } from './api';
 import { savePreferences } from './preferences';
 import { storedRecord } from './storage/records';
 import { secrets } from './storage/secrets';
-import { oneAtATime } from './turns';
 
 export const STORED_USER = 'session/user';
 const storedUser = storedRecord(STORED_USER);
@@ -20,7 +20,7 @@ const leftBehind = storedRecord('left-behind', secrets);
 // The keychain takes about 2 kB a value.
 const MOST_TOKENS = 5;
 
-const inTurn = oneAtATime();
+const inTurn = pLimit(1);
 export const currentUser = () => store.getState().session.user;
 const chosenLanguage = () => store.getState().preferences.language;
 const listIn = async (stored) => (await stored.read()) ?? [];

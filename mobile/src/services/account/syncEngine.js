@@ -4,8 +4,9 @@
 // So a crash at any point leads at worst to sending it again, which its idempotency key makes harmless.
 import { OWN_SECTIONS } from '@visitor-companion/rules/sync/sections.js';
 import { v4 as uuid } from 'uuid';
+import pLimit from 'p-limit';
 import { mergePages, readPages } from '../syncPages';
-import { oneAtATime, sharedTurns } from '../turns';
+import { sharedTurns } from '../turns';
 import { requestFor } from './changes';
 import { recover } from './recovery';
 
@@ -24,7 +25,7 @@ export async function openSyncEngine({ send, disk, onChange }) {
   let closed = false;
   const delivered = new Set();
   const stale = new Set();
-  const diskTurn = oneAtATime();
+  const diskTurn = pLimit(1);
 
   function whileOpen(work) {
     if (closed) throw new Error('The account is closed.');

@@ -2,9 +2,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { embedded } from '../database/connection.js';
 import { query } from '../database/queries.js';
 
-export const everySeconds = 15 * 60;
-
-export async function run() {
+export async function tidyDatabase() {
   await query('DELETE FROM sessions WHERE expires_at < now()');
   await query('DELETE FROM sign_in_codes WHERE expires_at < now()');
   await query('DELETE FROM rate_limits WHERE expire < $1', [Date.now()]);

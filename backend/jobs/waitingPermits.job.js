@@ -1,2 +1,0 @@
-export const everySeconds = 60 * 60;
-export { remindEditors as run } from '../services/permitMessages.js';
