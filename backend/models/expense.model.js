@@ -1,5 +1,5 @@
 import { defineModel } from '../database/models.js';
-import { DATE, DECIMAL, INSTANT, synced, TEXT, UUID } from './columns.js';
+import { DATE, DECIMAL, INSTANT, JSONB, synced, TEXT, UUID } from './columns.js';
 
 export const Expense = defineModel(
   'expenses',
@@ -12,6 +12,7 @@ export const Expense = defineModel(
     spent_on: DATE,
     note: TEXT,
     sim_offer_id: UUID,
+    sim_terms: JSONB,
     created_at: INSTANT,
   }),
 );

@@ -1,7 +1,10 @@
 import { defineModel } from '../database/models.js';
 import { DATE, INTEGER, synced, TEXT, UUID } from './columns.js';
 
-export const Trip = defineModel('trips', synced({ user_id: UUID, start_date: DATE, end_date: DATE }));
+export const Trip = defineModel(
+  'trips',
+  synced({ user_id: UUID, start_date: DATE, end_date: DATE, planned_from: DATE }),
+);
 
 export const PlanItem = defineModel(
   'plan_items',

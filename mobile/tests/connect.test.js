@@ -1,4 +1,4 @@
-import { act, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { centre } from 'expo-notifications';
 import { Platform, Share } from 'react-native';
@@ -9,12 +9,12 @@ import { aDraft, inDays } from '../../testing/samples.js';
 import { creation } from '../src/services/account/changes';
 import { navigationRef } from '../src/services/navigationRef';
 import { signOut } from '../src/services/session';
-import { createFakeApi, device, launchApp, press, save, type } from './support/app';
+import { createFakeApi, device, launchApp, press, refresh, save, type } from './support/app';
 
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
 
 const VISITOR = 'anna@example.test';
-const [basic, , plus, , , ahlan100] = SIM_OFFERS;
+const [basic, , plus, , ahlan75, ahlan100] = SIM_OFFERS;
 const best = () => within(screen.getAllByTestId('sim-plan')[0]);
 
 test('the advice follows the days, the use and the arrival', async () => {
@@ -37,6 +37,58 @@ test('the advice follows the days, the use and the arrival', async () => {
   best().getByText('Visitor SIM Basic');
   await press('I am already in Qatar', 'checkbox');
   best().getByText('Visitor SIM Go');
+});
+
+test('400 days is an error and 1,000 GB a question, and neither gets advice', async () => {
+  await launchApp({ at: 'Connect' });
+  for (const days of ['4', '40', '400']) await type('Days', days);
+  fireEvent(screen.getByLabelText('Days'), 'blur');
+  screen.getByText('Enter a whole number, 1 to 365.');
+  expect(screen.getByLabelText('Days')).toHaveDisplayValue('400');
+  expect(screen.queryByTestId('sim-plan')).toBeNull();
+
+  await type('Days', '30');
+  for (const gb of ['1', '1,0', '1,000']) await type('Data in GB', gb);
+  screen.getByText(/Which do you mean/);
+  expect(screen.queryByTestId('sim-plan')).toBeNull();
+  await press('1000');
+  best().getByText(/enough for your 30 days and 1000 GB/);
+});
+
+test('Compare has the same best price as the advice, for uneven use and an owned SIM', async () => {
+  await launchApp({ at: 'Connect' });
+  await type('Days', '32');
+  await type('Data in GB', '25');
+  await press('I use about the same each day', 'checkbox');
+  await press('I already have a SIM from Vodafone', 'checkbox');
+  best().getByText('185.00 QAR');
+  screen.getByText('225.00 QAR');
+  await press(/^All SIM offers/);
+  for (const name of ['Visitor SIM Pro', 'Ahlan 150']) await press(new RegExp(`^Compare .*${name}`), 'checkbox');
+  await press('Compare 2 offers');
+  await screen.findByText(/the line is .*185\.00 QAR/);
+  expect(screen.getAllByText('150.00 QAR')).toHaveLength(2);
+});
+
+test('a purchase keeps its terms when the offer changes or goes, and its SIM is not paid for again', async () => {
+  const { api } = await launchApp({ as: VISITOR, at: 'Connect' });
+  await type('Data in GB', '2');
+  await press(/^Ahlan 75/);
+  await press('I bought this');
+  await press('Save');
+  await screen.findByText('7 days left');
+  await press('Back');
+  await screen.findByText('Best SIM for my trip');
+  expect(screen.getByRole('checkbox', { name: 'I already have a SIM from Vodafone' })).toBeChecked();
+  expect(screen.queryByText('100.00 QAR')).toBeNull();
+
+  api.put('sim-offers', { ...ahlan75, validity_days: 2 });
+  await refresh();
+  screen.getByText('7 days left');
+  api.drop('sim-offers', ahlan75.id);
+  await refresh();
+  screen.getByText('7 days left');
+  screen.getByText('Ahlan 75');
 });
 
 test('the days come from the permit, and it says when nothing fits', async () => {

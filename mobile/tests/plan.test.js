@@ -102,6 +102,26 @@ test('cases 6, 7 and 9: new dates move nothing, unless the whole plan is moved',
   await waitFor(() => expect(storedNotes(api)).toEqual(['16 Dinner', '19 Flight']));
 });
 
+test('the whole plan moves as far as the dates did, also in two steps and with an empty first day', async () => {
+  const { api } = await launchWith([{ day: THU }, { day: FRI, note: 'Flight' }]);
+  for (const [first, last] of [
+    ['2027-03-16', '2027-03-18'],
+    ['2027-03-20', '2027-03-22'],
+  ]) {
+    await press('Change dates');
+    await pick('Last day', last);
+    await pick('First day', first);
+    await press('Save');
+    await screen.findByText('Outside your trip dates');
+  }
+  await press('Move the whole plan');
+  await press('Move');
+  await waitFor(() => expect(storedNotes(api)).toEqual(['21 Dinner', '22 Flight']));
+  await press('Undo');
+  await press('Move the whole plan');
+  screen.getByText(/10 days later/);
+});
+
 test('case 27: offline with the clock frozen, add X, add Y and move Y first', async () => {
   const { api } = await launchWith([]);
   await goOffline(api);

@@ -19,13 +19,22 @@ export function countsByDay(tripItems) {
   return counts;
 }
 
-/** The days by which to move the whole plan so that it starts with the trip, or 0 if that brings nothing back in. */
+/** The first day of the dates that the plan was made for. The trip remembers it while items are left outside. */
+export const plannedFrom = (trip, tripItems) =>
+  (itemsOutside(trip, tripItems).length && trip.planned_from) || trip.start_date;
+
+/**
+ * The days by which to move the whole plan, or 0 where that would bring nothing back in. Each item keeps its day of
+ * the trip, so an empty first day stays empty. Failing that, a plan exactly as long as the trip fits in only one way.
+ */
 export function shiftToFit(trip, tripItems) {
-  const outside = itemsOutside(trip, tripItems).length;
-  if (!outside) return 0;
-  const first = tripItems.reduce((earliest, { day }) => (day < earliest ? day : earliest), tripItems[0].day);
-  const last = addDays(first, daysBetween(trip.start_date, trip.end_date));
-  return tripItems.filter(({ day }) => day > last).length < outside ? daysBetween(first, trip.start_date) : 0;
+  const days = tripItems.map(({ day }) => day).sort();
+  const outsideAfter = (shift) => days.filter((day) => !isTripDay(trip, addDays(day, shift))).length;
+  if (!outsideAfter(0)) return 0;
+  const moved = daysBetween(plannedFrom(trip, tripItems), trip.start_date);
+  if (outsideAfter(moved) < outsideAfter(0)) return moved;
+  const toStart = daysBetween(days[0], trip.start_date);
+  return addDays(days[days.length - 1], toStart) === trip.end_date ? toStart : 0;
 }
 
 /** What comes next at `minutes` after midnight. An item with no time is over once a later item's time has passed. */

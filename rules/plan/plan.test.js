@@ -58,6 +58,13 @@ describe('a trip', () => {
     expect(shiftToFit({ start_date: '2027-03-17', end_date: '2027-03-21' }, items)).toBe(7);
   });
 
+  test('a plan with an empty first day moves as far as the trip did, and is not guessed at', () => {
+    const moved = { start_date: '2027-03-20', end_date: '2027-03-22' };
+    const items = [note({ day: THU }), note({ day: FRI })];
+    expect(shiftToFit({ ...moved, planned_from: WED }, items)).toBe(10);
+    expect(shiftToFit(moved, items)).toBe(0);
+  });
+
   test('case 9: days with no item are still days', () => {
     const counts = countsByDay([note({ day: WED }), note({ day: '2027-03-14' })]);
     expect(tripDays(trip).map((day) => counts.get(day) ?? 0)).toEqual([1, 0, 0, 0, 1]);

@@ -17,6 +17,7 @@ export const tripSchema = record({
     'trip_too_long',
     (nights) => nights < MAX_TRIP_DAYS,
   ),
+  planned_from: date(),
 });
 
 /** The place's names are copied in, so that an item outlives its place. */

@@ -1,6 +1,6 @@
 import { compareText } from '../common/text.js';
 import { cheapestCover } from './cover.js';
-import { dataOf, groupBySim, isOnSale, simKey, toDirhams, toQar } from './offers.js';
+import { dataOf, groupBySim, isOnSale, simKey, toDirhams, toQar, withOwnedSims } from './offers.js';
 
 const MAX_DAYS = 3660;
 const MAX_GB = 100_000;
@@ -33,12 +33,12 @@ const cheapestFirst = ({ cost, offer }, other) =>
 const inOrderOfUse = (a, b) => b.once - a.once || b.offer.validity_days - a.offer.validity_days || b.cost - a.cost;
 
 /** The SIM is paid for once, at the highest fee among the packs, so each fee is tried with the packs that it allows. */
-function cheapestOnOneSim(offers, { need, daysIn, dataIn }) {
+function cheapestOnOneSim(offers, { need, daysIn, dataIn }, owned) {
   const items = offers
     .map((offer) => ({
       offer,
       cost: toDirhams(offer.price_qar) * DIRHAM + 1,
-      fee: toDirhams(offer.sim_fee_qar) * DIRHAM,
+      fee: toDirhams(withOwnedSims(offer, owned).sim_fee_qar) * DIRHAM,
       days: daysIn(offer),
       data: dataIn(offer),
       once: Boolean(offer.abroad_only),
@@ -69,14 +69,16 @@ function asPlan({ cost, fee, chosen }) {
  * `[{operator, kind, total_qar, sim_fee_qar, packs}]`, cheapest first. One that cannot cover the trip is left out.
  *
  * `steady` is for a visitor who uses the same each day. A pack then counts only for the data that its own days
- * can use, so that one unlimited day does not stand in for a month's data.
+ * can use, so that one unlimited day does not stand in for a month's data. `owned` lists the operators whose SIM
+ * the visitor has already.
  */
-export function cheapestSimPlans(offers, { days, gb, arrived = false, steady = false }) {
+export function cheapestSimPlans(offers, { days, gb, arrived = false, steady = true, owned = [] }) {
   if (!(days >= 0 && days <= MAX_DAYS)) throw new RangeError(`days must be a number from 0 to ${MAX_DAYS}.`);
   if (!(gb >= 0 && gb <= MAX_GB)) throw new RangeError(`gb must be a number from 0 to ${MAX_GB}.`);
+  if (!Array.isArray(owned)) throw new TypeError('owned must be a list of operators.');
   const measured = measure({ days: Math.max(1, Math.ceil(days)), gb, steady });
   return groupBySim(offers.filter((offer) => isOnSale(offer) && !(arrived && offer.abroad_only)))
-    .map((group) => cheapestOnOneSim(group, measured))
+    .map((group) => cheapestOnOneSim(group, measured, owned))
     .filter(({ chosen }) => chosen)
     .sort((a, b) => a.cost - b.cost || compareText(simKey(a.chosen[0].offer), simKey(b.chosen[0].offer)))
     .map(asPlan);

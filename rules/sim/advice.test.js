@@ -32,6 +32,13 @@ describe.each([false, true])('with steady use %s', (steady) => {
   });
 });
 
+test('a SIM that the visitor owns is not paid for again', () => {
+  const vodafone = (owned) =>
+    cheapestSimPlans(SIM_OFFERS, { days: 7, gb: 2, owned }).find(({ operator }) => operator === 'Vodafone');
+  expect(vodafone(['Ooredoo'])).toMatchObject({ total_qar: '100.00', sim_fee_qar: '25.00' });
+  expect(vodafone(['vodafone'])).toMatchObject({ total_qar: '75.00', sim_fee_qar: '0.00' });
+});
+
 test('a pack sold abroad is used once at most, and not after arrival', () => {
   const best = (need) => brief(SIM_OFFERS, need)[0].slice(2);
   expect(best({ days: 3, gb: 0.3 })).toEqual(['Visitor SIM Basic']);
@@ -59,10 +66,10 @@ test('fractions of a GB and of a riyal add up exactly, and a tie goes to fewer p
   });
 });
 
-test('at a steady pace, an unlimited day does not stand in for a month of data', () => {
+test('by default, an unlimited day does not stand in for a month of data', () => {
   const offers = [pack('day', 1, null, '10.00'), pack('trickle', 30, 1, '20.00'), pack('month', 30, 30, '150.00')];
-  expect(brief(offers, { days: 30, gb: 30, steady: true })).toEqual([['Alpha', '150.00', 'month']]);
-  expect(brief(offers, { days: 30, gb: 30 })).toEqual([['Alpha', '30.00', 'trickle', 'day']]);
+  expect(brief(offers, { days: 30, gb: 30 })).toEqual([['Alpha', '150.00', 'month']]);
+  expect(brief(offers, { days: 30, gb: 30, steady: false })).toEqual([['Alpha', '30.00', 'trickle', 'day']]);
 });
 
 test('a need that is no number is refused by name', () => {

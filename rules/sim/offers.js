@@ -13,6 +13,12 @@ export const dataOf = (offer) => offer.data_gb ?? Infinity;
 /** Offers with the same key can follow each other on one SIM. */
 export const simKey = (offer) => `${offer.kind} ${offer.operator.toLowerCase()}`;
 
+/** An offer as it is priced for someone who has a SIM of each operator in `owned`. */
+export const withOwnedSims = (offer, owned) =>
+  owned.some((operator) => operator.toLowerCase() === offer.operator.toLowerCase())
+    ? { ...offer, sim_fee_qar: '0.00' }
+    : offer;
+
 const dirhamsWithSim = (offer) => toDirhams(offer.price_qar) + toDirhams(offer.sim_fee_qar);
 export const hasSimFee = (offer) => toDirhams(offer.sim_fee_qar) > 0;
 /** What a new customer pays. The prices per day and per GB are of this too. */

@@ -2,8 +2,8 @@ import { anExpense } from '../../testing/samples.js';
 import { SIM_OFFERS } from '../starter/simOffers.data.js';
 import { isStale } from './freshness.js';
 import { gbFor, MB_PER_DAY, mbPerDayOf, stayAhead } from './need.js';
-import { filterOffers, pricePerDay, pricePerGb, sortOffers } from './offers.js';
-import { packsInUse, priceToPay } from './purchases.js';
+import { filterOffers, pricePerDay, pricePerGb, priceWithSim, sortOffers, withOwnedSims } from './offers.js';
+import { ownedSims, packsInUse, termsOf } from './purchases.js';
 
 const [basic, go, plus, pro, , ahlan100, ahlan150] = SIM_OFFERS;
 const unlimited = { ...plus, id: 'unlimited', kind: 'esim', data_gb: null, price_qar: '200.00' };
@@ -46,9 +46,9 @@ test('data comes from a kind of use or from hours', () => {
 });
 
 describe('bought packs', () => {
-  const bought = (offer, spent_on) => anExpense({ sim_offer_id: offer.id, spent_on });
+  const bought = (offer, spent_on) => anExpense({ sim_offer_id: offer.id, sim_terms: termsOf(offer), spent_on });
   const status = (today, ...expenses) =>
-    packsInUse([anExpense(), ...expenses], SIM_OFFERS, today).map((run) => [run.daysLeft, run.remindAt?.toISOString()]);
+    packsInUse([anExpense(), ...expenses], today).map((run) => [run.daysLeft, run.remindAt?.toISOString()]);
 
   test('count down to their last day, with a reminder the morning before', () => {
     const week = bought(go, '2027-03-10');
@@ -69,7 +69,8 @@ describe('bought packs', () => {
   });
 
   test('pay for the SIM only the first time', () => {
-    expect(priceToPay(ahlan100, [bought(go, '2027-03-01')], SIM_OFFERS)).toBe('125.00');
-    expect(priceToPay(ahlan100, [bought(ahlan150, '2027-03-01')], SIM_OFFERS)).toBe('100.00');
+    const priceAfter = (offer) => priceWithSim(withOwnedSims(ahlan100, ownedSims([bought(offer, '2027-03-01')])));
+    expect(priceAfter(go)).toBe('125.00');
+    expect(priceAfter(ahlan150)).toBe('100.00');
   });
 });

@@ -1,16 +1,26 @@
-// A purchase is an expense with a `sim_offer_id`, so days left and reminders need no record of their own.
+// A purchase is an expense with `sim_terms`, so days left and reminders need no record of their own.
 import { addDays, daysBetween, qatarInstant } from '../common/dates.js';
 import { compareText } from '../common/text.js';
-import { groupBySim, priceWithSim, simKey, toDirhams, toQar } from './offers.js';
+import { groupBySim } from './offers.js';
 
 const REMINDER_MINUTES = 10 * 60;
 
-function purchasesIn(expenses, offers) {
-  const byId = new Map(offers.map((offer) => [offer.id, offer]));
-  return expenses
-    .filter((expense) => byId.has(expense.sim_offer_id))
-    .map((expense) => ({ expense, offer: byId.get(expense.sim_offer_id) }));
-}
+/** What a purchase keeps of its offer, which an editor may later change or delete. */
+export const termsOf = ({ operator, kind, name = null, data_gb = null, validity_days }) => ({
+  operator,
+  kind,
+  name,
+  data_gb,
+  validity_days,
+});
+
+const purchasesIn = (expenses) =>
+  expenses
+    .filter((expense) => expense.sim_terms)
+    .map((expense) => ({ expense, offer: { ...expense.sim_terms, id: expense.sim_offer_id } }));
+
+/** The operators whose SIM the visitor has bought. */
+export const ownedSims = (expenses) => [...new Set(purchasesIn(expenses).map(({ offer }) => offer.operator))];
 
 /** Packs of one date follow each other. One of a later date starts on it, as the earlier may have run out of data. */
 function runsOn(purchases) {
@@ -28,8 +38,8 @@ function runsOn(purchases) {
  * The packs that have not run out by `today`: `[{expenseId, offers, firstDay, lastDay, days, daysLeft, remindAt}]`.
  * `daysLeft` counts today. `remindAt` is the morning before the last day, or null where another pack carries on.
  */
-export function packsInUse(expenses, offers, today) {
-  return groupBySim(purchasesIn(expenses, offers), ({ offer }) => offer).flatMap((purchases) => {
+export function packsInUse(expenses, today) {
+  return groupBySim(purchasesIn(expenses), ({ offer }) => offer).flatMap((purchases) => {
     const runs = runsOn(purchases).filter(({ lastDay }) => lastDay >= today);
     const carriesOn = ({ lastDay }) =>
       runs.some((other) => other.lastDay > lastDay && other.firstDay <= addDays(lastDay, 1));
@@ -39,10 +49,4 @@ export function packsInUse(expenses, offers, today) {
       remindAt: carriesOn(run) ? null : qatarInstant(addDays(run.lastDay, -1), REMINDER_MINUTES),
     }));
   });
-}
-
-/** The price of an offer, with its SIM unless the visitor has bought one of that operator and kind. */
-export function priceToPay(offer, expenses, offers) {
-  const hasSim = purchasesIn(expenses, offers).some((purchase) => simKey(purchase.offer) === simKey(offer));
-  return hasSim ? toQar(toDirhams(offer.price_qar)) : priceWithSim(offer);
 }

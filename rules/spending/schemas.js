@@ -1,4 +1,4 @@
-import { choice, date, id, positiveDecimal, record, rule, text } from '../common/fields.js';
+import { choice, date, id, integer, line, number, positiveDecimal, record, rule, text } from '../common/fields.js';
 import { CURRENCIES, decimalsOf, fitsCurrency, QAR, withCurrencyDecimals } from './currencies.js';
 import { readTypedNumber } from './typedNumber.js';
 
@@ -13,7 +13,15 @@ const rate = rule(
   (value, { parent }) => parent.currency !== QAR || /^0*1(\.0+)?$/.test(value),
 );
 
-/** `sim_offer_id` marks the purchase of a SIM offer. */
+const simTerms = record({
+  operator: line().required(),
+  kind: choice(['sim', 'esim']).required(),
+  name: line(),
+  data_gb: number().min(0),
+  validity_days: integer(1, 730).required(),
+});
+
+/** The purchase of a SIM offer has its `sim_offer_id`, and in `sim_terms` what the offer gave at the time. */
 export const expenseSchema = record({
   amount,
   currency: choice(
@@ -25,6 +33,7 @@ export const expenseSchema = record({
   spent_on: date().required(),
   note: text(500),
   sim_offer_id: id(),
+  sim_terms: simTerms.nullable(),
 });
 
 const readTypedExpense = (typed) => ({
@@ -33,7 +42,7 @@ const readTypedExpense = (typed) => ({
 });
 
 /** The same rules for a form, where numbers come as people type them. One with two readings stays an error. */
-export const typedExpenseSchema = expenseSchema.transform((typed) => {
+export const typedExpenseSchema = expenseSchema.omit(['sim_terms']).transform((typed) => {
   const { amount: paid, rate_to_qar: paidAt } = readTypedExpense(typed);
   const valueOf = ({ value, error }) => error ?? value;
   return { ...typed, amount: valueOf(paid), rate_to_qar: valueOf(paidAt) };

@@ -100,7 +100,8 @@ const expense = shaped({
   category: oneOf(...EXPENSE_CATEGORIES),
   spent_on: day,
   created_at: () => pick([undefined, timestamp()]),
-  sim_offer_id: () => offer().id,
+  sim_offer_id: id,
+  sim_terms: offer,
 });
 const expenses = many(expense, 30);
 
@@ -150,6 +151,7 @@ export default {
     itemsOn: [items, tripId, day],
     itemsOutside: [trip, items],
     countsByDay: [items],
+    plannedFrom: [trip, items],
     shiftToFit: [trip, items],
     nextItem: [items, minutes],
     placeFields: [place],
@@ -214,6 +216,7 @@ export default {
         [offer],
       ]),
     ),
+    withOwnedSims: [offer, many(oneOf('Alpha', 'Beta'), 2)],
     toDirhams: [amount],
     toQar: [upTo(1e6)],
     coversTrip: [offer, shaped({ days: upTo(10), gb: upTo(5), arrived: yesOrNo })],
@@ -221,7 +224,7 @@ export default {
     filterOffers: [offers, shaped({ kind: oneOf(null, 'esim'), covering: need })],
     groupBySim: [many(offer)],
   },
-  'sim/purchases.js': { packsInUse: [expenses, offers, day], priceToPay: [offer, many(expense, 2), offers] },
+  'sim/purchases.js': { termsOf: [offer], ownedSims: [expenses], packsInUse: [expenses, day] },
   'spending/currencies.js': {
     decimalsOf: [currency],
     fitsCurrency: [amount, currency],

@@ -4,15 +4,12 @@ import { i18n, t } from '#i18n';
 import { formatDay } from '#i18n/format';
 import { simName } from '#i18n/simOffers';
 import { accountKey, currentRecords } from '#services/account';
-import { guideKey, openGuide } from '#services/guide';
 import { setReminders } from '#services/notifications';
 import { queryClient } from '#services/queryClient';
 import { store } from '#store';
 
-const heldItems = (key) => queryClient.getQueryData(key)?.items;
-
-const remindersFor = (purchases, offers) =>
-  packsInUse(purchases, offers, qatarDate(new Date()))
+const remindersFor = (expenses) =>
+  packsInUse(expenses, qatarDate(new Date()))
     .filter(({ remindAt }) => remindAt)
     .map(({ expenseId, remindAt, lastDay, offers: [offer] }) => ({
       id: expenseId,
@@ -28,14 +25,11 @@ export function keepSimReminders() {
   let scheduled;
 
   function follow() {
-    const offers = heldItems(guideKey('sim-offers'));
-    const inputs = [offers, heldItems(accountKey('expenses')), store.getState().queue, i18n.language];
+    const inputs = [queryClient.getQueryData(accountKey('expenses'))?.items, store.getState().queue, i18n.language];
     if (inputs.every((input, index) => input === seen[index])) return;
     seen = inputs;
 
-    const purchases = currentRecords('expenses').filter((expense) => expense.sim_offer_id);
-    if (purchases.length && !offers) return void openGuide('sim-offers');
-    const reminders = remindersFor(purchases, offers ?? []);
+    const reminders = remindersFor(currentRecords('expenses'));
     if (JSON.stringify(reminders) === scheduled) return;
     scheduled = JSON.stringify(reminders);
     setReminders('sim', reminders);

@@ -30,6 +30,7 @@ export default {
       more: ['{{label}}: more', '{{label}}: زيادة'],
       range: ['Enter {{min}} to {{max}}.', 'أدخل رقمًا من {{min}} إلى {{max}}.'],
       wholeRange: ['Enter a whole number, {{min}} to {{max}}.', 'أدخل عددًا صحيحًا من {{min}} إلى {{max}}.'],
+      owned: ['I already have a SIM from {{operator}}', 'لديّ بالفعل شريحة من {{operator}}'],
       use: ['How you use your phone', 'استخدامك للهاتف'],
       uses: {
         light: ['Light', 'خفيف'],

@@ -1,4 +1,11 @@
-const NEED = { days: Number, gb: Number, arrived: (text) => text === 'true' };
+const isTrue = (text) => text === 'true';
+const NEED = {
+  days: Number,
+  gb: Number,
+  arrived: isTrue,
+  steady: isTrue,
+  owned: (text) => text.split(',').filter(Boolean),
+};
 
 export default [
   { name: 'Connect', path: 'connect', title: 'sections.connect', load: () => import('#screens/guide/connect') },
@@ -12,6 +19,7 @@ export default [
   {
     name: 'SimOffer',
     path: 'connect/offers/:id',
+    parse: NEED,
     title: 'connect.offer.title',
     load: () => import('#screens/guide/connect/offer'),
   },

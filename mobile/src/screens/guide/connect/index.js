@@ -17,18 +17,18 @@ export default function Connect({ navigation }) {
   const t = useText();
   const { items, loading } = useGuide('sim-offers');
   const answers = useNeedAnswers();
-  const { need, stay } = answers;
-  const plans = cheapestSimPlans(items, need);
+  const { need, known, stay } = answers;
+  const plans = known ? cheapestSimPlans(items, need) : [];
   const count = items.filter(isOnSale).length;
 
   return (
     <Screen loading={loading} onRefresh={refreshAll}>
       <PacksInUse today={stay.today} />
-      <NeedCard {...answers} />
+      <NeedCard {...answers} offers={items} />
       {plans.map((plan) => (
         <PlanCard key={plan.operator + plan.kind} plan={plan} cheapest={plans[0]} need={need} today={stay.today} />
       ))}
-      {!plans.length && (
+      {known && !plans.length && (
         <Notice tone="warning" title={t('connect.advice.nothingFits')}>
           {t(count ? 'connect.advice.askForLess' : 'connect.offers.noneHint')}
         </Notice>
@@ -39,7 +39,7 @@ export default function Connect({ navigation }) {
           icon="sim"
           title={t('connect.offers.all')}
           hint={t('connect.offers.allHint', { total: count })}
-          onPress={() => navigation.navigate('SimOffers', { days: need.days, gb: need.gb, arrived: need.arrived })}
+          onPress={() => navigation.navigate('SimOffers', known ? need : {})}
         />
         <LinkRow
           icon="image-outline"

@@ -1,5 +1,5 @@
-import { daysBetween, isDate } from '@visitor-companion/rules/common/dates.js';
-import { itemsOf } from '@visitor-companion/rules/plan/days.js';
+import { addDays, daysBetween, isDate } from '@visitor-companion/rules/common/dates.js';
+import { itemsOf, plannedFrom } from '@visitor-companion/rules/plan/days.js';
 import { tripSchema } from '@visitor-companion/rules/plan/schemas.js';
 import { useState } from 'react';
 import { Button } from '#components/Button';
@@ -39,7 +39,9 @@ function Form({ trip: latest, today, forItem, navigation }) {
 
   function changesFor(values) {
     if (!trip) return [creation('trips', values)];
-    const fields = trip.refused ? values : changedFields(trip, values);
+    const from = addDays(plannedFrom(trip, items), moveAll ? shift : 0);
+    const after = { ...values, planned_from: items.length && from !== values.start_date ? from : null };
+    const fields = trip.refused ? after : changedFields(trip, after);
     return [update('trips', trip.id, fields), ...(moveAll && shift ? shifting(trip.id, shift) : [])];
   }
 

@@ -15,13 +15,12 @@ import { MeterBar } from '#components/MeterBar';
 import { Screen } from '#components/Screen';
 import { EmptyState } from '#components/StateViews';
 import { Text } from '#components/Text';
-import { useGuide } from '#hooks/useGuide';
 import { useText } from '#hooks/useText';
 import { formatDays, formatQar } from '#i18n/format';
 import { formatGb, fullOfferName, offerName, simName } from '#i18n/simOffers';
 import { NeedLine } from '../components/NeedLine';
 import { OfferMarks } from '../components/OfferMarks';
-import { useNeed, useStay } from '../hooks/useNeed';
+import { useNeed, useOffersFor, useStay } from '../hooks/useNeed';
 import { styles } from '../index.styles';
 
 function Columns({ offers, cell }) {
@@ -90,8 +89,8 @@ function rowsFor(need, best, t) {
 
 export default function SimCompare({ navigation, route }) {
   const t = useText();
-  const { items, loading } = useGuide('sim-offers');
   const need = useNeed(route.params);
+  const { items, loading } = useOffersFor(need);
   const { today } = useStay();
   const offers = [...new Set(String(route.params?.ids).split(','))]
     .flatMap((id) => items.filter((offer) => offer.id === id && isOnSale(offer)))
@@ -108,7 +107,7 @@ export default function SimCompare({ navigation, route }) {
       </Screen>
     );
 
-  const [best] = cheapestSimPlans(items, { ...need, steady: true });
+  const [best] = cheapestSimPlans(items, need);
   const name = (offer) => (
     <View>
       <Text variant="caption" soft>
@@ -127,7 +126,7 @@ export default function SimCompare({ navigation, route }) {
       small
       kind="tonal"
       label={t('connect.compare.viewOffer', { name: fullOfferName(offer) })}
-      onPress={() => navigation.navigate('SimOffer', { id: offer.id })}
+      onPress={() => navigation.navigate('SimOffer', { id: offer.id, owned: need.owned })}
     >
       {t('connect.compare.view')}
     </Button>

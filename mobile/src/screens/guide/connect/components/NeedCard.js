@@ -1,4 +1,5 @@
 import { BACKGROUND_MB_PER_DAY, MB_PER_DAY, MB_PER_HOUR, NEED_LIMITS } from '@visitor-companion/rules/sim/need.js';
+import { hasSimFee, isOnSale } from '@visitor-companion/rules/sim/offers.js';
 import { View } from 'react-native';
 import { Card } from '#components/Card';
 import { CheckInput, ChoiceInput } from '#components/form/ChoiceField';
@@ -29,8 +30,29 @@ function DailyHours({ hours, onChange }) {
   );
 }
 
+/** Asks only about operators that charge for a SIM, as the others' prices would not change. */
+function OwnedSims({ offers, owned, onChange }) {
+  const t = useText();
+  const operators = new Set(
+    offers
+      .filter(isOnSale)
+      .filter(hasSimFee)
+      .map((offer) => offer.operator),
+  );
+  return [...operators]
+    .sort()
+    .map((operator) => (
+      <CheckInput
+        key={operator}
+        label={t('connect.need.owned', { operator })}
+        value={owned.includes(operator)}
+        onChange={(has) => onChange(has ? [...owned, operator] : owned.filter((other) => other !== operator))}
+      />
+    ));
+}
+
 /** The questions behind the advice. It takes what `useNeedAnswers` gives. */
-export function NeedCard({ stay, need, use, hours, mbPerDay, answer }) {
+export function NeedCard({ offers, stay, need, use, hours, mbPerDay, answer }) {
   const t = useText();
   const fromStay = stay.source && need.days === stay.days;
   return (
@@ -56,7 +78,10 @@ export function NeedCard({ stay, need, use, hours, mbPerDay, answer }) {
         label={t('connect.need.use')}
         options={USES.map((value) => ({ value, label: t(`connect.need.uses.${value}`) }))}
         value={use}
-        hint={t(`connect.need.assumed.${use}`, { gb: mbPerDay / 1000, mb: BACKGROUND_MB_PER_DAY })}
+        hint={
+          !Number.isNaN(mbPerDay) &&
+          t(`connect.need.assumed.${use}`, { gb: mbPerDay / 1000, mb: BACKGROUND_MB_PER_DAY })
+        }
         onChange={(value) => answer({ use: value })}
       />
       {use === 'hours' && <DailyHours hours={hours} onChange={(next) => answer({ hours: next })} />}
@@ -64,6 +89,7 @@ export function NeedCard({ stay, need, use, hours, mbPerDay, answer }) {
         <CheckInput label={t('connect.need.steady')} value={need.steady} onChange={(steady) => answer({ steady })} />
       )}
       <CheckInput label={t('connect.need.arrived')} value={need.arrived} onChange={(arrived) => answer({ arrived })} />
+      <OwnedSims offers={offers} owned={need.owned} onChange={(owned) => answer({ owned })} />
     </Card>
   );
 }

@@ -6,7 +6,6 @@ import { Card } from '#components/Card';
 import { MeterBar } from '#components/MeterBar';
 import { NotificationPrompt } from '#components/NotificationPrompt';
 import { Text } from '#components/Text';
-import { useGuide } from '#hooks/useGuide';
 import { useRecords } from '#hooks/useRecords';
 import { useText } from '#hooks/useText';
 import { formatDay } from '#i18n/format';
@@ -46,8 +45,7 @@ function Run({ run: { expenseId, offers, firstDay, lastDay, days, daysLeft, remi
 export function PacksInUse({ offerId, today }) {
   const t = useText();
   const expenses = useRecords('expenses').items;
-  const offers = useGuide('sim-offers').items;
-  const all = useMemo(() => packsInUse(expenses, offers, today), [expenses, offers, today]);
+  const all = useMemo(() => packsInUse(expenses, today), [expenses, today]);
   const runs = all.filter((run) => !offerId || run.offers.some(({ id }) => id === offerId));
   if (!runs.length) return null;
   return (

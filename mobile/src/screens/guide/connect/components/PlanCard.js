@@ -67,7 +67,7 @@ export function PlanCard({ plan, cheapest, need, today }) {
             key={line.offer.id}
             title={lineName(line)}
             hint={[formatGb(line.offer.data_gb), formatDays(line.offer.validity_days), formatQar(line.qar)].join(' · ')}
-            onPress={() => navigation.navigate('SimOffer', { id: line.offer.id })}
+            onPress={() => navigation.navigate('SimOffer', { id: line.offer.id, owned: need.owned })}
           />
         ))}
         {hasSimFee(plan) && (

@@ -6,7 +6,6 @@ import { Notice } from '#components/Notice';
 import { IconRow } from '#components/Rows';
 import { Screen } from '#components/Screen';
 import { EmptyState } from '#components/StateViews';
-import { useGuide } from '#hooks/useGuide';
 import { useText } from '#hooks/useText';
 import { formatDate } from '#i18n/format';
 import { fullOfferName } from '#i18n/simOffers';
@@ -16,11 +15,12 @@ import { PacksInUse } from '../components/PacksInUse';
 import { SetUpGuide } from '../components/SetUpGuide';
 import { WhereToBuy } from '../components/WhereToBuy';
 import { useAddToPlan } from '../hooks/useAddToPlan';
-import { useStay } from '../hooks/useNeed';
+import { useNeed, useOffersFor, useStay } from '../hooks/useNeed';
 
 export default function SimOffer({ navigation, route }) {
   const t = useText();
-  const { items, loading } = useGuide('sim-offers');
+  const { owned } = useNeed(route.params);
+  const { items, loading } = useOffersFor({ owned });
   const { today, firstDay = today } = useStay();
   const addToPlan = useAddToPlan();
   const offer = items.find(({ id }) => id === route.params.id);
@@ -45,7 +45,9 @@ export default function SimOffer({ navigation, route }) {
       <Button
         kind="secondary"
         style={layout.half}
-        onPress={() => navigation.navigate('ExpenseForm', { simOfferId: offer.id, day: firstDay })}
+        onPress={() =>
+          navigation.navigate('ExpenseForm', { simOfferId: offer.id, day: firstDay, price: priceWithSim(offer) })
+        }
       >
         {t('connect.bought.record')}
       </Button>

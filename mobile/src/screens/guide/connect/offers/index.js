@@ -7,7 +7,6 @@ import { ChoiceInput } from '#components/form/ChoiceField';
 import { IconRow } from '#components/Rows';
 import { Screen } from '#components/Screen';
 import { EmptyState } from '#components/StateViews';
-import { useGuide } from '#hooks/useGuide';
 import { useText } from '#hooks/useText';
 import { localised } from '#i18n/format';
 import { fullOfferName } from '#i18n/simOffers';
@@ -16,7 +15,7 @@ import { refreshAll } from '#services/refresh';
 import { NeedLine } from '../components/NeedLine';
 import { OfferFilters } from '../components/OfferFilters';
 import { OfferSummary } from '../components/OfferSummary';
-import { useNeed, useStay } from '../hooks/useNeed';
+import { useNeed, useOffersFor, useStay } from '../hooks/useNeed';
 
 function OfferCard({ offer, today, ticked, onTick, onPress }) {
   const t = useText();
@@ -64,8 +63,8 @@ function NoOffers({ filters, onClear }) {
 
 export default function SimOffers({ navigation, route }) {
   const t = useText();
-  const { items, loading } = useGuide('sim-offers');
   const need = useNeed(route.params);
+  const { items, loading } = useOffersFor(need);
   const { today } = useStay();
   const [filters, setFilters] = useState({});
   const [order, setOrder] = useState('price');
@@ -86,7 +85,7 @@ export default function SimOffers({ navigation, route }) {
         today={today}
         ticked={ticked.includes(item.id)}
         onTick={() => tick(item)}
-        onPress={() => navigation.navigate('SimOffer', { id: item.id })}
+        onPress={() => navigation.navigate('SimOffer', { id: item.id, owned: need.owned })}
       />
     ),
     ListEmptyComponent: <NoOffers filters={filters} onClear={() => setFilters({})} />,

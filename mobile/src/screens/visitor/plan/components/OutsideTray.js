@@ -23,7 +23,7 @@ export function OutsideTray({ trip, items, actions, onMenu }) {
   const buttons = (shift !== 0 || more > 0) && (
     <>
       {shift !== 0 && (
-        <Button small kind="secondary" onPress={() => actions.shift(shift)}>
+        <Button small kind="secondary" onPress={() => actions.shift(shift, trip)}>
           {t('plan.shift.action')}
         </Button>
       )}

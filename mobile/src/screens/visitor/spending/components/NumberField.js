@@ -1,10 +1,8 @@
 import { readingsOf } from '@visitor-companion/rules/spending/schemas.js';
 import { useWatch } from 'react-hook-form';
-import { View } from 'react-native';
-import { Button } from '#components/Button';
+import { Readings } from '#components/form/Readings';
 import { TextField } from '#components/form/TextField';
 import { errorText } from '#i18n';
-import { layout } from '#styles/layout';
 
 /** The amount or the rate. Once a save has stopped at a number with two readings, it asks which was meant. */
 export function NumberField({ form, name, ...props }) {
@@ -14,20 +12,10 @@ export function NumberField({ form, name, ...props }) {
   return (
     <>
       <TextField form={form} name={name} inputMode="decimal" leftToRight {...props} {...question} />
-      {question && (
-        <View style={layout.wrap}>
-          {readings.map((reading) => (
-            <Button
-              key={reading}
-              small
-              kind="secondary"
-              onPress={() => form.setValue(name, reading, { shouldDirty: true, shouldValidate: true })}
-            >
-              {reading}
-            </Button>
-          ))}
-        </View>
-      )}
+      <Readings
+        readings={readings}
+        onChoose={(reading) => form.setValue(name, reading, { shouldDirty: true, shouldValidate: true })}
+      />
     </>
   );
 }

@@ -77,10 +77,10 @@ function Fields(start) {
   );
 }
 
-/** `id` edits an expense; `simOfferId` records the purchase of that offer, on `day` or else today. */
+/** `id` edits an expense; `simOfferId` records the purchase of that offer, on `day` or else today, at `price`. */
 export default function ExpenseForm({ navigation, route }) {
   const t = useText();
-  const { id, simOfferId, day } = route.params ?? {};
+  const { id, simOfferId, day, price } = route.params ?? {};
   const expenses = useRecords('expenses');
   const offers = useGuide('sim-offers');
   const expense = expenses.items.find((other) => other.id === id);
@@ -102,13 +102,6 @@ export default function ExpenseForm({ navigation, route }) {
 
   const offer = offers.items.find((other) => other.id === simOfferId);
   return (
-    <Fields
-      key={id ?? simOfferId}
-      expense={expense}
-      offer={offer}
-      day={day}
-      expenses={expenses.items}
-      offers={offers.items}
-    />
+    <Fields key={id ?? simOfferId} expense={expense} offer={offer} day={day} expenses={expenses.items} price={price} />
   );
 }

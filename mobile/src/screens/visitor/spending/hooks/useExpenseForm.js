@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { isDate, qatarDate } from '@visitor-companion/rules/common/dates.js';
-import { priceToPay } from '@visitor-companion/rules/sim/purchases.js';
+import { priceWithSim, withOwnedSims } from '@visitor-companion/rules/sim/offers.js';
+import { ownedSims, termsOf } from '@visitor-companion/rules/sim/purchases.js';
 import { QAR, withCurrencyDecimals } from '@visitor-companion/rules/spending/currencies.js';
 import { currenciesUsed, lastRate } from '@visitor-companion/rules/spending/log.js';
 import { typedExpenseSchema } from '@visitor-companion/rules/spending/schemas.js';
@@ -13,24 +14,32 @@ import { saveChanges } from '#services/account';
 import { changedFields, creation, deletion, update } from '#services/account/changes';
 import { confirm } from '#services/feedback';
 
-function firstValues({ expense, offer, day, expenses, offers }) {
+function firstValues({ expense, offer, day, price, expenses }) {
   if (expense) {
-    const { amount, currency, rate_to_qar, category, spent_on, note, sim_offer_id } = expense;
+    const { amount, currency, rate_to_qar, category, spent_on, note, sim_offer_id, sim_terms } = expense;
     const shown = withCurrencyDecimals(amount, currency);
-    return { amount: shown, currency, rate_to_qar, category, spent_on, note: note ?? '', sim_offer_id };
+    return { amount: shown, currency, rate_to_qar, category, spent_on, note: note ?? '', sim_offer_id, sim_terms };
   }
   const currency = offer ? QAR : (currenciesUsed(expenses)[0] ?? QAR);
   const spent_on = isDate(day) ? day : qatarDate(new Date());
   const blank = { currency, rate_to_qar: lastRate(expenses, currency), spent_on };
   if (!offer) return { ...blank, amount: '', category: 'food', note: '' };
-  const amount = priceToPay(offer, expenses, offers);
-  return { ...blank, amount, category: 'other', note: fullOfferName(offer), sim_offer_id: offer.id };
+  const amount = price ?? priceWithSim(withOwnedSims(offer, ownedSims(expenses)));
+  return {
+    ...blank,
+    amount,
+    category: 'other',
+    note: fullOfferName(offer),
+    sim_offer_id: offer.id,
+    sim_terms: termsOf(offer),
+  };
 }
 
 function changeFor(expense, opened, values) {
-  if (!expense) return creation('expenses', values);
+  const whole = { ...values, sim_terms: opened.sim_terms };
+  if (!expense) return creation('expenses', whole);
   // A refused record is sent whole, which replaces the change that was turned down.
-  if (expense.refused) return update('expenses', expense.id, values);
+  if (expense.refused) return update('expenses', expense.id, whole);
   const changed = changedFields({ ...opened, note: opened.note || null }, values);
   // An amount and its rate mean something only with their currency, which another device may have changed.
   const { amount, currency, rate_to_qar } = values;
