@@ -124,7 +124,7 @@ test('from search to a hotel’s booking page and a ride there, with the store i
   await button(page, 'Get Uber').click();
   expect(await openedAddresses(page)).toEqual([
     'http://www.fourseasons.com/doha/',
-    expect.stringMatching(/^uber:.*pickup\[latitude]=25.28282.*nickname]=Four%20Seasons%20Hotel%20Doha$/),
+    expect.stringMatching(/^uber:.*pickup%5Blatitude%5D=25.28282.*nickname%5D=Four%20Seasons%20Hotel%20Doha$/),
     'https://play.google.com/store/apps/details?id=com.ubercab',
   ]);
   await expectAccessible(page);

@@ -100,7 +100,7 @@ test('a ride opens the provider with both ends, or its store page when it is not
   device.cannotOpen.push('uber:');
   await press(/^Uber/);
   expect(device.opened).toEqual([
-    expect.stringMatching(/^uber:.*pickup\[latitude]=25.3244.*dropoff\[nickname]=Souq%20Waqif$/),
+    expect.stringMatching(/^uber:.*pickup%5Blatitude%5D=25.3244.*dropoff%5Bnickname%5D=Souq%20Waqif$/),
     STORES[Platform.OS],
   ]);
 });

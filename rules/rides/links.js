@@ -3,6 +3,8 @@ import { isInQatar } from '../common/geo.js';
 const PLACEHOLDER = /\{(\w+)\}/g;
 // A template is opened on visitors' phones, so it may name an app or a site and nothing that runs, reads or dials.
 const UNSAFE_SCHEME = /^(\w*script|data|blob|file|filesystem|content|intent|about|view-source|jar|tel|telprompt|sms)$/i;
+// iOS escapes a link that holds one of these all over again, so that a name's `%20` reaches the provider as `%2520`.
+const NOT_IN_A_URL = /[^\w.~:/?#@!$&'()*+,;=%-]+/g;
 const PICKUP_MAX_AGE_MS = 5 * 60_000;
 
 export function isAppLink(template) {
@@ -32,7 +34,10 @@ export function rideLink({ deep_link_template: template }, { pickup, dropoff }) 
 
   const values = new Map(Object.entries({ ...valuesOf('pickup', pickup), ...valuesOf('dropoff', dropoff) }));
   const canFill = (text) => (text.match(PLACEHOLDER) ?? []).every((slot) => values.has(slot.slice(1, -1)));
-  const fill = (text) => text.replace(PLACEHOLDER, (_, name) => encodeURIComponent(values.get(name)));
+  const fill = (text) =>
+    text
+      .replace(PLACEHOLDER, (_, name) => encodeURIComponent(values.get(name)))
+      .replace(NOT_IN_A_URL, (run) => encodeURI(run));
 
   const [address, ...rest] = template.split('?');
   if (!canFill(address)) return address.slice(0, address.lastIndexOf('/', address.indexOf('{')) + 1);

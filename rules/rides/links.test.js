@@ -7,11 +7,23 @@ const pickup = { lat: 25.3, lng: 51.5 };
 const dropoff = { lat: 25.28, lng: 51.53, name: 'Souq Waqif' };
 const parametersOf = (link) => Object.fromEntries(new URL(link).searchParams);
 
-test('both ends are filled in', () => {
-  expect(rideLink(uber, { pickup, dropoff })).toBe(
-    'uber://?action=setPickup&pickup[latitude]=25.3&pickup[longitude]=51.5' +
-      '&dropoff[latitude]=25.28&dropoff[longitude]=51.53&dropoff[nickname]=Souq%20Waqif',
-  );
+const withRawBrackets = { deep_link_template: decodeURI(uber.deep_link_template) };
+
+test.each([uber, withRawBrackets])(
+  'both ends are filled in, and brackets escaped, in $deep_link_template',
+  (provider) => {
+    const link = new URL(rideLink(provider, { pickup, dropoff }));
+    expect(link.search).toBe(
+      '?action=setPickup&pickup%5Blatitude%5D=25.3&pickup%5Blongitude%5D=51.5' +
+        '&dropoff%5Blatitude%5D=25.28&dropoff%5Blongitude%5D=51.53&dropoff%5Bnickname%5D=Souq%20Waqif',
+    );
+    expect([link.protocol, link.searchParams.get('dropoff[nickname]')]).toEqual(['uber:', 'Souq Waqif']);
+  },
+);
+
+test("whatever else a URL cannot hold is escaped in a template's own text", () => {
+  const link = rideLink({ deep_link_template: 'cab://book?via=a|ب&to={dropoff_name}' }, { dropoff });
+  expect(link).toBe('cab://book?via=a%7C%D8%A8&to=Souq%20Waqif');
 });
 
 test('parameters with no value are left out, and a drop-off always has a name', () => {

@@ -15,7 +15,7 @@ export const RIDE_PROVIDERS = [
     order: 1,
     ...stores(368677368, 'com.ubercab'),
     deep_link_template:
-      'uber://?action=setPickup&pickup[latitude]={pickup_lat}&pickup[longitude]={pickup_lng}&dropoff[latitude]={dropoff_lat}&dropoff[longitude]={dropoff_lng}&dropoff[nickname]={dropoff_name}',
+      'uber://?action=setPickup&pickup%5Blatitude%5D={pickup_lat}&pickup%5Blongitude%5D={pickup_lng}&dropoff%5Blatitude%5D={dropoff_lat}&dropoff%5Blongitude%5D={dropoff_lng}&dropoff%5Bnickname%5D={dropoff_name}',
   },
   {
     id: '995338e1-3e1d-5024-8480-986aa19a06f7',
