@@ -73,6 +73,28 @@ describe('the days of a week', () => {
     expect(warnings).toMatchObject([{ code: 'days_differ', value: '2027-03-07' }]);
   });
 
+  const lateBus = {
+    ...edit('trips.txt', 'work,night', 'late,night'),
+    ...edit('calendar.txt', /$/, 'late,0,0,0,1,0,0,0,20200101,29991231\n'),
+  };
+
+  test.each([
+    ['by the calendar', lateBus],
+    ['though a holiday falls on that Thursday', { ...lateBus, ...exceptions('late,20270311,2', 'work,20270311,2') }],
+    [
+      'by its dates',
+      { ...edit('trips.txt', 'work,night', 'late,night'), ...exceptions('late,20270311,1', 'late,20270318,1') },
+    ],
+  ])('a trip that runs on Thursdays only, %s, is offered on Thursdays only', async (_, changes) => {
+    const { items, days } = await read(changes);
+    const timetable = loadTimetable(items);
+    const week = [14, 15, 16, 17, 18, 19, 20].map((date) =>
+      times(timetable, 'west', at('09:00', `2027-03-${date}`)).join(),
+    );
+    expect(week).toEqual(['09:50', '09:50', '09:50', '09:50', '09:50,00:40', '', '']);
+    expect(days).toMatchObject({ weekday: { trips: 4 }, thursday: { trips: 5 } });
+  });
+
   test('a feed may have only dates', async () => {
     const dates = ['07', '08', '09', '10'].map((day) => `work,202703${day},1`);
     const { days } = await read({ 'calendar.txt': null, ...exceptions(...dates, 'daily,20270312,1') });
@@ -89,6 +111,42 @@ describe('the days of a week', () => {
     const { errors } = await refusal(read(edit('calendar.txt', /29991231/g, '20201231')));
     expect(errors).toMatchObject([{ code: 'no_service', value: '2020-01-01 – 2020-12-31' }]);
   });
+});
+
+// The bus reaches Bay A at 10:10. Bay B is four minutes away, and its shuttles arrive at 10:28 and 10:35.
+test.each([
+  ['forbids the change', 'no_journey', 'hub-a,hub-b,3'],
+  ['forbids changes in the station', 'no_journey', 'hub,hub,3'],
+  ['forbids only the way back', '10:28', 'hub-b,hub-a,3'],
+  ['needs 600 s', '10:35', 'hub-a,hub-b,2,600'],
+  ['gives the platforms less time than their station', '10:28', 'hub,hub,2,600\nhub-a,hub-b,2,360'],
+  ['forbids it between these lines', 'no_journey', 'hub,hub,2,60\nhub,hub,3,,b1,b2'],
+  ['forbids it between other lines', '10:28', 'hub,hub,3,,b2,b1'],
+  ['needs 600 s after this trip', '10:35', 'hub-a,hub-b,2,600,,,morning'],
+  ['holds the shuttle for the bus at a far stop', '10:21', 'well,hub-b,1'],
+  ['names what is not in use, or staying on board', '10:28', 'gone,hub,3\nhub,hub,3,,b9\n,,4,,,,morning,shuttle'],
+])('where transfers.txt %s, the answer is %s', async (_, expected, rows) => {
+  const header =
+    'from_stop_id,to_stop_id,transfer_type,min_transfer_time,from_route_id,to_route_id,from_trip_id,to_trip_id';
+  const timetable = await timetableOf({ 'transfers.txt': `${header}\n${rows}` });
+  const [from, to] = ['west', 'north'].map((id) => timetable.stopById.get(id));
+  const { arrival, reason } = planRoute(timetable, from, to, at('09:00'));
+  expect(arrival ?? reason).toBe(expected);
+  expect(times(timetable, 'hub', at('09:00'))).toEqual(['10:09', '10:16', '10:23']);
+});
+
+test('trips on demand are left out whole, and counted', async () => {
+  const { items, warnings } = await read({
+    ...edit('trips.txt', /$/, 'b1,work,window,\nb1,work,area,\n'),
+    'stop_times.txt': `${SAMPLE_FEED['stop_times.txt'].replace('\n', ',start_pickup_drop_off_window,location_id\n')}
+window,,,west,1,2,1,08:00:00
+window,,,north,2,1,2,08:00:00
+area,11:00:00,11:00:00,west,1
+area,,,,2,2,2,11:00:00,zone
+area,12:00:00,12:00:00,north,3`,
+  });
+  expect(items).toEqual((await read()).items);
+  expect(warnings).toMatchObject([{ code: 'on_demand_trips', value: 2 }]);
 });
 
 const everyFile = (change) => Object.fromEntries(Object.entries(SAMPLE_FEED).map(([name, text]) => change(name, text)));

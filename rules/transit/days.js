@@ -2,9 +2,10 @@
 import { qatarDate, qatarMinutes, toTime, WEEKDAYS, weekdayOf } from '../common/dates.js';
 
 const SECONDS_PER_DAY = 86_400;
-export const DAY_TYPES = ['weekday', 'friday', 'saturday'];
-
-const WEEKEND = { fri: 'friday', sat: 'saturday' };
+/** A day of the week is its index here. */
+export const DAYS = ['sunday', 'monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday'];
+export const WORKING_DAYS = [0, 1, 2, 3, 4];
+export const [FRIDAY, SATURDAY] = [5, 6];
 
 /** A service that leaves in this minute has not left yet. */
 export const secondsOf = (at) => qatarMinutes(at) * 60;
@@ -15,7 +16,7 @@ export const clockOf = (seconds) => toTime(minutesOf(seconds));
 export function serviceDays(at, tomorrow) {
   const today = WEEKDAYS.indexOf(weekdayOf(qatarDate(at)));
   return (tomorrow ? [-1, 0, 1] : [-1, 0]).map((days) => ({
-    type: WEEKEND[WEEKDAYS[(today + days + 7) % 7]] ?? 'weekday',
+    day: (today + days + 7) % 7,
     shift: days * SECONDS_PER_DAY,
   }));
 }

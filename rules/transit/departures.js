@@ -16,8 +16,8 @@ export function nextDepartures(timetable, stopId, at, { limit = Infinity, tomorr
   const found = [];
   for (const [pattern, position] of callsAt(stop).filter((call) => canBoard(...call))) {
     const service = { line_id: pattern.line.id, ...destinationOf(pattern, position), estimated: pattern.estimated };
-    for (const { type, shift } of days) {
-      const trips = tripsOf(pattern, type);
+    for (const { day, shift } of days) {
+      const trips = tripsOf(pattern, day);
       const first = firstLeaving(trips, position, now - shift);
       for (const { start, profile } of trips.slice(first, first + limit)) {
         found.push({ service, seconds: shift + start + profile.departures[position] });

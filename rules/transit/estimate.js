@@ -1,5 +1,6 @@
 import { toMinutes } from '../common/dates.js';
 import { distanceKm } from '../common/geo.js';
+import { DAYS, FRIDAY } from './days.js';
 import { packFeed } from './pack.js';
 
 // For a run whose time is not known: 20 km/h.
@@ -22,7 +23,7 @@ function tripAlong(stops, runs, [first, firstOnFriday, last], { line, headway })
     stops: stops.map(({ id }) => id),
     arrivals: times,
     departures: times,
-    starts: { weekday: usual, friday: startsBetween(firstOnFriday, last, headway), saturday: usual },
+    starts: DAYS.map((_, day) => (day === FRIDAY ? startsBetween(firstOnFriday, last, headway) : usual)),
   };
 }
 

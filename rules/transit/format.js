@@ -8,4 +8,7 @@ export const DEGREE = 100_000;
 export const NO_BOARDING = 1;
 export const NO_ALIGHTING = 2;
 
+/** In place of a transfer's seconds: the change may not be made. */
+export const FORBIDDEN = -1;
+
 export const headId = (feed) => `${feed}/head`;

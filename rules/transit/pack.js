@@ -1,5 +1,5 @@
 import { compareText } from '../common/text.js';
-import { DAY_TYPES } from './days.js';
+import { DAYS } from './days.js';
 import { DEGREE, FORMAT, headId } from './format.js';
 import { writeNumbers, writeSteps } from './numbers.js';
 import { writeTimes } from './times.js';
@@ -8,7 +8,7 @@ import { writeTimes } from './times.js';
 const STOPS_PER_PART = 500;
 const CHARACTERS_PER_PART = 24_000;
 
-const perDayType = (make) => Object.fromEntries(DAY_TYPES.map((type) => [type, make(type)]));
+const emptyWeek = () => DAYS.map(() => []);
 
 function packStops(stops, indexOf) {
   const parts = [];
@@ -38,13 +38,13 @@ function groupTrips(trips, lineIndex, stopIndex) {
       ...(estimated && { estimated }),
     };
     const key = JSON.stringify(shared);
-    if (!groups.has(key)) groups.set(key, { shared, profiles: new Map(), trips: perDayType(() => []) });
+    if (!groups.has(key)) groups.set(key, { shared, profiles: new Map(), trips: emptyWeek() });
     const group = groups.get(key);
 
     const shape = writeNumbers(arrivals.concat(departures));
     if (!group.profiles.has(shape)) group.profiles.set(shape, { arrivals, departures, shape });
     const profile = group.profiles.get(shape);
-    for (const type of DAY_TYPES) for (const start of starts[type] ?? []) group.trips[type].push({ start, profile });
+    starts.forEach((ofDay, day) => ofDay.forEach((start) => group.trips[day].push({ start, profile })));
   }
   return [...groups.keys()].sort().map((key) => groups.get(key));
 }
@@ -58,28 +58,29 @@ function staysAhead(first, second) {
 /** A group as patterns in which no trip overtakes another, so that the first to leave is the first to arrive. */
 function toPatterns({ shared, trips }) {
   const lanes = [];
-  for (const type of DAY_TYPES) {
-    const sorted = trips[type].sort((a, b) => a.start - b.start || compareText(a.profile.shape, b.profile.shape));
+  for (const day of DAYS.keys()) {
+    const sorted = trips[day].sort((a, b) => a.start - b.start || compareText(a.profile.shape, b.profile.shape));
     sorted.forEach((trip, index) => {
       if (sorted[index - 1]?.start === trip.start && sorted[index - 1].profile === trip.profile) return;
-      let lane = lanes.find(({ [type]: before }) => !before.length || staysAhead(before[before.length - 1], trip));
-      if (!lane) lanes.push((lane = perDayType(() => [])));
-      lane[type].push(trip);
+      let lane = lanes.find(({ [day]: before }) => !before.length || staysAhead(before[before.length - 1], trip));
+      if (!lane) lanes.push((lane = emptyWeek()));
+      lane[day].push(trip);
     });
   }
   return lanes.map((lane) => ({ ...shared, times: writeTimes(lane) }));
 }
 
-function packPatterns(patterns) {
+/** A list as parts that each hold some of it under `key`. */
+function inParts(key, list) {
   const parts = [];
   let size = Infinity;
-  for (const pattern of patterns) {
+  for (const entry of list) {
     if (size > CHARACTERS_PER_PART) {
-      parts.push({ patterns: [] });
+      parts.push({ [key]: [] });
       size = 0;
     }
-    parts[parts.length - 1].patterns.push(pattern);
-    size += JSON.stringify(pattern).length;
+    parts[parts.length - 1][key].push(entry);
+    size += JSON.stringify(entry).length;
   }
   return parts;
 }
@@ -87,27 +88,41 @@ function packPatterns(patterns) {
 /** The latest time in a feed. After it, yesterday's trips need no search. */
 function lastArrival(groups) {
   const later = (time, { start, profile: { arrivals } }) => Math.max(time, start + arrivals[arrivals.length - 1]);
-  return groups.flatMap(({ trips }) => Object.values(trips)).reduce((time, trips) => trips.reduce(later, time), 0);
+  return groups.flatMap(({ trips }) => trips).reduce((time, trips) => trips.reduce(later, time), 0);
 }
 
 /**
- * A feed as the items of `/sync/transit`. The order of the input does not change the result.
+ * A feed as the items of `/sync/transit`. The order of stops, lines and trips does not change the result.
  *
  *   stops   {id, name, name_ar?, lat, lng, station?}, where `station` is the id of the stop that groups platforms
  *   lines   {id, name, name_ar?, mode, colour?}
  *   trips   any iterable of {line, stops, arrivals, departures, starts, limits?, signs?, estimated?}:
- *           `arrivals` and `departures` are seconds after the start, and `starts` lists seconds by day type.
+ *           `arrivals` and `departures` are seconds after the start, and `starts` lists seconds for each day of the week.
  *           `signs` lists `[position, towards, towards_ar?]`; with none, or a blank one, it is the last stop.
+ *   transfers  {from, to, seconds, fromLine?, toLine?}, of which the first that fits a change applies. `seconds` is
+ *           the time that it takes, FORBIDDEN, or null for the usual walk.
  */
-export function packFeed({ feed, stops, lines, trips, ...facts }) {
+export function packFeed({ feed, stops, lines, trips, transfers = [], ...facts }) {
   const byId = (a, b) => compareText(a.id, b.id);
   const indexOf = (list) => new Map(list.map(({ id }, index) => [id, index]));
   // In order of latitude, the stops near a point are found with no index to build.
   const sortedStops = [...stops].sort((a, b) => a.lat - b.lat || byId(a, b));
   const sortedLines = [...lines].sort(byId);
   const stopIndex = indexOf(sortedStops);
-  const groups = groupTrips(trips, indexOf(sortedLines), stopIndex);
-  const parts = [...packStops(sortedStops, stopIndex), ...packPatterns(groups.flatMap(toPatterns))];
+  const lineIndex = indexOf(sortedLines);
+  const groups = groupTrips(trips, lineIndex, stopIndex);
+  const packTransfer = ({ from, to, seconds, fromLine, toLine }) => [
+    stopIndex.get(from),
+    stopIndex.get(to),
+    seconds,
+    lineIndex.get(fromLine) ?? null,
+    lineIndex.get(toLine) ?? null,
+  ];
+  const parts = [
+    ...packStops(sortedStops, stopIndex),
+    ...inParts('patterns', groups.flatMap(toPatterns)),
+    ...inParts('transfers', transfers.map(packTransfer)),
+  ];
 
   return [
     {

@@ -1,36 +1,35 @@
-import { distanceKm } from '../common/geo.js';
 import { clockOf, minutesOf, secondsOf, serviceDays } from './days.js';
 import { arrivesAt, earliestJourney, leavesAt } from './search.js';
 import { describeStop, destinationOf } from './timetable.js';
-import { changesAt, INTERCHANGE_KM, stopsWithin, WALK_KM, walkSeconds } from './walking.js';
+import { toNearestInterchange, WALK_KM, walkBetween, walksToStops } from './walking.js';
 
 // Before the first train of the day, a walk across the city would be "quicker". It is never advised.
 const LONGEST_WALK_KM = 2 * WALK_KM;
 const LONGEST_NIGHT_WAIT_SECONDS = 3600;
-
-/** The interchange of the stop nearest to a point, as `[{stop, km}]`; empty where no stop is in range. */
-function nearestInterchange(timetable, point) {
-  const close = stopsWithin(timetable, point, INTERCHANGE_KM);
-  const found = close.length ? close : stopsWithin(timetable, point, WALK_KM);
-  if (!found.length) return found;
-  const nearest = found.reduce((best, next) => (next.km < best.km ? next : best));
-  return changesAt(timetable, nearest.stop)
-    .map(({ to }) => ({ stop: to, km: distanceKm(point, to) }))
-    .filter(({ km }) => km <= WALK_KM);
-}
+const WORTH_A_FARTHER_STOP_SECONDS = 300;
 
 const waitsOvernight = ({ rides: [first, second] }) =>
   second?.shift > first.shift && leavesAt(second) - arrivesAt(first) > LONGEST_NIGHT_WAIT_SECONDS;
 
 /** A night's last train is no use if its connection is the morning's first, so the search moves on past it. */
-function findJourney(timetable, starts, ends, now, days) {
-  const targets = ends.map(({ stop, km }) => ({ stop, km, seconds: walkSeconds(km) }));
-  for (let notBefore = now; ;) {
-    const origins = starts.map(({ stop, km }) => ({ stop, km, time: Math.max(notBefore, now + walkSeconds(km)) }));
-    const journey = earliestJourney(timetable, origins, targets, days);
-    if (!journey || !waitsOvernight(journey)) return journey;
-    notBefore = leavesAt(journey.rides[0]) + 1;
+function findJourney(timetable, query) {
+  let journey = earliestJourney(timetable, query);
+  while (journey && waitsOvernight(journey)) {
+    journey = earliestJourney(timetable, { ...query, notBefore: leavesAt(journey.rides[0]) + 1 });
   }
+  return journey;
+}
+
+/** The journey between the nearest stops, unless one between any others in range arrives five minutes sooner. */
+function chooseJourney(timetable, starts, ends, now, days) {
+  const nearest = findJourney(timetable, {
+    starts: toNearestInterchange(timetable, starts),
+    ends: toNearestInterchange(timetable, ends),
+    now,
+    days,
+  });
+  const arriveBy = nearest ? nearest.arrival - WORTH_A_FARTHER_STOP_SECONDS : undefined;
+  return findJourney(timetable, { starts, ends, now, days, arriveBy }) ?? nearest;
 }
 
 const span = (start, end) => ({
@@ -38,7 +37,7 @@ const span = (start, end) => ({
   until: clockOf(end),
   minutes: minutesOf(end) - minutesOf(start),
 });
-const walk = (km, start, to) => ({ kind: 'walk', to, km, ...span(start, start + walkSeconds(km)) });
+const walkStep = ({ km, seconds }, start, to) => ({ kind: 'walk', to, km, ...span(start, start + seconds) });
 
 function rideStep(ride) {
   const { pattern, from, to } = ride;
@@ -52,21 +51,20 @@ function rideStep(ride) {
   };
 }
 
-function describeJourney({ rides, change, arrival }, from, to, now) {
+function describeJourney({ firstWalk, rides, change, lastWalk, arrival }, now) {
   const [first, last] = [rides[0], rides[rides.length - 1]];
   const boarded = ({ pattern, from: position }) => describeStop(pattern.stops[position]);
   const left = ({ pattern, to: position }) => describeStop(pattern.stops[position]);
-  const firstKm = distanceKm(from, boarded(first));
-  const start = leavesAt(first) - walkSeconds(firstKm);
+  const start = leavesAt(first) - firstWalk.seconds;
 
-  const steps = [walk(firstKm, start, boarded(first)), rideStep(first)];
+  const steps = [walkStep(firstWalk, start, boarded(first)), rideStep(first)];
   if (change) {
     const wait = span(arrivesAt(first), leavesAt(last));
     steps.push({ kind: 'change', from: left(first), to: boarded(last), km: change.km, ...wait }, rideStep(last));
   }
   steps.push(
     { kind: 'alight', at: left(last), time: clockOf(arrivesAt(last)) },
-    walk(distanceKm(to, left(last)), arrivesAt(last), null),
+    walkStep(lastWalk, arrivesAt(last), null),
   );
   return summary(steps, now, start, arrival);
 }
@@ -82,20 +80,17 @@ function summary(steps, now, start, end) {
  * `wait` is the minutes until it is time to set out; or `{reason}`. `tomorrow` adds tomorrow's timetable to today's.
  */
 export function planRoute(timetable, from, to, at, { tomorrow = false } = {}) {
-  const starts = nearestInterchange(timetable, from);
-  const ends = nearestInterchange(timetable, to);
-  if (!starts.length || !ends.length) return { reason: 'no_stop_nearby' };
-
   const now = secondsOf(at);
   const days = serviceDays(at, tomorrow).filter(({ shift }) => shift + timetable.lastArrival >= now);
-  const inRange = (point) => stopsWithin(timetable, point, WALK_KM);
-  const journey =
-    findJourney(timetable, starts, ends, now, days) ?? findJourney(timetable, inRange(from), inRange(to), now, days);
+  const starts = walksToStops(timetable, from, WALK_KM);
+  const ends = walksToStops(timetable, to, WALK_KM);
+  const hasStops = starts.length > 0 && ends.length > 0;
+  const journey = hasStops && chooseJourney(timetable, starts, ends, now, days);
 
-  const km = distanceKm(from, to);
-  const onFoot = now + walkSeconds(km);
-  if (journey ? km <= LONGEST_WALK_KM && onFoot <= journey.arrival : km <= WALK_KM) {
-    return summary([walk(km, now, null)], now, now, onFoot);
+  const walk = walkBetween(from, to);
+  const onFoot = now + walk.seconds;
+  if (journey ? walk.km <= LONGEST_WALK_KM && onFoot <= journey.arrival : walk.km <= WALK_KM) {
+    return summary([walkStep(walk, now, null)], now, now, onFoot);
   }
-  return journey ? describeJourney(journey, from, to, now) : { reason: 'no_journey' };
+  return journey ? describeJourney(journey, now) : { reason: hasStops ? 'no_journey' : 'no_stop_nearby' };
 }

@@ -1,5 +1,5 @@
-// The earliest arrival with at most one change, in two rounds: along every pattern that calls at an origin, and then,
-// after a change, along only those that call at a target. The loops are plain, since a phone only interprets them.
+// The earliest arrival with at most one change, in two rounds: along every pattern that calls near the start, and then,
+// after a change, along only those that call near the end. The loops are plain, since a phone only interprets them.
 import { firstWhere } from './numbers.js';
 import { canAlight, canBoard, firstLeaving, tripsOf } from './timetable.js';
 import { changesAt } from './walking.js';
@@ -11,13 +11,16 @@ export const leavesAt = ({ trip, shift, from }) => shift + trip.start + trip.pro
 export const arrivesAt = ({ trip, shift, to }) => shift + trip.start + trip.profile.arrivals[to];
 
 /**
- * By stop index: when one is `ready` to board and by which walk (`ways`); and the best arrival so far (`times`), with
- * the boarding and the position that gave it. Only an arrival before `times` is noted, so 0 passes a stop over.
+ * One ride's worth of the search, from `earliest` until `deadline`. By stop index it holds when the traveller is
+ * `ready` to board, and by which of the `walks`; and the best arrival so far (`times`), with the boarding and the
+ * position that gave it. An arrival is noted only if it beats `times`, so a stop that starts at 0 is passed over.
  */
-function createRound(count, times) {
+function createRound(count, times, earliest, deadline) {
   return {
+    earliest,
+    deadline,
     ready: new Int32Array(count).fill(NEVER),
-    ways: new Array(count),
+    walks: new Array(count),
     times: new Int32Array(count).fill(times),
     boardings: new Array(count),
     positions: new Int32Array(count),
@@ -28,24 +31,25 @@ function createRound(count, times) {
 const rideTo = ({ boardings, positions }, { index }) => ({ ...boardings[index], to: positions[index] });
 
 /** Follows a pattern from `first` to `last`, always on the earliest trip of the day that could be caught so far. */
-function followPattern({ ready, ways, times, boardings, positions, reached }, pattern, first, last, { type, shift }) {
-  const { indexes, limits } = pattern;
-  let position = first;
-  while (position < last && ready[indexes[position]] === NEVER) position += 1;
-  if (position === last) return;
+function followPattern(round, pattern, first, last, { day, shift }) {
+  const trips = tripsOf(pattern, day);
+  const soonest = firstLeaving(trips, last, round.earliest - shift);
+  if (soonest === trips.length) return;
+  const { deadline } = round;
+  if (shift + trips[soonest].start + trips[soonest].profile.departures[first] >= deadline) return;
 
-  const trips = tripsOf(pattern, type);
-  let current = trips.length;
-  if (!current) return;
+  const { ready, walks, times, boardings, positions, reached } = round;
+  const { indexes, limits } = pattern;
   // Until a trip is caught, the times are those of the day's last.
+  let current = trips.length;
   let boarding = null;
   let start = shift + trips[current - 1].start;
   let { arrivals, departures } = trips[current - 1].profile;
 
-  for (; position <= last; position += 1) {
+  for (let position = first; position <= last; position += 1) {
     const index = indexes[position];
     if (boarding !== null && start + arrivals[position] < times[index] && (!limits || canAlight(pattern, position))) {
-      if (times[index] === NEVER) reached.push(index);
+      if (boardings[index] === undefined) reached.push(index);
       times[index] = start + arrivals[position];
       boardings[index] = boarding;
       positions[index] = position;
@@ -55,83 +59,99 @@ function followPattern({ ready, ways, times, boardings, positions, reached }, pa
     const before = trips[current - 1];
     if (before && before.start + before.profile.departures[position] >= time) {
       current = firstLeaving(trips, position, time);
-    } else if (ways[index].km > boarding.way.km) {
+    } else if (walks[index].km > boarding.walk.km) {
       // Of two places to catch one trip, the one with less walking; or else the later, which never doubles back.
       continue;
     }
     const trip = trips[current];
-    boarding = { pattern, trip, shift, from: position, way: ways[index] };
+    boarding = { pattern, trip, shift, from: position, walk: walks[index] };
     start = shift + trip.start;
     arrivals = trip.profile.arrivals;
     departures = trip.profile.departures;
   }
 }
 
-/** Each running pattern that calls at some stops, with the first (`sign` 1) or last (-1) position at which it does. */
-function patternsAt(ends, sign) {
-  const found = new Map();
-  for (let end = 0; end < ends.length; end += 1) {
-    const { calls } = ends[end].stop;
+/** The running patterns that call where some walks lead, and by pattern index the first and last position of a call. */
+function patternsAt(timetable, walks) {
+  const patterns = [];
+  const firsts = new Int32Array(timetable.patterns.length);
+  const lasts = new Int32Array(timetable.patterns.length).fill(-1);
+  for (let walk = 0; walk < walks.length; walk += 1) {
+    const { calls } = walks[walk].to;
     for (let at = 0; at < calls.length; at += 2) {
-      if (!(sign * found.get(calls[at]) <= sign * calls[at + 1])) found.set(calls[at], calls[at + 1]);
+      const { index } = calls[at];
+      const position = calls[at + 1];
+      if (position > lasts[index]) {
+        if (lasts[index] < 0) {
+          firsts[index] = position;
+          if (!calls[at].line.suspended) patterns.push(calls[at]);
+        }
+        lasts[index] = position;
+      } else if (position < firsts[index]) firsts[index] = position;
     }
   }
-  return found;
+  return { patterns, firsts, lasts };
 }
 
-function firstRound(timetable, origins, days) {
-  const round = createRound(timetable.stops.length, NEVER);
-  for (const origin of origins) {
-    round.ready[origin.stop.index] = origin.time;
-    round.ways[origin.stop.index] = origin;
+function firstRound(timetable, { starts, now, notBefore = now, days }, deadline) {
+  const round = createRound(timetable.stops.length, deadline, notBefore, deadline);
+  for (let at = 0; at < starts.length; at += 1) {
+    const walk = starts[at];
+    round.ready[walk.to.index] = Math.max(notBefore, now + walk.seconds);
+    round.walks[walk.to.index] = walk;
   }
-  patternsAt(origins, 1).forEach((first, pattern) => {
-    if (pattern.line.suspended) return;
+  const { patterns, firsts } = patternsAt(timetable, starts);
+  for (let at = 0; at < patterns.length; at += 1) {
+    const pattern = patterns[at];
     for (let day = 0; day < days.length; day += 1)
-      followPattern(round, pattern, first, pattern.indexes.length - 1, days[day]);
-  });
+      followPattern(round, pattern, firsts[pattern.index], pattern.indexes.length - 1, days[day]);
+  }
   return round;
 }
 
-function secondRound(timetable, { reached, times }, targets, deadline, days) {
-  const round = createRound(timetable.stops.length, 0);
-  const { ready, ways } = round;
+function secondRound(timetable, { reached, times }, { ends, days }, deadline) {
+  const round = createRound(timetable.stops.length, 0, deadline, deadline);
+  const { ready, walks } = round;
   const { stops } = timetable;
   for (let at = 0; at < reached.length; at += 1) {
     const arrival = times[reached[at]];
     if (arrival >= deadline) continue;
+    if (arrival < round.earliest) round.earliest = arrival;
     const changes = stops[reached[at]].changes ?? changesAt(timetable, stops[reached[at]]);
     for (let next = 0; next < changes.length; next += 1) {
       const change = changes[next];
       if (arrival + change.seconds >= ready[change.index]) continue;
       ready[change.index] = arrival + change.seconds;
-      ways[change.index] = change;
+      walks[change.index] = change;
     }
   }
-  for (const { stop, seconds } of targets) round.times[stop.index] = deadline - seconds;
-  patternsAt(targets, -1).forEach((last, pattern) => {
-    if (pattern.line.suspended) return;
-    for (let day = 0; day < days.length; day += 1) followPattern(round, pattern, 0, last, days[day]);
-  });
+  for (let at = 0; at < ends.length; at += 1) round.times[ends[at].to.index] = deadline - ends[at].seconds;
+  const { patterns, lasts } = patternsAt(timetable, ends);
+  for (let at = 0; at < patterns.length; at += 1) {
+    for (let day = 0; day < days.length; day += 1)
+      followPattern(round, patterns[at], 0, lasts[patterns[at].index], days[day]);
+  }
   return round;
 }
 
-/** The round's earliest `{ride, arrival}` at the journey's end, with the least walking; or null. */
-function bestOf(round, targets) {
-  let best = null;
-  for (const target of targets) {
-    if (!round.boardings[target.stop.index]) continue;
-    const arrival = round.times[target.stop.index] + target.seconds;
-    if (!best || (arrival - best.arrival || target.km - best.target.km) < 0) best = { target, arrival };
+/** The round's earliest `{ride, lastWalk, arrival}` at the journey's end, with the least walking; or null. */
+function bestOf(round, ends) {
+  let lastWalk = null;
+  let arrival = round.deadline;
+  for (let at = 0; at < ends.length; at += 1) {
+    const walk = ends[at];
+    if (!round.boardings[walk.to.index]) continue;
+    const time = round.times[walk.to.index] + walk.seconds;
+    if (time < arrival || (time === arrival && walk.km < lastWalk?.km)) [lastWalk, arrival] = [walk, time];
   }
-  return best && { ride: rideTo(round, best.target.stop), arrival: best.arrival };
+  return lastWalk && { ride: rideTo(round, lastWalk.to), lastWalk, arrival };
 }
 
 /** The last trip of a ride's pattern that still arrives by `time`, so that the wait is at home and not at the change. */
 function asLateAsPossible(ride, time, days) {
   let latest = ride;
-  for (const { type, shift } of days) {
-    const trips = tripsOf(ride.pattern, type);
+  for (const { day, shift } of days) {
+    const trips = tripsOf(ride.pattern, day);
     const isTooLate = (index) => shift + trips[index].start + trips[index].profile.arrivals[ride.to] > time;
     const later = { ...ride, shift, trip: trips[firstWhere(trips.length, isTooLate) - 1] };
     if (later.trip && leavesAt(later) > leavesAt(latest)) latest = later;
@@ -140,17 +160,21 @@ function asLateAsPossible(ride, time, days) {
 }
 
 /**
- * `{rides, change, arrival}`, or null. `origins` are `{stop, km, time}`, and `targets` are `{stop, km, seconds}`, the
- * walk that remains. Of journeys that arrive together, the one with no change wins.
+ * `{firstWalk, rides, change, lastWalk, arrival}`, or null. The query is `{starts, ends, now, days}`, where `starts`
+ * and `ends` are the walks to the stops at each end; `notBefore` bounds the first boarding, and `arriveBy` the
+ * arrival. Of journeys that arrive together, the one with no change wins.
  */
-export function earliestJourney(timetable, origins, targets, days) {
-  const first = firstRound(timetable, origins, days);
+export function earliestJourney(timetable, query) {
+  const { ends, days, arriveBy = NEVER - 1 } = query;
+  const first = firstRound(timetable, query, arriveBy + 1);
   if (!first.reached.length) return null;
-  const direct = bestOf(first, targets);
-  const changing = bestOf(secondRound(timetable, first, targets, direct?.arrival ?? NEVER, days), targets);
-  if (!changing) return direct && { rides: [direct.ride], arrival: direct.arrival };
+  const direct = bestOf(first, ends);
+  const changing = bestOf(secondRound(timetable, first, query, direct?.arrival ?? first.deadline), ends);
+  if (!changing && !direct) return null;
 
-  const { ride, arrival } = changing;
-  const feeder = asLateAsPossible(rideTo(first, ride.way.from), leavesAt(ride) - ride.way.seconds, days);
-  return { rides: [feeder, ride], change: ride.way, arrival };
+  const { ride, lastWalk, arrival } = changing ?? direct;
+  if (!changing) return { firstWalk: ride.walk, rides: [ride], lastWalk, arrival };
+  const change = ride.walk;
+  const feeder = asLateAsPossible(rideTo(first, change.from), leavesAt(ride) - change.seconds, days);
+  return { firstWalk: feeder.walk, rides: [feeder, ride], change, lastWalk, arrival };
 }

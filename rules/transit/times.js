@@ -1,7 +1,11 @@
 // The times of one pattern. A profile is `{arrivals, departures}`, in seconds after a trip's start, and many trips
-// share one. A trip is `{start, profile}`. `trips` has a list for each day type, in which none overtakes another.
-import { DAY_TYPES } from './days.js';
+// share one. A trip is `{start, profile}`. `trips` has a list for each day of the week, in which none overtakes another.
+import { FRIDAY, SATURDAY, WORKING_DAYS } from './days.js';
 import { readNumbers, writeNumbers } from './numbers.js';
+
+// Three lists are always stored: Tuesday's, which stands for the working days, Friday's and Saturday's. Each working
+// day that differs follows them, after its number.
+const TUESDAY = 2;
 
 function writeProfile({ arrivals, departures }, unit, numbers) {
   for (let position = 1; position < arrivals.length; position += 1) {
@@ -12,20 +16,23 @@ function writeProfile({ arrivals, departures }, unit, numbers) {
   }
 }
 
-/** Trips as `[gap, profile, repeats]`, so that a regular headway takes a few characters. */
-function toSeries(trips, unit, indexOf) {
-  const series = [];
+/** A day's trips as runs of `[gap, profile, repeats]`, so that a regular headway takes a few characters. */
+function writeDay(trips, unit, indexOf) {
+  const runs = [];
   trips.forEach(({ start, profile }, index) => {
     const gap = (start - (index ? trips[index - 1].start : 0)) / unit;
-    const last = series[series.length - 1];
+    const last = runs[runs.length - 1];
     if (last?.[0] === gap && last[1] === indexOf.get(profile)) last[2] += 1;
-    else series.push([gap, indexOf.get(profile), 0]);
+    else runs.push([gap, indexOf.get(profile), 0]);
   });
-  return series;
+  const numbers = runs.flatMap(([gap, profile, repeats]) =>
+    repeats ? [gap, 2 * profile + 1, repeats] : [gap, 2 * profile],
+  );
+  return writeNumbers([runs.length].concat(numbers));
 }
 
 export function writeTimes(trips) {
-  const all = DAY_TYPES.flatMap((type) => trips[type]);
+  const all = trips.flat();
   const profiles = [...new Set(all.map(({ profile }) => profile))];
   const indexOf = new Map(profiles.map((profile, index) => [profile, index]));
   const onTheMinute = (seconds) => seconds % 60 === 0;
@@ -36,15 +43,11 @@ export function writeTimes(trips) {
 
   const numbers = [unit, profiles.length];
   for (const profile of profiles) writeProfile(profile, unit, numbers);
-  for (const type of DAY_TYPES) {
-    const series = toSeries(trips[type], unit, indexOf);
-    numbers.push(series.length);
-    for (const [gap, profile, repeats] of series) {
-      if (repeats) numbers.push(gap, 2 * profile + 1, repeats);
-      else numbers.push(gap, 2 * profile);
-    }
-  }
-  return writeNumbers(numbers);
+  const days = trips.map((ofDay) => writeDay(ofDay, unit, indexOf));
+  const differing = WORKING_DAYS.filter((day) => days[day] !== days[TUESDAY]).map(
+    (day) => writeNumbers([day]) + days[day],
+  );
+  return [writeNumbers(numbers), days[TUESDAY], days[FRIDAY], days[SATURDAY], ...differing].join('');
 }
 
 export function readTimes(text, stopCount) {
@@ -64,16 +67,23 @@ export function readTimes(text, stopCount) {
     profiles.push({ arrivals, departures });
   }
 
-  const trips = {};
-  for (const type of DAY_TYPES) {
-    trips[type] = [];
+  function readDay() {
+    const ofDay = [];
     for (let left = numbers[at++], start = 0; left > 0; left -= 1) {
       const gap = numbers[at++] * unit;
       const choice = numbers[at++];
       for (let repeats = choice & 1 ? numbers[at++] : 0; repeats >= 0; repeats -= 1) {
-        trips[type].push({ start: (start += gap), profile: profiles[choice >> 1] });
+        ofDay.push({ start: (start += gap), profile: profiles[choice >> 1] });
       }
     }
+    return ofDay;
+  }
+
+  const usual = readDay();
+  const trips = [usual, usual, usual, usual, usual, readDay(), readDay()];
+  while (at < numbers.length) {
+    const day = numbers[at++];
+    trips[day] = readDay();
   }
   return trips;
 }

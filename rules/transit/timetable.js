@@ -27,6 +27,9 @@ function readStops(timetable, feed, parts) {
         platforms: null,
         // Pairs, laid flat, of a pattern and this stop's position in it.
         calls: [],
+        transfers: null,
+        bays: null,
+        interchange: null,
         changes: null,
       };
       stops.push(register(timetable.stopById, feed, stop));
@@ -41,9 +44,37 @@ function readStops(timetable, feed, parts) {
   return stops;
 }
 
-function readPattern(packed, head, lines, stops) {
+/**
+ * Where the feed's transfers name a line at a stop, that line calls at a bay: a copy of the stop, in the same place and
+ * under the same name. The search can then treat every change as one between two stops.
+ */
+function addBay(timetable, stop, line) {
+  if (!line || stop.bays?.has(line)) return;
+  const bay = {
+    ...stop,
+    index: timetable.stops.length,
+    station: stop.station ?? stop,
+    calls: [],
+    bays: null,
+    of: stop,
+    line,
+  };
+  timetable.stops.push(bay);
+  (stop.bays ??= new Map()).set(line, bay);
+}
+
+function readTransfer(timetable, [from, to, seconds, fromLine, toLine], lines, stops) {
+  (stops[from].transfers ??= []).push({ to: stops[to], seconds, fromLine: lines[fromLine], toLine: lines[toLine] });
+  addBay(timetable, stops[from], lines[fromLine]);
+  addBay(timetable, stops[to], lines[toLine]);
+}
+
+export const withBays = (stop) => (stop.bays ? [stop, ...stop.bays.values()] : [stop]);
+
+function readPattern(timetable, packed, head, lines, stops) {
   const indexes = readSteps(packed.stops);
   const pattern = {
+    index: timetable.patterns.length,
     line: lines[packed.line],
     stops: [],
     indexes,
@@ -54,16 +85,18 @@ function readPattern(packed, head, lines, stops) {
     trips: null,
   };
   for (let position = 0; position < indexes.length; position += 1) {
-    const stop = stops[indexes[position]];
+    let stop = stops[indexes[position]];
+    if (stop.bays) stop = stop.bays.get(pattern.line) ?? stop;
     indexes[position] = stop.index;
     pattern.stops.push(stop);
     stop.calls.push(pattern, position);
   }
+  timetable.patterns.push(pattern);
 }
 
 /** A timetable from the items of `/sync/transit`, in any order. A feed that lacks a part is left out. */
 export function loadTimetable(items) {
-  const timetable = { feeds: [], stops: [], stopById: new Map(), lineById: new Map(), lastArrival: 0 };
+  const timetable = { feeds: [], stops: [], patterns: [], stopById: new Map(), lineById: new Map(), lastArrival: 0 };
   const itemById = new Map(items.map((item) => [item.id, item]));
   const heads = items
     .filter(({ format }) => format === FORMAT)
@@ -78,15 +111,18 @@ export function loadTimetable(items) {
     );
     const stopParts = parts.filter((part) => part.ids);
     const stops = readStops(timetable, feed, stopParts);
-    for (const { patterns = [] } of parts) for (const packed of patterns) readPattern(packed, head, lines, stops);
+    const transfers = parts.flatMap((part) => part.transfers ?? []);
+    for (const packed of transfers) readTransfer(timetable, packed, lines, stops);
+    for (const { patterns = [] } of parts)
+      for (const packed of patterns) readPattern(timetable, packed, head, lines, stops);
     timetable.lastArrival = Math.max(timetable.lastArrival, head.last_arrival ?? Infinity);
-    timetable.feeds.push({ name: feed, stops });
+    timetable.feeds.push({ name: feed, stops: transfers.length ? stops.flatMap(withBays) : stops });
   }
   return timetable;
 }
 
-/** A pattern's trips on a day type. Its times are unpacked when they are first wanted. */
-export const tripsOf = (pattern, type) => (pattern.trips ??= readTimes(pattern.times, pattern.stops.length))[type];
+/** A pattern's trips on a day of the week. Its times are unpacked when they are first wanted. */
+export const tripsOf = (pattern, day) => (pattern.trips ??= readTimes(pattern.times, pattern.stops.length))[day];
 
 export const canBoard = ({ line, stops, limits }, position) =>
   !line.suspended && position < stops.length - 1 && !(limits && limits[position] & NO_BOARDING);
@@ -122,7 +158,7 @@ export function destinationOf({ signs, stops }, position) {
 /** `[pattern, position]` for each call at a stop, or at any platform of a station. */
 export function callsAt(stop) {
   const found = [];
-  for (const { calls } of stop.platforms ?? [stop]) {
+  for (const { calls } of (stop.platforms ?? [stop]).flatMap(withBays)) {
     for (let at = 0; at < calls.length; at += 2) found.push([calls[at], calls[at + 1]]);
   }
   return found;

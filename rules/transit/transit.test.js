@@ -3,8 +3,9 @@ import { exhaustiveSearch } from '../../testing/transit/exhaustive.js';
 import { packNetwork, seeded } from '../../testing/transit/network.js';
 import { qatarInstant, toMinutes } from '../common/dates.js';
 import { STARTER } from '../starter/index.js';
-import { DAY_TYPES } from './days.js';
+import { DAYS } from './days.js';
 import { nextDepartures } from './departures.js';
+import { FORBIDDEN } from './format.js';
 import { readSteps, writeSteps } from './numbers.js';
 import { planRoute } from './planner.js';
 import { loadTimetable } from './timetable.js';
@@ -19,9 +20,9 @@ const kinds = ({ steps }) => steps.map(({ kind }) => kind);
 /** A stop some kilometres north and east of a corner. */
 const stopAt = (id, north, east, more) => ({ id, lat: 25 + north / 111.2, lng: 51 + east / 100.8, ...more });
 
-const trip = (line, stops, times, dayTypes = DAY_TYPES) => ({
+const trip = (line, stops, times, days = DAYS) => ({
   line,
-  dayTypes,
+  days,
   calls: stops.map((stop, at) => ({ stop, arrival: toMinutes(times[at]) * 60, departure: toMinutes(times[at]) * 60 })),
 });
 
@@ -31,7 +32,7 @@ test("case 16: after midnight, yesterday's last trips still run", () => {
   const timetable = load({
     stops: [west, east],
     trips: [
-      trip('red', [west, east], ['24:40', '24:55'], ['weekday']),
+      trip('red', [west, east], ['24:40', '24:55'], ['thursday']),
       trip('red', [west, east], ['09:00', '09:15'], ['friday']),
     ],
   });
@@ -59,6 +60,24 @@ test('case 17: a change between platforms takes the first train that can be caug
   expect([rides(route), route.arrival, route.steps[2].to.name]).toEqual([['red 10:00', 'gold 10:16'], '10:26', 'east']);
 });
 
+describe('with a bus stop at the door and the metro 600 m away', () => {
+  const metro = stopAt('metro', 0.6, 0);
+  const ridesWithBus = (...times) => {
+    const trips = [trip('bus', [west, east], times), trip('red', [metro, east], ['10:10', '10:30'])];
+    return rides(planRoute(load({ stops: [west, metro, east], trips }), west, east, wednesday('10:00')));
+  };
+
+  test('the metro is taken when the next bus is hours away, or has gone', () => {
+    expect(ridesWithBus('17:00', '17:30')).toEqual(['red 10:10']);
+    expect(ridesWithBus('07:00', '07:30')).toEqual(['red 10:10']);
+  });
+
+  test('the nearest stop wins unless the other arrives five minutes sooner', () => {
+    expect(ridesWithBus('10:05', '10:34')).toEqual(['bus 10:05']);
+    expect(ridesWithBus('10:05', '10:35')).toEqual(['red 10:10']);
+  });
+});
+
 describe('on one line', () => {
   const network = { stops: [west, east, north], trips: [trip('red', [west, east], ['10:00', '10:10'])] };
   const timetable = load(network);
@@ -66,6 +85,13 @@ describe('on one line', () => {
   test('case 18: two points 100 m apart are a walk', () => {
     const route = planRoute(timetable, stopAt('', 0.1, 0), stopAt('', 0.2, 0), wednesday('09:55'));
     expect([kinds(route), route.arrival]).toEqual([['walk'], '09:56']);
+  });
+
+  test('two points 150 m apart are a walk, with no stop near or no timetable at all', () => {
+    for (const known of [timetable, loadTimetable([])]) {
+      const route = planRoute(known, stopAt('', 5, 5), stopAt('', 5.15, 5), wednesday('09:55'));
+      expect(route).toMatchObject({ steps: [{ kind: 'walk' }], arrival: '09:57' });
+    }
   });
 
   test('a stop is in range up to 1.5 km, and only if something calls there', () => {
@@ -148,7 +174,7 @@ test('numbers survive packing, and need no escape in JSON', () => {
   );
 });
 
-/** Clustered stops, loops, overtaking, waits at stops, closed doors, seconds, and trips past midnight. */
+/** Clustered stops, loops, overtaking, waits at stops, closed doors, seconds, transfers, and trips past midnight. */
 function randomNetwork(random) {
   const point = () => ({
     lat: (2_500_000 + random(4) * 2000 + random(400)) / 1e5,
@@ -174,13 +200,19 @@ function randomNetwork(random) {
         arrival: (time += random(random(5) ? 6 : 40) * unit),
         departure: (time += random(2) * unit),
       }));
-      return { line: `l${line}`, dayTypes: DAY_TYPES.filter(() => random(4)), calls };
+      return { line: `l${line}`, days: DAYS.filter(() => random(4)), calls };
     }).filter(
-      ({ dayTypes }, at, all) =>
-        dayTypes.length && !all.slice(0, at).some(({ calls }) => calls[0].departure === all[at].calls[0].departure),
+      ({ days }, at, all) =>
+        days.length && !all.slice(0, at).some(({ calls }) => calls[0].departure === all[at].calls[0].departure),
     );
   });
-  return { stops: [hub, ...stops], trips, point };
+  const anyLine = () => (random(2) ? trips[random(trips.length)]?.line : undefined);
+  const transfers = Array.from({ length: random(2) * 40 }, (_, at) => {
+    const from = stops[random(stops.length)].id;
+    const to = at % 2 ? from : stops[random(stops.length)].id;
+    return { from, to, seconds: [FORBIDDEN, null, 0, 600][random(4)], fromLine: anyLine(), toLine: anyLine() };
+  });
+  return { stops: [hub, ...stops], trips, transfers, point };
 }
 
 test('the planner and the departures agree with an exhaustive search on random networks', () => {

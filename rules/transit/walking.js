@@ -1,5 +1,7 @@
-import { BOX_KM_PER_DEGREE, distanceKm } from '../common/geo.js';
+import { BOX_KM_PER_DEGREE, distanceKm, RADIANS } from '../common/geo.js';
+import { FORBIDDEN } from './format.js';
 import { firstWhere } from './numbers.js';
+import { withBays } from './timetable.js';
 
 export const WALK_KM = 1.5;
 export const INTERCHANGE_KM = 0.2;
@@ -8,43 +10,62 @@ export const INTERCHANGE_KM = 0.2;
 const MINUTES_PER_KM = 15;
 const LEAST_CHANGE_SECONDS = 120;
 
-export const walkSeconds = (km) => Math.round(km * MINUTES_PER_KM) * 60;
+/** `{from, to, km, seconds}`. Every walk of the planner takes its length and time from here. */
+export function walkBetween(from, to) {
+  const km = distanceKm(from, to);
+  return { from, to, km, seconds: Math.round(km * MINUTES_PER_KM) * 60 };
+}
 
-/** `[{stop, km}]` for the stops with a service within `maxKm` of a point. */
-export function stopsWithin(timetable, point, maxKm) {
+/** The walks from a point `to` each stop with a service within `maxKm`. */
+export function walksToStops(timetable, point, maxKm) {
   const height = maxKm / BOX_KM_PER_DEGREE;
-  const width = height / Math.cos((point.lat * Math.PI) / 180);
+  const width = height / Math.cos(point.lat * RADIANS);
   const south = point.lat - height;
   const north = point.lat + height;
   const west = point.lng - width;
   const east = point.lng + width;
-  const found = [];
+  const walks = [];
   for (const { stops } of timetable.feeds) {
     for (let at = firstWhere(stops.length, (index) => stops[index].lat >= south); at < stops.length; at += 1) {
       const stop = stops[at];
       if (stop.lat > north) break;
       if (stop.lng < west || stop.lng > east || !stop.calls.length) continue;
-      const km = distanceKm(point, stop);
-      if (km <= maxKm) found.push({ stop, km });
+      const walk = walkBetween(point, stop);
+      if (walk.km <= maxKm) walks.push(walk);
     }
   }
-  return found;
+  return walks;
 }
 
-function findChanges(timetable, stop) {
-  const near = stopsWithin(timetable, stop, INTERCHANGE_KM);
-  for (const platform of stop.station?.platforms ?? []) {
-    const km = distanceKm(stop, platform);
-    if (km > INTERCHANGE_KM) near.push({ stop: platform, km });
+function interchangeOf(timetable, stop) {
+  const near = walksToStops(timetable, stop, INTERCHANGE_KM).map(({ to }) => to);
+  return new Set([...near, ...((stop.of ?? stop).station?.platforms ?? []).flatMap(withBays)]);
+}
+
+/** Of the walks to some stops, those to the nearest stop and the rest of its interchange. */
+export function toNearestInterchange(timetable, walks) {
+  const { to: nearest } = walks.reduce((best, walk) => (walk.km < best.km ? walk : best));
+  const interchange = (nearest.interchange ??= interchangeOf(timetable, nearest));
+  return walks.filter(({ to }) => interchange.has(to));
+}
+
+function findChanges(timetable, from) {
+  const interchange = interchangeOf(timetable, from);
+  const transfers = ((from.of ?? from).transfers ?? []).filter(({ fromLine }) => !fromLine || fromLine === from.line);
+  const changes = [];
+  for (const to of new Set([...interchange, ...transfers.flatMap((transfer) => withBays(transfer.to))])) {
+    const transfer = transfers.find(
+      ({ to: stop, toLine }) => stop === (to.of ?? to) && (!toLine || toLine === to.line),
+    );
+    if (transfer ? transfer.seconds === FORBIDDEN : !interchange.has(to)) continue;
+    const { km, seconds } = walkBetween(from, to);
+    changes.push({ from, index: to.index, km, seconds: transfer?.seconds ?? Math.max(LEAST_CHANGE_SECONDS, seconds) });
   }
-  return near.map(({ stop: to, km }) => ({
-    from: stop,
-    to,
-    index: to.index,
-    km,
-    seconds: Math.max(LEAST_CHANGE_SECONDS, walkSeconds(km)),
-  }));
+  return changes;
 }
 
-/** `[{from, to, km, seconds}]` for a stop's interchange: itself, the stops within 200 m and its station's platforms. */
+/**
+ * `[{from, index, km, seconds}]` for each stop, by its index, at which a change from this one can board: itself, the
+ * stops within 200 m and its station's platforms, unless the feed's transfers say otherwise.
+ */
 export const changesAt = (timetable, stop) => (stop.changes ??= findChanges(timetable, stop));

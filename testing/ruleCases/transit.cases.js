@@ -1,10 +1,11 @@
 // Recipes for the timetable and the route planner.
 import { STARTER } from '#rules/starter/index.js';
 import { METRO, TRAM } from '#rules/starter/transit.data.js';
-import { DAY_TYPES, serviceDays } from '#rules/transit/days.js';
+import { DAYS, serviceDays } from '#rules/transit/days.js';
 import { writeNumbers, writeSteps } from '#rules/transit/numbers.js';
 import { writeTimes } from '#rules/transit/times.js';
 import { callsAt, loadTimetable, tripsOf } from '#rules/transit/timetable.js';
+import { walksToStops } from '#rules/transit/walking.js';
 import {
   below,
   fixed,
@@ -26,17 +27,18 @@ const loaded = loadTimetable(ITEMS);
 const timetable = fixed(loaded);
 const stop = oneOf(...loaded.stops);
 const nearStop = () => [stop()].map(({ lat, lng }) => ({ lat: lat + below(50) / 1e4, lng }))[0];
+const walks = () => walksToStops(loaded, nearStop(), 1.5);
 const pattern = () => pick(callsAt(stop()))[0];
-const trips = () => tripsOf(pattern(), pick(DAY_TYPES));
+const trips = () => tripsOf(pattern(), below(7));
 const seconds = upTo(90_000);
 const numbers = many(upTo(2 ** 24));
 const ride = shaped({ trip: () => pick(trips()), shift: oneOf(0, -86_400), from: fixed(0), to: fixed(1) });
 const options = shaped({ tomorrow: yesOrNo, limit: fixed(6) });
 
-function tripsByType() {
+function tripsByDay() {
   const profile = { arrivals: [0, 60 + below(60)], departures: [0, 120] };
   const day = many((index) => ({ start: index * 600, profile }));
-  return Object.fromEntries(DAY_TYPES.map((type) => [type, day()]));
+  return DAYS.map(() => day());
 }
 
 function feed() {
@@ -47,7 +49,7 @@ function feed() {
     stops: stops.map((one) => one.id),
     arrivals,
     departures: arrivals,
-    starts: { friday: many(seconds)() },
+    starts: DAYS.map(() => many(seconds)()),
   });
   return { feed: 'buses', stops, lines: [{ id: 'a', name: 'A', mode: 'bus' }], trips: many(() => trip(times()))() };
 }
@@ -75,12 +77,8 @@ export default {
   'transit/search.js': {
     leavesAt: [ride],
     arrivesAt: [ride],
-    earliestJourney: [
-      timetable,
-      many(shaped({ stop, km: fixed(0), time: seconds }), 2),
-      many(shaped({ stop, km: fixed(0), seconds: upTo(300) }), 2),
-      () => serviceDays(instant()),
-    ],
+    earliestJourney: (search) =>
+      search(loaded, { starts: walks(), ends: walks(), now: seconds(), days: serviceDays(instant()) })?.arrival,
   },
   'transit/stations.js': {
     linesAt: [stop],
@@ -90,20 +88,22 @@ export default {
       ),
     pathsThrough: [many(stop, 3)],
   },
-  'transit/times.js': { writeTimes: [tripsByType], readTimes: [() => writeTimes(tripsByType()), fixed(2)] },
+  'transit/times.js': { writeTimes: [tripsByDay], readTimes: [() => writeTimes(tripsByDay()), fixed(2)] },
   'transit/timetable.js': {
     loadTimetable: (load) => pick(load(ITEMS).stops),
-    tripsOf: [pattern, oneOf(...DAY_TYPES)],
+    tripsOf: [pattern, oneOf(...DAYS.keys())],
     canBoard: [pattern, upTo(20)],
     canAlight: [pattern, upTo(3)],
     firstLeaving: [trips, upTo(2), seconds],
+    withBays: (all) => all(stop()).map(({ index }) => index),
     describeStop: [stop],
     destinationOf: [pattern, upTo(20)],
     callsAt: (calls) => calls(stop()).map(([{ line }, position]) => [line.id, position]),
   },
   'transit/walking.js': {
-    walkSeconds: [() => below(3000) / 1000],
-    stopsWithin: (within) => within(loaded, nearStop(), 1.5).map((near) => [near.stop.id, near.km]),
-    changesAt: (changes) => changes(loaded, stop()).map((change) => [change.to.id, change.seconds]),
+    walkBetween: (between) => between(nearStop(), nearStop()).seconds,
+    walksToStops: (within) => within(loaded, nearStop(), 1.5).map((walk) => [walk.to.id, walk.seconds]),
+    toNearestInterchange: (nearest) => nearest(loaded, walks()).map((walk) => walk.to.id),
+    changesAt: (changes) => changes(loaded, stop()).map((change) => [change.index, change.seconds]),
   },
 };

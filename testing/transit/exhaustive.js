@@ -1,13 +1,13 @@
 // The planner's rules as docs/transit.md states them, by trying every trip and every pair of trips. A network is
-// `{stops, trips}`, and a trip is `{line, dayTypes, calls: [{stop, arrival, departure, noBoarding, noAlighting}]}`.
+// `{stops, trips, transfers}`; a trip is `{line, days, calls: [{stop, arrival, departure, noBoarding, noAlighting}]}`.
 import { qatarMinutes, toTime } from '#rules/common/dates.js';
 import { distanceKm } from '#rules/common/geo.js';
+import { DAYS } from '#rules/transit/days.js';
 
 // Under Jest, each look-up of a global is slow.
 const { min, max } = Math;
 const DAY = 86_400;
 const NEVER = Infinity;
-const TYPES = ['weekday', 'weekday', 'weekday', 'weekday', 'weekday', 'friday', 'saturday'];
 const walk = (a, b) => Math.round(distanceKm(a, b) * 15) * 60;
 
 function remembered(work) {
@@ -17,7 +17,7 @@ function remembered(work) {
 
 const clock = remembered((seconds) => toTime(Math.floor(seconds / 60)));
 
-export function exhaustiveSearch({ stops, trips }) {
+export function exhaustiveSearch({ stops, trips, transfers = [] }) {
   const visits = new Map(stops.map((stop) => [stop, []]));
   for (const trip of trips) trip.calls.forEach(({ stop }, position) => visits.get(stop).push({ trip, position }));
   const served = stops.filter((stop) => visits.get(stop).length);
@@ -25,8 +25,18 @@ export function exhaustiveSearch({ stops, trips }) {
     served.filter((other) => distanceKm(stop, other) <= 0.2 || (stop.station && stop.station === other.station)),
   );
 
+  /** The stops from which one can change to `stop`, each with the seconds that it takes between two lines. */
   const changes = remembered((stop) =>
-    interchange(stop).map((other) => ({ other, seconds: max(120, walk(other, stop)) })),
+    served.flatMap((other) => {
+      const rules = transfers.filter(({ from, to }) => from === other.id && to === stop.id);
+      const isNear = interchange(stop).includes(other);
+      const usual = isNear || rules.length ? max(120, walk(other, stop)) : null;
+      function seconds(first, second) {
+        const rule = rules.find(({ fromLine = first, toLine = second }) => fromLine === first && toLine === second);
+        return (rule ? rule.seconds === -1 : !isNear) ? NEVER : (rule?.seconds ?? usual);
+      }
+      return usual ? [{ other, seconds }] : [];
+    }),
   );
 
   /** Each visit to a stop yesterday and today, with the seconds that put it on today's clock. */
@@ -35,7 +45,7 @@ export function exhaustiveSearch({ stops, trips }) {
     return [-1, 0].flatMap((day) =>
       visits
         .get(stop)
-        .filter(({ trip }) => trip.dayTypes.includes(TYPES[(weekday + day + 7) % 7]))
+        .filter(({ trip }) => trip.days.includes(DAYS[(weekday + day + 7) % 7]))
         .map(({ trip, position }) => ({ trip, position, shift: day * DAY })),
     );
   }
@@ -45,17 +55,18 @@ export function exhaustiveSearch({ stops, trips }) {
       return position < calls.length - 1 && !calls[position].noBoarding && calls[position].departure + shift >= time;
     });
 
-  /** By stop, the arrivals in one ride: all of yesterday's trips, and the earliest of today's. */
+  /** By stop, the arrivals in one ride: all of yesterday's trips, and each line's earliest of today's. */
   function firstArrivals(origins, from, at) {
     const arrivals = new Map();
     for (const origin of origins) {
       for (const { trip, position, shift } of boardings(origin, at, qatarMinutes(at) * 60 + walk(from, origin))) {
         for (const { stop, arrival, noAlighting } of trip.calls.slice(position + 1)) {
           if (noAlighting) continue;
-          if (!arrivals.has(stop)) arrivals.set(stop, [{ time: NEVER, shift: 0 }]);
+          if (!arrivals.has(stop)) arrivals.set(stop, []);
           const known = arrivals.get(stop);
-          if (shift) known.push({ time: arrival + shift, shift });
-          else if (arrival < known[0].time) known[0].time = arrival;
+          const today = !shift && known.find((other) => !other.shift && other.line === trip.line);
+          if (today) today.time = min(today.time, arrival);
+          else known.push({ time: arrival + shift, shift, line: trip.line });
         }
       }
     }
@@ -67,7 +78,7 @@ export function exhaustiveSearch({ stops, trips }) {
     const arrivalsAt = firstArrivals(origins, from, at);
     const readyAt = remembered((stop) =>
       changes(stop).flatMap(({ other, seconds }) =>
-        arrivalsAt(other).map(({ time, shift }) => ({ time, shift, walk: seconds })),
+        arrivalsAt(other).map(({ time, shift, line }) => ({ time, shift, line, seconds })),
       ),
     );
     const best = { arrival: NEVER, overnight: NEVER };
@@ -81,7 +92,7 @@ export function exhaustiveSearch({ stops, trips }) {
           for (const first of readyAt(call.stop)) {
             const wait = call.departure + shift - first.time;
             const kind = shift > first.shift && wait > 3600 ? 'overnight' : 'arrival';
-            if (wait >= first.walk) best[kind] = min(best[kind], end);
+            if (wait >= first.seconds(first.line, trip.line)) best[kind] = min(best[kind], end);
           }
         }
       }
@@ -102,15 +113,16 @@ export function exhaustiveSearch({ stops, trips }) {
           .filter((stop) => distanceKm(point, stop) <= 1.5)
           .sort((a, b) => distanceKm(point, a) - distanceKm(point, b)),
       );
-      if (!starts.length || !ends.length) return 'no_stop_nearby';
       const nearest = (list) => list.filter((stop) => interchange(list[0]).includes(stop));
-      let best = earliest(nearest(starts), nearest(ends), from, to, at);
-      if (min(best.arrival, best.overnight) === NEVER) best = earliest(starts, ends, from, to, at);
-      if (best.overnight < NEVER && best.overnight <= best.arrival) return null;
+      const near = earliest(nearest(starts), nearest(ends), from, to, at);
+      const any = earliest(starts, ends, from, to, at);
+      if ([near, any].some(({ overnight, arrival }) => overnight < NEVER && overnight <= arrival)) return null;
+      const best = any.arrival <= near.arrival - 300 ? any : near;
 
       const canWalk = distanceKm(from, to) <= (best.arrival === NEVER ? 1.5 : 3);
       const arrival = min(best.arrival, canWalk ? qatarMinutes(at) * 60 + walk(from, to) : NEVER);
-      return arrival === NEVER ? 'no_journey' : clock(arrival);
+      if (arrival < NEVER) return clock(arrival);
+      return starts.length && ends.length ? 'no_journey' : 'no_stop_nearby';
     },
   };
 }

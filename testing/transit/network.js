@@ -1,18 +1,20 @@
+import { DAYS } from '#rules/transit/days.js';
 import { packFeed } from '#rules/transit/pack.js';
 
 /** The items of `/sync/transit` for a network in the exhaustive search's form. */
-export function packNetwork({ stops, trips }, feed = 'test') {
+export function packNetwork({ stops, trips, transfers = [] }, feed = 'test') {
   return packFeed({
     feed,
+    transfers,
     stops: stops.map((stop) => ({ name: stop.id, ...stop })),
     lines: [...new Set(trips.map(({ line }) => line))].map((id) => ({ id, name: id, mode: 'bus' })),
-    trips: trips.map(({ line, dayTypes, calls }) => ({
+    trips: trips.map(({ line, days, calls }) => ({
       line,
       stops: calls.map(({ stop }) => stop.id),
       arrivals: calls.map(({ arrival }) => Math.max(0, arrival - calls[0].departure)),
       departures: calls.map(({ departure }) => departure - calls[0].departure),
       limits: calls.map(({ noBoarding, noAlighting }) => (noBoarding ? 1 : 0) + (noAlighting ? 2 : 0)),
-      starts: Object.fromEntries(dayTypes.map((type) => [type, [calls[0].departure]])),
+      starts: DAYS.map((day) => (days.includes(day) ? [calls[0].departure] : [])),
     })),
   });
 }

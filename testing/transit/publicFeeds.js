@@ -6,6 +6,7 @@ import { promisify } from 'node:util';
 import { parse } from 'csv-parse/sync';
 import yauzl from 'yauzl';
 import { addDays } from '#rules/common/dates.js';
+import { DAYS } from '#rules/transit/days.js';
 
 const pathOf = (name) => fileURLToPath(new URL(`../../../shared/gtfs/${name}.zip`, import.meta.url));
 
@@ -48,7 +49,7 @@ function runs({ calendar, calendar_dates: exceptions = [] }, id, date, column) {
   );
 }
 
-/** A feed as the exhaustive search takes it, read apart from the importer. Its Wednesday stands for a weekday. */
+/** A feed as the exhaustive search takes it, read apart from the importer. */
 export function plainNetwork(tables, week) {
   const toMetre = (degrees) => Math.round(degrees * 1e5) / 1e5;
   const stops = new Map(
@@ -58,13 +59,10 @@ export function plainNetwork(tables, week) {
     ]),
   );
   const [times, frequencies] = [byTrip(tables.stop_times), byTrip(tables.frequencies)];
-  const days = { weekday: [3, 'wednesday'], friday: [5, 'friday'], saturday: [6, 'saturday'] };
 
   const trips = tables.trips.flatMap(({ trip_id: id, route_id: line, service_id: service }) => {
-    const dayTypes = Object.keys(days).filter((type) =>
-      runs(tables, service, addDays(week, days[type][0]), days[type][1]),
-    );
-    if (!dayTypes.length) return [];
+    const days = DAYS.filter((day, at) => runs(tables, service, addDays(week, at), day));
+    if (!days.length) return [];
     const rows = times.get(id).sort((a, b) => a.stop_sequence - b.stop_sequence);
     const shifts = frequencies.has(id) ? [] : [0];
     for (const row of frequencies.get(id) ?? []) {
@@ -78,7 +76,7 @@ export function plainNetwork(tables, week) {
         arrival: seconds(row.arrival_time) + shift,
         departure: seconds(row.departure_time) + shift,
       }));
-    return shifts.map((shift) => ({ line, dayTypes, calls: callsAfter(shift) }));
+    return shifts.map((shift) => ({ line, days, calls: callsAfter(shift) }));
   });
   return { stops: [...new Set(trips.flatMap(({ calls }) => calls.map(({ stop }) => stop)))], trips };
 }

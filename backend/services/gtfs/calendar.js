@@ -1,8 +1,7 @@
 import { addDays, WEEKDAYS, weekdayOf } from '#rules/common/dates.js';
+import { DAYS, FRIDAY, SATURDAY, WORKING_DAYS } from '#rules/transit/days.js';
 
-const COLUMNS = ['sunday', 'monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday'];
 const ADDED = 1;
-const WORKING_DAYS = 5;
 
 const sundayOf = (date) => addDays(date, -WEEKDAYS.indexOf(weekdayOf(date)));
 
@@ -13,10 +12,10 @@ export async function readCalendar(archive) {
   const ids = new Set();
   const dates = new Set();
 
-  await archive.eachRow('calendar.txt', ['service_id', ...COLUMNS, 'start_date', 'end_date'], (row) => {
+  await archive.eachRow('calendar.txt', ['service_id', ...DAYS, 'start_date', 'end_date'], (row) => {
     const id = row.id('service_id');
     const [start, end] = [row.date('start_date'), row.date('end_date')];
-    row.keep(patterns, id, { start, end, days: COLUMNS.map((column) => row.integer(column, 0, 1, 0)) }, 'service_id');
+    row.keep(patterns, id, { start, end, days: DAYS.map((column) => row.integer(column, 0, 1, 0)) }, 'service_id');
     ids.add(id);
     dates.add(start).add(end);
   });
@@ -46,19 +45,12 @@ export function defaultWeek({ first }, today) {
 }
 
 /**
- * The date that stands for each day type in a week, and the working days that differ from theirs. `weekday` is the
- * day whose services most of the five share. Where each date has its own, it is the one with the commonest number of
- * trips, or else the middle number, so that a holiday does not stand for the week.
+ * The working day whose services most of the five share. Where each date has services of its own, it is the one with
+ * the commonest number of trips, or else the middle number. `key` is what tells two days apart in this feed.
  */
-export function chooseDates({ services }, week) {
-  const used = [...services.values()].filter(({ trips }) => trips > 0);
-  const days = Array.from({ length: WORKING_DAYS }, (_, index) => {
-    const date = addDays(week, index);
-    const running = used.map((service) => (service.runsOn(date) ? service.trips : 0));
-    return { date, services: running.join(), trips: running.reduce((sum, trips) => sum + trips, 0) };
-  });
+function usualOf(days) {
   const alike = (day, key) => days.filter((other) => other[key] === day[key]).length;
-  const middle = days.map(({ trips }) => trips).sort((a, b) => a - b)[WORKING_DAYS >> 1];
+  const middle = days.map(({ trips }) => trips).sort((a, b) => a - b)[days.length >> 1];
   const offMiddle = ({ trips }) => Math.abs(trips - middle);
   const [usual] = [...days].sort(
     (a, b) =>
@@ -66,11 +58,33 @@ export function chooseDates({ services }, week) {
       alike(b, 'services') - alike(a, 'services') ||
       offMiddle(a) - offMiddle(b),
   );
+  return { usual, key: alike(usual, 'services') === 1 ? 'trips' : 'services' };
+}
 
-  const datesHaveOwnServices = alike(usual, 'services') === 1;
-  const key = datesHaveOwnServices ? 'trips' : 'services';
+/**
+ * `dates` has the date that stands for each day of the week. The timetable repeats every week, so a working day that is
+ * like neither the usual one nor the same day a week away is one of the `holidays`, and that other week's stands in.
+ * `shown` gives, by name, the days that a report lists: `weekday`, any working day unlike it, Friday and Saturday.
+ */
+export function chooseDates({ services, first, last }, week) {
+  const used = [...services.values()].filter(({ trips }) => trips > 0);
+  function on(date) {
+    const running = used.map((service) => (service.runsOn(date) ? service.trips : 0));
+    return { date, services: running.join(), trips: running.reduce((sum, trips) => sum + trips, 0) };
+  }
+  const days = WORKING_DAYS.map((day) => on(addDays(week, day)));
+  const { usual, key } = usualOf(days);
+  const isCovered = (date) => first <= date && date <= last;
+
+  const taken = days.map((day) => {
+    const weekAway = [addDays(day.date, 7), addDays(day.date, -7)].filter(isCovered).map(on);
+    if ([usual, ...weekAway].some((other) => other[key] === day[key])) return day;
+    return weekAway[0] ?? (isCovered(day.date) ? day : usual);
+  });
+  const listed = [...WORKING_DAYS.filter((day) => taken[day][key] !== usual[key]), FRIDAY, SATURDAY];
   return {
-    dates: { weekday: usual.date, friday: addDays(week, 5), saturday: addDays(week, 6) },
-    unlike: days.filter((day) => day[key] !== usual[key]).map(({ date }) => date),
+    dates: [...taken.map(({ date }) => date), addDays(week, FRIDAY), addDays(week, SATURDAY)],
+    holidays: days.filter((day, at) => day !== taken[at]).map(({ date }) => date),
+    shown: { weekday: days.indexOf(usual), ...Object.fromEntries(listed.map((day) => [DAYS[day], day])) },
   };
 }

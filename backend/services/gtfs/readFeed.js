@@ -1,19 +1,21 @@
 import { isInQatar } from '#rules/common/geo.js';
-import { DAY_TYPES } from '#rules/transit/days.js';
+import { DAYS } from '#rules/transit/days.js';
 import { packFeed } from '#rules/transit/pack.js';
 import { withArchive } from './archive.js';
 import { chooseDates, defaultWeek, readCalendar } from './calendar.js';
 import { otherTimeZones, readLines, readStops } from './network.js';
 import { createProblems } from './problems.js';
 import { readStopTimes, timedCalls } from './stopTimes.js';
+import { readTransfers } from './transfers.js';
 import { readTranslations } from './translations.js';
 import { readFrequencies, readTrips } from './trips.js';
 
 const WARNINGS = {
-  days_differ: (dates) => `These days differ from the weekday timetable that was taken: ${dates}.`,
+  days_differ: (dates) => `These dates differ from other weeks, so an ordinary day was taken for each: ${dates}.`,
   other_time_zone: (zones) => `The feed keeps the time of ${zones}. Its times are shown unchanged, as Qatar time.`,
   outside_qatar: (count) => `Stops outside Qatar: ${count}.`,
   other_modes: (count) => `Lines left out because they are not bus, tram or metro: ${count}.`,
+  on_demand_trips: (count) => `Trips left out because they run on demand (GTFS-Flex): ${count}.`,
   short_trips: (count) => `Trips left out because they have fewer than two stops: ${count}.`,
 };
 
@@ -48,7 +50,7 @@ function toPackable(trip, calls, translate) {
     stops: calls.map(({ stop }) => stop.id),
     arrivals: calls.map(({ arrival }) => Math.max(0, arrival - start)),
     departures: calls.map(({ arrival, departure }, position) => (position === last ? arrival : departure) - start),
-    starts: Object.fromEntries(trip.dayTypes.map((type) => [type, starts])),
+    starts: DAYS.map((_, day) => (trip.days.includes(day) ? starts : [])),
     limits: calls.map(({ limits }) => limits),
     signs: signsOf(trip, calls, translate),
     estimated: trip.estimated,
@@ -70,16 +72,16 @@ async function readTables(archive, problems) {
   return { translate, stops, lines, calendar, trips };
 }
 
-/** Checks every running trip, and finds the stops and lines that they use and how many run on each day type. */
+/** Checks every running trip, and finds the stops and lines that they use and how many run on each day. */
 function surveyTrips(running, callsOf, { stops }, problems) {
-  const survey = { trips: [], stops: new Set(), lines: new Set(), perDay: { weekday: 0, friday: 0, saturday: 0 } };
+  const survey = { trips: [], stops: new Set(), lines: new Set(), perDay: DAYS.map(() => 0) };
   for (const trip of running) {
     const calls = timedCalls(callsOf(trip), problems);
     if (!(calls?.length > 1)) continue;
     survey.trips.push(trip);
     survey.lines.add(trip.line);
     for (const { stop } of calls) survey.stops.add(stop);
-    for (const type of trip.dayTypes) survey.perDay[type] += trip.starts?.size ?? 1;
+    for (const day of trip.days) survey.perDay[day] += trip.starts?.size ?? 1;
   }
   problems.stopIfAny();
   if (!survey.trips.length) problems.fail('no_trips', { file: 'stop_times.txt' });
@@ -93,12 +95,12 @@ async function readArchive(archive, { name, week: chosenWeek, today }, problems,
   const { calendar, translate } = tables;
 
   const week = chosenWeek ?? defaultWeek(calendar, today);
-  const { dates, unlike } = chooseDates(calendar, week);
+  const { dates, holidays, shown } = chooseDates(calendar, week);
   for (const service of calendar.services.values())
-    service.dayTypes = DAY_TYPES.filter((type) => service.runsOn(dates[type]));
-  for (const trip of tables.trips.values()) trip.dayTypes = trip.line.mode ? trip.service.dayTypes : [];
-  const running = [...tables.trips.values()].filter(({ dayTypes }) => dayTypes.length);
-  if (![...calendar.services.values()].some(({ dayTypes }) => dayTypes.length)) {
+    service.days = [...DAYS.keys()].filter((day) => service.runsOn(dates[day]));
+  for (const trip of tables.trips.values()) trip.days = trip.line.mode ? trip.service.days : [];
+  const running = [...tables.trips.values()].filter(({ days }) => days.length);
+  if (![...calendar.services.values()].some(({ days }) => days.length)) {
     problems.fail('no_service', { value: calendar.first && `${calendar.first} – ${calendar.last}` });
   }
   const zones = await otherTimeZones(archive, week);
@@ -106,7 +108,10 @@ async function readArchive(archive, { name, week: chosenWeek, today }, problems,
   problems.stopIfAny();
 
   onProgress('packing', 0);
-  const survey = surveyTrips(running, callsOf, tables, problems);
+  const scheduled = running.filter(({ onDemand }) => !onDemand);
+  const survey = surveyTrips(scheduled, callsOf, tables, problems);
+  const transfers = await readTransfers(archive, tables.trips, survey);
+  problems.stopIfAny();
   function* packable() {
     for (const [index, trip] of survey.trips.entries()) {
       onProgress('packing', index / survey.trips.length);
@@ -114,19 +119,22 @@ async function readArchive(archive, { name, week: chosenWeek, today }, problems,
     }
   }
   const stops = [...survey.stops];
-  const items = packFeed({ feed: name, week, stops, lines: [...survey.lines], trips: packable() });
+  const items = packFeed({ feed: name, week, stops, lines: [...survey.lines], trips: packable(), transfers });
 
   const found = {
-    days_differ: unlike.join(', '),
+    days_differ: holidays.join(', '),
     other_time_zone: zones.join(', '),
     outside_qatar: stops.filter((stop) => !isInQatar(stop)).length,
     other_modes: [...tables.lines.values()].filter(({ mode }) => !mode).length,
-    short_trips: running.length - survey.trips.length,
+    on_demand_trips: running.length - scheduled.length,
+    short_trips: scheduled.length - survey.trips.length,
   };
   return {
     items,
     week,
-    days: Object.fromEntries(DAY_TYPES.map((type) => [type, { date: dates[type], trips: survey.perDay[type] }])),
+    days: Object.fromEntries(
+      Object.entries(shown).map(([label, day]) => [label, { date: dates[day], trips: survey.perDay[day] }]),
+    ),
     warnings: Object.entries(found)
       .filter(([, value]) => value)
       .map(([code, value]) => ({ code, value, message: WARNINGS[code](value) })),

@@ -4,6 +4,8 @@ import { PLATFORM } from './network.js';
 
 const BLANK = -1;
 const NOT_ALLOWED = 1;
+// GTFS-Flex: a call that is booked has an area in place of a stop, or a window in place of a time.
+const ON_DEMAND_COLUMNS = ['location_id', 'location_group_id', 'start_pickup_drop_off_window'];
 const FIELDS = 7;
 const ROWS_PER_BLOCK = 16_384;
 
@@ -38,7 +40,10 @@ function createStore(stopList) {
   };
 }
 
-/** Reads stop_times.txt, checking every row and keeping those of trips that run. Returns `callsOf(trip)`. */
+/**
+ * Reads stop_times.txt, checking every row and keeping those of trips that run. Marks trips `onDemand`.
+ * Returns `callsOf(trip)`.
+ */
 export async function readStopTimes(archive, { trips, stops }) {
   const stopList = [...stops.values()];
   const stopIndex = new Map(stopList.map(({ id }, index) => [id, index]));
@@ -47,9 +52,11 @@ export async function readStopTimes(archive, { trips, stops }) {
 
   const columns = ['trip_id', 'arrival_time', 'departure_time', 'stop_id', 'stop_sequence'];
   await archive.eachRow('stop_times.txt', columns, (row) => {
-    // A call at an area, on demand, has no stop and no time.
-    if (!row.raw('stop_id') && (row.raw('location_id') || row.raw('location_group_id'))) return;
     const trip = row.reference('trip_id', trips);
+    if (ON_DEMAND_COLUMNS.some((column) => row.raw(column))) {
+      if (trip) trip.onDemand = true;
+      return;
+    }
     const stop = row.reference('stop_id', stopIndex);
     if (stop !== undefined && stopList[stop].type !== PLATFORM) row.report('not_a_platform', 'stop_id');
     const sequence = row.integer('stop_sequence', 0, 2 ** 31 - 1);
@@ -57,7 +64,7 @@ export async function readStopTimes(archive, { trips, stops }) {
     const limits =
       (row.integer('pickup_type', 0, 3, 0) === NOT_ALLOWED ? NO_BOARDING : 0) |
       (row.integer('drop_off_type', 0, 3, 0) === NOT_ALLOWED ? NO_ALIGHTING : 0);
-    if (!trip?.dayTypes.length) return;
+    if (!trip?.days.length) return;
     const sign = row.name('stop_headsign', '');
     if (!signIndex.has(sign)) signIndex.set(sign, signIndex.size);
     store.add(trip, [

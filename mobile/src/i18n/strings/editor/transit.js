@@ -59,15 +59,20 @@ export default {
       'المضاف {{added}}، المعدَّل {{changed}}، المُزال {{removed}}',
     ],
     days: {
-      weekday: ['Sunday to Thursday', 'من الأحد إلى الخميس'],
+      weekday: ['A usual working day', 'يوم عمل عادي'],
+      sunday: ['Sunday', 'الأحد'],
+      monday: ['Monday', 'الاثنين'],
+      tuesday: ['Tuesday', 'الثلاثاء'],
+      wednesday: ['Wednesday', 'الأربعاء'],
+      thursday: ['Thursday', 'الخميس'],
       friday: ['Friday', 'الجمعة'],
       saturday: ['Saturday', 'السبت'],
     },
     tripsOn: ['Trips: {{trips}}, as on {{date}}', 'الرحلات: {{trips}}، كما في {{date}}'],
     warnings: {
       days_differ: [
-        'These days differ from the weekday timetable that was taken: {{value}}.',
-        'تختلف هذه الأيام عن مواعيد أيام العمل المعتمدة: {{value}}.',
+        'These dates differ from other weeks, so an ordinary day was taken for each: {{value}}.',
+        'تختلف هذه التواريخ عن الأسابيع الأخرى، فاعتُمد لكل منها يوم عادي: {{value}}.',
       ],
       other_time_zone: [
         'The feed keeps the time of {{value}}. Its times are shown unchanged, as Qatar time.',
@@ -77,6 +82,10 @@ export default {
       other_modes: [
         'Lines left out because they are not bus, tram or metro: {{value}}.',
         'خطوط استُبعدت لأنها ليست حافلات أو ترام أو مترو: {{value}}.',
+      ],
+      on_demand_trips: [
+        'Trips left out because they run on demand (GTFS-Flex): {{value}}.',
+        'رحلات استُبعدت لأنها تعمل عند الطلب (GTFS-Flex): {{value}}.',
       ],
       short_trips: [
         'Trips left out because they have fewer than two stops: {{value}}.',
@@ -147,8 +156,8 @@ export default {
     bad_feed_name: ['Use letters, digits, spaces and hyphens.', 'استخدم الحروف والأرقام والمسافات والشرطات.'],
     feed_file_needed: ['Choose a file.', 'اختر ملفًا.'],
     feed_too_large: [
-      'The feed is over a limit: 500 MB unpacked, 1,000 files or 2,000,000 trips.',
-      'تجاوز الجدول أحد الحدود: 500 ميغابايت بعد فك الضغط، أو 1000 ملف، أو مليونا رحلة.',
+      'The feed is over a limit: 500 MB unpacked, 1,000 files, 2,000,000 trips or 500,000 transfers.',
+      'تجاوز الجدول أحد الحدود: 500 ميغابايت بعد فك الضغط، أو 1000 ملف، أو مليونا رحلة، أو 500 ألف تبديل.',
     ],
     not_sunday: ['Choose a Sunday.', 'اختر يوم أحد.'],
   },

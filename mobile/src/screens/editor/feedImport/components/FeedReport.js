@@ -1,4 +1,3 @@
-import { DAY_TYPES } from '@visitor-companion/rules/transit/days.js';
 import { StatCard, StatCards } from '#components/console/StatCard';
 import { Card } from '#components/Card';
 import { Notice } from '#components/Notice';
@@ -35,9 +34,9 @@ export function FeedReport({ report }) {
         ))}
       </StatCards>
       <Card>
-        {DAY_TYPES.map((type) => (
-          <Detail key={type} label={t(`feeds.days.${type}`)}>
-            {t('feeds.tripsOn', { trips: report.days[type].trips, date: formatDate(report.days[type].date) })}
+        {Object.entries(report.days).map(([day, { trips, date }]) => (
+          <Detail key={day} label={t(`feeds.days.${day}`)}>
+            {t('feeds.tripsOn', { trips, date: formatDate(date) })}
           </Detail>
         ))}
       </Card>
