@@ -1,9 +1,10 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
+import { ErrorBoundary } from 'react-error-boundary';
 import { Dimensions, I18nManager, StyleSheet, View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider, useSelector } from 'react-redux';
-import { CrashBoundary } from './src/components/CrashBoundary';
+import { CrashScreen } from './src/components/CrashScreen';
 import { FeedbackHost } from './src/components/FeedbackHost';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { Launch } from './src/screens/auth/launch';
@@ -14,7 +15,7 @@ import { layout } from './src/styles/layout';
 import { colours } from './src/styles/theme';
 
 const AT_EMERGENCY = { routes: [{ name: 'Tabs' }, { name: 'Emergency' }] };
-// Without these the first frame would be empty. A browser reports none in advance.
+// SafeAreaProvider draws nothing until it has metrics, and a browser reports none before the first frame.
 const METRICS = initialWindowMetrics ?? {
   frame: { x: 0, y: 0, ...Dimensions.get('window') },
   insets: { top: 0, right: 0, bottom: 0, left: 0 },
@@ -24,17 +25,17 @@ function Shell({ initialState }) {
   const language = useSelector((state) => state.preferences.language);
   const { cover, opening, onOpened } = useLaunch();
 
-  // The key draws everything anew in the other direction. On the web the address keeps the screen.
+  // A new language remounts the app in its direction. On the web, the address brings the same screen back.
   return (
     <View key={language} dir={I18nManager.isRTL ? 'rtl' : 'ltr'} style={styles.ground}>
       {opening && (
         <View aria-hidden={Boolean(cover)} style={layout.fill}>
-          <CrashBoundary onCrash={onOpened}>
+          <ErrorBoundary FallbackComponent={CrashScreen} onError={onOpened}>
             <RootNavigator
               initialState={cover && opening === 'emergency' ? AT_EMERGENCY : initialState}
               onReady={onOpened}
             />
-          </CrashBoundary>
+          </ErrorBoundary>
         </View>
       )}
       {cover && <Launch {...cover} />}

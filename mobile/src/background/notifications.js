@@ -13,7 +13,7 @@ import { refreshAll } from '#services/refresh';
 import { sharedTurns } from '#services/turns';
 import { store } from '#store';
 
-/** Who and what the server should hold this device's token for. A new sign-in is a new session, so `expired` counts. */
+/** The push token is registered again when this changes. It includes `expired`, since signing in again is a new session. */
 function audience() {
   const { session, preferences } = store.getState();
   return { userId: session.user?.id, expired: session.expired, language: preferences.language };

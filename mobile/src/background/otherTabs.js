@@ -1,2 +1,2 @@
-/** A phone runs one copy of the app. */
+/** Nothing to do on a phone, which has no tabs. See otherTabs.web.js. */
 export function followOtherTabs() {}

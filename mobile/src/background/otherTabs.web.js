@@ -5,7 +5,7 @@ export function followOtherTabs() {
   // The key is null where the whole storage was cleared.
   const follow = ({ key }) => [STORED_USER, null].includes(key) && followStoredSession();
   window.addEventListener('storage', follow);
-  // Either may have happened while this tab was starting.
+  // Another tab may have signed in or out while this one was starting.
   followStoredSession();
   return () => window.removeEventListener('storage', follow);
 }

@@ -1,2 +1,2 @@
-/** A phone has the whole app installed. */
+/** Nothing to do on a phone, where the whole app is installed. See serviceWorker.web.js. */
 export function keepAppOffline() {}

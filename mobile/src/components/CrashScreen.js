@@ -5,14 +5,15 @@ import { colours } from '#styles/theme';
 import { CallButtons } from './CallButtons';
 import { EmptyState } from './StateViews';
 
-export const CrashScreen = ({ onRetry }) => (
+/** An ErrorBoundary's fallback for a whole screen: the emergency calls take its place. */
+export const CrashScreen = ({ resetErrorBoundary }) => (
   <ScrollView style={styles.page} contentContainerStyle={[layout.padded, styles.content]}>
     <CallButtons />
     <EmptyState
       icon="alert-circle-outline"
       tone="danger"
       title={t('common.crashed')}
-      action={{ label: t('common.tryAgain'), onPress: onRetry }}
+      action={{ label: t('common.tryAgain'), onPress: resetErrorBoundary }}
     >
       {t('common.crashedHint')}
     </EmptyState>

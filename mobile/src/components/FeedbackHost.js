@@ -47,7 +47,7 @@ export function FeedbackHost() {
           key={toast.n}
           text={toast.text}
           action={toast.action}
-          // Its action may have shown the next toast already.
+          // Clears only this toast: its action, such as Undo, may already have shown another.
           onDismiss={() => setToast((shown) => (shown === toast ? undefined : shown))}
         />
       )}

@@ -1,2 +1,2 @@
-/** expo-localization would also work out number formats, which is a tenth of a first launch. */
+/** Read directly: expo-localization also works out number formats, which would slow a first launch by a tenth. */
 export const deviceLanguage = () => navigator.language.split('-')[0];

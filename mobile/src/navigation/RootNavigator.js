@@ -34,7 +34,7 @@ const paperSettings = { icon: ({ name, color, size }) => <Icon name={name} colou
 function Start() {
   const welcomed = useSelector((state) => state.preferences.welcomed);
   const { user } = useSession();
-  // The screen that a link opens is drawn first, and this one behind it afterwards.
+  // When a link opens another screen, that one is drawn first and Home behind it in a later render.
   const drawn = useDeferredValue(true, useIsFocused());
   if (!drawn) return null;
   return welcomed || user ? <TabNavigator /> : <Welcome />;
@@ -43,7 +43,7 @@ function Start() {
 export const RootNavigator = memo(function RootNavigator({ initialState, onReady }) {
   const t = useText();
   const { expired } = useSession();
-  // The container starts again if this is taken away before the system has said which link opened the app.
+  // Kept from the first render: NavigationContainer restarts if `initialState` goes while it waits for the opening link.
   const [firstState] = useState(initialState);
   const [route, setRoute] = useState();
   const noteRoute = () => {

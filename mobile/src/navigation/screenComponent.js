@@ -1,4 +1,5 @@
-import { CrashBoundary } from '#components/CrashBoundary';
+import { ErrorBoundary } from 'react-error-boundary';
+import { CrashScreen } from '#components/CrashScreen';
 import { onDemand } from '#components/onDemand';
 import { Loading } from '#components/StateViews';
 import { useSession } from '#hooks/useSession';
@@ -12,9 +13,9 @@ export function screenComponent({ component, load, signedIn }) {
     const { user } = useSession();
     if (signedIn && !user) return <SignInGate />;
     return (
-      <CrashBoundary key={signedIn ? user.email : undefined}>
+      <ErrorBoundary key={signedIn ? user.email : undefined} FallbackComponent={CrashScreen}>
         <Content {...props} />
-      </CrashBoundary>
+      </ErrorBoundary>
     );
   };
 }

@@ -95,7 +95,7 @@ export const dismissNotifications = () => Notifications.dismissAllNotificationsA
 export function watchNotifications({ onArrived, onOpened }) {
   function opened(response) {
     if (!response) return;
-    // Or the reload that a change of language needs would open it again.
+    // Otherwise the reload after a change of language would handle the same tap again.
     Notifications.clearLastNotificationResponse();
     onOpened(response.notification.request.content.data ?? {});
   }

@@ -9,6 +9,8 @@ import { storedRecord } from './storage/records';
 const spoken = (code) => LANGUAGES.find((language) => language === code);
 const stored = storedRecord('preferences');
 
+export const chosenLanguage = () => store.getState().preferences.language;
+
 export async function savePreferences(changes) {
   store.dispatch(preferencesChanged(changes));
   await stored.write(store.getState().preferences);

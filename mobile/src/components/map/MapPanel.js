@@ -1,17 +1,17 @@
 import { boundsOf, hasPosition } from '@visitor-companion/rules/map/view.js';
 import { Suspense, useCallback, useEffect, useMemo, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
 import { useOffline } from '#hooks/useSession';
 import { layout } from '#styles/layout';
 import { radius } from '#styles/theme';
-import { PartBoundary } from '../PartBoundary';
 import { googleMap } from './googleIfKeyed';
 import { Sketch } from './Sketch';
 
 const NONE = [];
 const GOOGLE_PATIENCE_MS = 10_000;
 
-/** Google's map loads unseen under the sketch, since on a phone it reports no failure, only success. */
+/** Google's map loads hidden under the sketch and replaces it once loaded, since on a phone it never reports a failure. */
 function GoogleOverSketch({ Google, ...props }) {
   const [state, setState] = useState('loading');
   const loaded = useCallback(() => setState((last) => (last === 'loading' ? 'shown' : last)), []);
@@ -26,11 +26,11 @@ function GoogleOverSketch({ Google, ...props }) {
     <>
       {state !== 'failed' && (
         <View aria-hidden={state !== 'shown'} style={StyleSheet.absoluteFill}>
-          <PartBoundary onFail={failed}>
+          <ErrorBoundary fallback={null} onError={failed}>
             <Suspense>
               <Google {...props} onLoad={loaded} onFail={failed} />
             </Suspense>
-          </PartBoundary>
+          </ErrorBoundary>
         </View>
       )}
       {state !== 'shown' && <Sketch {...props} />}

@@ -1,6 +1,5 @@
+import Home from '#screens/guide/home';
 import connect from './connect';
-import core from './core';
-import embassy from './embassy';
 import emergency from './emergency';
 import permit from './permit';
 import places from './places';
@@ -8,7 +7,6 @@ import plan from './plan';
 import profile from './profile';
 import spending from './spending';
 import transit from './transit';
-import updates from './updates';
 
 /**
  * Every screen that a visitor can reach. Each is declared as:
@@ -21,9 +19,18 @@ import updates from './updates';
  *   options      for React Navigation
  */
 export const SCREENS = [
-  core,
+  { name: 'Home', path: '', title: 'tabs.Home', component: Home, tab: 'home', options: { headerShown: false } },
+  {
+    name: 'Unsent',
+    path: 'unsent',
+    title: 'sync.title',
+    load: () => import('#screens/visitor/unsent'),
+    signedIn: true,
+  },
+  { name: 'Embassy', path: 'embassy', title: 'embassy.title', load: () => import('#screens/guide/embassy') },
+  { name: 'Updates', path: 'updates', title: 'updates.title', load: () => import('#screens/guide/updates') },
+  { name: 'Update', path: 'updates/:id', title: 'updates.one', load: () => import('#screens/guide/update') },
   connect,
-  embassy,
   emergency,
   permit,
   places,
@@ -31,5 +38,4 @@ export const SCREENS = [
   profile,
   spending,
   transit,
-  updates,
 ].flat();

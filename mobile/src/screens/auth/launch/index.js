@@ -9,7 +9,7 @@ import { inBothLanguages } from '#i18n/bothLanguages';
 import { layout } from '#styles/layout';
 import { colours, size, space } from '#styles/theme';
 
-/** The visitor's language is not known yet. */
+/** In both languages, since the visitor's choice has not been read yet. */
 function Greeting({ onEmergency }) {
   const { bottom } = useSafeAreaInsets();
   const { en, ar } = inBothLanguages('common.emergency');
@@ -39,7 +39,7 @@ function Calls() {
 
 /**
  * The first frame. Its Emergency button is where Home's will be, and its calls are where the Emergency screen's will be.
- * It is quick only while it uses neither Paper nor the navigators. public/index.html is its likeness.
+ * It is quick only while it uses neither Paper nor the navigators. public/index.html draws the same in HTML.
  */
 export function Launch({ emergency, onEmergency, ...touchHandlers }) {
   return (

@@ -1,11 +1,26 @@
 import { startTransition, useCallback, useEffect, useRef, useState } from 'react';
 import { startBackgroundWork } from '#background';
-import { afterPaint } from '#services/afterPaint';
-import { readDevice } from '#services/launch';
+import { loadRefreshTime } from '#services/guide';
+import { loadPreferences } from '#services/preferences';
+import { restoreSession } from '#services/session';
 import { startsInEmergency } from '../startsInEmergency';
 
-// A finger's lift goes unheard if what it was on has been drawn anew. A browser sends its click a moment after the lift.
+// How long a touch holds the launch screen up, so that its tap is not lost. `down` has a limit because no touch-end comes
+// for a view that was redrawn; `lifted` waits for the click that a browser sends just after the touch-end.
 const COUNTS_FOR_MS = { down: 2000, lifted: 200 };
+
+/** Reads what the first screen needs from the device. It never rejects, and never waits for the network. */
+const readDevice = () => Promise.allSettled([loadPreferences(), restoreSession(), loadRefreshTime()]);
+
+/** Calls `work` once the next frame is on the screen. Returns a function that calls it off. */
+function afterPaint(work) {
+  let timer;
+  const frame = requestAnimationFrame(() => (timer = setTimeout(work)));
+  return () => {
+    cancelAnimationFrame(frame);
+    clearTimeout(timer);
+  };
+}
 
 /** Whether a finger is on the view that is given `handlers`. */
 function useTouch() {

@@ -1,6 +1,6 @@
 import { SERVICE_KINDS } from '@visitor-companion/rules/emergency/numbers.js';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Button } from '#components/Button';
 import { SERVICE_ICONS } from '#components/CallButtons';
 import { ChoiceInput } from '#components/form/ChoiceField';
@@ -11,9 +11,16 @@ import { Text } from '#components/Text';
 import { useNote } from '#hooks/useGuide';
 import { useText } from '#hooks/useText';
 import { copyText } from '#services/links';
+import { openUrl } from '#services/openUrl';
 import { styles } from '../index.styles';
-import { writeSms } from '../writeSms';
 import { deafLineText } from '../wording';
+
+// What precedes the text in an `sms:` link. iOS and Android differ, and both accept the web's form.
+const BODY = { ios: '&body=', android: '?body=', web: '?&body=' };
+
+/** Opens a message for the visitor to send. Resolves to whether an app took it. */
+const writeSms = (number, text) =>
+  openUrl(`sms:${number.replace(/[^\d+]/g, '')}${BODY[Platform.OS]}${encodeURIComponent(text)}`);
 
 function MessageSheet({ number, whereabouts, onClose }) {
   const t = useText();

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { isInQatar } from '@visitor-companion/rules/common/geo.js';
+import { ErrorBoundary } from 'react-error-boundary';
 import { Card } from '#components/Card';
 import { HelpLine } from '#components/HelpLine';
 import { Notice } from '#components/Notice';
-import { PartBoundary } from '#components/PartBoundary';
 import { LinkRow } from '#components/Rows';
 import { SectionHeading } from '#components/Text';
 import { useText } from '#hooks/useText';
@@ -38,9 +38,9 @@ export default function Help() {
           hint={t('phrases.hint')}
           onPress={() => navigation.navigate('Phrases')}
         />
-        <PartBoundary>
+        <ErrorBoundary fallback={null}>
           <DeafLine whereabouts={whereabouts} />
-        </PartBoundary>
+        </ErrorBoundary>
         <LinkRow
           icon="card-account-details"
           title={t('medical.title')}
@@ -48,9 +48,9 @@ export default function Help() {
           onPress={() => navigation.navigate('MedicalCard')}
         />
       </Card>
-      <PartBoundary fallback={<Notice tone="warning">{t('nearest.failed')}</Notice>}>
+      <ErrorBoundary fallback={<Notice tone="warning">{t('nearest.failed')}</Notice>}>
         <NearestHelp fix={fix} />
-      </PartBoundary>
+      </ErrorBoundary>
       <Card>
         <LinkRow
           icon="hospital-box"
@@ -60,17 +60,17 @@ export default function Help() {
           onPress={() => navigation.navigate('Places', { section: 'health' })}
         />
       </Card>
-      <PartBoundary>
+      <ErrorBoundary fallback={null}>
         <SectionHeading style={styles.heading}>{t('emergency.helpLines')}</SectionHeading>
         <Card>
           {HELP_LINES.map((name) => (
             <HelpLine key={name} name={name} />
           ))}
         </Card>
-      </PartBoundary>
-      <PartBoundary>
+      </ErrorBoundary>
+      <ErrorBoundary fallback={null}>
         <OwnEmbassy />
-      </PartBoundary>
+      </ErrorBoundary>
     </>
   );
 }

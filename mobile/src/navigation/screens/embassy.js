@@ -1,3 +1,0 @@
-export default [
-  { name: 'Embassy', path: 'embassy', title: 'embassy.title', load: () => import('#screens/guide/embassy') },
-];
