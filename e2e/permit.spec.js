@@ -1,6 +1,6 @@
 import fs from 'node:fs/promises';
 import { addMonths } from '#rules/common/dates.js';
-import { anApplication, aPdf, passportLines, PERMIT_NUMBER, REJECTION, setStatus } from '#testing/permits.js';
+import { anApplication, aPermitFor, passportLines, REJECTION, setStatus } from '#testing/permits.js';
 import { inDays } from '#testing/samples.js';
 import { button, expectAccessible, goOffline, openApp, shown } from './support/app.js';
 import { expect, test } from './support/fixtures.js';
@@ -16,8 +16,8 @@ async function typeDate(page, label, date) {
 }
 
 /** "View permit" shows the PDF that the editor uploaded. */
-const expectPermitOpen = async (page, openLabel) =>
-  expect(await shownPdf(page, openLabel)).toBe(Buffer.from(aPdf().bytes).toString());
+const expectPermitOpen = async (page, id, openLabel) =>
+  expect(await shownPdf(page, openLabel)).toBe(Buffer.from(aPermitFor(id).pdf.bytes).toString());
 
 test('acceptance 2: a passport that expires 3 months after arrival cannot be submitted', async ({ page, backend }) => {
   const visitor = await backend.signIn();
@@ -71,16 +71,16 @@ test('acceptance 4: an approval shows by itself, and View permit opens the PDF',
   await setStatus(editor, id, 'approved');
   await page.clock.fastForward(15_000);
   await expect(shown(page, 'Approved')).toBeVisible();
-  await expect(shown(page, PERMIT_NUMBER)).toBeVisible();
+  await expect(shown(page, aPermitFor(id).permit_number)).toBeVisible();
   await expectAccessible(page);
   await button(page, 'View permit').click();
-  await expectPermitOpen(page, 'Open PDF');
+  await expectPermitOpen(page, id, 'Open PDF');
 
   const [download] = await Promise.all([
     page.waitForEvent('download', (file) => file.suggestedFilename().startsWith('permit-')),
     button(page, 'Share or save').click(),
   ]);
-  expect(await fs.readFile(await download.path())).toEqual(Buffer.from(aPdf().bytes));
+  expect(await fs.readFile(await download.path())).toEqual(Buffer.from(aPermitFor(id).pdf.bytes));
 });
 
 const WORDS = {
@@ -149,7 +149,8 @@ for (const [index, language] of ['en', 'ar'].entries()) {
     await press('pickHotel');
     await press('hotel');
     await press('next');
-    expect(await submitAndHave('approved')).toMatchObject({
+    const approved = await submitAndHave('approved');
+    expect(approved).toMatchObject({
       surname: 'ERIKSSON',
       nationality: 'SE',
       date_of_birth: '1974-08-12',
@@ -160,7 +161,7 @@ for (const [index, language] of ['en', 'ar'].entries()) {
     await goOffline(page);
     await page.reload();
     await press('view');
-    await expectPermitOpen(page, words.open);
+    await expectPermitOpen(page, approved.id, words.open);
   });
 }
 

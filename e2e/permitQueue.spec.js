@@ -75,19 +75,19 @@ for (const [index, language] of ['en', 'ar'].entries()) {
     await button(page, 'ليلى Haddad').click();
     await press('review');
     await page.getByRole('radio', { name: word('approved'), exact: true }).click();
-    await page.getByRole('textbox', { name: word('number') }).fill('SPECIMEN-1');
-    await attach('First file');
+    await page.getByRole('textbox', { name: word('number') }).fill(`SPECIMEN-1-${language}`);
+    await attach(`First file ${language}`);
     await expectAccessible(page);
     await press('approve');
     await expect(page.getByRole('listitem').nth(2)).toContainText('editor@example.test');
-    await expectVisitorToHave('First file', 'SPECIMEN-1');
+    await expectVisitorToHave(`First file ${language}`, `SPECIMEN-1-${language}`);
 
     await press('replace');
-    await page.getByRole('textbox', { name: word('number') }).fill('SPECIMEN-2');
-    await attach('Second file');
+    await page.getByRole('textbox', { name: word('number') }).fill(`SPECIMEN-2-${language}`);
+    await attach(`Second file ${language}`);
     await press('confirmReplacement');
     await expect(page.getByRole('listitem')).toHaveCount(4);
-    await expectVisitorToHave('Second file', 'SPECIMEN-2');
+    await expectVisitorToHave(`Second file ${language}`, `SPECIMEN-2-${language}`);
   });
 }
 

@@ -21,13 +21,17 @@ export function aPdf(words = 'Specimen permit') {
 }
 
 export const REJECTION = 'The stay address could not be confirmed.';
-export const PERMIT_NUMBER = 'SPECIMEN-0001';
+
+/** A number and a PDF that no other application has. */
+export function aPermitFor(id) {
+  const number = `SPECIMEN-${id.slice(-10).toUpperCase()}`;
+  return { permit_number: number, pdf: aPdf(`Specimen permit ${number}`) };
+}
 
 /** An editor's "Set status", with all that the state needs. */
 export function setStatus(editor, id, state, more) {
   const path = `/editor/permits/${id}/status`;
-  if (state === 'approved')
-    return editor.post(path, undefined, { form: { state, permit_number: PERMIT_NUMBER, pdf: aPdf(), ...more } });
+  if (state === 'approved') return editor.post(path, undefined, { form: { state, ...aPermitFor(id), ...more } });
   return editor.post(path, { state, ...(state === 'rejected' && { reason_rejected: REJECTION }), ...more });
 }
 

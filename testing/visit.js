@@ -1,4 +1,4 @@
-import { aPdf } from './permits.js';
+import { aPdf, aPermitFor } from './permits.js';
 import { aDraft, anExpense, aPlanItem, aTrip } from './samples.js';
 import { OWN_SECTIONS } from '#rules/sync/sections.js';
 
@@ -8,7 +8,7 @@ export const SMALL_PDF = Buffer.from(aPdf().bytes);
 export function visitWrites() {
   const [trip, expense, draft] = [aTrip(), anExpense({ rate_to_qar: '3.640000000000000001' }), aDraft()];
   const status = `/editor/permits/${draft.id}/status`;
-  const form = { state: 'approved', permit_number: 'TEST-1', pdf: { name: 'permit.pdf', bytes: SMALL_PDF } };
+  const form = { state: 'approved', ...aPermitFor(draft.id) };
   const writes = [
     ['visitor', 'post', '/trips', trip],
     ['visitor', 'post', '/plan-items', aPlanItem(trip, { note: 'عشاء, "late"\n\\' })],

@@ -47,6 +47,18 @@ export const addEvent = ({ applicationId, from, to, editorId = null }) =>
     [applicationId, from, to, editorId ? 'editor' : 'user', editorId],
   );
 
+const HOLDS = { number: 'plain_number(permit_number) = plain_number($1)', pdf: 'permit_pdf_sha256 = $1' };
+
+/** `{id, reference}` of another person's application with that 'number' or 'pdf'. One person may use a permit twice. */
+export async function otherHolder({ id, user_id, passport_number }, kind, value) {
+  const [holder] = await query(
+    `SELECT id, reference FROM permit_applications
+     WHERE ${HOLDS[kind]} AND id <> $2 AND (user_id <> $3 OR passport_number <> $4) ORDER BY created_at, id LIMIT 1`,
+    [value, id, user_id, passport_number],
+  );
+  return holder;
+}
+
 export const savePdf = (applicationId, content) =>
   query(
     'INSERT INTO permit_pdfs VALUES ($1, $2) ON CONFLICT (application_id) DO UPDATE SET content = excluded.content',

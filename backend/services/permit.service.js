@@ -3,8 +3,8 @@ import { qatarDate } from '#rules/common/dates.js';
 import { newReference, pdfFault, pdfPath } from '#rules/permit/document.js';
 import { applicationSchema, draftSchema } from '#rules/permit/schemas.js';
 import { canMove, isRepeatedSubmit, OPEN_STATES } from '#rules/permit/states.js';
-import { inScope } from '../database/queries.js';
-import { addEvent, loadPdf, PermitApplication, savePdf, withEvents } from '../models/permit.model.js';
+import { inScope, lockScope } from '../database/queries.js';
+import { addEvent, loadPdf, otherHolder, PermitApplication, savePdf, withEvents } from '../models/permit.model.js';
 import { User } from '../models/user.model.js';
 import { conflict, invalid, notFound } from '../utils/errors.js';
 import { requireVersion, validate } from '../utils/validate.js';
@@ -66,7 +66,9 @@ async function recordChange(application, changes, editor) {
   const from = application.state;
   await application.update(changes);
   await addEvent({ applicationId: application.id, from, to: application.state, editorId: editor?.id });
-  await tellApplicant(application, from === application.state ? 'replaced' : application.state);
+  // A draft that is dropped was never sent to anyone, so there is no news of it.
+  if (application.submitted_at)
+    await tellApplicant(application, from === application.state ? 'replaced' : application.state);
 }
 
 /** Every change runs under the owner's lock, so of two that race the second sees what the first did. */
@@ -116,27 +118,43 @@ export const withdraw = (user, { id, version }) =>
     await recordChange(application, { state: 'withdrawn' });
   });
 
+function taken(code, what, holder) {
+  const refusal = conflict(code, `${what} belongs to application ${holder.reference}.`);
+  return Object.assign(refusal, { details: holder });
+}
+
+/** A number is one person's. So is a file, unless the editor names the application that shares it. */
+async function requireUnused(application, { permit_number: number, permit_pdf_sha256: digest }, sharedWith) {
+  await lockScope('issued permits');
+  const numbered = number !== application.permit_number && (await otherHolder(application, 'number', number));
+  if (numbered) throw taken('permit_number_taken', 'This permit number', numbered);
+  const filed = await otherHolder(application, 'pdf', digest);
+  if (filed && filed.reference !== sharedWith) throw taken('pdf_taken', 'This PDF', filed);
+}
+
 /** Stores the file, and returns the application's fields that go with it. A new digest tells devices to fetch it. */
-async function attachPdf(application, content, permitNumber) {
+async function attachPdf(application, content, { permit_number, pdf_shared_with }) {
   const fault = pdfFault(content);
   if (fault) throw invalid({ pdf: fault });
-  await savePdf(application.id, content);
-  return {
-    permit_number: permitNumber,
+  const issued = {
+    permit_number: permit_number ?? application.permit_number,
     permit_pdf_path: pdfPath(application),
     permit_pdf_sha256: createHash('sha256').update(content).digest('hex'),
   };
+  await requireUnused(application, issued, pdf_shared_with);
+  await savePdf(application.id, content);
+  return issued;
 }
 
-export const setStatus = (editor, id, { state, reason_rejected, permit_number, version }, pdf) =>
+export const setStatus = (editor, id, { state, reason_rejected, version, ...permit }, pdf) =>
   asEditor(editor, id, version, async (application) => {
     requireMove(application, state, 'editor');
-    if (state === 'approved') return { state, ...(await attachPdf(application, pdf, permit_number)) };
+    if (state === 'approved') return { state, ...(await attachPdf(application, pdf, permit)) };
     return state === 'rejected' ? { state, reason_rejected } : { state };
   });
 
-export const replacePdf = (editor, id, { permit_number, version }, pdf) =>
+export const replacePdf = (editor, id, { version, ...permit }, pdf) =>
   asEditor(editor, id, version, (application) => {
     if (application.state !== 'approved') throw conflict('state_forbids', 'Only an approved application has a PDF.');
-    return attachPdf(application, pdf, permit_number ?? application.permit_number);
+    return attachPdf(application, pdf, permit);
   });

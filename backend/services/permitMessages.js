@@ -48,7 +48,7 @@ function mail(user, [subject, body], path) {
 export async function tellApplicant({ user_id: userId, reference }, change) {
   const user = await User.findByPk(userId);
   const [title, body] = NEWS[change][user.language];
-  await mail(user, [reference ? `${title} (${reference})` : title, body], '/permit');
+  await mail(user, [`${title} (${reference})`, body], '/permit');
   const wording = Object.entries(NEWS[change]).map(([language, [title, body]]) => [language, { title, body }]);
   await queuePush({ userId, wording: Object.fromEntries(wording), data: { screen: 'Permit' } });
 }

@@ -1,6 +1,6 @@
 import { aPushToken } from '#testing/fakePush.js';
 import { mailsTo } from '#testing/mailFolder.js';
-import { anApplication, aPdf, PERMIT_NUMBER, REJECTION, replacePdf, setStatus } from '#testing/permits.js';
+import { anApplication, aPdf, aPermitFor, REJECTION, replacePdf, setStatus } from '#testing/permits.js';
 import { aDraft } from '#testing/samples.js';
 import { query } from '../database/queries.js';
 import { JOBS } from '../jobs.js';
@@ -73,6 +73,17 @@ test.each(['permit_pdfs', 'permit_events', 'queued_mail'])(
   },
 );
 
+test('of two approvals at once with one number, one is refused', async () => {
+  const waiting = [
+    await anApplication('under_review', owner, editor),
+    await anApplication('under_review', await backend.signIn(), editor),
+  ];
+  const answers = await Promise.all(
+    waiting.map(({ id }) => setStatus(editor, id, 'approved', { permit_number: 'RACE-1' })),
+  );
+  expect(answers.map(({ status }) => status).sort()).toEqual([200, 409]);
+});
+
 test('a PDF of 10 MB comes back byte for byte, and a larger one is refused', async () => {
   const { id, reference } = await anApplication('approved', owner, editor);
   function ofSize(size) {
@@ -110,6 +121,12 @@ describe('messages', () => {
     expect(JOBS.waitingPermits.everySeconds).toBe(3600);
   });
 
+  test('a dropped draft sends no mail', async () => {
+    const { id } = await anApplication('draft', owner);
+    expect((await owner.post('/permit/withdraw', { id })).body.state).toBe('withdrawn');
+    expect(await mailAfterSignIn(owner)).toEqual([]);
+  });
+
   test("each change is mailed and pushed in the visitor's language, with none of the answers", async () => {
     await owner.put('/me', { language: 'ar' });
     const token = aPushToken();
@@ -125,7 +142,9 @@ describe('messages', () => {
     expect(mails.map(({ subject }) => subject)).toContain(`تمت الموافقة على تصريحك (${reference})`);
     expect(pushes.map(({ title, data }) => [title, data.screen])).toContainEqual(['رُفض طلب التصريح', 'Permit']);
     const sent = JSON.stringify([pushes, mails.map(({ subject, text }) => [subject, text])]);
-    for (const secret of [...Object.values(aDraft()), REJECTION, PERMIT_NUMBER].filter(({ length }) => length > 2))
+    for (const secret of [...Object.values(aDraft()), REJECTION, aPermitFor(id).permit_number].filter(
+      ({ length }) => length > 2,
+    ))
       expect(sent).not.toContain(secret);
   });
 });

@@ -59,7 +59,11 @@ async function aFullLife(editor, passport_number, email = anEmail()) {
   await visitor.post('/permit/submit', { id: draft.id });
   const decide = `/editor/permits/${draft.id}/status`;
   await editor.post(decide, { state: 'under_review' }, { key: randomUUID() });
-  const form = { state: 'approved', permit_number: 'TEST-1', pdf: { name: 'permit.pdf', bytes: pdf } };
+  const form = {
+    state: 'approved',
+    permit_number: `TEST-${draft.id.slice(-10)}`,
+    pdf: { name: 'permit.pdf', bytes: pdf },
+  };
   expect((await editor.post(decide, undefined, { form, key: randomUUID() })).body.state).toBe('approved');
   await sendQueued();
   await queueMail({ to: email, subject: 'Still queued', text: 'Hello' });

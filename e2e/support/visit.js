@@ -1,7 +1,7 @@
 import { expect as baseExpect } from '@playwright/test';
 import { addDays, weekdayOf } from '#rules/common/dates.js';
 import { STARTER } from '#rules/starter/index.js';
-import { passportLines, PERMIT_NUMBER, setStatus } from '#testing/permits.js';
+import { passportLines, setStatus } from '#testing/permits.js';
 import { anEmail, inDays } from '#testing/samples.js';
 import { button, goOffline, goOnline, openApp, shown, standAt } from './app.js';
 import { expectStopsInView, stopTitles } from './plan.js';
@@ -149,7 +149,7 @@ export function aVisit({ page, backend, language, look }) {
 
     async showPermit() {
       await openTab('Permit');
-      await see(new RegExp(PERMIT_NUMBER));
+      await see(/SPECIMEN-[0-9A-F]{10}/);
       await press('permit.view');
       await expect(page.locator('iframe').or(button(page, t('permit.pdf.open')))).toBeVisible();
       await press('common.back');

@@ -3,7 +3,7 @@ import { startActivityAsync } from 'expo-intent-launcher';
 import { centre } from 'expo-notifications';
 import { Platform } from 'react-native';
 import { apiClient } from '../../testing/apiClient.js';
-import { anApplication, aPdf, passportLines, PERMIT_NUMBER, REJECTION, replacePdf } from '../../testing/permits.js';
+import { anApplication, aPdf, aPermitFor, passportLines, REJECTION, replacePdf } from '../../testing/permits.js';
 import { aDraft, inDays } from '../../testing/samples.js';
 import { creation, update } from '../src/services/account/changes';
 import { signOut } from '../src/services/session';
@@ -16,6 +16,7 @@ import {
   press,
   refresh,
   save,
+  setDate,
   settle,
   type,
 } from './support/app';
@@ -100,6 +101,55 @@ describe('applying', () => {
     await press('Continue');
     await see('Step 4 of 4: Review and submit');
     await see('Ng');
+  });
+
+  test('leaving saves, and a later change on another device stands', async () => {
+    const { id } = await having('draft');
+    await open('PermitWizard');
+    await press('Change: Passport number');
+    await type('Passport number', 'NEW12345');
+    await press('Back');
+    await waitFor(() => expect(api.rows('permits')).toMatchObject([{ passport_number: 'NEW12345' }]));
+    await elsewhere.put(`/permit/drafts/${id}`, { passport_number: 'L898902C3' });
+    await open('PermitWizard');
+    expect(await valueOf('Passport number')).toBe('L898902C3');
+  });
+
+  test('typing that a crash left behind gives way to a newer draft', async () => {
+    const { id } = await having('draft');
+    await open('PermitWizard');
+    await press('Change: Passport number');
+    await type('Passport number', 'STALE123');
+    await elsewhere.put(`/permit/drafts/${id}`, { passport_number: 'NEWER123' });
+    await open('PermitWizard');
+    await refresh();
+    await press('Back');
+    await refresh();
+    expect(api.rows('permits')).toMatchObject([{ passport_number: 'NEWER123' }]);
+  });
+
+  test('"one name" can be ticked and unticked, and a date pasted, with nothing lost or left over', async () => {
+    const tick = () => press('I have one name', 'checkbox');
+    const names = async () => [await valueOf('Given names'), await valueOf('Surname')];
+    await having('draft', { surname: null, given_names: 'Anna' });
+    await open('PermitWizard');
+    await tick();
+    expect(await valueOf('Surname')).toBe('Anna');
+    await tick();
+    expect(await names()).toEqual(['Anna', '']);
+
+    await type('Surname', 'Ng');
+    await tick();
+    await press('Continue');
+    await press('Previous');
+    await tick();
+    expect(await names()).toEqual(['Anna', 'Ng']);
+
+    await type('Date of birth: Day', '12');
+    await type('Date of birth: Day', '25/03/1990');
+    await press('Continue');
+    await refresh();
+    expect(api.rows('permits')).toMatchObject([{ given_names: 'Anna', surname: 'Ng', date_of_birth: '1990-03-25' }]);
   });
 
   test('a draft left until its arrival has passed opens at that field', async () => {
@@ -194,6 +244,27 @@ describe('afterwards', () => {
     expect(api.rows('permits').map(({ state }) => state)).toEqual(['rejected', 'submitted']);
   });
 
+  test('a valid permit leads again once the draft for another trip is dropped', async () => {
+    await having('approved');
+    await open('Permit');
+    await press('Apply for another trip');
+    await press('Back');
+    await press('Withdraw');
+    await press('Withdraw');
+    await see('Your permit is ready');
+    expect(screen.queryByText('You withdrew this application')).toBeNull();
+  });
+
+  test('after the departure a permit is a past trip', async () => {
+    await having('approved');
+    setDate(inDays(200), { running: true });
+    await open('Permit');
+    await see('This permit was for a past trip');
+    expect(screen.queryByText('Your permit is ready')).toBeNull();
+    await press('Apply for another trip');
+    await see('Step 3 of 4: Travel and stay');
+  });
+
   test('the PDF is kept unasked, follows a replacement, outlives the session and goes at sign-out', async () => {
     const { id } = await having('approved');
     await open('Home');
@@ -205,7 +276,7 @@ describe('afterwards', () => {
     api.refuse('', 401, 'sign_in_needed');
     await open('Permit');
     await press('Back');
-    await see(PERMIT_NUMBER);
+    await see(aPermitFor(id).permit_number);
     await press('View permit');
     await press('Share or save');
     expect(device.shared).toMatchObject([{ mimeType: 'application/pdf' }]);

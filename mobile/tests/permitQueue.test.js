@@ -3,7 +3,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Platform } from 'react-native';
 import { apiClient, EDITOR_EMAIL } from '../../testing/apiClient.js';
 import { FAKE_CODE } from '../../testing/fakeApi/handlers/auth.js';
-import { anApplication, aPdf, setStatus } from '../../testing/permits.js';
+import { anApplication, aPdf, aPermitFor, setStatus } from '../../testing/permits.js';
 import { inDays } from '../../testing/samples.js';
 import { dropSharedCopies } from '../src/services/shareFile';
 import { createFakeApi, device, launchApp, press, type } from './support/app';
@@ -99,6 +99,35 @@ test('an approval needs a number and a real PDF within the limit, and outlives a
   await see('Replace the PDF');
   expect(stored()).toMatchObject({ state: 'approved', permit_number: 'QA-77' });
   expect(await see(new RegExp(EDITOR_EMAIL))).toHaveLength(2);
+});
+
+test("another person's number and file are refused by name, and the file can be confirmed", async () => {
+  const first = await apply('approved');
+  await openApplication('under_review');
+  await press('Approved', 'radio');
+  await type('Permit number', first.permit_number);
+  await choose('Choose PDF', aPermitFor(first.id).pdf);
+  await press('Confirm approval');
+  await see(new RegExp(`number belongs to application .?${first.reference}`));
+  await type('Permit number', 'QA-78');
+  await press('Confirm approval');
+  await see(new RegExp(`PDF was given to application .?${first.reference}`));
+  await press('It covers both people: use it');
+  await see('Replace the PDF');
+});
+
+test('what was wrong with an approval does not block a rejection', async () => {
+  await openApplication('under_review');
+  await press('Approved', 'radio');
+  await type('Permit number', '7'.repeat(61));
+  await choose('Choose PDF', aPdf(), 11 * 2 ** 20);
+  await press('Confirm approval');
+  await see('This is too long.');
+  await press('Rejected', 'radio');
+  await type('Reason for rejection', 'The photo page is unreadable.');
+  await press('Confirm rejection');
+  await see('Application rejected');
+  expect(stored()).toMatchObject({ state: 'rejected', permit_number: null });
 });
 
 test('a wrong file is replaced, and the number stays', async () => {

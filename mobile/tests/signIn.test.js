@@ -42,6 +42,17 @@ test('Enter pressed twice sends a form once', async () => {
   expect(handle.mock.calls.filter(([{ path }]) => path === '/auth/code')).toHaveLength(1);
 });
 
+test('a restart keeps the code step, and signing in leaves no trace of it', async () => {
+  const { api } = await launchApp({ fresh: true });
+  await type('Email', 'anna@example.test');
+  await press('Email me a code');
+  await launchApp({ api, fresh: true });
+  await type('Six-digit code', '012345');
+  await press('Sign in');
+  expect(await screen.findByText('Welcome to Qatar')).toBeVisible();
+  expect(device.storage.has('session/awaited-code')).toBe(false);
+});
+
 test('a 422 lands on its field', async () => {
   const { api } = await launchApp({ fresh: true });
   api.refuse('POST /auth/code', 422, 'invalid', { fields: { email: 'too_long' } });

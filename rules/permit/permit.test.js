@@ -6,7 +6,15 @@ import { answersToReuse } from './answers.js';
 import { readPassportLines } from './passportLines.js';
 import { applicationSchema } from './schemas.js';
 import { standingApplication } from './standing.js';
-import { faultsOf, firstUnfinished, machineSpelling, shownAnswers, splitTyping } from './wizard.js';
+import {
+  faultsOf,
+  firstUnfinished,
+  machineSpelling,
+  newerTyping,
+  pastedDate,
+  shownAnswers,
+  splitTyping,
+} from './wizard.js';
 
 const TODAY = '2027-03-10';
 const SEEDED = { seed: 4, numRuns: 200 };
@@ -77,6 +85,35 @@ describe('answers', () => {
       }),
       SEEDED,
     );
+  });
+
+  test('of typing and a change from another device, the newer wins', () => {
+    const draft = { ...DRAFT, surname: 'There', updated_at: '2027-01-10T12:00:00Z' };
+    const typing = { surname: 'Here', passport_number: 'NEW12345' };
+    const typedAt = (time) => ({ typing, seen: DRAFT, typedAt: { surname: Date.parse(`2027-01-10T${time}Z`) } });
+    expect(newerTyping(typedAt('11:00'), draft)).toEqual({ passport_number: 'NEW12345' });
+    expect(newerTyping(typedAt('13:00'), draft)).toEqual(typing);
+  });
+
+  test.each([
+    '12/08/1974',
+    ' 12.8.1974 ',
+    '12 AUG 1974',
+    '12 AUG/AOÛT 1974',
+    'August 12, 1974',
+    '1974-08-12',
+    '١٢/٠٨/١٩٧٤',
+    '12081974',
+    '19740812',
+  ])('the pasted date %s is read whole', (text) => {
+    const typing = { date_of_birth: Object.values(pastedDate(text)).join('-') };
+    expect(splitTyping(typing).values).toEqual({ date_of_birth: '1974-08-12' });
+  });
+
+  test('a permit stands until its day of departure', () => {
+    const permit = { state: 'approved', departure_date: '2027-03-14' };
+    expect(standingApplication([permit], '2027-03-14')).toBe(permit);
+    expect(standingApplication([permit], '2027-03-15')).toBeUndefined();
   });
 
   test('the standing application is the open one, or else the newest approved', () => {

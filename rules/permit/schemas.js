@@ -1,3 +1,4 @@
+import { mixed } from 'yup';
 import { NATIONALITIES } from '../common/countries.js';
 import { addMonths, isDate } from '../common/dates.js';
 import { choice, date, id, line, record, rule, text, version } from '../common/fields.js';
@@ -57,15 +58,25 @@ export const applicationSchema = draftSchema.shape({
 export const applicationRefSchema = record({ id: id().required(), version: version() });
 
 const permitNumber = () => line(60);
-const neededFor = (state, field) => field.when('state', { is: state, then: (schema) => schema.required() });
+/** The reference of the application that has the same PDF, by which an editor confirms that it covers both. */
+const sharedWith = () => line(40, { letters: 'upper' });
+
+/** With any other state the field is dropped, so that what was typed for one decision cannot block another. */
+const neededFor = (state, field) =>
+  field.when('state', { is: state, then: (schema) => schema.required(), otherwise: () => mixed().nullable().strip() });
 
 /** An editor's "Set status". An approval also carries the file `pdf`. */
 export const statusSchema = record({
   state: choice(PERMIT_STATES).required(),
   reason_rejected: neededFor('rejected', text(2000)),
   permit_number: neededFor('approved', permitNumber()),
+  pdf_shared_with: sharedWith(),
   version: version(),
 });
 
 /** Goes with the file `pdf`. With no `permit_number` the earlier one stays. */
-export const replacementSchema = record({ permit_number: permitNumber(), version: version() });
+export const replacementSchema = record({
+  permit_number: permitNumber(),
+  pdf_shared_with: sharedWith(),
+  version: version(),
+});

@@ -6,9 +6,17 @@ const newestFirst = (a, b) =>
   // One that the server has not seen yet has no `created_at`, and gives way to one that it has.
   compareText(b.created_at ?? '', a.created_at ?? '');
 
-/** A visitor's applications with the open one first, and then the newest. */
-export const inOrder = (applications) => [...applications].sort(newestFirst);
+/** An application's state, or 'past' for a permit whose journey is over. */
+export const stageOf = ({ state, departure_date: departure }, today) =>
+  state === 'approved' && departure < today ? 'past' : state;
+
+/** A visitor's applications with the open one first, and then the newest. A withdrawn one gives way to a valid permit. */
+export function inOrder(applications, today) {
+  const sorted = [...applications].sort(newestFirst);
+  const valid = sorted[0]?.state === 'withdrawn' && sorted.find((each) => stageOf(each, today) === 'approved');
+  return valid ? [valid, ...sorted.filter((each) => each !== valid)] : sorted;
+}
 
 /** The application that the visitor means to travel on. */
-export const standingApplication = (applications) =>
-  inOrder(applications).find(({ state }) => state !== 'rejected' && state !== 'withdrawn');
+export const standingApplication = (applications, today) =>
+  inOrder(applications, today).find((each) => isOpen(each.state) || stageOf(each, today) === 'approved');

@@ -3,7 +3,7 @@ import { check } from '../common/check.js';
 import { isDate } from '../common/dates.js';
 import { flag, line, record, rule } from '../common/fields.js';
 import { tidy } from '../common/text.js';
-import { ANSWER_FIELDS, answersOf, STEP_FIELDS } from './answers.js';
+import { ANSWER_FIELDS, answersOf, differingFields, STEP_FIELDS } from './answers.js';
 import { applicationSchema, draftSchema } from './schemas.js';
 
 const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
@@ -16,7 +16,21 @@ function wholeDate(typed) {
   return [year, String(named || month).padStart(2, '0'), day.padStart(2, '0')].join('-');
 }
 
-/** The form of a schema that takes its two typed dates part by part. */
+const DATE_ORDERS = [
+  /^(?<day>\d\d?)[-/. ]+(?<month>\d\d?|[a-z]{3})(?:\p{L}*|\/\p{L}+)[-/., ]+(?<year>\d{4})$/iu,
+  /^(?<month>[a-z]{3})[a-z]*[. ]+(?<day>\d\d?)[, ]+(?<year>\d{4})$/i,
+  /^(?<year>\d{4})[-/.](?<month>\d\d?)[-/.](?<day>\d\d?)$/,
+  /^(?<day>\d\d)(?<month>\d\d)(?<year>(19|20)\d\d)$/,
+  /^(?<year>(19|20)\d\d)(?<month>\d\d)(?<day>\d\d)$/,
+];
+
+/** `{year, month, day}`, if `text` is a whole date such as `12/08/1974`, `12 AUG 1974` or `1974-08-12`. */
+export function pastedDate(text) {
+  const { year, month, day } = DATE_ORDERS.map((order) => order.exec(tidy(text))).find(Boolean)?.groups ?? {};
+  return year && { year, month, day };
+}
+
+/** `schema`, with the birth and expiry dates taken as their three boxes give them. */
 function asTyped(schema) {
   const typedDate = (field) =>
     rule(line(40), 'bad_typed_date', isDate).concat(schema.fields[field]).transform(wholeDate);
@@ -47,6 +61,28 @@ export const shownAnswers = (draft, typing) => ({
   ...typing,
 });
 
+/**
+ * What ticking or unticking "I have one name" changes. A name typed only as given names moves to the surname and back.
+ * Given names beside a surname stay in the typing, out of sight, for when the tick is taken off.
+ */
+export function withOneName({ given_names: given, surname, name_moved: moved }, on) {
+  if (on && !surname) return { one_name: true, name_moved: true, surname: given, given_names: null };
+  if (!on && moved) return { one_name: false, name_moved: false, surname: null, given_names: surname };
+  return { one_name: on, given_names: given };
+}
+
+/**
+ * `typing` without the answers that another device has changed since they were typed here. `seen` is the draft's
+ * answers as this device last knew them, and `typedAt` holds the time of each field's last keystroke.
+ */
+export function newerTyping({ typing = {}, typedAt = {}, seen = {} }, draft = {}) {
+  const { values: own } = splitTyping(typing);
+  const isOvertaken = (field) => draft[field] !== own[field] && (typedAt[field] ?? 0) < Date.parse(draft.updated_at);
+  const overtaken = differingFields(draft, seen).filter(isOvertaken);
+  if (overtaken.includes('given_names')) overtaken.push('one_name');
+  return Object.fromEntries(Object.entries(typing).filter(([field]) => !overtaken.includes(field)));
+}
+
 /** The error code of each answer that could not be submitted today. */
 export const faultsOf = (answers, today) => check(typedApplication, answers, { today }).fields ?? {};
 
@@ -58,7 +94,7 @@ export const firstUnfinished = (faults) =>
 export function splitTyping({ one_name: oneName, ...typing }) {
   const answers = oneName ? { ...typing, given_names: null } : typing;
   const values = {};
-  const rest = {};
+  const rest = oneName && typing.given_names ? { one_name: true, given_names: typing.given_names } : {};
   for (const field of ANSWER_FIELDS.filter((name) => name in answers)) {
     const { value } = check(typedDraft.pick([field]), { [field]: answers[field] });
     if (value) values[field] = value[field] ?? null;

@@ -1,6 +1,6 @@
 import { PERMIT_STATES } from '#rules/permit/states.js';
 import { EDITOR_EMAIL } from '../apiClient.js';
-import { anApplication, aPdf, PERMIT_NUMBER, REJECTION, replacePdf, setStatus } from '../permits.js';
+import { anApplication, aPdf, aPermitFor, REJECTION, replacePdf, setStatus } from '../permits.js';
 import { inDays } from '../samples.js';
 
 /** The specification's moves, written out apart from the rules that they check. */
@@ -129,13 +129,36 @@ export default function permitContract(api) {
     expect((await read(id)).events).toHaveLength(2);
   });
 
+  test("another person's number is refused, and so is their PDF until the editor confirms it", async () => {
+    const first = await anApplication('approved', await api.signIn(), editor);
+    const { permit_number: number, pdf } = aPermitFor(first.id);
+    const { id } = await anApplication('under_review', owner, editor);
+    const naming = (code) => ({ status: 409, body: { error: { code, details: { reference: first.reference } } } });
+
+    const retyped = { permit_number: number.toLowerCase().replace('-', ' ') };
+    expect(await setStatus(editor, id, 'approved', retyped)).toMatchObject(naming('permit_number_taken'));
+    expect(await setStatus(editor, id, 'approved', { pdf })).toMatchObject(naming('pdf_taken'));
+    expect((await read(id)).state).toBe('under_review');
+    expect((await setStatus(editor, id, 'approved', { pdf, pdf_shared_with: first.reference })).status).toBe(200);
+
+    const renumbered = { permit_number: number, pdf: aPdf(id) };
+    expect(await replacePdf(editor, id, renumbered)).toMatchObject(naming('permit_number_taken'));
+    expect(await replacePdf(editor, id, { pdf })).toMatchObject(naming('pdf_taken'));
+  });
+
+  test('one person can make two journeys on one permit', async () => {
+    const first = await anApplication('approved', owner, editor);
+    const { id } = await anApplication('under_review', owner, editor);
+    expect((await setStatus(editor, id, 'approved', aPermitFor(first.id))).status).toBe(200);
+  });
+
   test('a replaced PDF reaches the owner, and is on the timeline', async () => {
     const { id, permit_pdf_sha256: firstDigest } = await anApplication('approved', owner, editor);
     const { cursor } = (await owner.get('/sync/permits')).body;
-    expect(await pdfOf(id)).toBe(Buffer.from(aPdf().bytes).toString());
+    expect(await pdfOf(id)).toBe(Buffer.from(aPermitFor(id).pdf.bytes).toString());
     await replacePdf(editor, id, { pdf: aPdf('Corrected') });
     const [synced] = (await owner.get(`/sync/permits?since=${cursor}`)).body.items;
-    expect(synced).toMatchObject({ permit_number: PERMIT_NUMBER, permit_pdf_path: `/permit/${id}/pdf` });
+    expect(synced).toMatchObject({ permit_number: aPermitFor(id).permit_number, permit_pdf_path: `/permit/${id}/pdf` });
     expect(synced.permit_pdf_sha256).not.toBe(firstDigest);
     expect(synced.events.at(-1)).toMatchObject({ from_state: 'approved', to_state: 'approved' });
     expect(await pdfOf(id)).toContain('Corrected');

@@ -54,9 +54,13 @@ export default function permitQueueContract(api) {
     ['احمد الع', 1],
     ['qb01', 1],
     ['ОЛЬГА łucja', 2],
-    ['queuer specimen0001', 2],
   ])('a search for %s finds its applicant', async (q, index) => {
     expect(await found({ q })).toEqual([sent[index].given_names]);
+  });
+
+  test('a permit number is found without its hyphen', async () => {
+    const q = `queuer ${sent[2].permit_number.replace('-', '').toLowerCase()}`;
+    expect(await found({ q })).toEqual([sent[2].given_names]);
   });
 
   test('a reference is found with or without its hyphen, and punctuation finds nothing', async () => {

@@ -2,9 +2,9 @@ import { check } from '#rules/common/check.js';
 import { STARTER } from '#rules/starter/index.js';
 
 export class Refusal extends Error {
-  constructor(status, code, fields) {
+  constructor(status, code, fields, details) {
     super(code);
-    this.answer = { status, body: { error: { code, message: code, fields } } };
+    this.answer = { status, body: { error: { code, message: code, fields, details } } };
   }
 }
 

@@ -129,7 +129,11 @@ export default {
     exportFileName: [filter, day],
   },
   'permit/schemas.js': { earliestExpiry: [anyDate] },
-  'permit/standing.js': { inOrder: [many(application)], standingApplication: [many(application)] },
+  'permit/standing.js': {
+    stageOf: [application, day],
+    inOrder: [many(application), day],
+    standingApplication: [many(application), day],
+  },
   'permit/states.js': {
     isOpen: [state],
     canMove: [state, state, actor],
@@ -141,6 +145,9 @@ export default {
     faultsOf: [answers, day],
     firstUnfinished: [() => ({ [pick(ANSWER_FIELDS)]: 'required' })],
     splitTyping: [answers],
+    newerTyping: [shaped({ typing: answers, seen: answers }), application],
+    withOneName: [answers, oneOf(true, false)],
+    pastedDate: [anyDate],
     machineSpelling: [words],
   },
   'plan/asCalendar.js': { planAsCalendar: [many(item, 3), placesById, wording, instant] },

@@ -18,6 +18,6 @@ export default {
   ],
   'PUT /editor/permits/:id/pdf': [
     editorsOnly(),
-    inState('approved', (id) => ({ path: `/editor/permits/${id}/pdf`, form: { pdf: aPdf('Corrected') } })),
+    inState('approved', (id) => ({ path: `/editor/permits/${id}/pdf`, form: { pdf: aPdf(id) } })),
   ],
 };

@@ -3,7 +3,8 @@ import path from 'node:path';
 import pg from 'pg';
 import { anExpense } from '#testing/samples.js';
 import { runCli } from '#testing/serverProcess.js';
-import { makeVisit, recordsOf, SMALL_PDF } from '#testing/visit.js';
+import { aPermitFor } from '#testing/permits.js';
+import { makeVisit, recordsOf } from '#testing/visit.js';
 import { useDeployment } from './useDeployment.js';
 
 const deployment = useDeployment();
@@ -29,7 +30,7 @@ test('a running embedded deployment moves to PostgreSQL whole, and its phones ca
   await runCli(target, 'restore', file);
   const moved = (await deployment.serve(target)).as(visitor);
   expect(await recordsOf(moved)).toEqual(await recordsOf(visitor));
-  expect((await moved.get(`/permit/${permitId}/pdf`)).body).toEqual(SMALL_PDF);
+  expect((await moved.get(`/permit/${permitId}/pdf`)).body).toEqual(Buffer.from(aPermitFor(permitId).pdf.bytes));
   for (const section of ['places', 'transit', 'expenses']) {
     const before = (await server.as(visitor).get(`/sync/${section}`)).body;
     expect((await moved.get(`/sync/${section}`)).body).toEqual(before);

@@ -62,12 +62,23 @@ function change(state, row, fields, editor) {
   return editor ? forEditor(state, changed) : changed;
 }
 
-function attachPdf(state, row, file, permitNumber) {
+const plainNumber = (typed) => typed?.toUpperCase().replace(/[ ./-]/g, '');
+
+function attachPdf(state, row, file, { permit_number, pdf_shared_with }) {
   const fault = pdfFault(file?.bytes);
   if (fault) throw new Refusal(422, 'invalid', { pdf: fault });
-  (state.pdfs ??= {})[row.id] = [...file.bytes];
+  const number = permit_number ?? row.permit_number;
   const digest = createHash('sha256').update(Buffer.from(file.bytes)).digest('hex');
-  return { permit_pdf_sha256: digest, permit_pdf_path: pdfPath(row), permit_number: permitNumber };
+  const others = rowsOf(state, 'permits').filter(
+    (other) => other.user_id !== row.user_id || other.passport_number !== row.passport_number,
+  );
+  const taken = (code, { id, reference }) => new Refusal(409, code, undefined, { id, reference });
+  const numbered = others.find((other) => plainNumber(other.permit_number) === plainNumber(number));
+  if (numbered && number !== row.permit_number) throw taken('permit_number_taken', numbered);
+  const filed = others.find((other) => other.permit_pdf_sha256 === digest);
+  if (filed && filed.reference !== pdf_shared_with) throw taken('pdf_taken', filed);
+  (state.pdfs ??= {})[row.id] = [...file.bytes];
+  return { permit_pdf_sha256: digest, permit_pdf_path: pdfPath(row), permit_number: number };
 }
 
 export default {
@@ -113,18 +124,18 @@ export default {
   },
 
   'editor POST /editor/permits/:id/status'({ state, user, params, body, form }) {
-    const { state: to, reason_rejected, permit_number, version } = valid(statusSchema, form ?? body);
+    const { state: to, reason_rejected, version, ...permit } = valid(statusSchema, form ?? body);
     const row = submittedRow(state, params.id);
     requireMove(row, to, 'editor', version);
-    const approval = to === 'approved' && attachPdf(state, row, form?.pdf, permit_number);
+    const approval = to === 'approved' && attachPdf(state, row, form?.pdf, permit);
     return change(state, row, { state: to, ...approval, ...(to === 'rejected' && { reason_rejected }) }, user);
   },
 
   'editor PUT /editor/permits/:id/pdf'({ state, user, params, form }) {
-    const { permit_number, version } = valid(replacementSchema, form);
+    const { version, ...permit } = valid(replacementSchema, form);
     const row = submittedRow(state, params.id);
     requireVersion(row, version);
     if (row.state !== 'approved') throw new Refusal(409, 'state_forbids');
-    return change(state, row, attachPdf(state, row, form?.pdf, permit_number ?? row.permit_number), user);
+    return change(state, row, attachPdf(state, row, form?.pdf, permit), user);
   },
 };

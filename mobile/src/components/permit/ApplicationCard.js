@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
+import { useStage } from '#hooks/useApplications';
 import { useText } from '#hooks/useText';
 import { layout } from '#styles/layout';
 import { Button } from '../Button';
@@ -12,7 +13,8 @@ import { STATE_LOOKS, StateChip } from './StateChip';
 export function ApplicationCard({ application, title, onPress }) {
   const t = useText();
   const navigation = useNavigation();
-  const { id, state } = application;
+  const { id } = application;
+  const state = useStage(application);
   const view = state === 'approved' && (
     <Button
       small

@@ -6,6 +6,7 @@ export const STATE_LOOKS = {
   submitted: { tone: 'info', icon: 'send-check-outline' },
   under_review: { tone: 'warning', icon: 'clock-outline' },
   approved: { tone: 'success', icon: 'check-decagram-outline' },
+  past: { tone: 'neutral', icon: 'history' },
   rejected: { tone: 'danger', icon: 'close-circle-outline' },
   withdrawn: { tone: 'neutral', icon: 'undo' },
 };

@@ -39,6 +39,7 @@ export default {
     chooseAnother: ['Choose another file', 'اختر ملفًا آخر'],
     checkName: ['Check that this file is for', 'تأكد من أن هذا الملف يخص'],
     replace: ['Replace the PDF', 'استبدال ملف التصريح'],
+    sharePdf: ['It covers both people: use it', 'الملف يشمل الشخصين: استخدمه'],
     hide: ['Hide permit', 'إخفاء التصريح'],
     confirm: {
       under_review: ['Mark as under review', 'ابدأ المراجعة'],
@@ -76,6 +77,14 @@ export default {
     },
   },
   errors: {
+    permit_number_taken: [
+      'This permit number belongs to application {{reference}}. Check the number.',
+      'رقم التصريح هذا يخص الطلب {{reference}}. تحقق من الرقم.',
+    ],
+    pdf_taken: [
+      'This PDF was given to application {{reference}}. Choose another file, unless it covers both people.',
+      'أُرفق هذا الملف بالطلب {{reference}}. اختر ملفًا آخر، إلا إذا كان يشمل الشخصين.',
+    ],
     choose_pdf: ['Choose the permit’s PDF.', 'اختر ملف التصريح.'],
     pdf_too_large: ['This file is over {{megabytes}} MB.', 'حجم هذا الملف يتجاوز {{megabytes}} ميغابايت.'],
   },

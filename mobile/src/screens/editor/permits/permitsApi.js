@@ -16,17 +16,17 @@ function multipart(fields, pdf) {
   return form;
 }
 
-export function setStatus({ id, version }, { state, permit_number, reason_rejected, pdf }) {
+export function setStatus({ id, version }, { pdf, ...fields }) {
   const path = `/editor/permits/${id}/status`;
   return editorWrite(
-    state === 'approved'
-      ? api.post(path, multipart({ state, permit_number, version }, pdf), FOR_FILES)
-      : api.post(path, { state, reason_rejected, version }),
+    fields.state === 'approved'
+      ? api.post(path, multipart({ ...fields, version }, pdf), FOR_FILES)
+      : api.post(path, { ...fields, version }),
   );
 }
 
-export const replacePdf = ({ id, version }, { permit_number, pdf }) =>
-  editorWrite(api.put(`/editor/permits/${id}/pdf`, multipart({ permit_number, version }, pdf), FOR_FILES));
+export const replacePdf = ({ id, version }, { pdf, ...fields }) =>
+  editorWrite(api.put(`/editor/permits/${id}/pdf`, multipart({ ...fields, version }, pdf), FOR_FILES));
 
 export const readPdf = (application) => api.get(application.permit_pdf_path, { expects: PDF_TYPE, ...FOR_FILES });
 

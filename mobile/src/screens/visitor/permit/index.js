@@ -3,7 +3,7 @@ import { ApplicationCard } from '#components/permit/ApplicationCard';
 import { DraftChoice } from '#components/permit/DraftChoice';
 import { Screen } from '#components/Screen';
 import { SectionHeading } from '#components/Text';
-import { useApplications } from '#hooks/useApplications';
+import { useApplications, useStage } from '#hooks/useApplications';
 import { useText } from '#hooks/useText';
 import { leftToRight } from '#i18n/format';
 import { applyAgain } from '#services/permit/actions';
@@ -15,19 +15,24 @@ import { useLiveStatus } from './hooks/useLiveStatus';
 export default function Permit({ navigation }) {
   const t = useText();
   const { current, earlier, rival, loading } = useApplications();
+  const stage = useStage(current);
   useLiveStatus(current);
   if (rival) return <DraftChoice rival={rival} current={current} />;
 
   const openWizard = () => navigation.navigate('PermitWizard');
   const startAgain = () => applyAgain(current).then(openWizard);
   const again = { label: t('permit.again'), onPress: startAgain };
+  const another = { label: t('permit.anotherTrip'), onPress: startAgain };
+  const view = { label: t('permit.view'), onPress: () => navigation.navigate('PermitDocument', { id: current.id }) };
   const main = {
     none: { label: t('permit.start'), onPress: openWizard },
     draft: { label: t('permit.resume'), onPress: openWizard },
-    approved: { label: t('permit.view'), onPress: () => navigation.navigate('PermitDocument', { id: current.id }) },
+    approved: view,
+    past: another,
     rejected: again,
     withdrawn: again,
-  }[current?.state ?? 'none'];
+  }[stage ?? 'none'];
+  const second = { approved: another, past: view }[stage];
 
   return (
     <Screen
@@ -38,9 +43,9 @@ export default function Permit({ navigation }) {
       footer={main && <Button onPress={main.onPress}>{main.label}</Button>}
     >
       {current && <Status application={current} />}
-      {current?.state === 'approved' && (
-        <Button kind="secondary" onPress={startAgain}>
-          {t('permit.anotherTrip')}
+      {second && (
+        <Button kind="secondary" onPress={second.onPress}>
+          {second.label}
         </Button>
       )}
       {(!current || current.state === 'draft') && <Introduction headed={!current} />}

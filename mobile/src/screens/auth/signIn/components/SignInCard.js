@@ -4,7 +4,7 @@ import {
   codeSignInSchema,
   passwordSignInSchema,
 } from '@visitor-companion/rules/account/schemas.js';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Button } from '#components/Button';
 import { Card } from '#components/Card';
 import { TextField } from '#components/form/TextField';
@@ -15,31 +15,52 @@ import { useText } from '#hooks/useText';
 import { leftToRight } from '#i18n/format';
 import { toast } from '#services/feedback';
 import { requestCode, signInWithCode, signInWithPassword } from '#services/session';
+import { storedRecord } from '#services/storage/records';
 
 const SCHEMAS = { email: codeRequestSchema, code: codeSignInSchema, password: passwordSignInSchema };
 const PLAIN = { leftToRight: true, autoCapitalize: 'none', autoCorrect: false };
+
+/** `{email, at}` of a code that has been sent. A phone may end the app while its owner looks for the mail. */
+const awaitedCode = storedRecord('session/awaited-code');
+
+async function sendCode(email) {
+  await requestCode(email);
+  await awaitedCode.write({ email, at: Date.now() });
+}
 
 export function SignInCard({ knownEmail = '', onSignedIn }) {
   const t = useText();
   const [step, setStep] = useState('email');
   const form = useSchemaForm(SCHEMAS[step], { defaultValues: { email: knownEmail, code: '', password: '' } });
 
+  const { setValue } = form;
+  useEffect(() => {
+    awaitedCode.read().then((sent) => {
+      if (!sent) return;
+      if (Date.now() - sent.at > CODE_MINUTES * 60_000) return awaitedCode.remove();
+      setValue('email', sent.email);
+      setStep('code');
+    });
+  }, [setValue]);
+
   function goTo(next) {
+    if (step === 'code') awaitedCode.remove();
     form.reset({ email: form.getValues('email'), code: '', password: '' });
     setStep(next);
   }
 
   const submit = form.submit(async ({ email, code, password }) => {
     if (step === 'email') {
-      await requestCode(email);
+      await sendCode(email);
       return goTo('code');
     }
     await (step === 'code' ? signInWithCode(email, code) : signInWithPassword(email, password));
     onSignedIn?.();
+    await awaitedCode.remove();
   });
 
   async function resend() {
-    await requestCode(form.getValues('email'));
+    await sendCode(form.getValues('email'));
     toast(t('auth.resent'));
   }
 

@@ -1,20 +1,42 @@
+import { useState } from 'react';
 import { Button } from '#components/Button';
-import { FailureNotice } from '#components/Notice';
+import { Notice } from '#components/Notice';
 import { Text } from '#components/Text';
 import { useText } from '#hooks/useText';
+import { errorText } from '#i18n';
+import { leftToRight } from '#i18n/format';
 
 /** The foot of a form: what `change` will do and its button. A `conflict` takes their place, where the editor looks. */
 export function Confirmation({ form, change, conflict, onConfirm }) {
   const t = useText();
+  // The reference of the other application, where a refusal names one.
+  const [holder, setHolder] = useState('');
   if (conflict) return conflict;
   if (!change) return null;
+
+  const send = (more) =>
+    form.submit((values) =>
+      onConfirm({ ...values, ...more }).catch((failure) => {
+        setHolder(failure.details?.reference ?? '');
+        throw failure;
+      }),
+    );
+  const share = form.failure === 'pdf_taken' && (
+    <Button kind="secondary" small onPress={send({ pdf_shared_with: holder })}>
+      {t('queue.sharePdf')}
+    </Button>
+  );
   return (
     <>
-      <FailureNotice error={form.failure} />
+      {form.failure && (
+        <Notice tone="danger" actions={share}>
+          {errorText(form.failure, { reference: leftToRight(holder) })}
+        </Notice>
+      )}
       <Text variant="small" soft>
         {t(`queue.effects.${change}`)}
       </Text>
-      <Button kind={change === 'rejected' ? 'danger' : 'primary'} onPress={form.submit(onConfirm)}>
+      <Button kind={change === 'rejected' ? 'danger' : 'primary'} onPress={send()}>
         {t(`queue.confirm.${change}`)}
       </Button>
     </>

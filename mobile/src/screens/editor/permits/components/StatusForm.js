@@ -1,5 +1,6 @@
 import { decisionForm } from '@visitor-companion/rules/permit/queue.js';
 import { nextStates } from '@visitor-companion/rules/permit/states.js';
+import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { ChoiceField } from '#components/form/ChoiceField';
 import { TextField } from '#components/form/TextField';
@@ -24,6 +25,8 @@ export function StatusForm({ application, conflict, onSaved }) {
   const form = useSchemaForm(decisionForm, { defaultValues });
   const state = useWatch({ control: form.control, name: 'state' });
   useLeaveGuard(form);
+  const { clearErrors } = form;
+  useEffect(() => clearErrors(), [state, clearErrors]);
   const options = states.map((value) => ({ value, icon: STATE_LOOKS[value].icon, label: t(`permit.states.${value}`) }));
 
   return (

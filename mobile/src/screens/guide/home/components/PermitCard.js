@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { qatarDate } from '@visitor-companion/rules/common/dates.js';
+import { stageOf } from '@visitor-companion/rules/permit/standing.js';
 import { Card } from '#components/Card';
 import { ApplicationCard } from '#components/permit/ApplicationCard';
 import { LinkRow } from '#components/Rows';
@@ -22,7 +23,7 @@ export function PermitCard() {
         <LinkRow title={t('permit.intro.heading')} hint={t('permit.invitation')} onPress={openTab} />
       </Card>
     );
-  const inUse = earlier.filter(({ state, departure_date: departure }) => state === 'approved' && departure >= today);
+  const inUse = earlier.filter((application) => stageOf(application, today) === 'approved');
   return [...inUse, current].map((application) => (
     <ApplicationCard
       key={application.id}

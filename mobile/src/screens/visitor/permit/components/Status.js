@@ -7,6 +7,7 @@ import { Answers } from '#components/permit/Answers';
 import { Timeline } from '#components/permit/Timeline';
 import { WhoDecides } from '#components/permit/WhoDecides';
 import { SectionHeading, Text } from '#components/Text';
+import { useStage } from '#hooks/useApplications';
 import { useNote } from '#hooks/useGuide';
 import { useText } from '#hooks/useText';
 import { localised } from '#i18n/format';
@@ -40,7 +41,8 @@ function NextStep({ state }) {
 export function Status({ application }) {
   const t = useText();
   const [reporting, setReporting] = useState(false);
-  const { state, reference, events } = application;
+  const { reference, events } = application;
+  const state = useStage(application);
 
   async function withdraw() {
     const question = { title: t('permit.withdrawTitle'), body: t('permit.withdrawBody'), action: t('permit.withdraw') };

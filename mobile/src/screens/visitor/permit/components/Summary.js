@@ -7,6 +7,7 @@ import { Facts } from '#components/permit/Facts';
 import { STATE_LOOKS, StateChip } from '#components/permit/StateChip';
 import { SyncMark } from '#components/StatusChip';
 import { Text } from '#components/Text';
+import { useStage } from '#hooks/useApplications';
 import { useText } from '#hooks/useText';
 import { copyQuery } from '#services/permit/copies';
 import { layout } from '#styles/layout';
@@ -17,7 +18,8 @@ const KeptCopy = ({ application }) => <CopyState copy={useQuery(copyQuery(applic
 /** Where an application stands. Just after submitting, this is the receipt. */
 export function Summary({ application, actions }) {
   const t = useText();
-  const { state, reference, reason_rejected: reason } = application;
+  const { reference, reason_rejected: reason } = application;
+  const state = useStage(application);
   return (
     <Card tone={STATE_LOOKS[state].tone} actions={actions}>
       <View style={layout.wrap}>

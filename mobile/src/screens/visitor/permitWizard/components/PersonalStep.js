@@ -1,5 +1,5 @@
 import { NATIONALITIES } from '@visitor-companion/rules/common/countries.js';
-import { machineSpelling } from '@visitor-companion/rules/permit/wizard.js';
+import { machineSpelling, withOneName } from '@visitor-companion/rules/permit/wizard.js';
 import { useState } from 'react';
 import { Button } from '#components/Button';
 import { CheckInput } from '#components/form/ChoiceField';
@@ -38,9 +38,8 @@ export function PersonalStep({ wizard }) {
   const form = useStepForm(wizard);
   const field = useFieldProps(form);
   const [nationalities] = useState(() => countryOptions(NATIONALITIES));
-  const { one_name: oneName, given_names: given, surname } = wizard.answers;
-  const setOneName = (on) =>
-    wizard.type({ one_name: on, ...(on && !surname && { surname: given, given_names: null }) });
+  const oneName = wizard.answers.one_name;
+  const setOneName = (on) => wizard.type(withOneName(wizard.answers, on));
 
   return (
     <StepPage wizard={wizard} form={form}>

@@ -1,3 +1,4 @@
+import { pastedDate } from '@visitor-companion/rules/permit/wizard.js';
 import { useImperativeHandle, useRef } from 'react';
 import { Platform, View } from 'react-native';
 import { asField, FieldFrame, fieldStyles } from '#components/form/Field';
@@ -20,7 +21,7 @@ function Part({ part, ...props }) {
       <Text variant="caption" soft>
         {t(`permit.dateParts.${part}`)}
       </Text>
-      <TextInput maxLength={LENGTHS[part]} {...props} />
+      <TextInput {...props} />
     </View>
   );
 }
@@ -35,8 +36,10 @@ function TypedDateInput({ ref, label, error, value, onChange, exampleYear, birth
   const [year = '', month = '', day = ''] = (value ?? '').split('-');
   const typed = { year, month, day };
 
+  // The boxes have no `maxLength`, which would cut a pasted date short. It may be pasted after what a box holds.
   function change(part, text) {
-    const parts = Object.values({ ...typed, [part]: text.replace(/[-/.\s]/g, '') });
+    const pasted = pastedDate(text) ?? pastedDate(text.slice(typed[part].length));
+    const parts = Object.values(pasted ?? { ...typed, [part]: text.replace(/[-/.\s]/g, '').slice(0, LENGTHS[part]) });
     onChange(parts.some(Boolean) ? parts.join('-') : null);
   }
 
