@@ -7,7 +7,12 @@ export const importInto =
   (section) =>
   ({ file, query }) => {
     if (!file) throw invalid({ file: 'required' });
-    return importContent({ section, path: file.path, dryRun: ['1', 'true'].includes(query.dry_run) });
+    return importContent({
+      section,
+      path: file.path,
+      previewed: query.previewed,
+      dryRun: ['1', 'true'].includes(query.dry_run),
+    });
   };
 
 export const exportFrom = (section) => async (_input, response) => {

@@ -20,7 +20,7 @@ const storage = {
 export async function migrate(only) {
   const migrations = (await loadModules('migrations', '.migration.js')).map(({ name, exports }) => ({
     name,
-    up: () => sequelize.query(exports.sql),
+    up: exports.up ?? (() => sequelize.query(exports.sql)),
   }));
   await inScope('migrations', async () => {
     await query('CREATE TABLE IF NOT EXISTS migrations (name text PRIMARY KEY)');

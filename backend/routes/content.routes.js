@@ -1,4 +1,5 @@
 import { id, version } from '#rules/common/fields.js';
+import { withRingingPhones } from '#rules/common/phone.js';
 import { MAX_PHOTO_MEGABYTES } from '#rules/content/fields.js';
 import { listQuerySchema } from '#rules/content/listing.js';
 import { CONTENT_SCHEMAS } from '#rules/content/schemas.js';
@@ -56,7 +57,9 @@ export default [
     summary: 'Count applications waiting, stale SIM prices and places without hours',
     handle: content.overview,
   },
-  ...Object.entries(CONTENT_SCHEMAS).flatMap(sectionRoutes),
+  ...Object.entries(CONTENT_SCHEMAS)
+    .map(([name, schema]) => [name, withRingingPhones(schema)])
+    .flatMap(sectionRoutes),
   {
     method: 'post',
     path: '/editor/photos',

@@ -9,7 +9,7 @@ import { OSM_KINDS } from '../services/imports/osmKinds.js';
 import { planImport } from '../services/imports/plan.js';
 import { FileRefused } from '../utils/fileProblems.js';
 
-const at = new Date(0);
+const at = new Date('2027-01-11T09:00:00Z');
 const plan = (section, file, more) => planImport({ section, bytes: Buffer.from(file), held: [], at, ...more });
 const withoutIds = ({ records }) => records.map(({ id: _, ...record }) => JSON.stringify(record)).sort();
 const errorsOf = (...args) => plan(...args).catch(({ refusal }) => refusal.errors);
@@ -29,6 +29,9 @@ describe('CSV', () => {
       ),
       'semicolons and decimal commas': `${HEADER.replaceAll(',', ';')}\nOwl;البومة;Fast food;25,285;51,5;97440000000;"Sa-Th 09:00-22:00; Fr off";22.10.2026`,
       tabs: CLEAN.replaceAll(',', '\t'),
+      'UTF-16, as Excel saves Unicode text': Buffer.from(`\ufeff${CLEAN.replaceAll(',', '\t')}`, 'utf16le'),
+      'spaces around quoted cells': CLEAN.replace('Owl,البومة', '"Owl" , "البومة" '),
+      'a phone as it is printed': CLEAN.replace('+97440000000', '+974 (0) 4000 0000'),
       exponents: CLEAN.replace('25.285', '2.5285E+01'),
       'a repeated row': CLEAN + CLEAN.split('\n')[1],
       'an American date': CLEAN.replace('2026-10-22', '10/22/2026 0:00'),
@@ -46,6 +49,9 @@ describe('CSV', () => {
     ['lost_letters', 'name_ar', CLEAN.replace('البومة', '??????')],
     ['unclear_date', 'checked_on', CLEAN.replace('2026-10-22', '03/04/2026')],
     ['bad_phone', 'phone', CLEAN.replace('+97440000000', '9.744E+10')],
+    ['bad_phone', 'phone', CLEAN.replace('+97440000000', '4400 0001-3')],
+    ['in_future', 'checked_on', CLEAN.replace('2026-10-22', '2027-01-12')],
+    ['hours_and_all_day', 'hours', 'name,type,lat,lng,open_24_7,hours\nOwl,cafe,25.3,51.5,yes,09:00-17:00'],
     ['bad_hours', 'hours', CLEAN.replace('Fr off', 'PH off')],
     ['not_a_choice', 'subcategory', CLEAN.replace('fast_food', 'diner')],
     ['outside_qatar', 'lat', CLEAN.replace('25.285', '48.1')],
@@ -90,6 +96,27 @@ describe('CSV', () => {
     const { records: held } = await plan('places', CLEAN);
     const { records } = await plan('places', 'name,phone,hours\nowl,,24/7', { held });
     expect(records).toEqual([{ ...held[0], name_en: 'owl', phone: null, hours: null, open_24_7: true, version: 2 }]);
+  });
+
+  test('unlimited data is written out, never an empty cell or a row cut short', async () => {
+    const offers = (end) => `operator,kind,validity_days,price_qar,data_gb\nTestel,sim,7,50${end}`;
+    expect(await errorsOf('sim-offers', offers(','))).toMatchObject([{ code: 'data_needed', column: 'data_gb' }]);
+    expect(await errorsOf('sim-offers', offers(''))).toMatchObject([{ code: 'row_cut_short', column: 'data_gb' }]);
+    expect((await plan('sim-offers', offers(',Unlimited'))).records).toMatchObject([{ data_gb: null }]);
+  });
+
+  test('hours end 24/7, and a hospital that becomes a pharmacy has no emergency care', async () => {
+    const file = (cells) => `name,lat,lng,id,type,emergency_care,open_24_7,hours\nOwl,25.3,51.5,${cells}`;
+    const { records: held } = await plan('places', file(',hospital,all,yes,'));
+    const { records } = await plan('places', file(`${held[0].id},pharmacy,all,yes,Mo 09:00-17:00`), { held });
+    expect(records).toMatchObject([{ open_24_7: false, hours: { mon: ['09:00', '17:00'] }, emergency_care: null }]);
+  });
+
+  test('a stray quotation mark that swallows rows is remarked on, and a description of two lines is not', async () => {
+    const file = (...cells) =>
+      ['name,type,lat,lng,description', ...cells.map((cell, n) => `N${n},cafe,25.3,51.5,${cell}`)].join('\n');
+    const { report } = await plan('places', file('"Small,\nquiet"', '"Open', 'late', 'pipes 12"'));
+    expect(report).toMatchObject({ added: 2, warnings: [{ code: 'rows_in_cell', value: '3' }] });
   });
 
   test('too many rows are refused', async () => {
@@ -155,6 +182,32 @@ describe('OpenStreetMap', () => {
 
     const now = [...new Map([...left, ...first.records].map((record) => [record.id, record])).values()];
     expect(await plan('places', file, { held: now, links: first.links })).toMatchObject({ records: [], links: [] });
+  });
+
+  test.each(['4000 0000, 4000 0001', '+974 4000 0000/4000 0001', 'ask;40000000'])('the phone of %s', async (phone) => {
+    const { records } = await plan('places', extract(node(1, { amenity: 'atm', phone })));
+    expect(records).toMatchObject([{ phone: '+97440000000' }]);
+  });
+
+  test.each([
+    'Mo 09:00-17:00; PH off',
+    'PH 10:00-12:00,13:00-14:00; Mo 09:00-17:00',
+    'Mo,PH 09:00-17:00',
+    'PH,Mo 09:00-17:00; Fr off, PH off',
+  ])('the ordinary week of %s is kept', async (opening_hours) => {
+    const planned = await plan('places', extract(node(1, { amenity: 'atm', opening_hours })));
+    expect(planned.records[0].hours).toEqual({ mon: ['09:00', '17:00'] });
+    expect(counts(planned)).toEqual({ holiday_hours: 1 });
+  });
+
+  test('a name in another spelling is the same place, and its neighbour is not', async () => {
+    const file = extract(
+      node(1, { tourism: 'museum', name: 'Mushayrib Museum' }, near('Msheireb Museums', 0)),
+      node(2, { historic: 'fort', name: 'Al Zubara Fort' }, near('Al Zubarah Fort', 0)),
+      node(3, { amenity: 'fast_food', name: 'Saravana Bhavan' }, near('Saravanaa Bhavan', 0)),
+      node(4, { tourism: 'museum', name: 'Company House' }, near('Msheireb Museums', 0)),
+    );
+    expect((await plan('places', file, { held })).report.preview.added).toMatchObject([{ name: 'Company House' }]);
   });
 
   test('a node that is redrawn as an outline is the same place', async () => {

@@ -8,6 +8,7 @@ import { runCli } from '#testing/serverProcess.js';
 import { sampleUpload } from '#testing/transit/sampleFeed.js';
 import { query } from '../database/queries.js';
 import { JOBS } from '../jobs.js';
+import { up as mendPhones } from '../migrations/010-phone-numbers.migration.js';
 import { planImport } from '../services/imports/plan.js';
 import { commitPages } from '../services/imports/staging.js';
 import { useBackend } from './support/useBackend.js';
@@ -43,6 +44,33 @@ test('a preview changes nothing, an import reaches phones, and a second one chan
 
   await send('places', 'name_en,phone\nTwice A,+974 4000 0000');
   expect(await named('Twice A')).toMatchObject([{ phone: '+97440000000', lat: 25.3, version: 2 }]);
+});
+
+test('a confirm applies what was previewed, or nothing', async () => {
+  await send('places', placesCsv('Previewed A,cafe,25.3,51.5', 'Previewed B,cafe,25.3,51.5'));
+  const file = 'name_en,phone\nPreviewed A,4000 0001\nPreviewed B,';
+  const confirm = (preview) => send('places', file, `?previewed=${preview.body.digest}`);
+  const preview = await send('places', file, '?dry_run=1');
+  await editor.put(`/editor/places/${(await named('Previewed B'))[0].id}`, { phone: '4000 0002' });
+
+  expect(await confirm(preview)).toMatchObject({ status: 409, body: { error: { code: 'preview_outdated' } } });
+  expect(await named('Previewed B')).toMatchObject([{ phone: '+97440000002' }]);
+  expect((await confirm(await send('places', file, '?dry_run=1'))).body).toMatchObject({ changed: 2 });
+});
+
+test('a typed phone must ring, and a typed check must have happened', async () => {
+  const faults = async (fields) => (await editor.post('/editor/places', aPlace(fields))).body.error.fields;
+  expect(await faults({ phone: '07700 900123' })).toEqual({ phone: 'bad_phone' });
+  expect(await faults({ checked_on: '2199-01-01' })).toEqual({ checked_on: 'in_future' });
+});
+
+test('stored phones are mended and reach devices, and one that cannot be read is kept', async () => {
+  await send('places', placesCsv('Stored +4402079460958,cafe,25.3,51.5', 'Stored 440000013,cafe,25.3,51.5'));
+  await query("UPDATE places SET phone = substr(name_en, 8) WHERE name_en LIKE 'Stored %'");
+  const { cursor } = await synced('places');
+  await mendPhones();
+  expect((await synced('places', cursor)).items).toMatchObject([{ phone: '+442079460958' }]);
+  expect(await named('Stored 44')).toMatchObject([{ phone: '440000013' }]);
 });
 
 test('one bad row stops the whole file, and is named by row and column', async () => {

@@ -17,9 +17,9 @@ describe.each(fs.readdirSync(RELEASED))('release %s', (release) => {
 
   test('its migrations are as they were', async () => {
     const migrations = await loadModules('migrations', '.migration.js');
-    expect(Object.fromEntries(migrations.map(({ name, exports }) => [name, sha256(exports.sql)]))).toMatchObject(
-      held.migrations,
-    );
+    expect(
+      Object.fromEntries(migrations.map(({ name, exports }) => [name, sha256(String(exports.sql ?? exports.up))])),
+    ).toMatchObject(held.migrations);
   });
 
   test('its database opens whole', async () => {

@@ -20,6 +20,9 @@ const columnName = (cell) =>
     .toLowerCase()
     .replace(/[\s-]+/g, '_');
 
+/** csv-parse keeps the quotes of `"a" ,b`, where only spaces follow them. */
+const unpadded = (cell) => (cell.startsWith('"') ? cell.replace(/^"(.*)"[ \t]+$/s, '$1') : cell);
+
 const cellsOf = (line, delimiter) => line.split(new RegExp(`[${delimiter}](?=(?:[^"]*"[^"]*")*[^"]*$)`));
 
 /** The line and separator that give the most of the known columns, which passes over a title above the header. */
@@ -43,7 +46,7 @@ async function readStart(chunks) {
 
 /**
  * Reads a table from an iterator of text. The header must have `columns`, and is found by those that are `known`.
- * `onHeader(names, row)` returns the function to call with `(cells, row)` for each row that has a value.
+ * `onHeader(names, row, separator)` returns the function to call with `(cells, row)` for each row that has a value.
  */
 export async function readCsv(chunks, { file, columns, known = columns, rename = (name) => name, problems }, onHeader) {
   const start = await readStart(chunks);
@@ -56,12 +59,13 @@ export async function readCsv(chunks, { file, columns, known = columns, rename =
   const repeated = names.find((name, at) => name && names.indexOf(name) !== at);
   if (repeated) problems.fail('repeated_column', { ...header, column: repeated });
 
-  const onRow = onHeader(names, header.row);
+  const onRow = onHeader(names, header.row, delimiter);
   let { row } = header;
   const parser = parse({
     delimiter,
     record_delimiter: ['\r\n', '\n', '\r'],
-    trim: true,
+    // With `trim`, csv-parse refuses `"Al Sadd" East` whatever `relax_quotes` says.
+    ltrim: true,
     relax_quotes: true,
     relax_column_count: true,
     max_record_size: 100_000,
@@ -78,7 +82,7 @@ export async function readCsv(chunks, { file, columns, known = columns, rename =
     try {
       if (cells.length > names.length && cells.slice(names.length).some(hasValue))
         problems.add('extra_cells', { file, row });
-      else if (cells.some(hasValue)) onRow(cells, row);
+      else if (cells.some(hasValue)) onRow(cells.map(unpadded), row);
     } catch (error) {
       return done(error);
     }

@@ -6,6 +6,7 @@ jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
 const shown = async (text) => expect(await screen.findByText(text, {}, { timeout: 5000 })).toBeVisible();
 const REPORT = {
+  digest: 'first',
   added: 1,
   changed: 0,
   unchanged: 4,
@@ -41,4 +42,25 @@ test('a file that is too large is not sent, a failed check can be repeated, and 
   await press('Add 1');
   await shown(/^Imported/);
   expect(dryRuns).toEqual([1, 1, 0]);
+});
+
+test("a preview that another editor's change has overtaken is shown afresh", async () => {
+  const api = createFakeApi();
+  const { handle } = api;
+  let digest = 'first';
+  api.handle = async (call) => {
+    if (call.path !== '/editor/import/places') return handle(call);
+    const { previewed = digest, dry_run } = call.query;
+    if (previewed !== digest) return { status: 409, body: { error: { code: 'preview_outdated' } } };
+    return { status: 200, body: { ...REPORT, digest, dry_run: Number(dry_run) === 1 } };
+  };
+  await launchApp({ as: 'editor@example.test', at: 'Editor', params: { screen: 'EditorImports' }, api });
+  await shown('Choose a file');
+  await choose(100);
+  await shown('Testel Week');
+  digest = 'second';
+  await press('Add 1');
+  await shown(/somebody changed these records/);
+  await press('Add 1');
+  await shown(/^Imported/);
 });

@@ -63,12 +63,13 @@ export const email = () =>
     /^[\w.!#$%&'*+/=?^`{|}~-]+@[a-z\d-]+(\.[a-z\d-]+)+$/.test(value),
   ).meta({ format: 'email' });
 
+/** Only the shape of a number. `phone.js` tells whether it rings. */
 export const phone = () =>
   rule(
-    string((raw) => tidy(raw, { compact: true }).replace(/[-().]/g, '')),
+    string((raw) => tidy(raw, { compact: true }).replace(/[-\u2010-\u2015().]/g, '')),
     'bad_phone',
-    (value) => /^\+?\d{3,15}$/.test(value),
-  );
+    (value) => /^\+?\d{3,17}$/.test(value),
+  ).meta({ format: 'phone' });
 
 export const isWebAddress = (value) => /^https?:\/\/[^\s/?#]\S*$/i.test(value);
 export const webAddress = () => rule(text(2000), 'bad_url', isWebAddress).meta({ format: 'uri' });

@@ -1,7 +1,7 @@
 // Field types that only content has. Each `format` tells the console's form which control to draw.
 import * as yup from 'yup';
 import { isDate, isTime, WEEKDAYS } from '../common/dates.js';
-import { date, decimal, id, line, list, number, phone, record, rule, text } from '../common/fields.js';
+import { date, decimal, id, line, list, number, record, rule, text } from '../common/fields.js';
 import { isInQatar } from '../common/geo.js';
 import { pairsOf } from '../places/hours.js';
 import { isAppLink } from '../rides/links.js';
@@ -15,7 +15,6 @@ const RIDE_PLACEHOLDERS = ['pickup', 'dropoff'].flatMap((end) =>
 );
 
 export const paragraphs = (max) => text(max).meta({ format: 'multiline' });
-export const phoneNumber = () => phone().meta({ format: 'phone' });
 export const placeIds = () => list(id().required(), 500).meta({ format: 'places' });
 
 export const photos = () =>

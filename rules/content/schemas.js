@@ -9,22 +9,13 @@ import {
   integer,
   line,
   number,
+  phone,
   record,
   rule,
   webAddress,
 } from '../common/fields.js';
 import { EMERGENCY_CARE, PLACE_SECTIONS, SUBCATEGORIES } from '../places/sections.js';
-import {
-  coordinate,
-  paragraphs,
-  phoneNumber,
-  photos,
-  placeIds,
-  rideTemplate,
-  riyals,
-  specialHours,
-  weeklyHours,
-} from './fields.js';
+import { coordinate, paragraphs, photos, placeIds, rideTemplate, riyals, specialHours, weeklyHours } from './fields.js';
 
 const sourced = (shape) => record({ ...shape, source: line(300), checked_on: date() });
 const blankAs = (fallback) => (value) => (value === null ? fallback : value);
@@ -42,7 +33,7 @@ const placeSchema = sourced({
   lat: coordinate().required(),
   lng: coordinate().required(),
   approximate: flag(),
-  phone: phoneNumber(),
+  phone: phone(),
   url: webAddress(),
   booking_url: webAddress(),
   open_24_7: flag(),
@@ -88,8 +79,8 @@ const embassySchema = sourced({
   lat: coordinate(),
   lng: coordinate(),
   approximate: flag(),
-  phone: phoneNumber(),
-  emergency_phone: phoneNumber(),
+  phone: phone(),
+  emergency_phone: phone(),
   email: email(),
   url: webAddress(),
   hours: line(500),
@@ -107,7 +98,7 @@ const rideSchema = sourced({
 
 const emergencySchema = sourced({
   kind: choice(['ambulance', 'police', 'fire']).required(),
-  number: phoneNumber().required(),
+  number: phone().required(),
   station_place_ids: placeIds(),
 });
 
@@ -116,7 +107,7 @@ const noteSchema = sourced({
   text_en: paragraphs(2000).required(),
   text_ar: paragraphs(2000),
   url: webAddress(),
-  phone: phoneNumber(),
+  phone: phone(),
 });
 
 export const CONTENT_SCHEMAS = {

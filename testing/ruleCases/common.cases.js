@@ -60,6 +60,10 @@ export default {
     list: [fields.id, fixed(2)],
     record: [shaped({ day: fields.date })],
   },
+  'common/phone.js': {
+    readPhone: [oneOf('+44 (0)20 7946 0958', '4400 0001', '07700 900123', '999'), oneOf('QA', undefined)],
+    withRingingPhones: [() => fields.record({ phone: fields.phone() })],
+  },
   'common/geo.js': {
     distanceKm: [point, point],
     isInQatar: [shaped({ lat: oneOf(24, 25.3, 26), lng: oneOf(50.8, 51.5) })],
@@ -77,7 +81,7 @@ export default {
     pinnedFirst: [many(shaped({ id, pinned: oneOf(true, false) }))],
   },
   'content/fields.js': {
-    ...withNoArguments('phoneNumber', 'placeIds', 'photos', 'riyals', 'weeklyHours', 'specialHours', 'rideTemplate'),
+    ...withNoArguments('placeIds', 'photos', 'riyals', 'weeklyHours', 'specialHours', 'rideTemplate'),
     paragraphs: [fixed(20)],
     coordinate: (coordinate) => fields.record({ lat: coordinate(), lng: coordinate() }),
   },

@@ -1,4 +1,5 @@
 import { Op } from 'sequelize';
+import { qatarDate } from '#rules/common/dates.js';
 import { blankRecord, CONTENT_SCHEMAS, UNIQUE_FIELDS } from '#rules/content/schemas.js';
 import { inScope } from '#backend/database/queries.js';
 import { conflict, invalid, notFound } from '#backend/utils/errors.js';
@@ -23,6 +24,7 @@ async function requireUnique(section, values, id = null) {
 
 /** Writes checked values into `row`, which may be new. */
 async function store(section, row, values) {
+  if (values.checked_on > qatarDate(new Date())) throw invalid({ checked_on: 'in_future' });
   await requireUnique(section, values, row.id);
   if (values.photos) await requirePhotos(values.photos);
   await row.set(values).save();

@@ -1,12 +1,13 @@
 import { check } from '#rules/common/check.js';
 import { id } from '#rules/common/fields.js';
+import { withRingingPhones } from '#rules/common/phone.js';
 import { CONTENT_SCHEMAS } from '#rules/content/schemas.js';
 
 const PARTNERS = { lat: 'lng', lng: 'lat', section: 'subcategory', subcategory: 'section' };
 
 /** `(record, names) => {value} or {fields}`. Only the named fields are checked, since that is most of an import's time. */
 export function fieldChecker(section) {
-  const whole = CONTENT_SCHEMAS[section].shape({ id: id() });
+  const whole = withRingingPhones(CONTENT_SCHEMAS[section]).shape({ id: id() });
   const parts = new Map();
   return (record, names) => {
     const key = names.join();

@@ -10,6 +10,7 @@ import { readTypedNumber } from '#rules/spending/typedNumber.js';
 
 const YES = /^(yes|y|true|1|نعم)$/i;
 const NO = /^(no|n|false|0|لا)$/i;
+const UNLIMITED = /^(unlimited|غير محدودة?)$/i;
 const PERIOD = /^(\d{4}-\d\d-\d\d) ?\.\. ?(\d{4}-\d\d-\d\d):? (.+)$/;
 /** What a spreadsheet leaves of Arabic that it saved, or opened, in another encoding. */
 const LOST_LETTERS = /(^|\s)\?{3}|\ufffd|([ØÙ][\u0080-\u00bf\u0152-\u2122]){2}|([طظ][\u0080-\u00bf\u2010-\u2122]){2}/;
@@ -56,15 +57,18 @@ const KINDS = {
     print: (value) => (value ? 'yes' : 'no'),
   },
   number: { read: (text) => readNumber(text, 0) },
-  data_gb: { read: (text) => (/^unlimited$/i.test(text) ? { value: null } : readNumber(text.replace(/gb$/i, ''))) },
+  // Null is unlimited, which a cell that was merely left empty must not promise.
+  data_gb: {
+    read: (text) => (UNLIMITED.test(text) ? { value: null } : readNumber(text.replace(/gb$/i, ''))),
+    blank: { error: 'data_needed' },
+    none: 'unlimited',
+  },
   decimal: {
     read: (text) => readNumber(text.replace(/^QA?R|QA?R$/i, ''), 2),
     print: (value) => Number(value).toFixed(2),
   },
   // No coordinate has thousands, so `25,285` is not in doubt.
   coordinate: { read: (text) => readNumber(text.replace(',', '.')) },
-  // A spreadsheet takes +974… for a number, and drops the sign.
-  phone: { read: (text) => ({ value: text.replace(/^974\d{8}$/, '+$&') }) },
   photos: list,
   places: list,
   hours: {
@@ -72,7 +76,8 @@ const KINDS = {
       const read = parseHours(text);
       return read ? { value: read.hours, allDay: read.open_24_7 } : { error: 'bad_hours' };
     },
-    print: (hours) => printHours({ hours }),
+    // A place that never closes may still hold hours, which nobody sees.
+    print: (hours, place) => (place?.open_24_7 ? '' : printHours({ hours })),
   },
   'special-hours': {
     read(text) {
@@ -86,8 +91,8 @@ const KINDS = {
 function columnFor(name, field) {
   const { type, meta, oneOf } = field.describe();
   const kind = name === 'data_gb' ? name : (meta?.format ?? (oneOf.length ? 'choice' : type));
-  const { read, print = String } = KINDS[kind] ?? KINDS.string;
-  return { kind, read, print: (value) => (value === null || value === undefined ? '' : print(value)) };
+  const { read, blank, print = String, none = '' } = KINDS[kind] ?? KINDS.string;
+  return { kind, read, blank, print: (value, record) => ((value ?? null) === null ? none : print(value, record)) };
 }
 
 /** `{name: {kind, read, print}}`, in the order of an export. */

@@ -6,11 +6,18 @@ import { sectionOf } from './columns.js';
 import { IDENTITY, matchRows } from './csvMatch.js';
 import { cellText, readRows } from './csvRows.js';
 
-/** A place's section follows from its subcategory, and `24/7` under hours sets the flag. */
-function implied({ cells, read }, values) {
+/** What a place's cells mean for its other fields. `values` are the cells that differ from what was exported. */
+function implied({ cells, read }, values, base) {
   const section = sectionOf(read.subcategory?.value);
-  const setsFlag = 'hours' in values ? read.hours.allDay || !('open_24_7' in cells) : false;
-  return { ...(section && !cells.section && { section }), ...(setsFlag && { open_24_7: Boolean(read.hours.allDay) }) };
+  const { subcategory } = { ...base, ...values };
+  const retyped = 'subcategory' in values || 'emergency_care' in values;
+  const newHours = cells.hours && (read.hours.allDay || !isDeepStrictEqual(read.hours.value, base.hours));
+  const setsFlag = 'hours' in values && (newHours || !('open_24_7' in cells));
+  return {
+    ...(section && !cells.section && { section }),
+    ...(retyped && subcategory !== 'hospital' && { emergency_care: null }),
+    ...(setsFlag && { open_24_7: Boolean(read.hours.allDay) }),
+  };
 }
 
 const requiredFields = (section) =>
@@ -18,11 +25,9 @@ const requiredFields = (section) =>
     .filter(([, field]) => !field.spec.optional)
     .map(([name]) => name);
 
-/** A column that a new record cannot do without. With no `data_gb`, every offer would pass for unlimited. */
-const lackingColumn = (section, names) =>
-  [...requiredFields(section), ...(section === 'sim-offers' ? ['data_gb'] : [])].find(
-    (name) => name !== 'section' && !names.includes(name),
-  );
+/** The columns that a new record cannot do without. With no `data_gb`, every offer would pass for unlimited. */
+const neededColumns = (section) =>
+  [...requiredFields(section), ...(section === 'sim-offers' ? ['data_gb'] : [])].filter((name) => name !== 'section');
 
 function recordMaker({ section, columns, blank, photos, problems }) {
   const checkFields = fieldChecker(section);
@@ -34,12 +39,13 @@ function recordMaker({ section, columns, blank, photos, problems }) {
     const values = {};
     for (const [name, text] of Object.entries(cells)) {
       // A cell that still says what was exported leaves its field exactly as it is.
-      if (held && (name === 'id' || (text && text === cellText(columns[name].print(held[name]))))) continue;
+      if (held && (name === 'id' || (text && text === cellText(columns[name].print(held[name], held))))) continue;
       if (read[name].error) faults[name] = read[name].error;
       else values[name] = read[name].value;
     }
     const base = held ?? { ...blank, id: null };
-    if (section === 'places') Object.assign(values, implied(source, values));
+    if (values.open_24_7 && read.hours?.value) faults.hours = 'hours_and_all_day';
+    if (section === 'places') Object.assign(values, implied(source, values, base));
     const changed = Object.keys(values).filter((name) => !isDeepStrictEqual(values[name], base[name]));
     const names = held ? changed : [...new Set([...required, ...changed])];
     const { value, fields = {} } = names.length ? checkFields({ ...base, ...values }, names) : {};
@@ -77,13 +83,17 @@ export async function planCsv(text, context) {
   matchRows(section, rows, header.names, held);
 
   const makeRecord = recordMaker(context);
-  const lacking = lackingColumn(section, header.names);
+  const needed = neededColumns(section);
   const entries = [];
   for (const source of rows) {
     const where = { row: source.row, column: naming, value: source.cells[naming] };
+    const lacking = !source.held && !source.repeats && needed.find((name) => !(name in source.cells));
     if (source.doubtful) problems.add('several_matches', where);
-    else if (lacking && !source.held && !source.repeats)
-      problems.add('new_needs_column', { ...where, column: lacking });
+    else if (lacking)
+      problems.add(header.names.includes(lacking) ? 'row_cut_short' : 'new_needs_column', {
+        ...where,
+        column: lacking,
+      });
     else if (!source.repeats || !(source.cells.id || source.read[naming]?.value)) entries.push(makeRecord(source));
     else if (isDeepStrictEqual(source.cells, source.repeats.cells)) notes.add('repeated_rows');
     else problems.add('repeated_row', where);

@@ -51,12 +51,17 @@ const placeDetails = async () => ({
 });
 
 /** The report, or undefined if an editor saved something in the section meanwhile. */
-async function tryImport(section, path, dryRun) {
+async function tryImport({ section, path, dryRun, previewed }) {
   const tick = await newestTick(section);
   const held = await heldPages(section);
   const details = section === 'places' && (await placeDetails());
   const { report, pages, refusal } = await work({ section, path, held, ...details, pageSize: STAGED_PAGE_SIZE });
   if (refusal) throw refusal.limit ? tooLarge(refusal.limit) : badFile(refusal.errors);
+  if (previewed && previewed !== report.digest)
+    throw conflict(
+      'preview_outdated',
+      'Nothing was imported, since the records changed after the preview. Preview again.',
+    );
   if (dryRun || pages.length === 0) return report;
   if (!(await commitPages(section, pages, async () => (await newestTick(section)) === tick))) return undefined;
   await moveAllPages(section);
@@ -64,11 +69,11 @@ async function tryImport(section, path, dryRun) {
 }
 
 /** Imports the CSV or Overpass file at `path`, all or nothing; `dryRun` only reports. See docs/importing.md. */
-export async function importContent({ section, path, dryRun = false }) {
+export async function importContent({ section, path, dryRun = false, previewed }) {
   if ((await fs.stat(path)).size > IMPORT_MEGABYTES * 2 ** 20) throw tooLarge(`${IMPORT_MEGABYTES} MB`);
   return inTurn(async () => {
     for (let tries = 0; tries < TRIES; tries += 1) {
-      const report = await tryImport(section, path, dryRun);
+      const report = await tryImport({ section, path, dryRun, previewed });
       if (report) return { section, dry_run: dryRun, ...report };
     }
     throw conflict('import_overtaken', 'Nothing was imported, since editors kept changing this section. Try again.');
@@ -82,7 +87,7 @@ export async function exportContent(section) {
   const rows = [];
   for (const page of await heldPages(section)) {
     for (const record of JSON.parse(page)) {
-      const cells = Object.fromEntries(names.map((name) => [name, columns[name].print(record[name])]));
+      const cells = Object.fromEntries(names.map((name) => [name, columns[name].print(record[name], record)]));
       rows.push({ cells, order: [record.section, record.subcategory, nameOf(record).toLowerCase()].join(' ') });
     }
     await nextTurn();

@@ -14,6 +14,10 @@ export const PROBLEMS = {
   repeated_row: 'An earlier row is about the same record, with other details.',
   several_matches: 'More than one record fits this row. Start from an export, which has the id column.',
   new_needs_column: 'No record fits this row, and a new one needs this column.',
+  row_cut_short: 'The row ends before this column, which a new record needs.',
+  data_needed: 'Write the gigabytes, or unlimited.',
+  hours_and_all_day: 'The row has hours, and yes under open_24_7. Clear the hours, or write no.',
+  in_future: 'This date has not come yet.',
   bad_id: 'This is not an id from an export. Leave it empty for a new record.',
   bad_flag: 'Write yes or no.',
   bad_country: 'Write the two-letter code of a country, or its name.',
@@ -41,7 +45,8 @@ export const PROBLEMS = {
   too_long: 'This is too long.',
   too_many: 'There are too many.',
   bad_character: 'The text holds a hidden character.',
-  bad_phone: 'Write the phone number in digits. In a spreadsheet, format the column as text.',
+  bad_phone:
+    'Write one whole phone number, with + and the country code if it is not Qatari. In a spreadsheet, format the column as text.',
   bad_email: 'This is not an email address.',
   bad_url: 'Write an address that starts with https:// or http://.',
 };
@@ -49,6 +54,8 @@ export const PROBLEMS = {
 const NOTES = {
   unknown_columns: 'Columns that were not read',
   repeated_rows: 'Repeated rows, read once',
+  rows_in_cell: 'Rows with a cell that seems to hold further rows, as after a stray quotation mark',
+  holiday_hours: 'Places whose hours on public holidays were left out',
   unknown_hours: 'Places whose hours cannot be represented, so are unknown',
   dropped_values: 'Unusable phone numbers, websites and texts, left out',
   edits_kept: 'Places where the guide differs from OpenStreetMap, and was kept',

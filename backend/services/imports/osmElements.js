@@ -1,4 +1,5 @@
 import { isInQatar } from '#rules/common/geo.js';
+import { readPhone } from '#rules/common/phone.js';
 import { parseHours } from '#rules/content/hoursText.js';
 import { IMPORT_ROWS } from '#rules/content/imports.js';
 import { overLimit } from '#backend/utils/fileProblems.js';
@@ -52,7 +53,27 @@ function namesOf(tags, subcategory) {
 }
 
 const firstOf = (...values) => values.find(Boolean)?.split(';')[0].trim() || null;
-const withCountryCode = (phone) => phone?.replace(/[\s()-]/g, '').replace(/^(?:00974|974)?(\d{8})$/, '+974$1') ?? null;
+
+/** The first number of `4400 0001 / 4400 0002` that rings, or else the text, for the schema to refuse. */
+const firstPhone = (text) =>
+  text
+    ?.split(/[;,/،]/)
+    .map((part) => readPhone(part, 'QA'))
+    .find(Boolean) ??
+  text ??
+  null;
+
+const DAY = '(?:Mo|Tu|We|Th|Fr|Sa|Su)';
+const AMONG_DAYS = new RegExp(`(?<=${DAY}) ?, ?PH\\b|\\bPH ?, ?(?=${DAY})`, 'g');
+const OWN_RULE = new RegExp(`(^|[;,]) ?PH\\b.*?(?=;|, ?${DAY}|$)`, 'g');
+
+/** The ordinary week of `Mo-Fr 09:00-17:00; PH off`. A place holds no public holidays, which move from year to year. */
+const withoutHolidays = (text) =>
+  text
+    .replace(AMONG_DAYS, '')
+    .replace(OWN_RULE, '')
+    .replace(/^[;, ]+/, '');
+
 const withScheme = (url) => url?.replace(/^(?=[\w-]+\.\w)/, 'https://') ?? null;
 
 /** The places of an Overpass answer, each `{element, said}`: `node/1`, and the fields that OpenStreetMap gives. */
@@ -77,7 +98,9 @@ export function readElements(text, { problems, notes }) {
       return void notes.add('other_kind');
     const position = positionOf(element);
     if (!position) return void notes.add('no_position');
-    const hours = parseHours(tags.opening_hours ?? '');
+    const { opening_hours: mapped = '' } = tags;
+    const week = withoutHolidays(mapped);
+    const hours = parseHours(week);
     const said = usable({
       section: sectionOf(subcategory),
       subcategory,
@@ -85,11 +108,12 @@ export function readElements(text, { problems, notes }) {
       description: tags['description:en'] ?? tags.description ?? null,
       description_ar: tags['description:ar'] ?? null,
       ...position,
-      phone: withCountryCode(firstOf(tags.phone, tags['contact:phone'])),
+      phone: firstPhone(tags.phone ?? tags['contact:phone']),
       url: withScheme(firstOf(tags.website, tags['contact:website'])),
       ...(hours ?? UNKNOWN_HOURS),
     });
     if (said && !hours) notes.add('unknown_hours');
+    else if (said && week !== mapped) notes.add('holiday_hours');
     return said;
   }
 

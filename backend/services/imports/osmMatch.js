@@ -28,9 +28,15 @@ const namesOf = (place) =>
     .map((words) => (words.every((word) => FILLER.has(word)) ? words : words.filter((word) => !FILLER.has(word))))
     .filter((words) => words.length > 0);
 
-/** How many more words the longer name has, if it holds all of the shorter. */
+/** What the Latin spellings of one name share: `Mushayrib` and `Msheireb` are `mshrb`. Short words have too little. */
+const consonants = (word) =>
+  word.length < 6 ? word : word.replace(/s$|(?<=[aeiou])h$|(?<!^)[aeiouy]/g, '').replace(/(.)\1+/g, '$1');
+const SPELT_ANOTHER_WAY = 0.5;
+
+/** 0 for the same name. Otherwise how many more words the longer name has, if it holds all of the shorter. */
 function difference(a, b) {
   if (a.join('') === b.join('')) return 0;
+  if (a.map(consonants).join() === b.map(consonants).join()) return SPELT_ANOTHER_WAY;
   const [shorter, longer] = a.length < b.length ? [a, b] : [b, a];
   return shorter.every((word) => longer.includes(word)) ? longer.length - shorter.length : Infinity;
 }

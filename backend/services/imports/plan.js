@@ -1,3 +1,6 @@
+import { createHash } from 'node:crypto';
+import { getBOMEncoding } from '@exodus/bytes/encoding-lite.js';
+import { qatarDate } from '#rules/common/dates.js';
 import { compareText } from '#rules/common/text.js';
 import { blankRecord } from '#rules/content/schemas.js';
 import { gatherProblems } from '#backend/utils/fileProblems.js';
@@ -10,7 +13,7 @@ const MOST_PREVIEWED = 50;
 
 function textOf(bytes, problems) {
   try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+    return new TextDecoder(getBOMEncoding(bytes) ?? 'utf-8', { fatal: true }).decode(bytes);
   } catch {
     return problems.fail('not_utf8');
   }
@@ -31,13 +34,27 @@ export async function planImport({ section, bytes, held, links = [], photos = []
 
   const columns = columnsOf(section);
   const blank = blankRecord(section, at);
-  const context = { section, columns, blank, held, links, photos: new Set(photos), problems, notes };
+  const context = {
+    today: qatarDate(at),
+    section,
+    columns,
+    blank,
+    held,
+    links,
+    photos: new Set(photos),
+    problems,
+    notes,
+  };
   const planned = await (format === 'csv' ? planCsv : planOsm)(text, context);
 
   const changesIn = ({ held: before, record }) =>
     Object.entries(columns)
       .filter(([column]) => before[column] !== record[column])
-      .map(([column, { print }]) => ({ column, from: print(before[column]), to: print(record[column]) }))
+      .map(([column, { print }]) => ({
+        column,
+        from: print(before[column], before),
+        to: print(record[column], record),
+      }))
       .filter(({ from, to }) => from !== to);
   const added = planned.entries.filter((entry) => !entry.held);
   const changed = planned.entries.filter((entry) => entry.held && changesIn(entry).length > 0);
@@ -46,9 +63,15 @@ export async function planImport({ section, bytes, held, links = [], photos = []
       .slice(0, MOST_PREVIEWED)
       .map((entry) => ({ row: entry.row, name: nameOf(entry.record), changes: entry.held && changesIn(entry) }));
 
+  // A new record's id is random, so it is no part of what a preview promises.
+  const digest = createHash('sha256');
+  for (const entry of added) digest.update(JSON.stringify([entry.row, nameOf(entry.record)]));
+  for (const entry of changed) digest.update(JSON.stringify([entry.held.id, changesIn(entry)]));
+
   return {
     report: {
       format,
+      digest: digest.digest('base64url'),
       added: added.length,
       changed: changed.length,
       unchanged: planned.entries.length - added.length - changed.length,

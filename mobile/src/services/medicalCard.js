@@ -10,10 +10,16 @@ const nameOf = (user) => `${user ? accountFolder(user) : 'guest'}/medical-card`;
 
 export const medicalCardKey = (user) => ['medical-card', nameOf(user)];
 
+/** The number that rings, or undefined. A contact may live anywhere, so the country code is never assumed. */
+export const ringingNumber = async (text) => (await import('@visitor-companion/rules/common/phone.js')).readPhone(text);
+
 /** The card of a user, or with none the guest's. Null where there is none, or it is damaged. */
 export async function readMedicalCard(user) {
   const { value } = check(medicalCardSchema, await storedRecord(nameOf(user)).read());
-  return isBlankCard(value) ? null : value;
+  if (isBlankCard(value)) return null;
+  // A stored number may hold a trunk zero. The card shows even where the number cannot be mended.
+  const mended = value.contact_phone && (await ringingNumber(value.contact_phone).catch(() => {}));
+  return mended ? { ...value, contact_phone: mended } : value;
 }
 
 /** Saving a blank card removes it. */

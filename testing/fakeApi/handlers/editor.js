@@ -1,5 +1,6 @@
 import { qatarDate } from '#rules/common/dates.js';
 import { id } from '#rules/common/fields.js';
+import { withRingingPhones } from '#rules/common/phone.js';
 import { PHOTO_PATH } from '#rules/content/fields.js';
 import { inListOrder, listEntry, listPage, listQuerySchema } from '#rules/content/listing.js';
 import { blankRecord, CONTENT_SCHEMAS, UNIQUE_FIELDS } from '#rules/content/schemas.js';
@@ -62,5 +63,7 @@ export default Object.assign(
       return { id: photoId, path: PHOTO_PATH + photoId };
     },
   },
-  ...Object.entries(CONTENT_SCHEMAS).map(sectionHandlers),
+  ...Object.entries(CONTENT_SCHEMAS)
+    .map(([name, schema]) => [name, withRingingPhones(schema)])
+    .map(sectionHandlers),
 );

@@ -180,7 +180,8 @@ export default {
     bad_date: ['Enter a real date.', 'أدخل تاريخًا صحيحًا.'],
     bad_time: ['Enter a time, such as 14:30.', 'أدخل وقتًا، مثل 14:30.'],
     bad_email: ['Enter an email address, such as name@example.com.', 'أدخل بريدًا إلكترونيًا، مثل name@example.com.'],
-    bad_phone: ['Enter a phone number in digits.', 'أدخل رقم الهاتف بالأرقام.'],
+    bad_phone: ['Enter one whole number, with + and the country code.', 'أدخل رقمًا واحدًا كاملًا مع + ورمز الدولة.'],
+    in_future: ['This date has not come yet.', 'لم يحن هذا التاريخ بعد.'],
     bad_url: ['Enter an address that starts with https:// or http://.', 'أدخل عنوانًا يبدأ بـ https أو http.'],
   },
 };

@@ -35,6 +35,14 @@ export default {
     notes: {
       unknown_columns: ['Columns that were not read: {{value}}', 'أعمدة لم تُقرأ: {{value}}'],
       repeated_rows: ['Repeated rows, read once: {{value}}', 'صفوف مكررة قُرئت مرة واحدة: {{value}}'],
+      rows_in_cell: [
+        'Rows with a cell that seems to hold further rows, as after a stray quotation mark: {{value}}',
+        'صفوف فيها خلية يبدو أنها تضم صفوفًا أخرى بسبب علامة اقتباس زائدة: {{value}}',
+      ],
+      holiday_hours: [
+        'Places whose hours on public holidays were left out: {{value}}',
+        'أماكن استُبعدت ساعاتها في العطل الرسمية: {{value}}',
+      ],
       unknown_hours: [
         'Places whose hours cannot be represented, so are unknown: {{value}}',
         'أماكن تعذّر تمثيل ساعاتها فصارت غير معروفة: {{value}}',
@@ -99,6 +107,15 @@ export default {
         'No record fits this row, and a new one needs this column.',
         'لا يطابق هذا الصف أي سجل، والسجل الجديد يحتاج إلى هذا العمود.',
       ],
+      row_cut_short: [
+        'The row ends before this column, which a new record needs.',
+        'ينتهي الصف قبل هذا العمود، والسجل الجديد يحتاج إليه.',
+      ],
+      data_needed: ['Write the gigabytes, or unlimited.', 'اكتب عدد الغيغابايت، أو «غير محدود».'],
+      hours_and_all_day: [
+        'The row has hours, and yes under open_24_7. Clear the hours, or write no.',
+        'في الصف ساعات عمل و«نعم» في عمود open_24_7. امسح الساعات أو اكتب «لا».',
+      ],
       bad_id: [
         'This is not an id from an export. Leave it empty for a new record.',
         'هذا ليس معرّفًا من ملف مصدَّر. اتركه فارغًا للسجل الجديد.',
@@ -124,8 +141,8 @@ export default {
       not_a_choice: ['This is not one of the values that the column allows.', 'هذه ليست من القيم المسموحة في العمود.'],
       bad_photo: ['This server does not hold the photo.', 'الصورة غير محفوظة على هذا الخادم.'],
       bad_phone: [
-        'Write the phone number in digits. In a spreadsheet, format the column as text.',
-        'اكتب رقم الهاتف بالأرقام، واجعل تنسيق العمود نصًا في برنامج الجداول.',
+        'Write one whole phone number, with + and the country code if it is not Qatari. In a spreadsheet, format the column as text.',
+        'اكتب رقم هاتف واحدًا كاملًا، مع + ورمز الدولة إن لم يكن قطريًا، واجعل تنسيق العمود نصًا في برنامج الجداول.',
       ],
     },
   },
@@ -137,6 +154,10 @@ export default {
     import_too_large: [
       'A file can be at most {{megabytes}} MB, with {{rows}} records. Split it.',
       'الحد الأقصى للملف {{megabytes}} ميغابايت و{{rows}} سجل. قسّمه.',
+    ],
+    preview_outdated: [
+      'Nothing was imported, since somebody changed these records after your preview. Here is a new one.',
+      'لم يُستورد شيء لأن أحدهم عدّل هذه السجلات بعد معاينتك. هذه معاينة جديدة.',
     ],
     import_overtaken: [
       'Nothing was imported, since editors kept changing this section. Try again.',

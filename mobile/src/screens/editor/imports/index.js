@@ -27,7 +27,7 @@ function SectionImport({ section, onSection }) {
   const explain = (code) =>
     t([`imports.problems.${code}`, `feeds.problems.${code}`, `errors.${code}`, 'errors.invalid']);
   const sections = IMPORT_SECTIONS.map((value) => ({ value, label: t(`editor.lists.${value}`) }));
-  const retry = !errors && failure?.code !== 'import_too_large' && (
+  const retry = !errors && !report && failure?.code !== 'import_too_large' && (
     <Button kind="secondary" small onPress={checkAgain}>
       {t('imports.checkAgain')}
     </Button>

@@ -9,7 +9,7 @@ import { useMedicalCard } from '#hooks/useMedicalCard';
 import { useSchemaForm } from '#hooks/useSchemaForm';
 import { useSession } from '#hooks/useSession';
 import { useText } from '#hooks/useText';
-import { saveMedicalCard } from '#services/medicalCard';
+import { ringingNumber, saveMedicalCard } from '#services/medicalCard';
 
 function Form({ user, card, onSaved }) {
   const t = useText();
@@ -21,7 +21,9 @@ function Form({ user, card, onSaved }) {
   useLeaveGuard(form);
 
   const save = form.submit(async (values) => {
-    await saveMedicalCard(user, values);
+    const contact_phone = values.contact_phone && (await ringingNumber(values.contact_phone));
+    if (values.contact_phone && !contact_phone) throw { code: 'invalid', fields: { contact_phone: 'bad_phone' } };
+    await saveMedicalCard(user, { ...values, contact_phone });
     onSaved();
   });
   const field = (name, props) => (

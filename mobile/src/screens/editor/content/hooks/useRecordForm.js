@@ -22,6 +22,14 @@ function newRecord(section, original) {
   return { ...blankRecord(section, now), ...original, active: true, checked_on };
 }
 
+/** What is saved is what the form shows, so a field that it hides is blank. */
+function asShown(section, values) {
+  const { inputs = {}, settle = (same) => same } = SECTIONS[section];
+  const blank = blankRecord(section, new Date());
+  const hidden = Object.keys(inputs).filter((name) => inputs[name](values)?.hidden);
+  return settle({ ...values, ...Object.fromEntries(hidden.map((name) => [name, blank[name]])) });
+}
+
 /**
  * The form of one record: `existing`, or a new one that may start as a copy of `original`. `onDone` is called after
  * it is saved or deleted. When somebody else saved first, their changes are taken into the form under the editor's
@@ -94,7 +102,7 @@ export function useRecordForm({ section, existing, original, onDone }) {
 
   const save = form.submit((values) =>
     finish(
-      () => store(values),
+      () => store(asShown(section, values)),
       () => changesTo(saved, values),
       'editor.done.saved',
     ),

@@ -8,7 +8,8 @@ import { simOffers } from './simOffers';
  *   nameOf    (record) => its name
  *   columns   after the name: {field, value(record), flex}. With no `value`, the field as it is
  *   groups    the form's cards, each a list of rows of field names. A field of the schema that is in none comes last
- *   inputs    for some fields, (values) => more props for the control; `hidden` leaves it out
+ *   inputs    for some fields, (values) => more props for the control; `hidden` leaves it out, and saves it blank
+ *   settle    (values) => what is saved, where one field follows from another
  *   copies    a record can be copied;  dated: marked as checked today from the list;  fixed: not added or deleted
  */
 export const SECTIONS = { places, 'sim-offers': simOffers, updates, embassies, rides, emergency, notes };

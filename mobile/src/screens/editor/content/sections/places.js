@@ -1,4 +1,4 @@
-import { printHours } from '@visitor-companion/rules/content/hoursText.js';
+import { parseHours, printHours } from '@visitor-companion/rules/content/hoursText.js';
 import { SUBCATEGORIES } from '@visitor-companion/rules/places/sections.js';
 import { StatusChip } from '#components/StatusChip';
 import { t } from '#i18n';
@@ -12,7 +12,14 @@ const hoursOf = (place) =>
     <StatusChip tone="warning">{t('editor.filters.no_hours')}</StatusChip>
   );
 
+/** A week that never closes is the flag, unless special hours interrupt it. */
+function settle(place) {
+  const neverCloses = parseHours(printHours(place))?.open_24_7 && !place.special_hours?.length;
+  return neverCloses ? { ...place, open_24_7: true, hours: null } : place;
+}
+
 export const places = {
+  settle,
   nameOf: (place) => localised(place, 'name'),
   copies: true,
   columns: [

@@ -23,29 +23,31 @@ export function useImport(section) {
   const [step, setStep] = useState({});
   const latest = useRef(undefined);
 
-  async function send(file, dryRun) {
+  async function send(file, previewed, outdated) {
+    const dryRun = !previewed;
     const form = new FormData();
     form.append('file', file.part);
     latest.current = form;
     setStep({ file, working: dryRun ? 'checking' : 'importing' });
     const outcome = await editorWrite(
-      api.post(`/editor/import/${section}`, form, { params: { dry_run: dryRun ? 1 : 0 }, ...PATIENT }),
+      api.post(`/editor/import/${section}`, form, { params: { dry_run: dryRun ? 1 : 0, previewed }, ...PATIENT }),
     ).then(
       (report) => ({ report }),
       (failure) => ({ failure }),
     );
     if (!dryRun) refreshGuide([section]).catch(() => {});
-    if (latest.current === form) setStep({ file, ...outcome });
+    if (outcome.failure?.code === 'preview_outdated') return send(file, undefined, outcome.failure);
+    if (latest.current === form) setStep({ file, failure: outdated, ...outcome });
   }
 
   async function choose() {
     // Systems disagree on the media type of a CSV file, and would grey some out.
     const file = await pickFile('*/*');
     if (!file) return;
-    if (!(file.size > IMPORT_MEGABYTES * 2 ** 20)) return void send(file, true);
+    if (!(file.size > IMPORT_MEGABYTES * 2 ** 20)) return void send(file);
     latest.current = undefined;
     setStep({ file, failure: { code: 'import_too_large' } });
   }
 
-  return { ...step, choose, checkAgain: () => send(step.file, true), confirm: () => send(step.file, false) };
+  return { ...step, choose, checkAgain: () => send(step.file), confirm: () => send(step.file, step.report.digest) };
 }
