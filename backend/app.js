@@ -4,6 +4,7 @@ import express from 'express';
 import morgan from 'morgan';
 import swaggerUi from 'swagger-ui-express';
 import { settings } from './config/settings.js';
+import { refuseOldApps } from './middlewares/appVersion.middleware.js';
 import { answerError } from './middlewares/error.middleware.js';
 import { securityHeaders } from './middlewares/headers.middleware.js';
 import { webApp } from './middlewares/web.middleware.js';
@@ -34,7 +35,7 @@ export async function createApp() {
   if (logger.isLevelEnabled('http')) app.use(logRequests());
   app.use(await securityHeaders(), compression());
   // Calls carry a bearer token and no cookie, so another origin gains nothing by making them.
-  app.use('/api', cors({ maxAge: 86_400 }), buildRouter(routes));
+  app.use('/api', cors({ maxAge: 86_400 }), refuseOldApps, buildRouter(routes));
   app.get('/api/openapi.json', (_request, response) => response.json(reference));
   app.use('/api/docs', swaggerUi.serve, swaggerUi.setup(reference, { swaggerOptions: { validatorUrl: null } }));
   app.use('/api', refuseUnknown);

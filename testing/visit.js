@@ -1,6 +1,6 @@
 import { aPdf, aPermitFor } from './permits.js';
 import { aDraft, anExpense, aPlanItem, aTrip } from './samples.js';
-import { OWN_SECTIONS } from '#rules/sync/sections.js';
+import { OWN_COLLECTIONS } from '#rules/sync/records.js';
 
 export const SMALL_PDF = Buffer.from(aPdf().bytes);
 
@@ -33,8 +33,8 @@ export async function makeVisit(people) {
 }
 
 export async function recordsOf(visitor) {
-  const sections = await Promise.all(
-    OWN_SECTIONS.map(async (section) => [section, (await visitor.get(`/sync/${section}`)).body.items]),
+  const collections = await Promise.all(
+    OWN_COLLECTIONS.map(async (collection) => [collection, (await visitor.get(`/sync/${collection}`)).body.items]),
   );
-  return Object.fromEntries(sections);
+  return Object.fromEntries(collections);
 }

@@ -2,12 +2,12 @@ import { countWork, listContent } from '../services/content/lists.js';
 import { addPhoto, photoBytes } from '../services/content/photos.js';
 import { createContent, findContent, removeContent, updateContent } from '../services/content/records.js';
 
-export const handlersFor = (section) => ({
-  list: ({ query }) => listContent(section, query),
-  create: ({ body }) => createContent(section, body),
-  show: ({ params }) => findContent(section, params.id),
-  update: ({ params, body }) => updateContent(section, params.id, body),
-  remove: ({ params, query }) => removeContent(section, params.id, query.version),
+export const handlersFor = (collection) => ({
+  list: ({ query }) => listContent(collection, query),
+  create: ({ body }) => createContent(collection, body),
+  show: ({ params }) => findContent(collection, params.id),
+  update: ({ params, body }) => updateContent(collection, params.id, body),
+  remove: ({ params, query }) => removeContent(collection, params.id, query.version),
 });
 
 export const overview = () => countWork();

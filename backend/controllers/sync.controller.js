@@ -6,14 +6,14 @@ import { publicAnswer } from '../services/sync/publicAnswers.js';
 const gunzip = promisify(zlib.gunzip);
 
 export const ownPage =
-  (section) =>
+  (collection) =>
   ({ user, query }) =>
-    ownChangesSince(section, user.id, query.since);
+    ownChangesSince(collection, user.id, query.since);
 
 export const publicPage =
-  (section) =>
+  (collection) =>
   async ({ query }, response) => {
-    const { gzipped, etag } = await publicAnswer(section, query.since);
+    const { gzipped, etag } = await publicAnswer(collection, query.since);
     response.set({ ETag: etag, 'Cache-Control': 'public, no-cache' }).vary('Accept-Encoding').type('json');
     if (response.req.acceptsEncodings('gzip')) response.set('Content-Encoding', 'gzip').send(gzipped);
     else response.send(await gunzip(gzipped));

@@ -4,44 +4,44 @@ import { MAX_PHOTO_MEGABYTES } from '#rules/content/fields.js';
 import { listQuerySchema } from '#rules/content/listing.js';
 import { CONTENT_SCHEMAS } from '#rules/content/schemas.js';
 import * as content from '../controllers/content.controller.js';
-import { idParams, versionQuery } from './ownRecords.js';
+import { idParams, versionQuery } from './records.routes.js';
 
-function sectionRoutes([section, schema]) {
-  const handlers = content.handlersFor(section);
-  const all = { path: `/editor/${section}`, access: 'editor' };
-  const one = { path: `/editor/${section}/:id`, access: 'editor', params: idParams };
+function collectionRoutes([collection, schema]) {
+  const handlers = content.handlersFor(collection);
+  const all = { path: `/editor/${collection}`, access: 'editor' };
+  const one = { path: `/editor/${collection}/:id`, access: 'editor', params: idParams };
   return [
     {
       ...all,
       method: 'get',
-      summary: `Search ${section}, a page at a time`,
-      query: listQuerySchema(section),
+      summary: `Search ${collection}, a page at a time`,
+      query: listQuerySchema(collection),
       handle: handlers.list,
     },
     {
       ...all,
       method: 'post',
-      summary: `Add to ${section}. With the client's id, sending it again changes nothing`,
+      summary: `Add to ${collection}. With the client's id, sending it again changes nothing`,
       body: schema.shape({ id: id() }),
       handle: handlers.create,
     },
     {
       ...one,
       method: 'get',
-      summary: `Read one record of ${section}`,
+      summary: `Read one record of ${collection}`,
       handle: handlers.show,
     },
     {
       ...one,
       method: 'put',
-      summary: `Change some fields of a record of ${section}`,
+      summary: `Change some fields of a record of ${collection}`,
       body: schema.partial().shape({ version: version() }),
       handle: handlers.update,
     },
     {
       ...one,
       method: 'delete',
-      summary: section === 'emergency' ? 'Refused: each service needs a number' : `Delete a record of ${section}`,
+      summary: collection === 'emergency' ? 'Refused: each service needs a number' : `Delete a record of ${collection}`,
       status: 204,
       query: versionQuery,
       handle: handlers.remove,
@@ -59,7 +59,7 @@ export default [
   },
   ...Object.entries(CONTENT_SCHEMAS)
     .map(([name, schema]) => [name, withRingingPhones(schema)])
-    .flatMap(sectionRoutes),
+    .flatMap(collectionRoutes),
   {
     method: 'post',
     path: '/editor/photos',

@@ -1,8 +1,7 @@
 import { PDF_MEGABYTES, PDF_TYPE } from '#rules/permit/document.js';
-import { applicationRefSchema, draftSchema, replacementSchema, statusSchema } from '#rules/permit/schemas.js';
+import { applicationRefSchema, replacementSchema, statusSchema } from '#rules/permit/schemas.js';
 import * as permit from '../controllers/permit.controller.js';
-import { drafts } from '../services/permit.service.js';
-import { idParams, ownRecordRoutes } from './ownRecords.js';
+import { idParams } from './records.routes.js';
 
 const byVisitor = { method: 'post', access: 'visitor', body: applicationRefSchema };
 const reading = { method: 'get', access: 'visitor', params: idParams };
@@ -15,7 +14,6 @@ const byEditor = {
 };
 
 export default [
-  ...ownRecordRoutes({ section: 'permits', noun: 'a permit draft', schema: draftSchema, records: drafts }),
   {
     ...byVisitor,
     path: '/permit/submit',

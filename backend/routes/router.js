@@ -9,7 +9,7 @@
  *   produces   the media type, where it is not JSON
  *   repeatable true where the handler itself makes a repeat harmless; others run once for an Idempotency-Key
  *   answerAgain  a handler for a key seen before, where a kept answer would outlive the deletion of what it holds
- *   handle     ({user, params, query, body, file, ip, key}, response) => the JSON answer
+ *   handle     ({user, params, query, body, file, ip}, response) => the JSON answer
  */
 import fs from 'node:fs/promises';
 import express from 'express';
@@ -34,14 +34,15 @@ function idempotencyKey(route, request) {
 
 async function answer(route, request, response) {
   const key = idempotencyKey(route, request);
-  const input = { user: request.user, file: request.file, ip: request.ip, key };
+  const input = { user: request.user, file: request.file, ip: request.ip };
   for (const part of ['params', 'query', 'body']) {
     if (route[part]) input[part] = validate(route[part], request[part] ?? {});
   }
   response.set('Cache-Control', 'no-store');
   const handle = () => route.handle(input, response);
-  const again = route.answerAgain && (() => route.answerAgain(input));
-  const result = await (key && !route.repeatable ? applyOnce(request.user.id, key, handle, again) : handle());
+  const again = route.answerAgain && ((createdId) => route.answerAgain(input, createdId));
+  const once = key && !route.repeatable && { userId: request.user.id, key, createdId: input.body?.id };
+  const result = await (once ? applyOnce(once, handle, again) : handle());
   if (response.headersSent) return;
   if (result === undefined) response.status(204).end();
   else response.status(route.status ?? 200).json(result);

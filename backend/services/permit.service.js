@@ -1,8 +1,8 @@
 import { createHash, randomInt } from 'node:crypto';
 import { qatarDate } from '#rules/common/dates.js';
 import { newReference, pdfFault, pdfPath } from '#rules/permit/document.js';
-import { applicationSchema, draftSchema } from '#rules/permit/schemas.js';
-import { canMove, isRepeatedSubmit, OPEN_STATES } from '#rules/permit/states.js';
+import { applicationSchema } from '#rules/permit/schemas.js';
+import { canMove, isRepeatedSubmit } from '#rules/permit/states.js';
 import { inScope, lockScope } from '../database/queries.js';
 import { addEvent, loadPdf, otherHolder, PermitApplication, savePdf, withEvents } from '../models/permit.model.js';
 import { User } from '../models/user.model.js';
@@ -11,21 +11,7 @@ import { requireVersion, validate } from '../utils/validate.js';
 import { ownRecords } from './ownRecords.service.js';
 import { tellApplicant } from './permitMessages.js';
 
-function requireDraft(application) {
-  if (application.state !== 'draft') throw conflict('not_a_draft', 'Only a draft can be changed or deleted.');
-}
-
-export const drafts = ownRecords({
-  section: 'permits',
-  schema: draftSchema,
-  beforeRemove: requireDraft,
-  async prepare(_values, { userId, existing }) {
-    if (existing) requireDraft(existing);
-    else if (await PermitApplication.count({ where: { user_id: userId, state: OPEN_STATES } })) {
-      throw conflict('open_application_exists', 'There is already an open application.');
-    }
-  },
-});
+const drafts = ownRecords('permits');
 
 const forOwner = async (application) => (await withEvents([application.toJSON()]))[0];
 

@@ -1,8 +1,8 @@
-import { OWN_SECTIONS } from '#rules/sync/sections.js';
+import { OWN_COLLECTIONS } from '#rules/sync/records.js';
 import { inScope, query } from '../database/queries.js';
 import { loadPdf, withEvents } from '../models/permit.model.js';
 import { presentUser } from '../models/user.model.js';
-import { SECTIONS } from './sync/sections.js';
+import { COLLECTIONS } from './sync/collections.js';
 
 async function withHistoryAndPdfs(applications) {
   const whole = await withEvents(applications);
@@ -23,8 +23,8 @@ const OTHER_LISTS = {
 export const exportPersonalData = (user) =>
   inScope(user.id, async () => {
     const data = { exported_at: new Date(), user: presentUser(user) };
-    for (const section of OWN_SECTIONS)
-      data[section.replace('-', '_')] = await SECTIONS[section].model.findAll({
+    for (const collection of OWN_COLLECTIONS)
+      data[collection.replace('-', '_')] = await COLLECTIONS[collection].model.findAll({
         where: { user_id: user.id },
         raw: true,
       });

@@ -1,7 +1,7 @@
 // Every route of the API reference, with inputs that fit its schema but for a field or two, and some that fit nothing.
 import fc from 'fast-check';
 import { makeVisit, recordsOf, SMALL_PDF } from '#testing/visit.js';
-import { PUBLIC_SECTIONS } from '#rules/sync/sections.js';
+import { PUBLIC_COLLECTIONS } from '#rules/sync/collections.js';
 import { describeApi } from '../routes/openapi.js';
 import { loadRoutes } from '../routes/router.js';
 import { useBackend } from './support/useBackend.js';
@@ -129,7 +129,7 @@ beforeAll(async () => {
   editor = await backend.signInEditor();
   await makeVisit({ visitor: editor, editor });
   const content = await Promise.all(
-    PUBLIC_SECTIONS.map(async (section) => (await editor.get(`/sync/${section}`)).body.items[0]),
+    PUBLIC_COLLECTIONS.map(async (section) => (await editor.get(`/sync/${section}`)).body.items[0]),
   );
   ids = [...Object.values(await recordsOf(editor)).flat(), ...content].map(({ id }) => id);
 });

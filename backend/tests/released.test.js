@@ -28,8 +28,8 @@ describe.each(fs.readdirSync(RELEASED))('release %s', (release) => {
     expect(await recordsOf(visitor)).toMatchObject(held.records);
     const [permit] = held.records.permits;
     expect(sha256((await visitor.get(`/permit/${permit.id}/pdf`)).body)).toBe(permit.permit_pdf_sha256);
-    for (const [section, count] of Object.entries(held.counts)) {
-      expect((await visitor.get(`/sync/${section}`)).body.items).toHaveLength(count);
+    for (const [collection, count] of Object.entries(held.counts)) {
+      expect((await visitor.get(`/sync/${collection}`)).body.items).toHaveLength(count);
     }
   });
 });

@@ -6,7 +6,7 @@ import { Note, Place } from '../models/content.model.js';
 import { useBackend } from './support/useBackend.js';
 
 const backend = useBackend();
-const page = async (section, since = '') => (await backend.guest.get(`/sync/${section}?since=${since}`)).body;
+const page = async (collection, since = '') => (await backend.guest.get(`/sync/${collection}?since=${since}`)).body;
 
 test('pages cover one large transaction exactly once', async () => {
   await query(`INSERT INTO places (id, section, subcategory, name_en, lat, lng)
@@ -54,6 +54,16 @@ test('a cursor from a history that was lost is unknown, even after newer writes'
   await query('DELETE FROM sync_ticks WHERE tick = $1', [cursor]);
   await visitor.post('/expenses', anExpense());
   expect((await visitor.get(`/sync/expenses?since=${cursor}`)).body.reset).toBe(true);
+});
+
+test.each([
+  ['0.10.0', 426],
+  ['1.0.0', 200],
+  ['10.0.0', 200],
+])('an app of version %s gets a %i', async (version, status) => {
+  const { token } = await backend.signIn();
+  const call = request(backend.url).get('/api/sync/trips').auth(token, { type: 'bearer' });
+  expect((await call.set('App-Version', version)).status).toBe(status);
 });
 
 test("nobody's records are synced to another", async () => {

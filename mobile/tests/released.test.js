@@ -27,8 +27,8 @@ test.each(fs.readdirSync(RELEASED))('a phone from release %s opens whole, with n
   await launchApp({ api, fresh: true });
 
   expect(await screen.findByText(/^Offline – last updated/)).toBeVisible();
-  for (const [section, records] of Object.entries(stored.records))
-    expect(currentRecords(section)).toMatchObject(records);
+  for (const [collection, records] of Object.entries(stored.records))
+    expect(currentRecords(collection)).toMatchObject(records);
   expect(await act(() => openGuide('rides'))).toMatchObject(stored.rides);
   expect(await readMedicalCard(store.getState().session.user)).toMatchObject(stored.medicalCard);
   const copy = await copyQuery(currentRecords('permits')[0]).queryFn();

@@ -1,11 +1,12 @@
 import fc from 'fast-check';
 import { createFakeApi } from '../../testing/fakeApi/index.js';
 import { anExpense, aPlanItem, aTrip } from '../../testing/samples.js';
-import { creation, dayOrder, deletion, update, withChanges } from '../src/services/account/changes';
+import { creation, deletion, update, withChanges } from '../src/services/account/changes';
 import { openSyncEngine } from '../src/services/account/syncEngine';
+import { dayOrder } from '../src/services/planChanges';
 
 const EMAIL = 'anna@example.test';
-const SECTIONS = ['trips', 'plan-items', 'expenses'];
+const COLLECTIONS = ['trips', 'plan-items', 'expenses'];
 const byId = (records) => [...records].sort((a, b) => a.id.localeCompare(b.id));
 
 /** A device whose next calls and disk writes go wrong as `faults` says. */
@@ -39,7 +40,8 @@ async function createDevice(api) {
     await phone.engine?.close();
     phone.engine = await openSyncEngine({ send, disk, onChange: (state) => (phone.state = state) });
   };
-  phone.records = (section) => withChanges(section, phone.state.mirror[section]?.items ?? [], phone.state.queue);
+  phone.records = (collection) =>
+    withChanges(collection, phone.state.mirror[collection]?.items ?? [], phone.state.queue);
   await phone.restart();
   return phone;
 }
@@ -48,7 +50,7 @@ const steps = fc.array(
   fc.record({
     who: fc.nat(1),
     action: fc.constantFrom('add', 'add', 'edit', 'edit', 'edit', 'delete', 'order', 'sync', 'sync', 'restart'),
-    section: fc.constantFrom('plan-items', 'expenses'),
+    collection: fc.constantFrom('plan-items', 'expenses'),
     pick: fc.nat(20),
     faults: fc.array(fc.constantFrom('fine', 'fine', 'unreachable', 'lost reply', 'duplicate', 'expired', 'crash'), {
       maxLength: 5,
@@ -67,23 +69,23 @@ test('two devices end equal to the server, with no saved change lost or applied 
       const phones = [await createDevice(api), await createDevice(api)];
       const trip = aTrip();
       await phones[0].engine.save([creation('trips', trip)]);
-      for (const phone of phones) await phone.engine.sync(SECTIONS);
+      for (const phone of phones) await phone.engine.sync(COLLECTIONS);
       const expected = new Map();
       const edits = new Map();
 
-      for (const [index, { who, action, section, pick, faults }] of script.entries()) {
+      for (const [index, { who, action, collection, pick, faults }] of script.entries()) {
         const phone = phones[who];
-        const records = phone.records(section);
+        const records = phone.records(collection);
         const { id } = records[pick % records.length] ?? {};
         if (action === 'sync') {
           phone.faults = [...faults];
-          await phone.engine.sync(SECTIONS).catch((error) => error.message === 'crash' && phone.restart());
+          await phone.engine.sync(COLLECTIONS).catch((error) => error.message === 'crash' && phone.restart());
           phone.faults = [];
         } else if (action === 'restart') {
           await phone.restart();
         } else if (action === 'add') {
-          const record = section === 'expenses' ? anExpense() : aPlanItem(trip);
-          await phone.engine.save([creation(section, record)]);
+          const record = collection === 'expenses' ? anExpense() : aPlanItem(trip);
+          await phone.engine.save([creation(collection, record)]);
           expected.set(record.id, record);
         } else if (action === 'order') {
           await phone.engine.save([
@@ -97,20 +99,21 @@ test('two devices end equal to the server, with no saved change lost or applied 
             ),
           ]);
         } else if (id && action === 'delete') {
-          await phone.engine.save([deletion(section, id)]);
+          await phone.engine.save([deletion(collection, id)]);
           expected.delete(id);
         } else if (id) {
-          const body = { [FIELDS[section][who]]: String(1000 + index) };
-          await phone.engine.save([update(section, id, body)]);
+          const body = { [FIELDS[collection][who]]: String(1000 + index) };
+          await phone.engine.save([update(collection, id, body)]);
           if (expected.has(id)) Object.assign(expected.get(id), body);
           edits.set(id, (edits.get(id) ?? 0) + 1);
         }
       }
 
-      for (const phone of [...phones, ...phones]) await phone.engine.sync(SECTIONS);
+      for (const phone of [...phones, ...phones]) await phone.engine.sync(COLLECTIONS);
       for (const phone of phones) {
         expect(phone.state.queue).toEqual([]);
-        for (const section of SECTIONS) expect(byId(phone.records(section))).toEqual(byId(api.rows(section)));
+        for (const collection of COLLECTIONS)
+          expect(byId(phone.records(collection))).toEqual(byId(api.rows(collection)));
       }
       expect(byId([...api.rows('plan-items'), ...api.rows('expenses')])).toMatchObject(byId(expected.values()));
       for (const { id, version } of api.rows('expenses')) expect(version).toBe(1 + (edits.get(id) ?? 0));

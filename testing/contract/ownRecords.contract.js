@@ -2,7 +2,7 @@ import { aDraft, anExpense, aPlanItem, aTrip } from '../samples.js';
 
 export default function ownRecordsContract(api) {
   let visitor;
-  const synced = async (section, since = '') => (await visitor.get(`/sync/${section}?since=${since}`)).body;
+  const synced = async (collection, since = '') => (await visitor.get(`/sync/${collection}?since=${since}`)).body;
   beforeEach(async () => {
     visitor = await api.signIn();
   });

@@ -30,7 +30,9 @@ function answer(state, { method, path, query = {}, body, form, token, key }) {
   if (!route) throw new Refusal(404, 'not_found');
   const user = authorise(state, route.access, token);
   const seenAs = user && key && `${user.id} ${key}`;
-  if (seenAs && state.answers[seenAs]) return state.answers[seenAs];
+  const seen = seenAs && state.answers[seenAs];
+  if (seen)
+    return { status: seen.status, body: route.handle.answerAgain?.({ state, user }, seen.body.id) ?? seen.body };
   const values = route.pattern.exec(path).slice(1);
   const params = Object.fromEntries(route.names.map((name, index) => [name, values[index]]));
   const result = route.handle({ state, user, token, params, query, body: copy(body), form });
@@ -63,9 +65,9 @@ export function createFakeApi() {
     mend: () => (faults = []),
 
     signIn: (email) => openSession(api.state, email),
-    rows: (section) => rowsOf(api.state, section),
-    put: (section, fields) => put(api.state, section, fields),
-    drop: (section, id) => drop(api.state, section, id),
+    rows: (collection) => rowsOf(api.state, collection),
+    put: (collection, fields) => put(api.state, collection, fields),
+    drop: (collection, id) => drop(api.state, collection, id),
 
     /** Resolves to `{status, body}`, or rejects as a broken network does. */
     async handle(call) {

@@ -22,22 +22,22 @@ export const newId = () => `00000000-0000-4000-8000-${String(++lastId).padStart(
 
 /** The fake's tables are plain data, so that a test can copy them and put them back as a restore would. */
 export function createState() {
-  const state = { users: [], sessions: {}, codes: {}, purged: [], answers: {}, ticks: [], rows: {}, deletions: {} };
-  for (const [section, items] of Object.entries(STARTER)) for (const item of items()) put(state, section, item);
+  const state = { users: [], sessions: {}, codes: {}, purged: [], answers: {}, ticks: {}, rows: {}, deletions: {} };
+  for (const [collection, items] of Object.entries(STARTER)) for (const item of items()) put(state, collection, item);
   return state;
 }
 
-function tick(state) {
-  state.ticks.push(++lastTick);
+function tick(state, collection, { user_id }) {
+  (state.ticks[user_id ?? collection] ??= []).push(++lastTick);
   return lastTick;
 }
 
-export const rowsOf = (state, section) => Object.values(state.rows[section] ?? {}).map(({ row }) => row);
-export const rowOf = (state, section, id) => state.rows[section]?.[id]?.row;
+export const rowsOf = (state, collection) => Object.values(state.rows[collection] ?? {}).map(({ row }) => row);
+export const rowOf = (state, collection, id) => state.rows[collection]?.[id]?.row;
 
 /** Adds a record, or changes the given fields of one. */
-export function put(state, section, fields) {
-  const before = rowOf(state, section, fields.id);
+export function put(state, collection, fields) {
+  const before = rowOf(state, collection, fields.id);
   lastChange = Math.max(lastChange + 1, Date.now());
   const row = {
     ...before,
@@ -45,21 +45,19 @@ export function put(state, section, fields) {
     version: (before?.version ?? 0) + 1,
     updated_at: new Date(lastChange).toISOString(),
   };
-  (state.rows[section] ??= {})[row.id] = { row, tick: tick(state) };
-  delete state.deletions[section]?.[row.id];
+  (state.rows[collection] ??= {})[row.id] = { row, tick: tick(state, collection, row) };
+  delete state.deletions[collection]?.[row.id];
   return row;
 }
 
-export function drop(state, section, id) {
-  (state.deletions[section] ??= {})[id] = {
-    row: { id, user_id: rowOf(state, section, id).user_id },
-    tick: tick(state),
-  };
-  delete state.rows[section][id];
+export function drop(state, collection, id) {
+  const row = { id, user_id: rowOf(state, collection, id).user_id };
+  (state.deletions[collection] ??= {})[id] = { row, tick: tick(state, collection, row) };
+  delete state.rows[collection][id];
 }
 
-export function ownRow(state, section, user, id) {
-  const row = rowOf(state, section, id);
+export function ownRow(state, collection, user, id) {
+  const row = rowOf(state, collection, id);
   if (row?.user_id !== user.id) throw new Refusal(404, 'not_found');
   return row;
 }

@@ -5,7 +5,7 @@ import { inListOrder, LISTED_PLACE_COLUMNS, listEntry, listPage } from '#rules/c
 import { WAITING_STATES } from '#rules/permit/queue.js';
 import { PermitApplication } from '#backend/models/permit.model.js';
 import { changesSince, newestTick } from '../sync/changes.js';
-import { SECTIONS } from '../sync/sections.js';
+import { COLLECTIONS } from '../sync/collections.js';
 
 // Places are too many to read for each search. Their entries are kept, and brought up to date as a phone's copy is,
 // so a change made by an import or by another process shows at once.
@@ -14,7 +14,12 @@ const places = { byId: new Map(), ordered: [], cursor: undefined, inTurn: pLimit
 async function catchUpWithPlaces() {
   const upTo = await newestTick('places');
   while (places.cursor !== upTo) {
-    const page = await changesSince({ section: 'places', since: places.cursor, upTo, columns: LISTED_PLACE_COLUMNS });
+    const page = await changesSince({
+      collection: 'places',
+      since: places.cursor,
+      upTo,
+      columns: LISTED_PLACE_COLUMNS,
+    });
     if (page.reset) places.byId.clear();
     for (const id of page.deleted) places.byId.delete(id);
     for (const place of page.items) places.byId.set(place.id, listEntry('places', place));
@@ -33,7 +38,7 @@ async function entriesOf(section) {
   if (section === 'places') return places.inTurn(catchUpWithPlaces);
   const tick = await newestTick(section);
   if (others.get(section)?.tick !== tick) {
-    const rows = await SECTIONS[section].model.findAll({ raw: true });
+    const rows = await COLLECTIONS[section].model.findAll({ raw: true });
     others.set(section, { tick, entries: inListOrder(rows.map((row) => listEntry(section, row))) });
   }
   return others.get(section).entries;
@@ -52,6 +57,6 @@ export async function listContent(section, query) {
   const page = await pageOf(section, query);
   if (section !== 'places') return page;
   const ids = page.items.map(({ id }) => id);
-  const rows = await SECTIONS.places.model.findAll({ where: { id: ids }, raw: true });
+  const rows = await COLLECTIONS.places.model.findAll({ where: { id: ids }, raw: true });
   return { ...page, items: rows.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id)) };
 }

@@ -5,12 +5,12 @@ import { inScope } from '#backend/database/queries.js';
 import { conflict, invalid, notFound } from '#backend/utils/errors.js';
 import { requireVersion, validate } from '#backend/utils/validate.js';
 import { movePage } from '../imports/staging.js';
-import { SECTIONS } from '../sync/sections.js';
+import { COLLECTIONS } from '../sync/collections.js';
 import { releaseDueUpdates } from '../updates.service.js';
 import { requirePhotos } from './photos.js';
 
 export async function findContent(section, id) {
-  const row = await SECTIONS[section].model.findByPk(id);
+  const row = await COLLECTIONS[section].model.findByPk(id);
   if (!row) throw notFound();
   return row;
 }
@@ -18,7 +18,7 @@ export async function findContent(section, id) {
 async function requireUnique(section, values, id = null) {
   const field = UNIQUE_FIELDS[section];
   if (!field || !values[field]) return;
-  const others = await SECTIONS[section].model.count({ where: { [field]: values[field], id: { [Op.ne]: id } } });
+  const others = await COLLECTIONS[section].model.count({ where: { [field]: values[field], id: { [Op.ne]: id } } });
   if (others > 0) throw invalid({ [field]: 'already_used' });
 }
 
@@ -35,7 +35,7 @@ async function store(section, row, values) {
 /** With the client's `id`, sending it again changes nothing. */
 export const createContent = (section, { id, ...values }) =>
   inScope(section, async () => {
-    const { model } = SECTIONS[section];
+    const { model } = COLLECTIONS[section];
     validate(CONTENT_SCHEMAS[section], { ...blankRecord(section, new Date()), ...values });
     return (id && (await model.findByPk(id))) || store(section, model.build(id ? { id } : {}), values);
   });
@@ -53,7 +53,7 @@ export const updateContent = (section, id, { version, ...changes }) =>
 export const removeContent = (section, id, version) =>
   inScope(section, async () => {
     await movePage(section, id);
-    const row = await SECTIONS[section].model.findByPk(id);
+    const row = await COLLECTIONS[section].model.findByPk(id);
     if (!row) return;
     if (section === 'emergency')
       throw conflict('service_needed', 'Ambulance, police and fire each need a number. Change it instead.');

@@ -9,7 +9,7 @@ import { ApiError, conflict } from '#backend/utils/errors.js';
 import { nothingImported } from '#backend/utils/fileProblems.js';
 import { inTurn, inWorker } from '#backend/utils/inWorker.js';
 import { newestTick } from '../sync/changes.js';
-import { SECTIONS } from '../sync/sections.js';
+import { COLLECTIONS } from '../sync/collections.js';
 import { columnsOf, nameOf } from './columns.js';
 import { commitPages, moveAllPages, STAGED_PAGE_SIZE } from './staging.js';
 
@@ -42,7 +42,7 @@ async function pagesOf(table) {
 
 async function heldPages(section) {
   await moveAllPages(section);
-  return pagesOf(SECTIONS[section].model.tableName);
+  return pagesOf(COLLECTIONS[section].model.tableName);
 }
 
 const placeDetails = async () => ({

@@ -5,7 +5,7 @@ import { randomUUID } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { columnsOf } from '#backend/database/models.js';
 import { inScope, query } from '#backend/database/queries.js';
-import { SECTIONS } from '../sync/sections.js';
+import { COLLECTIONS } from '../sync/collections.js';
 
 export const STAGED_PAGE_SIZE = 250;
 
@@ -14,7 +14,7 @@ const NEXT_PAGE = `SELECT batch, number, last_id FROM import_pages
 const THAT_PAGE = 'batch = $1 AND number = $2';
 
 async function writeRecords(section, page) {
-  const { model } = SECTIONS[section];
+  const { model } = COLLECTIONS[section];
   const columns = columnsOf(model);
   // The rows keep the import's tick, and the versions that phones may have read already.
   await query("SELECT set_config('sync.paused', 'on', true)");
@@ -84,7 +84,7 @@ export const dropAbandonedPages = () =>
 
 /** For sync: at least `limit` of the records that are still in pages, if there are so many, after `from` up to a tick. */
 export function stagedChanges({ section, columns, from, upTo, limit }) {
-  const { model } = SECTIONS[section];
+  const { model } = COLLECTIONS[section];
   return query(
     `SELECT ${columns ?? columnsOf(model)}, tick AS sync_tick
       FROM (SELECT items, sync_tick AS tick FROM import_pages

@@ -1,11 +1,11 @@
 // A cursor is `<tick>`, meaning all up to that tick, or `<tick>.<id>` part-way through one. See the sync migration.
 import { compareText } from '#rules/common/text.js';
+import { PAGE_SIZES } from '#rules/sync/collections.js';
 import { columnsOf } from '#backend/database/models.js';
 import { prepared, query } from '#backend/database/queries.js';
 import { stagedChanges } from '../imports/staging.js';
-import { SECTIONS } from './sections.js';
+import { COLLECTIONS } from './collections.js';
 
-const PAGE_SIZE = 5000;
 const AFTER_ALL_IDS = '\u{10ffff}';
 const START = { tick: '0', id: AFTER_ALL_IDS };
 
@@ -26,20 +26,20 @@ async function locate(scope, since) {
   return known ? { tick, id } : null;
 }
 
-async function readChanges({ section, userId, columns, from, upTo, limit }) {
-  const { model } = SECTIONS[section];
+async function readChanges({ collection, userId, columns, from, upTo, limit }) {
+  const { model } = COLLECTIONS[collection];
   const page = `(sync_tick, id::text COLLATE "C") > ($1, $2) AND sync_tick <= $3
     ORDER BY sync_tick, id::text COLLATE "C" LIMIT ${limit}`;
   const range = [from.tick, from.id, upTo];
   // Read before the table, so that a record that moves there meanwhile is seen twice rather than never.
-  const staged = userId ? [] : await stagedChanges({ section, columns, from, upTo, limit });
+  const staged = userId ? [] : await stagedChanges({ section: collection, columns, from, upTo, limit });
   const rows = await query(
     `SELECT ${columns ?? columnsOf(model)}, sync_tick FROM ${model.tableName} WHERE ${userId ? 'user_id = $4 AND' : ''} ${page}`,
     userId ? [...range, userId] : range,
   );
   const deletions = await query(
     `SELECT id, sync_tick, true AS deleted FROM sync_deletions WHERE scope = $4 AND section = $5 AND ${page}`,
-    [...range, userId ?? section, section],
+    [...range, userId ?? collection, collection],
   );
   return [...staged, ...rows, ...deletions].sort((a, b) => a.sync_tick - b.sync_tick || compareText(a.id, b.id));
 }
@@ -48,10 +48,11 @@ async function readChanges({ section, userId, columns, from, upTo, limit }) {
  * One page of what changed after `since`, up to the tick `upTo`. Where `since` is unknown the page
  * starts from the beginning and says `reset`, and the caller replaces what it holds. `columns` narrows the items.
  */
-export async function changesSince({ section, userId, since, upTo, columns }) {
-  const { shownWhen, pageSize = PAGE_SIZE, present = (rows) => rows } = SECTIONS[section];
-  const from = since ? await locate(userId ?? section, since) : START;
-  const changes = await readChanges({ section, userId, columns, from: from ?? START, upTo, limit: pageSize + 1 });
+export async function changesSince({ collection, userId, since, upTo, columns }) {
+  const { shownWhen, present = (rows) => rows } = COLLECTIONS[collection];
+  const pageSize = PAGE_SIZES[collection] ?? PAGE_SIZES.usual;
+  const from = since ? await locate(userId ?? collection, since) : START;
+  const changes = await readChanges({ collection, userId, columns, from: from ?? START, upTo, limit: pageSize + 1 });
   const page = changes.slice(0, pageSize);
   const more = changes.length > pageSize;
   // While an import is being moved into place, a record can be there twice. The later one counts.
@@ -69,5 +70,5 @@ export async function changesSince({ section, userId, since, upTo, columns }) {
   };
 }
 
-export const ownChangesSince = async (section, userId, since) =>
-  changesSince({ section, userId, since, upTo: await newestTick(userId) });
+export const ownChangesSince = async (collection, userId, since) =>
+  changesSince({ collection, userId, since, upTo: await newestTick(userId) });

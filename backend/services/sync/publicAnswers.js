@@ -1,4 +1,4 @@
-// Public pages are the same for everyone, so they are kept compressed. Each is filed under its section's
+// Public pages are the same for everyone, so they are kept compressed. Each is filed under its collection's
 // newest tick, which is read for every request: an edit made through any process shows at once.
 import { createHash } from 'node:crypto';
 import { promisify } from 'node:util';
@@ -19,7 +19,7 @@ const answers = new LRUCache({
 });
 
 /** `{gzipped, etag}` of the page after `since`. */
-export async function publicAnswer(section, since) {
-  const upTo = await newestTick(section);
-  return answers.fetch(`${section} ${upTo} ${since ?? ''}`, { context: { section, since, upTo } });
+export async function publicAnswer(collection, since) {
+  const upTo = await newestTick(collection);
+  return answers.fetch(`${collection} ${upTo} ${since ?? ''}`, { context: { collection, since, upTo } });
 }

@@ -1,12 +1,13 @@
-import { OWN_SECTIONS, PUBLIC_SECTIONS } from '#rules/sync/sections.js';
+import { PUBLIC_COLLECTIONS } from '#rules/sync/collections.js';
+import { OWN_COLLECTIONS } from '#rules/sync/records.js';
 import { aDraft, anExpense, aPlanItem, aTrip } from '#testing/samples.js';
 import { anyone, ownerOnly, ownRecordAccess, signedIn } from '../support/access.js';
 
 const savedTrip = async (owner) => (await owner.post('/trips', aTrip())).body;
 
 export default {
-  ...Object.fromEntries(PUBLIC_SECTIONS.map((section) => [`GET /sync/${section}`, [anyone()]])),
-  ...Object.fromEntries(OWN_SECTIONS.map((section) => [`GET /sync/${section}`, [signedIn()]])),
+  ...Object.fromEntries(PUBLIC_COLLECTIONS.map((collection) => [`GET /sync/${collection}`, [anyone()]])),
+  ...Object.fromEntries(OWN_COLLECTIONS.map((collection) => [`GET /sync/${collection}`, [signedIn()]])),
   ...ownRecordAccess('/permit/drafts', () => aDraft(), { surname: 'Ng' }),
   ...ownRecordAccess('/trips', () => aTrip(), { end_date: '2027-03-12' }),
   ...ownRecordAccess('/plan-items', async (owner) => aPlanItem(await savedTrip(owner)), { note: 'Lunch' }),

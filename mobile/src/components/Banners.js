@@ -7,7 +7,7 @@ import { formatInstant } from '#i18n/format';
 import { size, space, tones } from '#styles/theme';
 import { IconRow } from './Rows';
 
-function Banner({ tone, icon, onPress, children }) {
+export function Banner({ tone, icon, onPress, children }) {
   const style = [styles.banner, { backgroundColor: tones[tone].tint }];
   const row = (
     <IconRow icon={icon} tone={tone}>
@@ -37,12 +37,19 @@ export function OfflineBanner() {
   );
 }
 
-/** Says when the queue needs the visitor: to sign in again, or to repair a refused change. */
+/** Says when the queue needs the visitor: to update the app, to sign in again, or to repair a refused change. */
 export function AccountBanner() {
   const t = useText();
   const navigation = useNavigation();
   const { expired } = useSession();
   const refused = useSelector((state) => state.queue.some((change) => change.refused));
+  const tooOld = useSelector((state) => state.connection.syncFailure === 'app_too_old');
+  if (tooOld)
+    return (
+      <Banner tone="warning" icon="update">
+        {t('errors.app_too_old')}
+      </Banner>
+    );
   if (expired)
     return (
       <Banner tone="info" icon="login" onPress={() => navigation.navigate('SignIn')}>

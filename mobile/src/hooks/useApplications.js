@@ -14,11 +14,11 @@ export function useStage(application) {
  * `rival` is a draft of this device that the server turned down because another device had started one.
  */
 export function useApplications() {
-  const { items, loading } = useRecords('permits');
+  const { items, loading, failed } = useRecords('permits');
   const rival = items.find(({ refused }) => refused?.code === 'open_application_exists');
   const [current, ...earlier] = inOrder(
     items.filter((application) => application !== rival),
     qatarDate(useNow()),
   );
-  return { current, earlier, rival, loading };
+  return { current, earlier, rival, loading, failed };
 }

@@ -2,6 +2,7 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { api } from '#services/api';
+import { refreshGuide } from '#services/guide';
 import { queryClient } from '#services/queryClient';
 import { refreshUser } from '#services/session';
 
@@ -22,9 +23,12 @@ export const useEditorQuery = (path, params, options) =>
     ...options,
   });
 
-/** Passes on the outcome of a write, such as `api.put(…)`. Whatever it is, the open pages are read again. */
+/** Passes on the outcome of a write, such as `api.put(…)`. Whatever it is, the open pages and the guide are read again. */
 export const editorWrite = (call) =>
-  call.catch(noticeLostRole).finally(() => void queryClient.invalidateQueries({ queryKey: ['editor'] }));
+  call.catch(noticeLostRole).finally(() => {
+    queryClient.invalidateQueries({ queryKey: ['editor'] });
+    refreshGuide().catch(() => {});
+  });
 
 function useSettled(text) {
   const [settled, setSettled] = useState(text);

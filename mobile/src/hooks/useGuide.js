@@ -4,10 +4,10 @@ import { guideKey, openGuide } from '#services/guide';
 
 const NONE = [];
 
-/** A public section from the device: `{items, loading}`. `items` is the same array until the section changes. */
-export function useGuide(section) {
-  const { data } = useQuery({ queryKey: guideKey(section), queryFn: skipToken });
-  useEffect(() => void openGuide(section), [section]);
+/** A public collection from the device: `{items, loading}`. `items` is the same array until the collection changes. */
+export function useGuide(collection) {
+  const { data } = useQuery({ queryKey: guideKey(collection), queryFn: skipToken });
+  useEffect(() => void openGuide(collection), [collection]);
   return { items: data?.items ?? NONE, loading: !data };
 }
 

@@ -7,15 +7,16 @@ import { withChanges } from '#services/account/changes';
 const NONE = [];
 
 /**
- * A section of the visitor's own records with their queued changes: `{items, loading}`. A guest has none.
- * `loading` lasts until this device's first sync of it, unless that cannot happen.
+ * A collection of the visitor's own records with their queued changes: `{items, loading, failed}`. A guest has none.
+ * Until this device's first sync of it, it is `loading`, or has `failed` where that sync did or cannot happen.
  */
-export function useRecords(section) {
-  const { data } = useQuery({ queryKey: accountKey(section), queryFn: skipToken });
+export function useRecords(collection) {
+  const { data } = useQuery({ queryKey: accountKey(collection), queryFn: skipToken });
   const queue = useSelector((state) => state.queue);
-  const canSync = useSelector(
-    ({ session, connection }) => Boolean(session.user) && !session.expired && !connection.offline,
+  const awaited = useSelector(({ session }) => Boolean(session.user)) && !data?.synced;
+  const failed = useSelector(
+    ({ session, connection }) => awaited && (session.expired || connection.offline || Boolean(connection.syncFailure)),
   );
-  const items = useMemo(() => withChanges(section, data?.items ?? NONE, queue), [section, data, queue]);
-  return { items, loading: canSync && !data?.synced && !data?.failed && !items.length };
+  const items = useMemo(() => withChanges(collection, data?.items ?? NONE, queue), [collection, data, queue]);
+  return { items, loading: awaited && !failed && !items.length, failed };
 }

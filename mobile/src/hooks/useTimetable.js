@@ -1,7 +1,7 @@
 import { loadTimetable } from '@visitor-companion/rules/transit/timetable.js';
 import { useGuide } from './useGuide';
 
-// Every screen shares one timetable, so it is unpacked once for each change of the section.
+// Every screen shares one timetable, so it is unpacked once for each change of the collection.
 const timetables = new WeakMap();
 
 export function useTimetable() {

@@ -2,6 +2,7 @@ import { create } from 'axios';
 import { API_IS_SAFE, API_URL } from '#config/apiUrl';
 import { store } from '#store';
 import { offlineChanged, slowCallsChanged } from '#store/connectionSlice';
+import { version } from '../../package.json';
 
 const TIMEOUT_MS = 15_000;
 const SLOW_MS = 600;
@@ -57,7 +58,7 @@ async function withSpinner(call) {
 export async function request(method, url, data, { key, expects, as = credentials, quiet, ...options } = {}) {
   if (!API_IS_SAFE) throw new ApiFailure(0, { code: 'insecure_api' });
   const headers = {
-    ...(as && { Authorization: `Bearer ${as.token}` }),
+    ...(as && { Authorization: `Bearer ${as.token}`, 'App-Version': version }),
     ...(key && { 'Idempotency-Key': key }),
     ...(data instanceof FormData && { 'Content-Type': 'multipart/form-data' }),
   };

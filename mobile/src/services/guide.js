@@ -1,9 +1,9 @@
-// Public content on the device. Each section is one query and one file, read when a screen first wants it.
-// A section that was never synced, or whose file is damaged, is the starter content built into the app.
+// Public content on the device. Each collection is one query and one file, read when a screen first wants it.
+// A collection that was never synced, or whose file is damaged, is the starter content built into the app.
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { persistQueryClientRestore, persistQueryClientSave } from '@tanstack/react-query-persist-client';
 import { STARTER } from '@visitor-companion/rules/starter/index.js';
-import { PUBLIC_SECTIONS } from '@visitor-companion/rules/sync/sections.js';
+import { PUBLIC_COLLECTIONS } from '@visitor-companion/rules/sync/collections.js';
 import { store } from '#store';
 import { contentRefreshed } from '#store/connectionSlice';
 import { api } from './api';
@@ -13,7 +13,7 @@ import { FORMAT, storedRecord } from './storage/records';
 import { mergePages, readPages } from './syncPages';
 import { sharedTurns } from './turns';
 
-export const guideKey = (section) => ['guide', section];
+export const guideKey = (collection) => ['guide', collection];
 queryClient.setQueryDefaults(['guide'], { structuralSharing: false });
 
 // A page of these can be 400 kB, which a weak signal does not bring in the usual 15 seconds.
@@ -21,13 +21,13 @@ const PATIENCE = { places: { timeout: 120_000 }, transit: { timeout: 120_000 } }
 
 const refreshedAt = storedRecord('guide/refreshed-at');
 
-function createSection(section) {
-  const queryKey = guideKey(section);
+function createCollection(collection) {
+  const queryKey = guideKey(collection);
   const held = () => queryClient.getQueryData(queryKey);
   // Made anew for each use: a persister's throttle would wait for ever after the phone's clock is set back.
   const persistence = () => ({
     queryClient,
-    persister: createAsyncStoragePersister({ storage: files, key: `guide/${section}`, throttleTime: 0 }),
+    persister: createAsyncStoragePersister({ storage: files, key: `guide/${collection}`, throttleTime: 0 }),
     buster: String(FORMAT),
     maxAge: Infinity,
     dehydrateOptions: {
@@ -36,18 +36,18 @@ function createSection(section) {
     },
   });
   // A copy of the file's cursor, so that a refresh that finds nothing new never reads the file.
-  const lastCursor = storedRecord(`guide/cursor/${section}`);
+  const lastCursor = storedRecord(`guide/cursor/${collection}`);
   const read = (since) =>
     readPages(
       (cursor) =>
-        api.get(`/sync/${section}`, { params: { since: cursor }, as: null, quiet: true, ...PATIENCE[section] }),
+        api.get(`/sync/${collection}`, { params: { since: cursor }, as: null, quiet: true, ...PATIENCE[collection] }),
       since,
     );
 
   async function restore() {
     await persistQueryClientRestore(persistence()).catch(() => {});
     if (!held()?.items?.every?.((item) => item?.id))
-      queryClient.setQueryData(queryKey, { items: STARTER[section]?.() ?? [] });
+      queryClient.setQueryData(queryKey, { items: STARTER[collection]?.() ?? [] });
     if (held().cursor !== (await lastCursor.read())) refresh().catch(() => {});
   }
 
@@ -75,17 +75,19 @@ function createSection(section) {
   return { open, refresh };
 }
 
-const sections = Object.fromEntries(PUBLIC_SECTIONS.map((section) => [section, createSection(section)]));
+const collections = Object.fromEntries(
+  PUBLIC_COLLECTIONS.map((collection) => [collection, createCollection(collection)]),
+);
 
-/** Resolves to the section's items, without the network. */
-export async function openGuide(section) {
-  await sections[section].open();
-  return queryClient.getQueryData(guideKey(section)).items;
+/** Resolves to the collection's items, without the network. */
+export async function openGuide(collection) {
+  await collections[collection].open();
+  return queryClient.getQueryData(guideKey(collection)).items;
 }
 
-/** Fetches what changed in some sections, or in all. A failure leaves what is held as it was. */
-export async function refreshGuide(names = PUBLIC_SECTIONS) {
-  await Promise.all(names.map((section) => sections[section].refresh()));
+/** Fetches what changed in some collections, or in all. A failure leaves what is held as it was. */
+export async function refreshGuide(names = PUBLIC_COLLECTIONS) {
+  await Promise.all(names.map((collection) => collections[collection].refresh()));
   const now = new Date().toISOString();
   store.dispatch(contentRefreshed(now));
   await refreshedAt.write(now);

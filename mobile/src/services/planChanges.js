@@ -4,7 +4,9 @@ import { itemsOf, itemsOn } from '@visitor-companion/rules/plan/days.js';
 import { idsWith, nextPosition, slotFor } from '@visitor-companion/rules/plan/order.js';
 import { planItemFormSchema } from '@visitor-companion/rules/plan/schemas.js';
 import { currentRecords } from './account';
-import { creation, dayOrder, update } from './account/changes';
+import { command, creation, update } from './account/changes';
+
+export const dayOrder = (tripId, day, ids) => command('plan-items', 'order', { id: tripId, day, body: { ids } });
 
 export const currentItem = (id) => currentRecords('plan-items').find((item) => item.id === id);
 export const currentDay = ({ trip_id, day }) => itemsOn(currentRecords('plan-items'), trip_id, day);

@@ -1,5 +1,5 @@
 /**
- * Reads every page of a section after `since`. Returns `{changed, deleted, cursor, reset}`, where `reset`
+ * Reads every page of a collection after `since`. Returns `{changed, deleted, cursor, reset}`, where `reset`
  * means that the server did not know the cursor and `changed` is all that it has.
  */
 export async function readPages(getPage, since) {

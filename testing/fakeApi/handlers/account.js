@@ -1,6 +1,6 @@
 import { canCancelDeletion } from '#rules/account/deletion.js';
 import { pushTokenSchema } from '#rules/account/devices.js';
-import { OWN_SECTIONS } from '#rules/sync/sections.js';
+import { OWN_COLLECTIONS } from '#rules/sync/records.js';
 import { Refusal, rowsOf, valid } from '../state.js';
 import { presentUser } from './auth.js';
 
@@ -28,9 +28,9 @@ export default {
     exported_at: new Date().toISOString(),
     user: presentUser(user),
     ...Object.fromEntries(
-      OWN_SECTIONS.map((section) => [
-        section.replace('-', '_'),
-        rowsOf(state, section).filter(({ user_id }) => user_id === user.id),
+      OWN_COLLECTIONS.map((collection) => [
+        collection.replace('-', '_'),
+        rowsOf(state, collection).filter(({ user_id }) => user_id === user.id),
       ]),
     ),
     devices: Object.entries(state.devices ?? {})

@@ -1,11 +1,10 @@
 import account from './account.js';
 import auth from './auth.js';
 import editor from './editor.js';
-import expenses from './expenses.js';
+import ownRecords from './ownRecords.js';
 import permit from './permit.js';
 import permitQueue from './permitQueue.js';
 import sync from './sync.js';
-import trips from './trips.js';
 
 /** Each file maps `'<access> <METHOD> <path>'` to a handler. */
-export const HANDLERS = [account, auth, editor, expenses, permit, permitQueue, sync, trips];
+export const HANDLERS = [account, auth, editor, ownRecords, permit, permitQueue, sync];

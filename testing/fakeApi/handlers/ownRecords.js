@@ -1,32 +1,92 @@
 import { id } from '#rules/common/fields.js';
-import { OWN_PATHS } from '#rules/sync/sections.js';
-import { drop, ownRow, put, requireVersion, rowOf, valid } from '../state.js';
+import { RECORD_TYPES } from '#rules/sync/records.js';
+import { drop, ownRow, put, Refusal, requireVersion, rowOf, rowsOf, valid } from '../state.js';
 
-/** POST, PUT and DELETE for a section of a visitor's records, with the hooks of the server's `ownRecords`. */
-export function ownRecordHandlers({ section, schema, prepare, beforeRemove }) {
-  const path = OWN_PATHS[section];
-  const blanks = Object.fromEntries(Object.keys(schema.fields).map((field) => [field, null]));
-  const wasDeleted = (state, user, recordId) => state.deletions[section]?.[recordId]?.row.user_id === user.id;
-  return {
-    [`visitor POST ${path}`]({ state, user, body }) {
-      const values = valid(schema.shape({ id: id().required() }), body);
-      if (rowOf(state, section, values.id)) return ownRow(state, section, user, values.id);
-      if (wasDeleted(state, user, values.id)) return { id: values.id, deleted: true };
-      return put(state, section, { ...blanks, ...values, ...prepare?.(values, { state, user }), user_id: user.id });
-    },
-    [`visitor PUT ${path}/:id`]({ state, user, params, body }) {
+const nulls = (fields) => Object.fromEntries(fields.map((field) => [field, null]));
+
+/** Fields outside the schema, which only the server writes. */
+const SERVER_FIELDS = {
+  permits: {
+    ...nulls(['reason_rejected', 'permit_pdf_path', 'permit_pdf_sha256', 'permit_number', 'reference']),
+    ...nulls(['submitted_version', 'submitted_at']),
+    events: [],
+  },
+};
+
+const rowsLike = (state, collection, fields) =>
+  rowsOf(state, collection).filter((row) => Object.entries(fields).every(([field, value]) => row[field] === value));
+
+function dropWithChildren(state, collection, recordId) {
+  for (const [child, { parent }] of Object.entries(RECORD_TYPES)) {
+    if (parent?.collection !== collection) continue;
+    for (const row of rowsLike(state, child, { [parent.field]: recordId })) dropWithChildren(state, child, row.id);
+  }
+  drop(state, collection, recordId);
+}
+
+function handlersOf([collection, type]) {
+  const { path, parent, stamps = [], commands = {} } = type;
+  const schema = type.schema();
+  const wasDeleted = (state, user, recordId) => state.deletions[collection]?.[recordId]?.row.user_id === user.id;
+  const requireParent = (state, user, values) => parent && ownRow(state, parent.collection, user, values[parent.field]);
+
+  function refuseConflict(existing, siblings) {
+    const found = type.conflict?.(existing, siblings);
+    if (found) throw new Refusal(409, found.code);
+  }
+
+  const current = ({ state, user }, recordId) =>
+    wasDeleted(state, user, recordId) ? { id: recordId, deleted: true } : ownRow(state, collection, user, recordId);
+  const answeredAfresh = (handle) => Object.assign(handle, { answerAgain: current });
+
+  function commandHandler({ route, among, effect }) {
+    const { method, path: commandPath, body: bodySchema } = route();
+    function handle({ state, user, params, body }) {
+      const values = valid(bodySchema, body);
+      ownRow(state, parent.collection, user, params.id);
+      for (const fields of effect(rowsLike(state, collection, among(params)), values)) put(state, collection, fields);
+    }
+    return [`visitor ${method.toUpperCase()} ${commandPath}`, handle];
+  }
+
+  return Object.entries({
+    [`visitor POST ${path}`]: answeredAfresh(({ state, user, body }) => {
+      const values = { ...valid(schema.shape({ id: id().required() }), body), user_id: user.id };
+      if (rowOf(state, collection, values.id) || wasDeleted(state, user, values.id))
+        return current({ state, user }, values.id);
+      requireParent(state, user, values);
+      const shared = type.siblings && ['user_id', ...type.siblings].map((field) => [field, values[field]]);
+      const siblings = shared && rowsLike(state, collection, Object.fromEntries(shared));
+      refuseConflict(undefined, siblings);
+      return put(state, collection, {
+        ...nulls(Object.keys(schema.fields)),
+        ...SERVER_FIELDS[collection],
+        ...Object.fromEntries(stamps.map((field) => [field, new Date().toISOString()])),
+        ...values,
+        ...type.defaults?.(values, siblings),
+      });
+    }),
+    [`visitor PUT ${path}/:id`]: answeredAfresh(({ state, user, params, body }) => {
       const changes = valid(schema.partial(), body);
-      const existing = ownRow(state, section, user, params.id);
+      const existing = ownRow(state, collection, user, params.id);
       requireVersion(existing, body.version);
       const values = valid(schema, { ...existing, ...changes });
-      return put(state, section, { ...values, ...prepare?.(values, { state, user, existing }), id: params.id });
-    },
+      refuseConflict(existing);
+      requireParent(state, user, values);
+      return put(state, collection, { ...values, id: params.id });
+    }),
     [`visitor DELETE ${path}/:id`]({ state, user, params, query }) {
       if (wasDeleted(state, user, params.id)) return;
-      const row = ownRow(state, section, user, params.id);
+      const row = ownRow(state, collection, user, params.id);
       requireVersion(row, Number(query.version));
-      beforeRemove?.(row, { state });
-      drop(state, section, row.id);
+      refuseConflict(row);
+      dropWithChildren(state, collection, row.id);
     },
-  };
+  }).concat(
+    Object.values(commands)
+      .filter((command) => command.route)
+      .map(commandHandler),
+  );
 }
+
+export default Object.fromEntries(Object.entries(RECORD_TYPES).flatMap(handlersOf));

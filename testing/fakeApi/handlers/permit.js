@@ -1,30 +1,9 @@
 import { createHash, randomInt } from 'node:crypto';
 import { qatarDate } from '#rules/common/dates.js';
 import { newReference, PDF_TYPE, pdfFault, pdfPath } from '#rules/permit/document.js';
-import {
-  applicationRefSchema,
-  applicationSchema,
-  draftSchema,
-  replacementSchema,
-  statusSchema,
-} from '#rules/permit/schemas.js';
-import { canMove, isOpen, isRepeatedSubmit } from '#rules/permit/states.js';
+import { applicationRefSchema, applicationSchema, replacementSchema, statusSchema } from '#rules/permit/schemas.js';
+import { canMove, isRepeatedSubmit } from '#rules/permit/states.js';
 import { newId, ownRow, put, Refusal, requireVersion, rowOf, rowsOf, valid } from '../state.js';
-import { ownRecordHandlers } from './ownRecords.js';
-
-const LATER_FIELDS = [
-  'reason_rejected',
-  'permit_pdf_path',
-  'permit_pdf_sha256',
-  'permit_number',
-  'reference',
-  'submitted_version',
-  'submitted_at',
-];
-
-function requireDraft(application) {
-  if (application.state !== 'draft') throw new Refusal(409, 'not_a_draft');
-}
 
 function requireMove(application, to, actor, version) {
   requireVersion(application, version);
@@ -82,20 +61,6 @@ function attachPdf(state, row, file, { permit_number, pdf_shared_with }) {
 }
 
 export default {
-  ...ownRecordHandlers({
-    section: 'permits',
-    schema: draftSchema,
-    beforeRemove: requireDraft,
-    prepare(_values, { state, user, existing }) {
-      if (existing) return requireDraft(existing);
-      if (rowsOf(state, 'permits').some((other) => other.user_id === user.id && isOpen(other.state))) {
-        throw new Refusal(409, 'open_application_exists');
-      }
-      const blanks = Object.fromEntries(LATER_FIELDS.map((field) => [field, null]));
-      return { state: 'draft', ...blanks, events: [], created_at: new Date().toISOString() };
-    },
-  }),
-
   'visitor POST /permit/submit'({ state, user, body }) {
     const { id, version } = valid(applicationRefSchema, body);
     const row = ownRow(state, 'permits', user, id);

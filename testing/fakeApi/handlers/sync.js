@@ -1,24 +1,29 @@
-import { OWN_SECTIONS, PUBLIC_SECTIONS } from '#rules/sync/sections.js';
+import { PAGE_SIZES, PUBLIC_COLLECTIONS } from '#rules/sync/collections.js';
+import { OWN_COLLECTIONS } from '#rules/sync/records.js';
 
 const page =
-  (section) =>
+  (collection) =>
   ({ state, user, query }) => {
-    const reset = Boolean(query.since) && !state.ticks.includes(Number(query.since));
-    const from = reset ? 0 : Number(query.since ?? 0);
-    const changed = (table) =>
-      Object.values(table[section] ?? {})
-        .filter(({ row, tick }) => tick > from && row.user_id === user?.id)
-        .map(({ row }) => row);
+    const ticks = state.ticks[user?.id ?? collection] ?? [];
+    const since = Number(query.since || 0);
+    const reset = since !== 0 && !ticks.includes(since);
+    const after = (table, deleted) =>
+      Object.values(table[collection] ?? {})
+        .filter(({ row, tick }) => (reset || tick > since) && row.user_id === user?.id)
+        .map((change) => ({ ...change, gone: deleted || change.row.released === false }));
+    const changes = [...after(state.rows), ...after(state.deletions, true)].sort((a, b) => a.tick - b.tick);
+    const shown = changes.slice(0, PAGE_SIZES[collection] ?? PAGE_SIZES.usual);
+    const more = shown.length < changes.length;
     return {
-      items: changed(state.rows).filter((row) => row.released !== false),
-      deleted: user || from ? changed(state.deletions).map(({ id }) => id) : [],
-      cursor: String(state.ticks.at(-1)),
-      more: false,
+      items: shown.filter(({ gone }) => !gone).map(({ row }) => row),
+      deleted: user || (query.since && !reset) ? shown.filter(({ gone }) => gone).map(({ row }) => row.id) : [],
+      cursor: String(more ? shown.at(-1).tick : (ticks.at(-1) ?? 0)),
+      more,
       ...(reset && { reset }),
     };
   };
 
 export default Object.fromEntries([
-  ...PUBLIC_SECTIONS.map((section) => [`guest GET /sync/${section}`, page(section)]),
-  ...OWN_SECTIONS.map((section) => [`visitor GET /sync/${section}`, page(section)]),
+  ...PUBLIC_COLLECTIONS.map((collection) => [`guest GET /sync/${collection}`, page(collection)]),
+  ...OWN_COLLECTIONS.map((collection) => [`visitor GET /sync/${collection}`, page(collection)]),
 ]);

@@ -59,21 +59,8 @@ export default {
     waiting: ['Waiting to send', 'بانتظار الإرسال'],
     refused: ['Not accepted', 'لم يُقبل'],
     title: ['Unsent changes', 'تغييرات لم تُرسل'],
-    allSent: ['Everything has been sent', 'أُرسل كل شيء'],
-    repair: ['Open and fix', 'فتح وتصحيح'],
-    discardBody: ['This change exists only on this device.', 'هذا التغيير موجود على هذا الجهاز فقط.'],
-    sections: {
-      permits: ['Permit draft', 'مسودة التصريح'],
-      trips: ['Trip', 'رحلة'],
-      'plan-items': ['Plan item', 'بند في الخطة'],
-      expenses: ['Expense', 'مصروف'],
-    },
-    kinds: {
-      create: ['added', 'إضافة'],
-      update: ['changed', 'تعديل'],
-      delete: ['deleted', 'حذف'],
-      order: ['reordered', 'إعادة ترتيب'],
-    },
+    waitingBanner: ['Changes waiting to send: {{number}}', 'تغييرات بانتظار الإرسال: {{number}}'],
+    partlyLoaded: ['Could not load everything. Try again', 'تعذّر تحميل كل شيء. حاول مرة أخرى'],
   },
   location: {
     prompt: [
@@ -141,6 +128,8 @@ export default {
   },
   errors: {
     unexpected: ['That did not work. Please try again.', 'لم تنجح العملية. حاول مرة أخرى.'],
+    could_not_load: ['Could not load', 'تعذّر التحميل'],
+    app_too_old: ['Update the app to sync. Your changes are kept.', 'حدّث التطبيق للمزامنة. تغييراتك محفوظة.'],
     connection_needed: [
       'Connection needed. Try again when you are online.',
       'يلزم اتصال بالإنترنت. حاول مرة أخرى عند الاتصال.',

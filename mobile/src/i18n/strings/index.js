@@ -10,6 +10,7 @@ import plan from './plan.js';
 import profile from './profile.js';
 import spending from './spending.js';
 import transit from './transit.js';
+import unsent from './unsent.js';
 import updates from './updates.js';
 
 export const VISITOR_STRINGS = [
@@ -25,5 +26,6 @@ export const VISITOR_STRINGS = [
   profile,
   spending,
   transit,
+  unsent,
   updates,
 ];

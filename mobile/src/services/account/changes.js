@@ -1,75 +1,84 @@
-// A change is `{kind, section, id, body}`. Queued, it also has `key`, its idempotency key; `n`, its place in the queue;
-// and `refused`, the server's `{status, code, fields}`, once it has been turned down.
-import { itemsOn } from '@visitor-companion/rules/plan/days.js';
-import { nextPosition, reorder } from '@visitor-companion/rules/plan/order.js';
-import { OWN_PATHS } from '@visitor-companion/rules/sync/sections.js';
+// A change is `{kind, collection, id, body}`, where `kind` is create, update, delete or one of its type's commands.
+// With `follows: true` it is sent only if the change saved before it is accepted. Queued, it also has `key`, its
+// idempotency key; `n`, its place in the queue; and `refused`, the server's `{status, code, fields}`, once turned down.
+import { RECORD_TYPES } from '@visitor-companion/rules/sync/records.js';
 import { v4 as uuid } from 'uuid';
 
-export const creation = (section, { id = uuid(), ...body }) => ({ kind: 'create', section, id, body });
+export const creation = (collection, { id = uuid(), ...body }) => ({ kind: 'create', collection, id, body });
 /** `body` holds only the fields that changed, so that another device's changes to the others survive. */
-export const update = (section, id, body) => ({ kind: 'update', section, id, body });
-export const deletion = (section, id) => ({ kind: 'delete', section, id });
-export const withdrawal = (id) => update('permits', id, { state: 'withdrawn' });
-export const dayOrder = (tripId, day, ids) => ({
-  kind: 'order',
-  section: 'plan-items',
-  id: tripId,
-  day,
-  body: { ids },
-});
+export const update = (collection, id, body) => ({ kind: 'update', collection, id, body });
+export const deletion = (collection, id) => ({ kind: 'delete', collection, id });
+export const command = (collection, kind, details) => ({ ...details, kind, collection });
 
-/** The fields of `values` that differ from `record`. */
-export const changedFields = (record, values) =>
-  Object.fromEntries(
-    Object.entries(values)
-      .filter(([field, value]) => (value ?? null) !== (record[field] ?? null))
-      .map(([field, value]) => [field, value ?? null]),
-  );
-
-/** `[method, path, body]` */
-export function requestFor({ kind, section, id, day, body }) {
-  if (kind === 'create') return ['POST', OWN_PATHS[section], { ...body, id }];
-  if (kind === 'order') return ['PUT', `/trips/${id}/days/${day}/order`, body];
-  if (body?.state === 'withdrawn') return ['POST', '/permit/withdraw', { id }];
-  return [kind === 'update' ? 'PUT' : 'DELETE', `${OWN_PATHS[section]}/${id}`, body];
+/**
+ * What an edit sends: the fields of `values` that differ from those `opened`, each with any that change together with
+ * it. A record that was `refused` is sent whole, which replaces the change that was turned down.
+ */
+export function changedFields(collection, opened, values, refused) {
+  const differs = (field) => (values[field] ?? null) !== (opened[field] ?? null);
+  const groupOf = (field) => RECORD_TYPES[collection].together?.find((group) => group.includes(field)) ?? [field];
+  const sent = Object.keys(values).filter((field) => refused || groupOf(field).some(differs));
+  return Object.fromEntries(sent.map((field) => [field, values[field] ?? null]));
 }
 
-function serverDefaults({ section, body }, records) {
-  if (section === 'permits') return { state: 'draft' };
-  return section === 'plan-items'
-    ? { position: body.position ?? nextPosition(itemsOn([...records.values()], body.trip_id, body.day)) }
-    : {};
+export const commandOf = ({ collection, kind }) => RECORD_TYPES[collection].commands?.[kind];
+
+/** `[method, path, body]` */
+export function requestFor(change) {
+  const { kind, collection, id, body } = change;
+  const { path } = RECORD_TYPES[collection];
+  if (kind === 'create') return ['POST', path, { ...body, id }];
+  return commandOf(change)?.request(change) ?? [kind === 'update' ? 'PUT' : 'DELETE', `${path}/${id}`, body];
+}
+
+/** The id of the parent that a change puts its record under, if any. */
+export const parentNamedBy = ({ collection, body }) => body?.[RECORD_TYPES[collection].parent?.field];
+
+const matching = (records, fields) =>
+  [...records.values()].filter((record) => Object.entries(fields).every(([field, value]) => record[field] === value));
+
+/** A refused edit's values stay in view for repair, apart from a move under a parent that is gone. */
+function shownOfRefused({ hidesRefused, siblings = [] }, { body, refused: { status } }) {
+  if (hidesRefused || ![404, 422].includes(status)) return {};
+  return Object.fromEntries(Object.entries(body).filter(([field]) => status === 422 || !siblings.includes(field)));
 }
 
 function apply(records, change) {
-  const { kind, id, body, refused } = change;
+  const { kind, collection, id, body, refused, accepted } = change;
+  const type = RECORD_TYPES[collection];
   const record = records.get(id);
-  const marks = refused ? { refused } : { waiting: true };
-  if (kind === 'order') {
-    for (const moved of reorder(itemsOn([...records.values()], id, change.day), body.ids))
-      records.set(moved.id, { ...records.get(moved.id), ...moved, ...marks });
-  } else if (kind === 'create') {
-    if (!record) records.set(id, { ...body, ...serverDefaults(change, records), id, ...marks });
-  } else if (kind === 'delete' && !refused) {
+  const marks = refused ? { refused } : !accepted && { waiting: true };
+  if (accepted?.deleted || (kind === 'delete' && !refused)) {
     records.delete(id);
+  } else if (accepted?.updated_at) {
+    if (!(record?.updated_at > accepted.updated_at)) records.set(id, accepted);
+  } else if (commandOf(change)) {
+    const { among = () => ({ id }), effect } = commandOf(change);
+    for (const fields of effect(matching(records, among(change)), body))
+      records.set(fields.id, { ...records.get(fields.id), ...(!refused && fields), ...marks });
+  } else if (kind === 'create') {
+    const shared = type.siblings?.map((field) => [field, body[field]]);
+    const defaults = type.defaults?.(body, shared && matching(records, Object.fromEntries(shared)));
+    if (!record) records.set(id, { ...body, ...defaults, id, ...marks });
   } else if (record) {
-    // Values with a wrong field stay in view for repair. Those that the record's state forbade do not.
-    records.set(id, { ...record, ...((!refused || refused.status === 422) && body), ...marks });
+    records.set(id, { ...record, ...(refused ? body && shownOfRefused(type, change) : body), ...marks });
   }
 }
 
 /**
- * A section as the visitor should see it: the server's records with the queued changes on top. A record
- * that has one is marked `waiting` or `refused`; the others are the same objects as before.
+ * A collection as the visitor should see it: the server's records with `queue` on top. A record with an unsent
+ * change is marked `waiting` or `refused`; those with no change are the same objects as before.
  */
-export function withChanges(section, serverRecords, queue) {
-  const deletesTrip = (change) => section === 'plan-items' && change.section === 'trips' && change.kind === 'delete';
-  const changes = queue.filter((change) => change.section === section || deletesTrip(change));
+export function withChanges(collection, serverRecords, queue) {
+  const { parent } = RECORD_TYPES[collection];
+  const deletesParent = (change) =>
+    change.collection === parent?.collection && change.kind === 'delete' && !change.refused;
+  const changes = queue.filter((change) => change.collection === collection || deletesParent(change));
   if (!changes.length) return serverRecords;
   const records = new Map(serverRecords.map((record) => [record.id, record]));
   for (const change of changes) {
-    if (!deletesTrip(change)) apply(records, change);
-    else for (const item of records.values()) if (item.trip_id === change.id) records.delete(item.id);
+    if (!deletesParent(change)) apply(records, change);
+    else for (const { id } of matching(records, { [parent.field]: change.id })) records.delete(id);
   }
   return [...records.values()];
 }

@@ -9,6 +9,12 @@ import { keysUnder, pack, storedRecord, unpack } from '../storage/records';
  */
 export const accountFolder = (user) => `accounts/${nameId(`mailto:${user.email}`, nameId.URL)}`;
 
+/** Release 1.0.0 stored a change's collection as its `section`, and a withdrawal as an update. */
+function upgraded({ section, ...change }) {
+  if (!section) return change;
+  return { ...change, collection: section, ...(change.body?.state === 'withdrawn' && { kind: 'withdraw' }) };
+}
+
 /** Each queued change has a key of its own: adding one writes only that one, and damage loses only that one. */
 export function accountDisk(user) {
   const folder = `${accountFolder(user)}/queue`;
@@ -18,7 +24,7 @@ export function accountDisk(user) {
     async load() {
       const entries = await AsyncStorage.multiGet(await keysUnder(folder));
       const queue = entries.map(([, text]) => unpack(text)).filter((change) => change?.key);
-      return { mirror: (await mirror.read()) ?? {}, queue: queue.sort((a, b) => a.n - b.n) };
+      return { mirror: (await mirror.read()) ?? {}, queue: queue.map(upgraded).sort((a, b) => a.n - b.n) };
     },
     saveMirror: mirror.write,
     put: (changes) => changes.length && AsyncStorage.multiSet(changes.map((change) => [keyOf(change), pack(change)])),

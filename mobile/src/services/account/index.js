@@ -1,7 +1,8 @@
 // The signed-in account's sync engine, joined to the API, the disk and the screens.
 import { notifyManager } from '@tanstack/react-query';
-import { OWN_SECTIONS } from '@visitor-companion/rules/sync/sections.js';
+import { OWN_COLLECTIONS } from '@visitor-companion/rules/sync/records.js';
 import { store } from '#store';
+import { syncEnded } from '#store/connectionSlice';
 import { queueChanged } from '#store/queueSlice';
 import { request } from '../api';
 import { queryClient } from '../queryClient';
@@ -10,9 +11,11 @@ import { accountDisk } from './disk';
 import { openSyncEngine } from './syncEngine';
 
 const LONGEST_BACKOFF_MS = 60_000;
+// To sign in again, or to update the app.
+const NEEDS_THE_VISITOR = [401, 426];
 const NONE = [];
 
-export const accountKey = (section) => ['account', section];
+export const accountKey = (collection) => ['account', collection];
 queryClient.setQueryDefaults(['account'], { structuralSharing: false });
 // Redux tells screens at once. Were React Query later, a change would blink out between the queue and the mirror.
 notifyManager.setScheduler((notify) => notify());
@@ -22,20 +25,14 @@ let retryTimer;
 let failures = 0;
 
 function publish({ mirror, queue }) {
-  for (const section of OWN_SECTIONS) {
-    const items = mirror[section]?.items ?? NONE;
-    const synced = section in mirror;
-    const shown = queryClient.getQueryData(accountKey(section));
+  for (const collection of OWN_COLLECTIONS) {
+    const items = mirror[collection]?.items ?? NONE;
+    const synced = Boolean(mirror[collection]?.cursor);
+    const shown = queryClient.getQueryData(accountKey(collection));
     if (shown?.items !== items || shown.synced !== synced)
-      queryClient.setQueryData(accountKey(section), { items, synced });
+      queryClient.setQueryData(accountKey(collection), { items, synced });
   }
   store.dispatch(queueChanged(queue));
-}
-
-function stopWaitingForFirstSync() {
-  queryClient.setQueriesData({ queryKey: ['account'] }, (shown) =>
-    shown?.synced === false ? { ...shown, failed: true } : undefined,
-  );
 }
 
 export async function openAccount(user) {
@@ -50,25 +47,27 @@ export async function closeAccount() {
   clearTimeout(retryTimer);
   await closing?.close();
   publish({ mirror: {}, queue: NONE });
+  store.dispatch(syncEnded());
   queryClient.removeQueries({ predicate: ({ queryKey }) => !['guide', 'account'].includes(queryKey[0]) });
 }
 
-/** Sends the queue and fetches `sections`. On failure it rejects, and tries again later while changes wait. */
-export async function syncAccount(sections = OWN_SECTIONS) {
+/** Sends the queue and fetches `collections`. On failure it rejects, and tries again later where time may help. */
+export async function syncAccount(collections = OWN_COLLECTIONS) {
   const current = engine;
   try {
-    await current?.sync(sections);
+    await current?.sync(collections);
     failures = 0;
+    if (current === engine) store.dispatch(syncEnded());
   } catch (error) {
-    if (current === engine) stopWaitingForFirstSync();
+    if (current !== engine) throw error;
+    store.dispatch(syncEnded(error.code ?? 'unexpected'));
     const waiting = store.getState().queue.some((change) => !change.refused);
-    if (current === engine && waiting && error.status !== 401) {
-      clearTimeout(retryTimer);
+    clearTimeout(retryTimer);
+    if (waiting && !NEEDS_THE_VISITOR.includes(error.status))
       retryTimer = setTimeout(
         sendQueue,
         Math.min(1000 * 2 ** failures++, LONGEST_BACKOFF_MS) * (1 + Math.random() / 4),
       );
-    }
     throw error;
   }
 }
@@ -80,6 +79,13 @@ export const saveChanges = (...changes) => engine.save(changes).then(sendQueue);
 export const retryChange = (change) => engine.retry(change).then(sendQueue);
 export const discardChange = (change) => engine.discard(change);
 
+const heldRecords = (collection) => queryClient.getQueryData(accountKey(collection))?.items ?? NONE;
+
 /** What `useRecords` gives, for code outside a component. */
-export const currentRecords = (section) =>
-  withChanges(section, queryClient.getQueryData(accountKey(section))?.items ?? NONE, store.getState().queue);
+export const currentRecords = (collection) => withChanges(collection, heldRecords(collection), store.getState().queue);
+
+/** A record as the server has it or as it was first queued, even if it is deleted here. Empty where it is unknown. */
+export const knownRecord = (collection, id) =>
+  heldRecords(collection).find((record) => record.id === id) ??
+  store.getState().queue.find((change) => change.id === id && change.kind === 'create')?.body ??
+  {};

@@ -1,22 +1,27 @@
-import { isOpen } from '@visitor-companion/rules/permit/states.js';
-import { creation, update, withdrawal } from './changes';
+// A server that was restored from a backup may have lost what this device saw it accept.
+import { RECORD_TYPES } from '@visitor-companion/rules/sync/records.js';
+import { command, creation, update } from './changes';
 
-/**
- * After a reset the server may have lost records or edits that this device saw it accept. Returns the `changes` that
- * send them up again, and the records to be `kept` on the device alone: a decided permit, which only an editor can record.
- */
-export function recover(section, heldRecords, { changed, deleted }) {
+/** Whether a collection as just fetched, `items` and the ids `deleted`, lacks a change that the server accepted. */
+export function lacks({ items, deleted }, { kind, id, accepted }) {
+  const onServer = items.find((item) => item.id === id);
+  if (kind === 'delete') return Boolean(onServer);
+  return Boolean(accepted.updated_at) && !deleted.has(id) && !(onServer?.updated_at >= accepted.updated_at);
+}
+
+/** After a reset: the `changes` that send held records up again, and the records to be `kept` on the device alone. */
+export function recover(collection, heldRecords, { changed, deleted }) {
   const changes = [];
   const kept = [];
   for (const held of heldRecords) {
     const onServer = changed.get(held.id);
     if (deleted.has(held.id) || (onServer && onServer.updated_at >= held.updated_at)) continue;
     const { version: _, ...values } = held;
-    // It goes first, since an application that is open again would stand in the way of a later draft.
-    if (onServer && held.state === 'withdrawn') changes.unshift(withdrawal(held.id));
-    else if (section === 'permits' && !isOpen(held.state)) kept.push(held);
-    else if (!onServer) changes.push(creation(section, values));
-    else if (section !== 'permits' || onServer.state === 'draft') changes.push(update(section, held.id, values));
+    const step = RECORD_TYPES[collection].recover?.(held, onServer) ?? 'send';
+    if (step === 'send') changes.push(onServer ? update(collection, held.id, values) : creation(collection, values));
+    else if (step === 'keep') kept.push(held);
+    // A command goes first, since the record's older state could stand in the way of a later record.
+    else if (step !== 'drop') changes.unshift(command(collection, step, { id: held.id }));
   }
   return { changes, kept };
 }

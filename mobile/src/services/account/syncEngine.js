@@ -1,29 +1,49 @@
 // One account's records on one device: a copy of the server's (`mirror`), and an ordered queue of changes on top.
 //
-// A change is on disk before `save` resolves, and leaves the queue only after a mirror that includes it is on disk.
-// So a crash at any point leads at worst to sending it again, which its idempotency key makes harmless.
-import { OWN_SECTIONS } from '@visitor-companion/rules/sync/sections.js';
-import { v4 as uuid } from 'uuid';
+// A change is on disk before `save` resolves. Once sent it is `accepted`, with the server's answer, and is shown as
+// part of the mirror. It leaves the disk when a later fetch shows that the server still has it. So a crash, or a
+// server restored from a backup, leads at worst to sending it again, which its idempotency key makes harmless.
+import { OWN_COLLECTIONS } from '@visitor-companion/rules/sync/records.js';
 import pLimit from 'p-limit';
+import { v4 as uuid } from 'uuid';
 import { mergePages, readPages } from '../syncPages';
 import { sharedTurns } from '../turns';
-import { requestFor } from './changes';
-import { recover } from './recovery';
+import { parentNamedBy, requestFor, withChanges } from './changes';
+import { lacks, recover } from './recovery';
 
 const REFUSALS = [400, 403, 404, 409, 413, 422];
-const EMPTY = { items: [] };
+const NONE = [];
 
-const sameRecord = (a, b) => a.id === b.id && a.section === b.section && a.day === b.day;
-const retried = ({ refused: _, ...change }) => change;
+const sameRecord = (a, b) => a.id === b.id && a.collection === b.collection && a.day === b.day;
+const unsent = ({ refused: _, accepted: __, ...change }) => change;
+const isAccepted = (change) => change.accepted;
+
+/** Gives changes their keys and places. A follower is told the key of its `leader`. */
+function numbered(changes, first) {
+  let leader;
+  return changes.map(({ follows, ...change }, index) => {
+    const key = uuid();
+    if (!follows) leader = key;
+    return { ...change, ...(follows && { leader }), key, n: first + index };
+  });
+}
+
+const withAccepted = (mirror, accepted) =>
+  Object.fromEntries(
+    OWN_COLLECTIONS.map((name) => [
+      name,
+      { ...mirror[name], items: withChanges(name, mirror[name]?.items ?? NONE, accepted) },
+    ]),
+  );
 
 /**
  * `send(method, path, body, {key, params})` rejects with a `status`. `disk` has `load`, `saveMirror`, `put` and
- * `remove`. `onChange({mirror, queue})` is called after each change to either.
+ * `remove`. `onChange({mirror, queue})` is given the server's records, as far as is known, and the unsent changes.
  */
 export async function openSyncEngine({ send, disk, onChange }) {
   let { mirror, queue } = await disk.load();
+  let shown = withAccepted(mirror, queue.filter(isAccepted));
   let closed = false;
-  const delivered = new Set();
   const stale = new Set();
   const diskTurn = pLimit(1);
 
@@ -33,54 +53,58 @@ export async function openSyncEngine({ send, disk, onChange }) {
   }
   const call = (...request) => whileOpen(() => send(...request));
   const onDisk = (work) => diskTurn(() => whileOpen(work));
-  const itemsOf = (section) => (mirror[section] ?? EMPTY).items;
-  const markStale = (sections) => sections.forEach((section) => stale.add(section));
+  const markStale = (names) => names.forEach((name) => stale.add(name));
+  const publish = () => onChange({ mirror: shown, queue: queue.filter((change) => !change.accepted) });
 
   async function editQueue({ put = [], remove = [] }) {
     await disk.put(put);
     await disk.remove(remove);
     const replaced = new Set([...put, ...remove].map(({ key }) => key));
     queue = [...queue.filter(({ key }) => !replaced.has(key)), ...put].sort((a, b) => a.n - b.n);
-    onChange({ mirror, queue });
+    shown = withAccepted(shown, put.filter(isAccepted));
+    publish();
   }
 
-  const numbered = (changes, first) => changes.map((change, index) => ({ ...change, key: uuid(), n: first + index }));
   const isQueued = (change) => queue.some(({ key }) => key === change.key);
-  const remove = (change) => onDisk(() => editQueue({ remove: [change] }));
+  const followersOf = ({ key }) => queue.filter(({ leader }) => leader === key);
+  const discard = (change) => onDisk(() => editQueue({ remove: [...followersOf(change), change] }));
 
-  async function readSections(sections) {
-    const read = (section) =>
-      readPages((since) => call('GET', `/sync/${section}`, undefined, { params: { since } }), mirror[section]?.cursor);
-    const results = await Promise.all(sections.map(async (section) => ({ section, found: await read(section) })));
-    const partialReset = results.some(({ found }) => found.reset) && sections.length < OWN_SECTIONS.length;
-    return partialReset ? readSections(OWN_SECTIONS) : results;
+  async function readCollections(names) {
+    const read = (name) =>
+      readPages((since) => call('GET', `/sync/${name}`, undefined, { params: { since } }), mirror[name]?.cursor);
+    const results = await Promise.all(names.map(async (name) => ({ name, found: await read(name) })));
+    const partialReset = results.some(({ found }) => found.reset) && names.length < OWN_COLLECTIONS.length;
+    return partialReset ? readCollections(OWN_COLLECTIONS) : results;
   }
 
-  /** Brings the stale sections up to date. Resolves to true if the server had lost something, which is now queued first. */
+  /** Fetches the stale collections. Resolves to true if the server had lost something, which is now queued again. */
   async function pull() {
-    const sections = OWN_SECTIONS.filter((section) => stale.delete(section));
+    const accepted = queue.filter(isAccepted);
+    if (accepted.length) markStale(OWN_COLLECTIONS);
+    const names = OWN_COLLECTIONS.filter((name) => stale.delete(name));
     try {
       const next = { ...mirror };
-      const lost = [];
-      for (const { section, found } of await readSections(sections)) {
-        const { changes = [], kept = [] } = found.reset ? recover(section, itemsOf(section), found) : {};
+      const recovered = [];
+      let lostAccepted = false;
+      for (const { name, found } of await readCollections(names)) {
+        const { changes = [], kept = [] } = found.reset ? recover(name, shown[name].items, found) : {};
         for (const record of kept) found.changed.set(record.id, record);
-        lost.push(...changes);
-        next[section] = { cursor: found.cursor, items: mergePages(found.reset ? [] : itemsOf(section), found) };
+        recovered.push(...changes);
+        const items = mergePages(found.reset ? NONE : (mirror[name]?.items ?? NONE), found);
+        next[name] = { cursor: found.cursor, items };
+        lostAccepted ||= accepted.some((change) => change.collection === name && lacks({ ...found, items }, change));
       }
       await onDisk(async () => {
-        if (lost.length) await editQueue({ put: numbered(lost, (queue[0]?.n ?? 0) - lost.length) });
-        if (OWN_SECTIONS.some((section) => next[section]?.cursor !== mirror[section]?.cursor))
-          await disk.saveMirror(next);
+        const again = lostAccepted ? accepted.map(unsent) : [];
+        await editQueue({ put: [...numbered(recovered, (queue[0]?.n ?? 0) - recovered.length), ...again] });
+        if (OWN_COLLECTIONS.some((name) => next[name]?.cursor !== mirror[name]?.cursor)) await disk.saveMirror(next);
         mirror = next;
-        await editQueue({ remove: queue.filter(({ key }) => delivered.has(key)) });
-        delivered.clear();
+        shown = withAccepted(mirror, NONE);
+        await editQueue({ remove: queue.filter(isAccepted) });
       });
-      return lost.length > 0;
+      return lostAccepted || recovered.length > 0;
     } catch (error) {
-      markStale(sections);
-      // The server may come back from a backup without what it has just accepted, and no cursor would show that.
-      delivered.clear();
+      markStale(names);
       throw error;
     }
   }
@@ -89,64 +113,65 @@ export async function openSyncEngine({ send, disk, onChange }) {
   const takeOver = (refused, change) =>
     onDisk(() => {
       const merged =
-        change.kind === 'update' && refused.kind !== 'delete'
+        change.kind === 'update' && ['create', 'update'].includes(refused.kind)
           ? { ...change, kind: refused.kind, body: { ...refused.body, ...change.body } }
           : change;
-      const orphans = queue.filter((other) => other.refused?.status === 404 && other.body?.trip_id === change.id);
+      const orphans = queue.filter((other) => other.refused?.status === 404 && parentNamedBy(other) === change.id);
       if (change.kind === 'delete') return editQueue({ remove: [refused, ...orphans] });
       const again = orphans.map((orphan, index) => ({
-        ...retried(orphan),
+        ...unsent(orphan),
         n: change.n + (index + 1) / (orphans.length + 1),
       }));
       return editQueue({ put: [merged, ...again], remove: [refused] });
     });
 
   async function settleRefusal(change, { status, code, fields }) {
-    markStale(OWN_SECTIONS);
+    markStale(OWN_COLLECTIONS);
     // The server may have refused it only because it had lost what the change builds on.
     if (await pull()) return;
-    const targetIsGone = status === 404 && change.kind !== 'create';
-    if (targetIsGone) await remove(change);
-    else await onDisk(() => isQueued(change) && editQueue({ put: [{ ...change, refused: { status, code, fields } }] }));
+    const stillThere = change.kind === 'create' || shown[change.collection].items.some(({ id }) => id === change.id);
+    if (status === 404 && !stillThere) return discard(change);
+    const put = [{ ...change, refused: { status, code, fields } }];
+    await onDisk(() => isQueued(change) && editQueue({ remove: followersOf(change) }).then(() => editQueue({ put })));
   }
 
   async function deliver(change) {
     const refused = queue.find((other) => other.refused && other.n < change.n && sameRecord(other, change));
     if (refused) return takeOver(refused, change);
+    let answer;
     try {
-      await call(...requestFor(change), { key: change.key });
+      answer = await call(...requestFor(change), { key: change.key });
     } catch (error) {
       if (!REFUSALS.includes(error.status)) throw error;
       return settleRefusal(change, error);
     }
-    delivered.add(change.key);
-    markStale(change.section === 'trips' ? ['trips', 'plan-items'] : [change.section]);
+    await onDisk(() => editQueue({ put: [{ ...change, accepted: answer ?? {} }] }));
   }
 
   const run = sharedTurns(async () => {
     for (;;) {
-      const next = queue.find((change) => !change.refused && !delivered.has(change.key));
+      const next = queue.find((change) => !change.refused && !change.accepted);
       if (next) await deliver(next);
       else if (stale.size) await pull();
       else return;
     }
   });
 
-  onChange({ mirror, queue });
+  publish();
 
   return {
     /** Queues changes. Two browser tabs share the disk, so places in the queue follow the clock where it moves. */
     save: (changes) =>
       onDisk(() => editQueue({ put: numbered(changes, Math.max((queue.at(-1)?.n ?? 0) + 1, Date.now())) })),
 
-    /** Sends the queue, then fetches what it touched and `sections`. Rejects where it could not finish. */
-    sync(sections = []) {
-      markStale(sections);
+    /** Sends the queue, then fetches `collections`. Rejects where it could not finish. */
+    sync(collections = []) {
+      markStale(collections);
       return run();
     },
 
-    retry: (change) => onDisk(() => isQueued(change) && editQueue({ put: [retried(change)] })),
-    discard: remove,
+    retry: (change) => onDisk(() => isQueued(change) && editQueue({ put: [unsent(change)] })),
+    discard,
 
     /** Resolves once nothing more will be sent or written. */
     close() {

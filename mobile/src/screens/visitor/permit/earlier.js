@@ -1,5 +1,5 @@
 import { Button } from '#components/Button';
-import { Screen } from '#components/Screen';
+import { RecordsScreen } from '#components/RecordsScreen';
 import { ErrorState } from '#components/StateViews';
 import { useRecords } from '#hooks/useRecords';
 import { useText } from '#hooks/useText';
@@ -8,12 +8,12 @@ import { Status } from './components/Status';
 export default function EarlierPermit({ navigation, route }) {
   const t = useText();
   const { id } = route.params;
-  const { items, loading } = useRecords('permits');
+  const { items } = useRecords('permits');
   const application = items.find((item) => item.id === id);
   const view = <Button onPress={() => navigation.navigate('PermitDocument', { id })}>{t('permit.view')}</Button>;
   return (
-    <Screen loading={loading} footer={application?.state === 'approved' && view}>
+    <RecordsScreen collection="permits" footer={application?.state === 'approved' && view}>
       {application ? <Status application={application} /> : <ErrorState error="not_found" />}
-    </Screen>
+    </RecordsScreen>
   );
 }

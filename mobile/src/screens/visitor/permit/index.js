@@ -1,7 +1,7 @@
 import { Button } from '#components/Button';
 import { ApplicationCard } from '#components/permit/ApplicationCard';
 import { DraftChoice } from '#components/permit/DraftChoice';
-import { Screen } from '#components/Screen';
+import { RecordsScreen } from '#components/RecordsScreen';
 import { SectionHeading } from '#components/Text';
 import { useApplications, useStage } from '#hooks/useApplications';
 import { useText } from '#hooks/useText';
@@ -14,7 +14,7 @@ import { useLiveStatus } from './hooks/useLiveStatus';
 
 export default function Permit({ navigation }) {
   const t = useText();
-  const { current, earlier, rival, loading } = useApplications();
+  const { current, earlier, rival } = useApplications();
   const stage = useStage(current);
   useLiveStatus(current);
   if (rival) return <DraftChoice rival={rival} current={current} />;
@@ -35,10 +35,10 @@ export default function Permit({ navigation }) {
   const second = { approved: another, past: view }[stage];
 
   return (
-    <Screen
+    <RecordsScreen
+      collection="permits"
       // A change of state starts the page again from its top, where the news is.
       key={`${current?.id} ${current?.state}`}
-      loading={loading}
       onRefresh={refreshAll}
       footer={main && <Button onPress={main.onPress}>{main.label}</Button>}
     >
@@ -58,6 +58,6 @@ export default function Permit({ navigation }) {
           onPress={() => navigation.navigate('EarlierPermit', { id: application.id })}
         />
       ))}
-    </Screen>
+    </RecordsScreen>
   );
 }

@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { Button } from '#components/Button';
 import { CopyState } from '#components/permit/CopyState';
 import { PdfPreview } from '#components/permit/PdfPreview';
+import { RecordsScreen } from '#components/RecordsScreen';
 import { Screen } from '#components/Screen';
 import { ErrorState } from '#components/StateViews';
 import { useRecords } from '#hooks/useRecords';
@@ -40,12 +41,12 @@ function Document({ application }) {
 }
 
 export default function PermitDocument({ route }) {
-  const { items, loading } = useRecords('permits');
+  const { items } = useRecords('permits');
   const application = items.find(({ id, state }) => id === route.params.id && state === 'approved');
   if (application) return <Document application={application} />;
   return (
-    <Screen loading={loading}>
+    <RecordsScreen collection="permits">
       <ErrorState error="not_found" />
-    </Screen>
+    </RecordsScreen>
   );
 }

@@ -1,4 +1,4 @@
-import { Screen } from '#components/Screen';
+import { RecordsScreen } from '#components/RecordsScreen';
 import { EmptyState } from '#components/StateViews';
 import { usePlaces } from '#hooks/usePlaces';
 import { useRecords } from '#hooks/useRecords';
@@ -10,7 +10,7 @@ import { TripPlan } from './components/TripPlan';
 /** `tripId` and `day` choose what is shown. Without them it is the current or next trip, or else the last. */
 export default function Plan({ navigation, route: { params = {} } }) {
   const t = useText();
-  const { trip: current, trips, today, loading } = useTrip();
+  const { trip: current, trips, today } = useTrip();
   const { items } = useRecords('plan-items');
   const places = usePlaces();
   const trip = trips.find(({ id }) => id === params.tripId) ?? current ?? trips[trips.length - 1];
@@ -19,10 +19,10 @@ export default function Plan({ navigation, route: { params = {} } }) {
 
   const action = { label: t('plan.empty.action'), onPress: () => navigation.navigate('TripForm') };
   return (
-    <Screen loading={loading || places.loading} onRefresh={refreshAll}>
+    <RecordsScreen collection="trips" loading={places.loading} onRefresh={refreshAll}>
       <EmptyState icon="calendar-heart" title={t('plan.empty.title')} action={action}>
         {t('plan.empty.body')}
       </EmptyState>
-    </Screen>
+    </RecordsScreen>
   );
 }

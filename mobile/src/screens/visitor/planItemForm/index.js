@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { Screen } from '#components/Screen';
+import { RecordsScreen } from '#components/RecordsScreen';
 import { EmptyState, ErrorState } from '#components/StateViews';
 import { usePlaces } from '#hooks/usePlaces';
 import { useRecords } from '#hooks/useRecords';
@@ -31,7 +31,7 @@ export default function PlanItemForm({ navigation, route: { params = {} } }) {
 
   const action = { label: t('plan.empty.action'), onPress: () => navigation.navigate('TripForm', { forItem: 'yes' }) };
   return (
-    <Screen loading={loading}>
+    <RecordsScreen collection="trips" loading={loading}>
       {missing ? (
         <ErrorState error="not_found" />
       ) : (
@@ -39,6 +39,6 @@ export default function PlanItemForm({ navigation, route: { params = {} } }) {
           {t('plan.form.noTripHint')}
         </EmptyState>
       )}
-    </Screen>
+    </RecordsScreen>
   );
 }

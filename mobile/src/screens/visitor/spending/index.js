@@ -1,7 +1,7 @@
 import { newestFirst } from '@visitor-companion/rules/spending/log.js';
 import { useMemo } from 'react';
 import { FloatingButton } from '#components/FloatingButton';
-import { Screen } from '#components/Screen';
+import { RecordsScreen } from '#components/RecordsScreen';
 import { EmptyState } from '#components/StateViews';
 import { useRecords } from '#hooks/useRecords';
 import { useText } from '#hooks/useText';
@@ -11,7 +11,7 @@ import { TotalsCard } from './components/TotalsCard';
 
 export default function Spending({ navigation }) {
   const t = useText();
-  const { items, loading } = useRecords('expenses');
+  const { items } = useRecords('expenses');
   const list = {
     data: useMemo(() => newestFirst(items), [items]),
     // The default draws ten screenfuls ahead, which keeps a long log busy for a second after it opens.
@@ -31,8 +31,8 @@ export default function Spending({ navigation }) {
     </FloatingButton>
   );
   return (
-    <Screen loading={loading} list={list} floating={add} onRefresh={() => syncAccount(['expenses'])}>
+    <RecordsScreen collection="expenses" list={list} floating={add} onRefresh={() => syncAccount(['expenses'])}>
       <TotalsCard expenses={items} />
-    </Screen>
+    </RecordsScreen>
   );
 }

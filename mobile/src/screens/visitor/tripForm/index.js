@@ -7,6 +7,7 @@ import { DateField } from '#components/form/DateField';
 import { FailureNotice } from '#components/Notice';
 import { showPlan } from '#components/plan/showPlan';
 import { formatStops, formatTrip } from '#components/plan/words';
+import { RecordsScreen } from '#components/RecordsScreen';
 import { Screen } from '#components/Screen';
 import { ErrorState } from '#components/StateViews';
 import { SectionHeading, Text } from '#components/Text';
@@ -41,7 +42,7 @@ function Form({ trip: latest, today, forItem, navigation }) {
     if (!trip) return [creation('trips', values)];
     const from = addDays(plannedFrom(trip, items), moveAll ? shift : 0);
     const after = { ...values, planned_from: items.length && from !== values.start_date ? from : null };
-    const fields = trip.refused ? after : changedFields(trip, after);
+    const fields = changedFields('trips', trip, after, trip.refused);
     return [update('trips', trip.id, fields), ...(moveAll && shift ? shifting(trip.id, shift) : [])];
   }
 
@@ -88,13 +89,13 @@ function Form({ trip: latest, today, forItem, navigation }) {
 
 /** `id` names the trip to change. With `forItem`, it goes back to the item that was waiting for a trip. */
 export default function TripForm({ navigation, route: { params: { id, forItem } = {} } }) {
-  const { trips, today, loading } = useTrip();
+  const { trips, today } = useTrip();
   const trip = trips.find((other) => other.id === id);
   if (id && !trip)
     return (
-      <Screen loading={loading}>
+      <RecordsScreen collection="trips">
         <ErrorState error="not_found" />
-      </Screen>
+      </RecordsScreen>
     );
   return <Form key={id} trip={trip} today={today} forItem={forItem} navigation={navigation} />;
 }

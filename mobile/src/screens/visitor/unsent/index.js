@@ -1,3 +1,4 @@
+import { RECORD_TYPES } from '@visitor-companion/rules/sync/records.js';
 import { useSelector } from 'react-redux';
 import { Button } from '#components/Button';
 import { Card } from '#components/Card';
@@ -7,30 +8,27 @@ import { SyncMark } from '#components/StatusChip';
 import { Text } from '#components/Text';
 import { useText } from '#hooks/useText';
 import { errorText } from '#i18n';
-import { localised } from '#i18n/format';
 import { discardChange, retryChange, syncAccount } from '#services/account';
 import { confirm } from '#services/feedback';
-
-/** Where each kind of record is edited. Saving it there replaces the refused change. */
-const EDITORS = {
-  permits: () => ['Tabs', { screen: 'Permit' }, { pop: true }],
-  trips: (id) => ['TripForm', { id }],
-  'plan-items': (id) => ['PlanItemForm', { id }],
-  expenses: (id) => ['ExpenseForm', { id }],
-};
+import { editWords, recordWords } from './words';
 
 function Change({ change, navigation }) {
   const t = useText();
-  const { section, kind, id, body = {}, refused } = change;
-  const summary = [localised(body, 'place_name'), body.surname, body.amount, body.currency, body.note]
-    .filter(Boolean)
-    .join(' · ');
+  const { collection, kind, id, refused } = change;
+  const details = [recordWords(change), ...editWords(change)].filter(Boolean);
+
+  /** Saving the record there replaces the refused change. */
+  function repair() {
+    const screen = RECORD_TYPES[collection].editedIn;
+    if (navigation.getState().routeNames.includes(screen)) navigation.navigate(screen, { id });
+    else navigation.navigate('Tabs', { screen }, { pop: true });
+  }
 
   async function discard() {
     if (
       await confirm({
         title: t('common.leaveTitle'),
-        body: t('sync.discardBody'),
+        body: t('unsent.discardBody'),
         action: t('common.leave'),
         danger: true,
       })
@@ -41,8 +39,8 @@ function Change({ change, navigation }) {
   const actions = refused && (
     <>
       {['create', 'update'].includes(kind) && (
-        <Button small onPress={() => navigation.navigate(...EDITORS[section](id))}>
-          {t('sync.repair')}
+        <Button small onPress={repair}>
+          {t('unsent.repair')}
         </Button>
       )}
       <Button small kind="secondary" onPress={() => retryChange(change)}>
@@ -56,12 +54,12 @@ function Change({ change, navigation }) {
 
   return (
     <Card tone={refused ? 'danger' : 'neutral'} actions={actions}>
-      <Text variant="strong">{`${t(`sync.sections.${section}`)}: ${t(`sync.kinds.${kind}`)}`}</Text>
-      {summary ? (
-        <Text soft selectable>
-          {summary}
+      <Text variant="strong">{`${t(`unsent.collections.${collection}`)}: ${t(`unsent.kinds.${kind}`)}`}</Text>
+      {details.map((line, index) => (
+        <Text key={line} soft={index > 0} selectable>
+          {line}
         </Text>
-      ) : null}
+      ))}
       <SyncMark record={{ refused, waiting: true }} />
       {refused && <Text tone="danger">{errorText(Object.values(refused.fields ?? {})[0] ?? refused.code)}</Text>}
     </Card>
@@ -78,7 +76,7 @@ export default function Unsent({ navigation }) {
       <EmptyState
         icon="cloud-check-outline"
         tone="success"
-        title={t('sync.allSent')}
+        title={t('unsent.allSent')}
         action={{ label: t('common.back'), onPress: navigation.goBack }}
       />
     ),

@@ -3,7 +3,6 @@ import { IMPORT_MEGABYTES } from '@visitor-companion/rules/content/imports.js';
 import { useRef, useState } from 'react';
 import { editorWrite } from '#hooks/useEditorQuery';
 import { api } from '#services/api';
-import { refreshGuide } from '#services/guide';
 import { pickFile } from '#services/pickFile';
 import { shareFile } from '#services/shareFile';
 
@@ -35,7 +34,6 @@ export function useImport(section) {
       (report) => ({ report }),
       (failure) => ({ failure }),
     );
-    if (!dryRun) refreshGuide([section]).catch(() => {});
     if (outcome.failure?.code === 'preview_outdated') return send(file, undefined, outcome.failure);
     if (latest.current === form) setStep({ file, failure: outdated, ...outcome });
   }

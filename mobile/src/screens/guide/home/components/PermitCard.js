@@ -13,10 +13,10 @@ export function PermitCard() {
   const t = useText();
   const navigation = useNavigation();
   const today = qatarDate(useNow());
-  const { current, earlier, loading } = useApplications();
+  const { current, earlier, loading, failed } = useApplications();
   const openTab = () => navigation.navigate('Permit');
 
-  if (loading) return null;
+  if (loading || (failed && !current)) return null;
   if (!current)
     return (
       <Card tone="info">

@@ -7,9 +7,7 @@ import { View } from 'react-native';
 import { Button } from '#components/Button';
 import { Chip } from '#components/Chips';
 import { formatFullDay } from '#components/plan/words';
-import { SyncMark } from '#components/StatusChip';
 import { SectionHeading, Text } from '#components/Text';
-import { useOffline } from '#hooks/useSession';
 import { useText } from '#hooks/useText';
 import { formatKm } from '#i18n/format';
 import { toast, toastFailure } from '#services/feedback';
@@ -21,7 +19,6 @@ const WORTH_SAVING_KM = 0.05;
 
 export function DayHeader({ trip, day, stops, actions, showMap, onShowMap }) {
   const t = useText();
-  const offline = useOffline();
   const [proposal, setProposal] = useState();
   const places = stops.filter(({ place }) => place).length;
   const dayNumber = t('plan.dayOf', { day: daysBetween(trip.start_date, day) + 1, days: tripLength(trip) });
@@ -46,7 +43,6 @@ export function DayHeader({ trip, day, stops, actions, showMap, onShowMap }) {
           {places > 1 ? `${dayNumber} · ${formatKm(routeKm(stops))}` : dayNumber}
         </Text>
       </View>
-      {offline && stops.some(({ item }) => item.waiting) && <SyncMark record={{ waiting: true }} />}
       {places > 0 && (
         <View style={layout.wrap}>
           <Chip icon="map-outline" selected={showMap} onPress={() => onShowMap(!showMap)}>

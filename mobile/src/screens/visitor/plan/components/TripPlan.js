@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useAnimatedRef } from 'react-native-reanimated';
 import { FloatingButton } from '#components/FloatingButton';
-import { Screen } from '#components/Screen';
+import { RecordsScreen } from '#components/RecordsScreen';
 import { useText } from '#hooks/useText';
 import { refreshAll } from '#services/refresh';
 import { layout } from '#styles/layout';
@@ -61,7 +61,7 @@ export function TripPlan({ trip, trips, items: allItems, wantedDay, today }) {
 
   return (
     <GestureHandlerRootView style={layout.fill}>
-      <Screen top={top} floating={add} scrollRef={scrollRef} onRefresh={refreshAll}>
+      <RecordsScreen collection="trips" top={top} floating={add} scrollRef={scrollRef} onRefresh={refreshAll}>
         <OutsideTray trip={trip} items={items} actions={actions} onMenu={setMenuId} />
         <DayHeader trip={trip} day={day} stops={stops} actions={actions} showMap={showMap} onShowMap={setShowMap} />
         {showMap && <DayMap rows={rows} onPressStop={setMenuId} />}
@@ -78,7 +78,7 @@ export function TripPlan({ trip, trips, items: allItems, wantedDay, today }) {
         ) : (
           <EmptyDay day={day} items={items} onAdd={(places) => actions.addPlaces(day, places)} />
         )}
-      </Screen>
+      </RecordsScreen>
       {menuItem && <StopMenu item={menuItem} trip={trip} items={items} actions={actions} onClose={() => setMenuId()} />}
     </GestureHandlerRootView>
   );

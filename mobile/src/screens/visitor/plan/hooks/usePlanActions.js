@@ -6,9 +6,9 @@ import { formatShift } from '#components/plan/words';
 import { t } from '#i18n';
 import { formatDay } from '#i18n/format';
 import { currentRecords, saveChanges } from '#services/account';
-import { dayOrder, deletion, update } from '#services/account/changes';
+import { deletion, update } from '#services/account/changes';
 import { confirm, toast, toastFailure } from '#services/feedback';
-import { adding, changing, contentsOf, currentDay, currentItem, shifting } from '#services/planChanges';
+import { adding, changing, contentsOf, currentDay, currentItem, dayOrder, shifting } from '#services/planChanges';
 
 const indexOf = (item) => currentDay(item).findIndex(({ id }) => id === item.id);
 

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { placeFields } from '@visitor-companion/rules/plan/days.js';
 import { planItemFormSchema } from '@visitor-companion/rules/plan/schemas.js';
 import { showPlan } from '#components/plan/showPlan';
 import { useLeaveGuard } from '#hooks/useLeaveGuard';
@@ -12,12 +11,10 @@ import { toast } from '#services/feedback';
 import { navigationRef } from '#services/navigationRef';
 import { adding, changing } from '#services/planChanges';
 
-/** Only what was changed here is sent, so that another device's changes survive. A refused item is sent whole. */
+/** Only what was changed here is sent, so that another device's changes survive. */
 function changesFor(item, opening, values) {
   if (!item) return adding(values);
-  const fields = item.refused ? values : changedFields(opening, values);
-  // A place's id and names go together, even where one of them happens to be the same.
-  if ('place_id' in fields) for (const field of Object.keys(placeFields())) fields[field] = values[field];
+  const fields = changedFields('plan-items', opening, values, item.refused);
   return Object.keys(fields).length ? changing(item, fields) : [];
 }
 

@@ -9,6 +9,7 @@ import { ChoiceField } from '#components/form/ChoiceField';
 import { DateField } from '#components/form/DateField';
 import { TextField } from '#components/form/TextField';
 import { FailureNotice } from '#components/Notice';
+import { RecordsScreen } from '#components/RecordsScreen';
 import { Screen } from '#components/Screen';
 import { EmptyState } from '#components/StateViews';
 import { Text } from '#components/Text';
@@ -91,13 +92,13 @@ export default function ExpenseForm({ navigation, route }) {
   if (simOfferId && offers.loading) return <Screen loading />;
   if (id && !expense && !wasFound)
     return (
-      <Screen loading={expenses.loading}>
+      <RecordsScreen collection="expenses">
         <EmptyState
           icon="wallet-outline"
           title={errorText('not_found')}
           action={{ label: t('spending.title'), onPress: () => navigation.popTo('Spending') }}
         />
-      </Screen>
+      </RecordsScreen>
     );
 
   const offer = offers.items.find((other) => other.id === simOfferId);

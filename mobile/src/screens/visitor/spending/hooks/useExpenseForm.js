@@ -38,13 +38,7 @@ function firstValues({ expense, offer, day, price, expenses }) {
 function changeFor(expense, opened, values) {
   const whole = { ...values, sim_terms: opened.sim_terms };
   if (!expense) return creation('expenses', whole);
-  // A refused record is sent whole, which replaces the change that was turned down.
-  if (expense.refused) return update('expenses', expense.id, whole);
-  const changed = changedFields({ ...opened, note: opened.note || null }, values);
-  // An amount and its rate mean something only with their currency, which another device may have changed.
-  const { amount, currency, rate_to_qar } = values;
-  if (changed.currency || (currency !== expense.currency && (changed.amount || changed.rate_to_qar)))
-    Object.assign(changed, { amount, currency, rate_to_qar });
+  const changed = changedFields('expenses', { ...opened, note: opened.note || null }, values, expense.refused);
   return Object.keys(changed).length ? update('expenses', expense.id, changed) : null;
 }
 

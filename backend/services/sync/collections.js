@@ -1,3 +1,4 @@
+import { RECORD_TYPES } from '#rules/sync/records.js';
 import {
   Embassy,
   EmergencyService,
@@ -7,16 +8,16 @@ import {
   RideProvider,
   SimOffer,
 } from '#backend/models/content.model.js';
-import { Expense } from '#backend/models/expense.model.js';
 import { PermitApplication, withEvents } from '#backend/models/permit.model.js';
+import { recordModel } from '#backend/models/record.model.js';
 import { TransitPart } from '#backend/models/transit.model.js';
-import { PlanItem, Trip } from '#backend/models/trip.model.js';
 
 /**
- * What each section syncs. `shownWhen` names a boolean column: other rows count as deleted.
+ * What each collection syncs. `shownWhen` names a boolean column: other rows count as deleted.
  * `present` turns a page of rows into the items that are sent, and `store` turns an item back into a row.
+ * A visitor's record type is listed only where it holds more than its schema.
  */
-export const SECTIONS = {
+export const COLLECTIONS = {
   places: { model: Place },
   emergency: { model: EmergencyService },
   rides: { model: RideProvider },
@@ -27,14 +28,11 @@ export const SECTIONS = {
 
   transit: {
     model: TransitPart,
-    pageSize: 50,
     store: ({ id, feed, ...data }) => ({ id, feed, data }),
     present: (rows) => rows.map(({ data, ...row }) => ({ ...data, ...row })),
   },
 
   permits: { model: PermitApplication, present: withEvents },
-
-  trips: { model: Trip },
-  'plan-items': { model: PlanItem },
-  expenses: { model: Expense },
 };
+
+for (const [name, type] of Object.entries(RECORD_TYPES)) COLLECTIONS[name] ??= { model: recordModel(name, type) };

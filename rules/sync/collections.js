@@ -1,0 +1,17 @@
+// A collection is a list that phones copy, from `GET /sync/<its name>`. A visitor's own are in records.js.
+export const PUBLIC_COLLECTIONS = [
+  'places',
+  'emergency',
+  'rides',
+  'sim-offers',
+  'updates',
+  'embassies',
+  'notes',
+  'transit',
+];
+
+/** Items in a page, where it is not `usual`. Each of transit's is a whole part of a timetable. */
+export const PAGE_SIZES = { usual: 5000, transit: 50 };
+
+/** The oldest app whose writes the server understands. An older one is told to update, and keeps its queue. */
+export const OLDEST_APP = '1.0.0';

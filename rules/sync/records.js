@@ -1,0 +1,110 @@
+/*
+ * Each kind of record that a visitor writes, parents before their children. The server's models and routes, the fake
+ * API, the app's queue, export and the Unsent changes screen are all made from these.
+ *
+ *   noun, path   what the API reference calls one, and where it is written
+ *   schema       a function, so that a launch builds no schema
+ *   scope        who holds a copy: 'own' is the person who wrote it
+ *   stamps       times that the table fills
+ *   parent       {collection, field}: it needs that record, and is deleted with it
+ *   siblings     the fields that two records share where one bears on the other
+ *   defaults     (values, siblings) => more values for a new record
+ *   conflict     (existing, siblings) => {code, message} where a write is forbidden; a new record has no `existing`
+ *   together     groups of fields that mean something only as a whole, so an edit of one sends all
+ *   hidesRefused true where screens could not draw the values of a refused edit, which otherwise stay in view
+ *   commands     other queued writes, by kind. `request(change)` gives [method, path, body], and `effect(records, body)`
+ *                the changed fields by id. One with a `route` is served from here: its `id` is a parent's, and it
+ *                acts on the siblings that `among(change)` describes
+ *   recover      (held, onServer) => for a record that a restored server lacks or holds an older copy of: 'send' it
+ *                again (the default), 'keep' it on the device alone, 'drop' it, or the kind of a command to send
+ *   namedBy, editedIn   the fields that tell a person which record it is, and the screen that repairs it
+ */
+import { date } from '../common/fields.js';
+import { draftSchema } from '../permit/schemas.js';
+import { isOpen } from '../permit/states.js';
+import { nextPosition, reorder } from '../plan/order.js';
+import { dayOrderSchema, planItemSchema, tripSchema } from '../plan/schemas.js';
+import { expenseSchema } from '../spending/schemas.js';
+
+const NOT_A_DRAFT = { code: 'not_a_draft', message: 'Only a draft can be changed or deleted.' };
+const ALREADY_OPEN = { code: 'open_application_exists', message: 'There is already an open application.' };
+
+export const RECORD_TYPES = {
+  permits: {
+    noun: 'a permit draft',
+    path: '/permit/drafts',
+    schema: () => draftSchema,
+    scope: 'own',
+    stamps: ['created_at'],
+    siblings: [],
+    defaults: () => ({ state: 'draft' }),
+    conflict: (existing, siblings) =>
+      existing
+        ? existing.state !== 'draft' && NOT_A_DRAFT
+        : siblings.some(({ state }) => isOpen(state)) && ALREADY_OPEN,
+    commands: {
+      withdraw: {
+        request: ({ id }) => ['POST', '/permit/withdraw', { id }],
+        effect: (applications) => applications.map(({ id }) => ({ id, state: 'withdrawn' })),
+      },
+    },
+    recover(held, onServer) {
+      if (onServer && held.state === 'withdrawn') return 'withdraw';
+      // Only an editor can record a decision.
+      if (!isOpen(held.state)) return 'keep';
+      return !onServer || onServer.state === 'draft' ? 'send' : 'drop';
+    },
+    namedBy: ['given_names', 'surname'],
+    editedIn: 'Permit',
+  },
+
+  trips: {
+    noun: 'a trip',
+    path: '/trips',
+    schema: () => tripSchema,
+    scope: 'own',
+    hidesRefused: true,
+    namedBy: ['start_date', 'end_date'],
+    editedIn: 'TripForm',
+  },
+
+  'plan-items': {
+    noun: 'a plan item',
+    path: '/plan-items',
+    schema: () => planItemSchema,
+    scope: 'own',
+    parent: { collection: 'trips', field: 'trip_id' },
+    siblings: ['trip_id', 'day'],
+    defaults: ({ position }, siblings) => ({ position: position ?? nextPosition(siblings) }),
+    together: [['place_id', 'place_name_en', 'place_name_ar']],
+    commands: {
+      order: {
+        request: ({ id, day, body }) => ['PUT', `/trips/${id}/days/${day}/order`, body],
+        among: ({ id, day }) => ({ trip_id: id, day }),
+        effect: (items, { ids }) => reorder(items, ids),
+        route: () => ({
+          method: 'put',
+          path: '/trips/:id/days/:day/order',
+          summary: "Put a day's items in this order",
+          params: { day: date().required() },
+          body: dayOrderSchema,
+        }),
+      },
+    },
+    namedBy: ['place_name', 'note', 'day'],
+    editedIn: 'PlanItemForm',
+  },
+
+  expenses: {
+    noun: 'an expense',
+    path: '/expenses',
+    schema: () => expenseSchema,
+    scope: 'own',
+    stamps: ['created_at'],
+    together: [['amount', 'currency', 'rate_to_qar']],
+    namedBy: ['note', 'amount', 'currency', 'spent_on'],
+    editedIn: 'ExpenseForm',
+  },
+};
+
+export const OWN_COLLECTIONS = Object.keys(RECORD_TYPES);
