@@ -1,8 +1,10 @@
 import { ValidationError } from 'yup';
 
+const MOST_ERRORS = 100;
+
 /**
  * Tidies and validates `input`, dropping fields that the schema does not name.
- * Returns `{value}`, or `{fields}` with the first error code of each wrong field.
+ * Returns `{value}`, or `{fields}` with the first error code of each wrong field, up to a hundred.
  */
 export function check(schema, input, context) {
   try {
@@ -10,7 +12,7 @@ export function check(schema, input, context) {
   } catch (error) {
     if (!ValidationError.isError(error)) throw error;
     const fields = {};
-    for (const { path, message } of error.inner) fields[path || 'body'] ??= message;
+    for (const { path, message } of error.inner.slice(0, MOST_ERRORS)) fields[path || 'body'] ??= message;
     return { fields };
   }
 }

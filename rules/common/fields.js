@@ -100,7 +100,14 @@ export const number = () =>
 
 export const integer = (min, max) => number().integer().min(min).max(max);
 export const flag = () => exact(yup.boolean());
-export const list = (item, max) => yup.array(item).max(max);
+
+/** yup checks every item even of a list that is too long, so such a list gets a schema that has no items. */
+export const list = (item, max) =>
+  yup
+    .array(item)
+    .max(max)
+    .when(([value], schema) => (Array.isArray(value) && value.length > max ? yup.array().max(max) : schema));
+
 export const record = (shape) => yup.object(shape).default(undefined);
 
 /** The version of a record that a write was based on. */

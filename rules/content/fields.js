@@ -77,7 +77,7 @@ const noneOverlap = (periods) =>
     .every((a, index, dated) => dated.slice(0, index).every((b) => a.to < b.from || b.to < a.from));
 
 export const specialHours = () =>
-  rule(list(period, 20), 'periods_overlap', (periods) => periods.length > 20 || noneOverlap(periods)).meta({
+  rule(list(period, 20), 'periods_overlap', noneOverlap).meta({
     format: 'special-hours',
   });
 
