@@ -11,6 +11,9 @@ import { ApiError, OperatorError } from '../utils/errors.js';
 import { loadModules } from '../utils/loadModules.js';
 import { logFailure } from '../utils/logger.js';
 
+// Any other command, run from the wrong folder, would report success on a new and empty database.
+const MAY_CREATE_DATABASE = ['import', 'restore'];
+
 async function perform(name, options, report) {
   const command = (await loadModules('commands', '.command.js')).find((module) => module.name === name);
   await command.exports.perform(options, report);
@@ -31,23 +34,25 @@ export async function answerCommand(request, response) {
 }
 
 async function askServer(name, options, socketPath) {
-  const [response] = await once(
-    http.request({ socketPath, method: 'POST', path: `/${name}` }).end(JSON.stringify(options)),
-    'response',
-  );
-  for await (const text of readline.createInterface(response)) {
-    const { line, failure, done } = JSON.parse(text);
-    if (done) return;
-    if (failure) throw new OperatorError(failure);
-    console.log(line);
+  const request = http.request({ socketPath, method: 'POST', path: `/${name}` }).end(JSON.stringify(options));
+  try {
+    const [response] = await once(request, 'response');
+    for await (const text of readline.createInterface(response)) {
+      const { line, failure, done } = JSON.parse(text);
+      if (done) return;
+      if (failure) throw new OperatorError(failure);
+      console.log(line);
+    }
+  } catch (error) {
+    if (!['ECONNRESET', 'ECONNREFUSED', 'EPIPE'].includes(error.code)) throw error;
   }
-  throw new OperatorError('The server stopped before the command had finished.');
+  throw new OperatorError('The server stopped before the command had finished. Run the command again.');
 }
 
 /** `options` must be plain data, with absolute paths. */
 export async function runCommand(name, options = {}) {
   try {
-    await openRuntime(process.env);
+    await openRuntime(process.env, { mayCreate: MAY_CREATE_DATABASE.includes(name) });
     await perform(name, options, console.log);
   } catch (error) {
     if (!(error instanceof FolderInUse)) throw error;

@@ -56,6 +56,7 @@ export function readSettings(variables) {
     host: env.HOST ?? '127.0.0.1',
     port: env.PORT ?? 8080,
     dataDir: path.resolve(env.DATA_DIR ?? 'data'),
+    usesDataDir: !(env.DATABASE_URL && env.JWT_SECRET && env.SMTP_URL),
     databaseUrl: env.DATABASE_URL,
     smtpUrl: env.SMTP_URL,
     mailFrom: env.MAIL_FROM ?? 'Visitor Companion <no-reply@example.test>',

@@ -1,3 +1,5 @@
+import fs from 'node:fs';
+import path from 'node:path';
 import pg from 'pg';
 import { Sequelize } from 'sequelize';
 import { OperatorError } from '../utils/errors.js';
@@ -5,6 +7,12 @@ import { OperatorError } from '../utils/errors.js';
 export let sequelize;
 /** The embedded database while it is open, or else undefined. */
 export let embedded;
+
+const clusterFolder = (dataDir) => path.join(dataDir, 'postgres');
+
+/** False where `openDatabase` would make a new embedded one. */
+export const databaseExists = ({ databaseUrl, dataDir }) =>
+  Boolean(databaseUrl) || fs.existsSync(clusterFolder(dataDir));
 
 export async function openDatabase({ databaseUrl, dataDir }) {
   const shared = { dialect: 'postgres', logging: false };
@@ -20,7 +28,7 @@ export async function openDatabase({ databaseUrl, dataDir }) {
       throw new OperatorError(`The database in DATABASE_URL does not answer: ${error.message}`);
     });
   } else {
-    embedded = await (await import('./embedded.js')).openEmbedded(dataDir);
+    embedded = await (await import('./embedded.js')).openEmbedded(clusterFolder(dataDir));
     sequelize = new Sequelize({ ...shared, ...embedded.options });
   }
 }

@@ -4,6 +4,8 @@ import { loadModules } from '../utils/loadModules.js';
 import { sequelize } from './connection.js';
 import { inScope, query } from './queries.js';
 
+export const isSetUp = async () => (await query("SELECT to_regclass('migrations') IS NOT NULL AS found"))[0].found;
+
 export const appliedMigrations = async () =>
   (await query('SELECT name FROM migrations ORDER BY name')).map(({ name }) => name);
 

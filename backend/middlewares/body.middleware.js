@@ -1,8 +1,13 @@
 import express from 'express';
 import multer from 'multer';
 import { ApiError } from '../utils/errors.js';
+import { workFileName, workFolder } from '../utils/workFiles.js';
 
 const JSON_LIMIT_KB = 256;
+const WORK_FILES = {
+  destination: (_request, _file, done) => done(null, workFolder()),
+  filename: (_request, _file, done) => done(null, workFileName('upload')),
+};
 const tooLarge = (limit) => new ApiError(413, 'too_large', `The request is larger than the limit of ${limit}.`);
 
 /** Whatever goes wrong while reading a body is the sender's fault, and is named. */
@@ -15,12 +20,12 @@ export const readJson = explained(express.json({ limit: `${JSON_LIMIT_KB}kb` }),
     : new ApiError(400, 'malformed_json', 'The body is not valid JSON.'),
 );
 
-/** One file in `field`, held in memory, or in the system's temporary folder with `toDisk`. */
+/** One file in `field`, held in memory, or in a work file with `toDisk`. */
 export function readUpload({ field, megabytes, toDisk }) {
   const fileSize = megabytes * 2 ** 20;
   const limit = `${megabytes} MB`;
   const read = multer({
-    storage: toDisk ? multer.diskStorage({}) : multer.memoryStorage(),
+    storage: toDisk ? multer.diskStorage(WORK_FILES) : multer.memoryStorage(),
     defParamCharset: 'utf8',
     limits: { fileSize, files: 1, fields: 20, fieldSize: 64 * 1024 },
   }).single(field);

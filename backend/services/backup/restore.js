@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import readline from 'node:readline';
 import { pipeline } from 'node:stream';
+import { finished } from 'node:stream/promises';
 import { createGunzip } from 'node:zlib';
 import { inScope, query } from '#backend/database/queries.js';
 import { migrate } from '#backend/database/migrate.js';
@@ -9,22 +10,33 @@ import { eraseUsers } from '../purge.service.js';
 import { advanceSequences, dropEverything, listTables } from './tables.js';
 import { BACKUP_FORMAT } from './write.js';
 
+const unzipped = (file) => pipeline(fs.createReadStream(file), createGunzip(), () => {});
+
+const unreadable = (file) => (error) => {
+  if (error instanceof OperatorError) throw error;
+  throw new OperatorError(`${file} could not be read as a backup (${error.message}). Nothing was changed.`);
+};
+
 async function* linesOf(file) {
+  const input = unzipped(file);
+  const lines = readline.createInterface(input);
   try {
-    yield* readline.createInterface(pipeline(fs.createReadStream(file), createGunzip(), () => {}));
-  } catch (error) {
-    throw new OperatorError(`${file} could not be read as a backup (${error.message}). Nothing was changed.`);
+    yield* lines;
+  } finally {
+    // Left open, it would pass on a later error of the file's when nothing listens, which ends the process.
+    lines.close();
+    input.destroy();
   }
 }
 
 async function readHeader(lines) {
   const { value } = await lines.next();
   if (!value?.startsWith(`{"format":"${BACKUP_FORMAT}"`))
-    throw new OperatorError('That file is not a backup that this release can read.');
+    throw new OperatorError('That file is not a backup that this release can read. Nothing was changed.');
   return JSON.parse(value);
 }
 
-/** Seeding takes one tick for each section, so any other tick is somebody's work. */
+/** Each change to content adds a row to `sync_ticks`. The starter content adds one a section, so any more is an edit. */
 async function holdsWork() {
   const [{ work }] = await query(
     'SELECT EXISTS (SELECT FROM users UNION SELECT FROM purged_accounts) OR (SELECT count(*) FROM sync_ticks) > (SELECT count(*) FROM seeded) AS work',
@@ -74,10 +86,8 @@ async function reapplyDecisions() {
   return purged.length;
 }
 
-/** Replaces all data with a backup's, in one transaction, and brings an earlier release's up to date. */
-export async function restoreBackup(file, { replace }) {
-  const lines = linesOf(file);
-  const { migrations, taken_at } = await readHeader(lines);
+async function replaceData(lines, { replace, refuseFile }) {
+  const { migrations, taken_at } = await readHeader(lines).catch(refuseFile);
   return inScope('migrations', async () => {
     await query(`LOCK TABLE ${DECISIONS}`);
     const inUse = await holdsWork();
@@ -86,9 +96,18 @@ export async function restoreBackup(file, { replace }) {
     await setDecisionsAside();
     await dropEverything();
     await migrate(migrations);
-    await loadRows(lines);
+    await loadRows(lines).catch(refuseFile);
     await migrate();
     await query('DELETE FROM sign_in_codes');
     return { takenAt: taken_at, leftOut: inUse ? await reapplyDecisions() : 0 };
   });
+}
+
+/** Replaces all data with a backup's, in one transaction, and brings an earlier release's up to date. */
+export async function restoreBackup(file, { replace }) {
+  const refuseFile = unreadable(file);
+  // gzip's checksum comes last, so the file is read through once before a running server is made to wait.
+  await finished(unzipped(file).resume()).catch(refuseFile);
+  const lines = linesOf(file);
+  return replaceData(lines, { replace, refuseFile }).finally(() => lines.return());
 }

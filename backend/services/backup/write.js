@@ -1,12 +1,12 @@
 // A backup is gzipped lines: a JSON header; then `<table> <JSON list of rows>` for each batch; then `end`.
 // PostgreSQL writes and reads the rows' JSON itself, so no number or date passes through JavaScript.
-import { randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import { pipeline } from 'node:stream/promises';
 import { createGzip } from 'node:zlib';
 import { inTransaction, query } from '#backend/database/queries.js';
 import { appliedMigrations } from '#backend/database/migrate.js';
 import { OperatorError } from '#backend/utils/errors.js';
+import { writeWhole } from '#backend/utils/workFiles.js';
 import { listTables } from './tables.js';
 
 export const BACKUP_FORMAT = 'visitor-companion-backup/1';
@@ -27,15 +27,12 @@ async function* lines() {
 /** Writes every table as it stood at one moment. The file appears only once it is whole. */
 export async function writeBackup(file) {
   if (fs.existsSync(file)) throw new OperatorError(`${file} exists already. Choose another name.`);
-  const draft = `${file}.${randomUUID()}`;
-  try {
-    await inTransaction(async () => {
+  const write = (draft) =>
+    inTransaction(async () => {
       await query('SET TRANSACTION ISOLATION LEVEL REPEATABLE READ, READ ONLY');
       await pipeline(lines, createGzip(), fs.createWriteStream(draft, { mode: 0o600, flush: true }));
     });
-    fs.renameSync(draft, file);
-  } catch (error) {
-    fs.rmSync(draft, { force: true });
+  await writeWhole(file, write).catch((error) => {
     throw error.syscall ? new OperatorError(`${file} could not be written (${error.code}).`) : error;
-  }
+  });
 }
