@@ -24,6 +24,14 @@ const digest = (password) => createHash('sha256').update(password.normalize('NFK
 const codeHash = (email, code) => keyedHash(`${email} ${code}`);
 const signIn = async (user) => ({ token: await startSession(user.id), user: presentUser(user) });
 
+async function isCurrentCode(email, code) {
+  const found = await query('SELECT 1 FROM sign_in_codes WHERE email = $1 AND code_hash = $2 AND expires_at > now()', [
+    email,
+    codeHash(email, code),
+  ]);
+  return found.length > 0;
+}
+
 export async function sendCode({ email, language }, client) {
   await perClient.spend(client);
   await codesPerAddress.spend(email);
@@ -33,7 +41,7 @@ export async function sendCode({ email, language }, client) {
      ON CONFLICT (email) DO UPDATE SET code_hash = excluded.code_hash, expires_at = excluded.expires_at, tries = 0`,
     [email, codeHash(email, code)],
   );
-  await mailSignInCode(email, code, language);
+  await mailSignInCode({ email, code, language }, () => isCurrentCode(email, code));
 }
 
 /** Counts a try, and uses the code up if it is right. */

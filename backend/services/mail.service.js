@@ -5,7 +5,8 @@ import nodemailer from 'nodemailer';
 import { settings } from '../config/settings.js';
 import { logger } from '../utils/logger.js';
 
-const TIMEOUTS = { connectionTimeout: 10_000, greetingTimeout: 10_000, socketTimeout: 20_000 };
+// RFC 5321 gives a relay ten minutes to acknowledge a mail. Giving up sooner sends it again, though it arrived.
+const TIMEOUTS = { connectionTimeout: 10_000, greetingTimeout: 60_000, socketTimeout: 600_000 };
 
 export const mailFolder = () => path.join(settings.dataDir, 'mail');
 
@@ -17,6 +18,9 @@ async function writeToFolder(mail) {
   await fs.rename(file, `${file}.eml`);
   logger.info(`Mail to ${mail.to}: ${mail.subject}`);
 }
+
+/** Whether the mail server said that trying again will not help. */
+export const isRefusal = (error) => error.responseCode >= 500;
 
 /** Sends one plain-text mail now, and rejects if it was not taken. */
 export async function sendMail({ to, subject, text }) {

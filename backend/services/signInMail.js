@@ -1,10 +1,12 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { CODE_MINUTES } from '#rules/account/schemas.js';
+import { ApiError } from '../utils/errors.js';
 import { logFailure } from '../utils/logger.js';
-import { sendMail } from './mail.service.js';
+import { isRefusal, sendMail } from './mail.service.js';
 
 const RETRY_SECONDS = [2, 5, 10, 20, 30, 60, 60, 120, 120];
-const LONGEST_WAIT_MS = 2000;
+// Less than the app waits for an answer.
+const LONGEST_WAIT_MS = 10_000;
 
 const WORDING = {
   en: (code) => ({
@@ -17,17 +19,33 @@ const WORDING = {
   }),
 };
 
-async function deliver(mail) {
-  for (const seconds of [0, ...RETRY_SECONDS]) {
-    if (seconds) await sleep(seconds * 1000, null, { ref: false });
-    try {
-      return await sendMail(mail);
-    } catch (error) {
+/** Resolves to 'sent', 'refused', or 'failed' where another try may work. */
+const attempt = (mail) =>
+  sendMail(mail).then(
+    () => 'sent',
+    (error) => {
       logFailure('Sending a sign-in code', error);
-    }
+      return isRefusal(error) ? 'refused' : 'failed';
+    },
+  );
+
+async function retry(mail, outcome, isCurrent) {
+  for (const seconds of RETRY_SECONDS) {
+    if ((await outcome) !== 'failed') return;
+    await sleep(seconds * 1000, null, { ref: false });
+    if (!(await isCurrent())) return;
+    outcome = attempt(mail);
   }
 }
 
-/** A code is never stored in clear, so its mail is retried from memory. A slow mail server does not hold the request. */
-export const mailSignInCode = (to, code, language = 'en') =>
-  Promise.race([deliver({ to, ...WORDING[language](code) }), sleep(LONGEST_WAIT_MS, null, { ref: false })]);
+/**
+ * A code is never stored in clear, so its mail is retried from memory, for as long as `isCurrent()` says that the
+ * code works. The request waits for the first try alone.
+ */
+export async function mailSignInCode({ email, code, language = 'en' }, isCurrent) {
+  const mail = { to: email, ...WORDING[language](code) };
+  const first = attempt(mail);
+  retry(mail, first, isCurrent).catch((error) => logFailure('Sending a sign-in code', error));
+  if ((await Promise.race([first, sleep(LONGEST_WAIT_MS, null, { ref: false })])) === 'refused')
+    throw new ApiError(502, 'code_not_sent', 'We could not send it: the mail server refused the mail.');
+}

@@ -1,3 +1,5 @@
+import { jest } from '@jest/globals';
+import nodemailer from 'nodemailer';
 import { aPushToken } from '#testing/fakePush.js';
 import { anEmail } from '#testing/samples.js';
 import { inTransaction, query } from '../database/queries.js';
@@ -9,7 +11,7 @@ import { eventually } from './support/eventually.js';
 import { countOf, passTime } from './support/messages.js';
 import { useBackend } from './support/useBackend.js';
 import { useFakePush } from './support/useFakePush.js';
-import { useSmtpServer } from './support/useSmtpServer.js';
+import { refusal, useSmtpServer } from './support/useSmtpServer.js';
 
 const push = useFakePush();
 const smtp = useSmtpServer();
@@ -35,7 +37,7 @@ async function aVisitor({ language = 'en', token = aPushToken(), user } = {}) {
 
 afterEach(async () => {
   smtp.down = false;
-  push.beforeSend = undefined;
+  push.beforeSend = smtp.beforeAnswer = undefined;
   await query('TRUNCATE queued_mail, push_messages, push_deliveries, push_turn');
   expect(push.breaches).toEqual([]);
 });
@@ -58,7 +60,7 @@ test("each of a person's devices is told in its own language, and nobody else", 
   await tell(phone);
   await sendQueued();
   expect([phone, tablet, other].map(({ device }) => push.sentTo(device))).toMatchObject([
-    [{ ...WORDING.ar, data: { screen: 'Permit' } }],
+    [{ ...WORDING.ar, data: { screen: 'Permit' }, priority: 'high' }],
     [WORDING.en],
     [],
   ]);
@@ -98,6 +100,30 @@ test('a dead mail server loses nothing, keeps the order and holds no push up', a
   await passTime();
   await sendQueued();
   expect([subjectsTo(anna.user.email), await countOf('queued_mail')]).toEqual([['Under review', 'Approved'], 0]);
+});
+
+test('a relay that is slow to acknowledge is waited for, and holds up no other address', async () => {
+  const [anna, omar] = [anEmail(), anEmail()];
+  const transports = jest.spyOn(nodemailer, 'createTransport');
+  let acknowledge;
+  const acknowledged = new Promise((resolve) => (acknowledge = resolve));
+  smtp.beforeAnswer = ({ subject }) => subject === 'Received' && acknowledged;
+  await mail(anna, 'Received');
+  await Promise.all([mail(anna, 'Approved'), mail(omar, 'Approved')]);
+  const sending = sendQueued();
+  await eventually(() => expect(subjectsTo(omar)).toEqual(['Approved']), 15).finally(acknowledge);
+  await sending;
+  expect(subjectsTo(anna)).toEqual(['Received', 'Approved']);
+  expect(transports.mock.calls[0][0].socketTimeout).toBe(10 * 60_000);
+});
+
+test('a mail whose text is refused does not hold up the next one to its address', async () => {
+  const anna = anEmail();
+  smtp.beforeAnswer = ({ subject }) => subject === 'Received' && Promise.reject(refusal(554));
+  await mail(anna, 'Received');
+  await mail(anna, 'Approved');
+  await sendQueued();
+  expect([subjectsTo(anna), await countOf('queued_mail')]).toEqual([['Approved'], 1]);
 });
 
 test('a push service that hangs holds up neither the API nor mail', async () => {

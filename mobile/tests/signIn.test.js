@@ -53,6 +53,20 @@ test('a restart keeps the code step, and signing in leaves no trace of it', asyn
   expect(device.storage.has('session/awaited-code')).toBe(false);
 });
 
+test('a code that the mail server refused is not called sent, the first time or again', async () => {
+  const { api } = await launchApp({ fresh: true });
+  await type('Email', 'anna@example.test');
+  api.refuse('POST /auth/code', 502, 'code_not_sent', { times: 1 });
+  await press('Email me a code');
+  expect(screen.getByText(/^We could not send it/)).toBeVisible();
+  expect(screen.queryByLabelText('Six-digit code')).toBeNull();
+
+  await press('Email me a code');
+  api.refuse('POST /auth/code', 502, 'code_not_sent', { times: 1 });
+  await press('Send a new code');
+  expect(screen.getByText(/^We could not send it/)).toBeOnTheScreen();
+});
+
 test('a 422 lands on its field', async () => {
   const { api } = await launchApp({ fresh: true });
   api.refuse('POST /auth/code', 422, 'invalid', { fields: { email: 'too_long' } });

@@ -42,7 +42,9 @@ const nextBatch = () =>
     return readBatch();
   });
 
-const toMessage = ({ token, words, data }) => ({ to: token, ...words, data, sound: 'default', channelId: 'default' });
+// At normal priority, an Android phone that is dozing holds a notice back.
+const DELIVERY = { sound: 'default', channelId: 'default', priority: 'high' };
+const toMessage = ({ token, words, data }) => ({ to: token, ...words, data, ...DELIVERY });
 
 async function keepTickets(batch, tickets) {
   const answered = batch.map((delivery, index) => ({

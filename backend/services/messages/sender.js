@@ -1,10 +1,11 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { logFailure } from '#backend/utils/logger.js';
-import { sendNextMail } from './mailQueue.js';
+import { mailUnderWay, sendNextMail } from './mailQueue.js';
 import { sendNextPushes } from './pushSender.js';
 import { queueEvents } from './wake.js';
 
 const LOOK_AGAIN_MS = 1000;
+const LONGEST_STOP_MS = 25_000;
 
 // They run side by side, so that a dead mail server does not hold pushes up, nor the other way round.
 const CHANNELS = [sendNextMail, sendNextPushes];
@@ -20,7 +21,10 @@ async function drain(sendNext, signal) {
 
 /** Sends all that is due now. A message that fails stays queued for later. */
 export async function sendQueued() {
-  await Promise.all(CHANNELS.map((sendNext) => drain(sendNext)));
+  do {
+    await Promise.all(mailUnderWay);
+    await Promise.all(CHANNELS.map((sendNext) => drain(sendNext)));
+  } while (mailUnderWay.size);
 }
 
 async function keepDraining(sendNext, signal) {
@@ -36,7 +40,8 @@ async function keepDraining(sendNext, signal) {
   queueEvents.off('queued', wake);
 }
 
-/** Sends messages as they fall due. After `signal` it finishes those under way, and resolves. */
+/** Sends messages as they fall due. After `signal` it gives those under way a while to finish. */
 export async function keepSending(signal) {
   if (!signal.aborted) await Promise.all(CHANNELS.map((sendNext) => keepDraining(sendNext, signal)));
+  await Promise.race([Promise.all(mailUnderWay), sleep(LONGEST_STOP_MS, null, { ref: false })]);
 }

@@ -3,7 +3,12 @@ import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import { eventually } from './eventually.js';
 
-/** A mail server on loopback for this test file. It refuses connections while `down` is true. */
+export const refusal = (responseCode) => Object.assign(new Error('Refused'), { responseCode });
+
+/**
+ * A mail server on loopback for this test file. It refuses connections while `down` is true, and addresses that start
+ * with "nobody". It acknowledges a mail once `beforeAnswer(mail)` has resolved, and refuses it if that rejects.
+ */
 export function useSmtpServer() {
   const smtp = {
     mails: [],
@@ -17,10 +22,17 @@ export function useSmtpServer() {
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
-    onConnect: (_session, done) => done(smtp.down ? Object.assign(new Error('Down'), { responseCode: 421 }) : null),
+    onConnect: (_session, done) => done(smtp.down ? refusal(421) : null),
+    onRcptTo: ({ address }, _session, done) => done(address.startsWith('nobody') ? refusal(550) : null),
     async onData(stream, _session, done) {
-      smtp.mails.push(await simpleParser(stream));
-      done();
+      const mail = await simpleParser(stream);
+      try {
+        await smtp.beforeAnswer?.(mail);
+        smtp.mails.push(mail);
+        done();
+      } catch (error) {
+        done(error);
+      }
     },
   });
 

@@ -146,6 +146,10 @@ export default {
       'This was changed elsewhere. Look at it again before you continue.',
       'تغيّر هذا في مكان آخر. راجعه قبل المتابعة.',
     ],
+    code_not_sent: [
+      'We could not send it. Check the address, or try another one.',
+      'تعذّر إرسال الرمز. تحقّق من عنوان البريد أو جرّب عنوانًا آخر.',
+    ],
     too_many_requests: [
       'Too many tries. Wait a few minutes, then try again.',
       'محاولات كثيرة. انتظر بضع دقائق ثم حاول مرة أخرى.',
