@@ -25,6 +25,7 @@ const zones = [
   { target: server('models', 'database'), from: server('services', 'controllers', 'routes') },
   { target: server('services'), from: server('controllers', 'routes') },
   { target: server('controllers'), from: server('routes') },
+  { target: './backend/routes/*.routes.js', from: server('services', 'models', 'database') },
   ...foldersIn(SCREENS).flatMap((audience) =>
     foldersIn(`${SCREENS}/${audience}`).map((screen) => ({
       target: `${SCREENS}/${audience}/${screen}`,

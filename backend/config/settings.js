@@ -8,7 +8,7 @@ const DEFAULT_EDITOR = 'editor@example.test';
 const address = (...protocols) =>
   rule(verbatim(2000), 'bad_url', (value) => URL.canParse(value) && protocols.includes(new URL(value).protocol));
 
-/** Each variable with its schema, and what a wrong value is told to be. */
+/** Each variable's schema, and the words that complete its error: "PORT must be …". */
 const VARIABLES = {
   HOST: [line(), 'a host name or address'],
   PORT: [integer(0, 65535), 'a whole number from 0 to 65535'],

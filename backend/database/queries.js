@@ -2,8 +2,8 @@ import { AsyncLocalStorage } from 'node:async_hooks';
 import { QueryTypes, Sequelize } from 'sequelize';
 import { sequelize } from './connection.js';
 
-// Each query joins the transaction that its caller is in. On the embedded database's one connection,
-// a query outside it would wait for ever.
+// Sequelize finds the caller's open transaction here, so no query has to be handed it. The embedded database has
+// one connection, which a transaction holds: a query that did not join that transaction would wait for ever.
 const context = new AsyncLocalStorage();
 Sequelize.useCLS({
   run: (work) => context.run(new Map(), work),
@@ -30,8 +30,8 @@ export const query = (sql, values) => sequelize.query(sql, { bind: values, type:
 const statementNames = new Map();
 
 /**
- * As `query`, for the few fixed statements that most requests run. Each is planned once for a connection, and goes
- * straight to the driver. It must name its columns, since a migration would invalidate a prepared `*`.
+ * Like `query` but faster, for the few fixed statements that most requests run: PostgreSQL plans each once for a
+ * connection. List the columns, since a prepared `SELECT *` fails once a migration has changed its table.
  */
 export async function prepared(text, values) {
   if (!statementNames.has(text)) statementNames.set(text, `statement_${statementNames.size}`);

@@ -10,7 +10,7 @@ const WORK_FILES = {
 };
 const tooLarge = (limit) => new ApiError(413, 'too_large', `The request is larger than the limit of ${limit}.`);
 
-/** Whatever goes wrong while reading a body is the sender's fault, and is named. */
+/** Wraps a body parser so that its errors become 4xx answers that name the cause, and never a 500. */
 const explained = (read, explain) => (request, response, next) =>
   read(request, response, (error) => next(error && explain(error)));
 

@@ -1,4 +1,4 @@
-// Column types. Defaults and constraints are the migrations'.
+// Column types for models. Defaults and constraints are set in the migrations alone.
 import { DataTypes } from 'sequelize';
 
 export const { BOOLEAN, DATE: INSTANT, DATEONLY: DATE, DECIMAL, DOUBLE, INTEGER, JSONB, TEXT, UUID } = DataTypes;

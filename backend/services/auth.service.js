@@ -13,7 +13,7 @@ import { mailSignInCode } from './signInMail.js';
 const BCRYPT_COST = 11;
 const NOBODYS_HASH = `$2b$${BCRYPT_COST}$${'.'.repeat(53)}`;
 
-// A hotel's guests share one client address, so that limit is wide and the limits on an email address do the guarding.
+// A hotel's guests share one IP address, so its limit is high. The limits for each email address stop guessing.
 const perClient = defineLimit('client', 1000, 15);
 const codesPerAddress = defineLimit('codes', 10, 15);
 const codeTriesPerAddress = defineLimit('code-tries', 20, 60);

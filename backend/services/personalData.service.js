@@ -10,7 +10,7 @@ async function withHistoryAndPdfs(applications) {
   return whole;
 }
 
-/** Editors' decisions say nothing of the applicant here, since that is somebody else's data. */
+/** An editor's export lists their decisions without the applicants' details, which are other people's data. */
 const OTHER_LISTS = {
   sessions: 'SELECT expires_at FROM sessions WHERE user_id = $1',
   devices: `SELECT token, language, registered_at FROM push_tokens JOIN sessions ON sessions.id = session_id WHERE user_id = $1`,

@@ -20,7 +20,7 @@ async function removeByAddress(emails) {
   await query("DELETE FROM rate_limits WHERE split_part(key, ':', 2) = ANY ($1)", [
     emails.map((email) => keyedHash(email)),
   ]);
-  // Before the commit: were it after, a crash between the two would leave files that nothing comes back for.
+  // The files go before the commit. After it the addresses are gone, so a crash would leave their files for ever.
   await removeLocalMail(emails);
 }
 
@@ -32,7 +32,7 @@ export const eraseUsers = (users) =>
     for (const id of ids) await lockScope(id);
     await removeDevices(ids);
 
-    // Their own records go by cascade. The sync triggers would write each one's id, and theirs, into the books.
+    // Their records go by cascade. The sync triggers are paused, or they would log each deletion under the user's id.
     const [{ paused }] = await query("SELECT coalesce(current_setting('sync.paused', true), '') AS paused");
     await query("SELECT set_config('sync.paused', 'on', true)");
     await query('DELETE FROM users WHERE id = ANY ($1)', [ids]);

@@ -8,7 +8,7 @@ import { ApiError } from '../utils/errors.js';
 
 const LIFETIME = "interval '90 days'";
 
-/** All that is kept of a purged account. */
+/** A hash of its id is all that is kept of a purged account, so that its devices can be told to erase their data. */
 export const purgedHash = (userId) => createHash('sha256').update(userId).digest('hex');
 
 /** A token has no expiry of its own: it names a session, which use renews and sign-out removes. */

@@ -12,7 +12,7 @@ const wordingOf = (update) =>
     ]),
   );
 
-/** Released updates that were never announced, which now count as announced. */
+/** Finds the released updates that have had no push, and records them so that none gets a second. */
 const claimUnannounced = () =>
   query(
     `WITH claimed AS (
@@ -28,7 +28,7 @@ const claimUnannounced = () =>
  */
 export const releaseDueUpdates = () =>
   inScope('updates', async () => {
-    // now() is when the transaction began, which may be before another one published what it then waited for.
+    // Not now(), which is when this transaction began: an update published while it waited for the lock would be hidden.
     const changed = await query(
       `UPDATE official_updates SET released = NOT released
        WHERE released <> (published_at <= statement_timestamp()) RETURNING id`,

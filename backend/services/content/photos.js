@@ -4,7 +4,7 @@ import { PHOTO_PATH } from '#rules/content/fields.js';
 import { inScope, query } from '#backend/database/queries.js';
 import { invalid, notFound } from '#backend/utils/errors.js';
 
-// Checked before the decoder sees the file, since that would also draw an SVG.
+// The type is checked before sharp sees the file, since sharp would also accept and render an SVG.
 const ACCEPTED = ['image/jpeg', 'image/png', 'image/webp'];
 const LONGEST_SIDE = 1600;
 const MAX_PIXELS = 210_000_000;
@@ -40,7 +40,7 @@ export async function requirePhotos(paths) {
   if (found.length < ids.length) throw invalid({ photos: 'bad_photo' });
 }
 
-/** A week's grace covers a form that is left open. The lock keeps a place from taking a photo as it goes. */
+/** Spares photos under a week old, which an unsaved form may hold. The lock stops a place from adding one meanwhile. */
 export const removeUnusedPhotos = () =>
   inScope('places', () =>
     query(

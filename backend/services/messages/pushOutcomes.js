@@ -1,4 +1,4 @@
-// What becomes of deliveries. Tickets and receipts report the same errors, and both end here.
+// Expo answers a push with a ticket, and later with a receipt from Apple or Google. Errors in both are handled here.
 import { query } from '#backend/database/queries.js';
 import { logger } from '#backend/utils/logger.js';
 
@@ -11,7 +11,7 @@ export async function forget(deliveries) {
   if (deliveries.length) await query('DELETE FROM push_deliveries WHERE id = ANY ($1)', [idsOf(deliveries)]);
 }
 
-/** Each gets a pause of its own length, so that one that spoils a whole request parts from the rest. */
+/** The pauses are random, so that a message that makes a whole request fail ends up in another batch than the rest. */
 export async function retryLater(deliveries) {
   if (!deliveries.length) return;
   await forget(deliveries.filter(({ attempts }) => attempts + 1 >= MOST_ATTEMPTS));

@@ -2,7 +2,7 @@ import { inTransaction, query } from '#backend/database/queries.js';
 import { fetchReceipts, RECEIPTS_PER_REQUEST } from './expo.js';
 import { forget, settleErrors } from './pushOutcomes.js';
 
-/** Putting them off is both the claim and the retry. Expo keeps a receipt for a day. */
+/** Moving `due_at` on keeps other processes off these tickets, and sets their next try. Expo keeps a receipt a day. */
 const claimTickets = () =>
   query(
     `UPDATE push_deliveries SET due_at = now() + interval '15 minutes' WHERE id IN (

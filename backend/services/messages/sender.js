@@ -14,7 +14,7 @@ async function drain(sendNext, signal) {
   while (!signal?.aborted) {
     const pause = await sendNext();
     if (pause === undefined) return;
-    // A timer can fire a moment early, which would find the turn still taken.
+    // 2 ms more, since a timer that fired early would find the pause between push requests not yet over.
     await sleep(pause && pause + 2);
   }
 }

@@ -1,4 +1,5 @@
-// A cursor is `<tick>`, meaning all up to that tick, or `<tick>.<id>` part-way through one. See the sync migration.
+// Each write stamps its rows with a tick: a number that rises within its scope, which is one visitor or one public
+// collection (see 002-sync.migration.js). A cursor is `<tick>`, or `<tick>.<id>` where a page ends within a tick.
 import { compareText } from '#rules/common/text.js';
 import { PAGE_SIZES } from '#rules/sync/collections.js';
 import { columnsOf } from '#backend/database/models.js';
@@ -58,7 +59,8 @@ export async function changesSince({ collection, userId, since, upTo, columns })
   // While an import is being moved into place, a record can be there twice. The later one counts.
   const latest = [...new Map(page.map((change) => [change.id, change])).values()];
   const isGone = (change) => change.deleted || change[shownWhen] === false;
-  // A first copy of public content has nothing to delete. A visitor's device needs to tell deleted from lost.
+  // A first copy of public content needs no deletions. A visitor's device always does: it sends again any record
+  // that the server neither holds nor lists as deleted.
   const listsDeletions = userId || (since && from);
 
   return {
