@@ -41,7 +41,13 @@ async function answer(route, request, response) {
   response.set('Cache-Control', 'no-store');
   const handle = () => route.handle(input, response);
   const again = route.answerAgain && ((createdId) => route.answerAgain(input, createdId));
-  const once = key && !route.repeatable && { userId: request.user.id, key, createdId: input.body?.id };
+  const once = key &&
+    !route.repeatable && {
+      userId: request.user.id,
+      key,
+      route: `${request.method} ${request.path}`,
+      createdId: input.body?.id,
+    };
   const result = await (once ? applyOnce(once, handle, again) : handle());
   if (response.headersSent) return;
   if (result === undefined) response.status(204).end();

@@ -1,15 +1,21 @@
 import { inScope, prepared } from '../database/queries.js';
+import { invalid } from '../utils/errors.js';
 
 /**
  * Runs `write` and records its answer in one transaction. A key seen before gets that answer again, or that of
  * `answerAgain`, in which case only `createdId` is kept. Keys do not expire, since a phone may be away for any time.
+ * A key belongs to the `route`, a method and path, that it was first sent to.
  */
-export const applyOnce = ({ userId, key, createdId }, write, answerAgain) =>
+export const applyOnce = ({ userId, key, route, createdId }, write, answerAgain) =>
   inScope(`${userId} ${key}`, async () => {
-    const [seen] = await prepared('SELECT answer FROM idempotency_keys WHERE user_id = $1 AND key = $2', [userId, key]);
+    const [seen] = await prepared(
+      'SELECT answer, route <> md5($3)::uuid AS elsewhere FROM idempotency_keys WHERE user_id = $1 AND key = $2',
+      [userId, key, route],
+    );
+    if (seen?.elsewhere) throw invalid({ 'Idempotency-Key': 'used_on_another_route' });
     if (seen) return answerAgain ? answerAgain(seen.answer?.id) : (seen.answer ?? undefined);
     const answer = await write();
     const kept = JSON.stringify(answerAgain ? { id: createdId } : (answer ?? null));
-    await prepared('INSERT INTO idempotency_keys VALUES ($1, $2, $3)', [userId, key, kept]);
+    await prepared('INSERT INTO idempotency_keys VALUES ($1, $2, $3, md5($4)::uuid)', [userId, key, kept, route]);
     return answer;
   });

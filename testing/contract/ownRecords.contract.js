@@ -29,6 +29,15 @@ export default function ownRecordsContract(api) {
     expect((await synced('expenses')).items).toEqual([first.body]);
   });
 
+  test('a key that was used on another route is refused', async () => {
+    const { id } = (await visitor.post('/trips', aTrip(), { key: 'used' })).body;
+    const refusal = { status: 422, body: { error: { fields: { 'Idempotency-Key': 'used_on_another_route' } } } };
+    expect(await visitor.post('/me/deletion', undefined, { key: 'used' })).toMatchObject(refusal);
+    expect(await visitor.post('/expenses', anExpense(), { key: 'used' })).toMatchObject(refusal);
+    expect(await visitor.delete(`/trips/${id}`, undefined, { key: 'used' })).toMatchObject(refusal);
+    expect([(await synced('trips')).items.length, (await synced('expenses')).items.length]).toEqual([1, 0]);
+  });
+
   test('an older version is a conflict, and a wrong field is named', async () => {
     const { id } = (await visitor.post('/trips', aTrip())).body;
     await visitor.put(`/trips/${id}`, { end_date: '2027-03-12', version: 1 });

@@ -31,13 +31,15 @@ function answer(state, { method, path, query = {}, body, form, token, key }) {
   const user = authorise(state, route.access, token);
   const seenAs = user && key && `${user.id} ${key}`;
   const seen = seenAs && state.answers[seenAs];
+  if (seen && seen.route !== `${method} ${path}`)
+    throw new Refusal(422, 'invalid', { 'Idempotency-Key': 'used_on_another_route' });
   if (seen)
     return { status: seen.status, body: route.handle.answerAgain?.({ state, user }, seen.body.id) ?? seen.body };
   const values = route.pattern.exec(path).slice(1);
   const params = Object.fromEntries(route.names.map((name, index) => [name, values[index]]));
   const result = route.handle({ state, user, token, params, query, body: copy(body), form });
   const done = { status: result === undefined ? 204 : 200, body: copy(result) };
-  if (seenAs) state.answers[seenAs] = done;
+  if (seenAs) state.answers[seenAs] = { ...done, route: `${method} ${path}` };
   return done;
 }
 
