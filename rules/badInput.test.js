@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { ODD_CHARACTERS, TODAY, TYPED } from '../testing/ruleCases/inputs.js';
 import { check } from './common/check.js';
 import { date, email, instant, number, phone, time, webAddress } from './common/fields.js';
-import { searchWords, wordMatcher } from './common/text.js';
+import { searchWords } from './common/text.js';
 import { rideTemplate, riyals } from './content/fields.js';
 import { parseHours, printHours } from './content/hoursText.js';
 import { readPassportLines } from './permit/passportLines.js';
@@ -12,6 +12,7 @@ import { faultsOf, machineSpelling, splitTyping } from './permit/wizard.js';
 import { createCatalogue } from './places/catalogue.js';
 import { hostOf } from './places/links.js';
 import { expenseSchema, readingsOf, typedExpenseSchema } from './spending/schemas.js';
+import { searchCountries } from './search/countries.js';
 import { STARTER } from './starter/index.js';
 import { listStations } from './transit/stations.js';
 import { loadTimetable } from './transit/timetable.js';
@@ -44,7 +45,7 @@ const PARSERS = {
   passport: (text) => readPassportLines(text, TODAY),
   search: (text) => [
     searchWords(text),
-    wordMatcher(text)('Souq Waqif'),
+    searchCountries(text),
     catalogue.search(text),
     listStations(timetable, { query: text }),
     machineSpelling(text),

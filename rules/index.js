@@ -5,3 +5,5 @@ export { planRoute } from './transit/planner.js';
 export { loadTimetable } from './transit/timetable.js';
 export { cheapestSimPlans } from './sim/advice.js';
 export { spendingTotals } from './spending/totals.js';
+export { searchPlaces } from './places/catalogue.js';
+export { searchCountries } from './search/countries.js';

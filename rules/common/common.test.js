@@ -1,20 +1,11 @@
 import fc from 'fast-check';
 import { addDays, addMonths, daysBetween, isDate, qatarDate, qatarInstant, qatarMinutes, weekdayOf } from './dates.js';
 import { distanceKm, isInQatar } from './geo.js';
-import { tidy, wordMatcher } from './text.js';
+import { tidy } from './text.js';
 
 test('typed input is tidied', () => {
   expect(tidy(' ab 012345 ', { compact: true, letters: 'upper' })).toBe('AB012345');
   expect(tidy('\u200f٠١٢٣٤٥ ۶۷')).toBe('012345 67');
-});
-
-test.each([
-  ['vendome', 'Place Vendôme'],
-  ['متحف اسلامي', 'متحف الفن الإسلامي'],
-  ['الدوحه', 'دوحة فستيفال سيتي'],
-  ['الم', 'المانيا'],
-])('%s finds %s', (query, text) => {
-  expect([wordMatcher(query)(text), wordMatcher(query)('Souq')]).toEqual([true, false]);
 });
 
 test('dates are in Qatar time, and months are clamped', () => {

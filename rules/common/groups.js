@@ -8,3 +8,11 @@ export function groupBy(items, keyOf) {
   }
   return groups;
 }
+
+/** `make(key)`, worked out at its first use and then kept, in a WeakMap if one is given. */
+export function kept(make, made = new Map()) {
+  return (key) => {
+    if (!made.has(key)) made.set(key, make(key));
+    return made.get(key);
+  };
+}

@@ -18,25 +18,18 @@ export function tidy(input, { compact = false, letters } = {}) {
 
 const LETTER_VARIANTS = { ة: 'ه', ى: 'ي', ی: 'ي', ک: 'ك', ٱ: 'ا' };
 
-/** The words of a text as search compares them: no case, accents, Arabic letter variants or article. */
-export function searchWords(text) {
+/** A text's words, with no case, accents or Arabic letter variants. */
+export function foldedWords(text) {
   return tidy(text, { letters: 'lower' })
     .normalize('NFD')
     .replace(/[\u0300-\u036f\u0640\u064b-\u065f\u0670'’]/g, '')
     .replace(/[ةىیکٱ]/g, (letter) => LETTER_VARIANTS[letter])
     .split(/[\s!-/:-@[-`{-~،؛؟–—]+/)
-    .filter(Boolean)
-    .map((word) => (word.length > 3 && word.startsWith('ال') ? word.slice(2) : word));
+    .filter(Boolean);
 }
 
-/** A test of whether every word of `query` starts a word of a text. For short lists. */
-export function wordMatcher(query) {
-  const wanted = searchWords(query);
-  return (text) => {
-    const words = searchWords(text);
-    return wanted.every((part) => words.some((word) => word.startsWith(part) || `ال${word}`.startsWith(part)));
-  };
-}
+/** The same with no Arabic article: what names are sorted by, and what the permit queue's index holds. */
+export const searchWords = (text) => foldedWords(text).map((word) => word.replace(/^ال(?=..)/, ''));
 
 /** A record's `field` in `language`, or else in the language it has: `name_ar`, `name_en` or plain `name`. */
 export function inLanguage(record, field, language) {

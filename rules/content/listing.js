@@ -1,15 +1,14 @@
-// How the console's lists are searched, filtered, ordered and paged. This runs on the server only: it loads the
-// countries' names in every language.
-import countries from 'i18n-iso-countries/entry-node.js';
-import { LANGUAGES } from '../common/countries.js';
+// How the console's lists are searched, filtered, ordered and paged.
 import { choice, integer, line, record } from '../common/fields.js';
+import { kept } from '../common/groups.js';
 import { compareText, searchWords } from '../common/text.js';
 import { PLACE_SECTIONS } from '../places/sections.js';
+import { countryNames } from '../search/countries.js';
+import { createMatcher } from '../search/matcher.js';
 import { isStale } from '../sim/freshness.js';
 
 export const PAGE_SIZE = 25;
 
-const countryNames = (code) => LANGUAGES.flatMap((language) => countries.getName(code, language, { select: 'all' }));
 const retired = (item) => !item.active;
 
 /** `texts` are what a search reads, and what the list is ordered by unless there is an `order`. */
@@ -52,22 +51,18 @@ export const listQuerySchema = (section) =>
 /** A record, prepared for `listPage`. */
 export function listEntry(section, item) {
   const { texts, order } = LISTS[section];
-  const words = ` ${searchWords(texts(item).filter(Boolean).join(' ')).join(' ')}`;
-  return { item, words, key: order ? order(item) : words };
+  const names = texts(item).filter(Boolean);
+  return { item, names, key: order ? order(item) : searchWords(names.join(' ')).join(' ') };
 }
 
 export const inListOrder = (entries) =>
   entries.sort((a, b) => compareText(a.key, b.key) || compareText(a.item.id, b.item.id));
 
-/** Where a typed word may start. Search drops the Arabic article from whole words, but not from their first letters. */
-const startsOf = (part) => (part.startsWith('ال') ? [` ${part}`, ` ${part.slice(2)}`] : [` ${part}`]);
+const matcherOf = kept((entries) => createMatcher(entries, ({ names }) => names), new WeakMap());
 
-/** One page of `entries`, which are in list order. `counts` has the number of matches under each filter. */
+/** One page of `entries`, which are in list order; a search puts its best matches first. `counts` has the number of matches under each filter. */
 export function listPage(section, entries, { q, filter, cursor }, today) {
-  const wanted = searchWords(q ?? '').map(startsOf);
-  const matches = entries
-    .filter(({ words }) => wanted.every((starts) => starts.some((start) => words.includes(start))))
-    .map(({ item }) => item);
+  const matches = [].concat(...matcherOf(entries)(q ?? '')).map(({ item }) => item);
   const groups = { all: matches };
   for (const [name, passes] of Object.entries(filtersOf(section)))
     groups[name] = matches.filter((item) => passes(item, today));

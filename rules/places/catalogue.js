@@ -1,20 +1,57 @@
 import { CENTRAL_DOHA, distanceKm } from '../common/geo.js';
+import { kept } from '../common/groups.js';
 import { compareText, inLanguage, searchWords } from '../common/text.js';
+import { createMatcher, RANK } from '../search/matcher.js';
+import { KIND_WORDS } from './kinds.js';
 import { indexPositions } from './nearest.js';
-import { hasParts, indexWords, queryParts } from './words.js';
 
 export const LIST_LIMIT = 50;
 // Up to this many matches, measuring each is quicker than walking the tree for them.
 const FEW_MATCHES = 250;
 
-/** `make(key)`, worked out at its first use and then kept. */
-function kept(make) {
-  const made = new Map();
-  return (key) => {
-    if (!made.has(key)) made.set(key, make(key));
-    return made.get(key);
+const isActive = (place) => place.active !== false;
+const isWellKnown = (place) => place.well_known;
+const matchKinds = createMatcher(
+  Object.values(KIND_WORDS),
+  () => [],
+  (words) => [words],
+);
+
+/**
+ * From typed text to `[{rank, places}]`, best first. After a place's own name come the well-known places, unless the
+ * text is for a kind of place, such as "pharmacy", when any will do.
+ */
+function placeMatcher(places) {
+  const match = createMatcher(
+    places,
+    (place) => [place.name_en, place.name_ar],
+    (place) => [KIND_WORDS[place.subcategory]],
+  );
+  return (text) => {
+    const [exact, respelt, start, words, guess] = match(text);
+    const isKind = text.trim() && matchKinds(text)[RANK.words].length > 0;
+    const groups = isKind
+      ? [
+          [RANK.exact, exact],
+          [RANK.start, respelt.concat(start, words, guess)],
+        ]
+      : [
+          [RANK.exact, exact],
+          [RANK.respelt, respelt],
+          [RANK.start, start.filter(isWellKnown)],
+          [RANK.words, words.filter(isWellKnown)],
+          [RANK.words, start.concat(words).filter((place) => !place.well_known)],
+          [RANK.guess, guess.filter(isWellKnown)],
+          [RANK.guess, guess.filter((place) => !place.well_known)],
+        ];
+    return groups.map(([rank, found]) => ({ rank, places: found }));
   };
 }
+
+const matcherOf = kept((places) => placeMatcher(places.filter(isActive)), new WeakMap());
+
+/** The places that `text` matches, best first. An array is indexed once, so pass a new one after a change. */
+export const searchPlaces = (places, text) => matcherOf(places)(text).flatMap((group) => group.places);
 
 /** A test of what never changes about a place, so that each answer to it can have an index of its own. */
 export const kindTest =
@@ -32,11 +69,11 @@ function sortedByName(places, language) {
 
 /**
  * The ways to look through the `places` section. Each index is built at its first use. Retired places are found by
- * id alone. `kinds` maps a subcategory to the words that find it. Every look-up takes `section` and `filter(place)`.
+ * id alone. Every look-up takes `section` and `filter(place)`.
  */
-export function createCatalogue(places, kinds = {}) {
+export function createCatalogue(places) {
   const listed = kept((section) =>
-    places.filter((place) => place.active !== false && (!section || place.section === section)),
+    places.filter((place) => isActive(place) && (!section || place.section === section)),
   );
   const ids = kept(() => new Map(places.map((place) => [place.id, place])));
   const positions = kept((section) =>
@@ -44,10 +81,8 @@ export function createCatalogue(places, kinds = {}) {
       kept((alwaysOpen) => indexPositions(listed(section).filter(kindTest({ subcategory, alwaysOpen })))),
     ),
   );
-  const words = kept((section) => indexWords(listed(section), kinds));
+  const matchers = kept((section) => placeMatcher(listed(section)));
   const names = kept((section) => kept((language) => sortedByName(listed(section), language)));
-  const kindWords = kept(() => Object.values(kinds).join(' '));
-  const isKind = kept((part) => hasParts(kindWords(), [part]));
 
   /** `[{place, km}]`, nearest first. Options: `limit`, `maxKm`, and those of `kindTest`. */
   const nearest = (point, options = {}) =>
@@ -71,24 +106,18 @@ export function createCatalogue(places, kinds = {}) {
       .slice(0, limit);
   }
 
-  /** Every place that `query` matches, in no order. A query with no words matches all. */
-  function matching(query, section) {
-    const parts = queryParts(query);
-    return parts.length ? words(section)(parts) : listed(section);
-  }
+  /** `[{rank, places}]`, best first. A query with no words matches all. */
+  const matching = (query, section) => matchers(section)(query);
 
-  /**
-   * The places that `query` matches, nearest to `near` first. Well-known places lead, unless the query is for a
-   * kind of place, such as "pharmacy".
-   */
+  /** `[{place, rank}]` for the places that `query` matches: best first, and then nearest to `near`. */
   function search(query, { section, filter, limit = LIST_LIMIT, near } = {}) {
-    const found = matching(query, section);
-    const parts = queryParts(query);
-    const leading = parts.length && parts.every(isKind) ? [] : found.filter((place) => place.well_known);
-    const rows = [leading, found].flatMap((group) =>
-      nearestOf(group, near ?? CENTRAL_DOHA, { section, filter, limit }),
-    );
-    return [...new Set(rows.map(({ place }) => place))].slice(0, limit);
+    const rows = [];
+    for (const { rank, places: found } of matching(query, section)) {
+      if (rows.length === limit) break;
+      const closest = nearestOf(found, near ?? CENTRAL_DOHA, { section, filter, limit: limit - rows.length });
+      closest.forEach(({ place }) => rows.push({ place, rank }));
+    }
+    return rows;
   }
 
   return {

@@ -2,18 +2,17 @@ import fc from 'fast-check';
 import { manyPlaces } from '../../testing/manyPlaces.js';
 import { CENTRAL_DOHA, distanceKm } from '../common/geo.js';
 import { STARTER } from '../starter/index.js';
-import { createCatalogue } from './catalogue.js';
+import { createCatalogue, searchPlaces } from './catalogue.js';
 import { openState } from './hours.js';
+import { KIND_WORDS } from './kinds.js';
 import { hostOf, placeLinks } from './links.js';
 import { countInRange, listOrigin, listPlaces } from './list.js';
 import { PLACE_SECTIONS, SUBCATEGORIES } from './sections.js';
-import { hasParts, queryParts } from './words.js';
 
 const SEEDED = { seed: 7, numRuns: 150 };
 const LONDON = { lat: 51.5, lng: -0.12 };
-const KINDS = { pharmacy: 'Pharmacy صيدلية', desert: 'Desert trip رحلة صحراوية', museum: 'Museum متحف' };
-const starter = createCatalogue(STARTER.places(), KINDS);
-const names = (places) => places.map((place) => place.name_en);
+const starter = createCatalogue(STARTER.places());
+const names = (rows) => rows.map(({ place }) => place.name_en);
 const ids = (rows) => rows.map(({ place }) => place.id);
 const between = (min, max) => fc.integer({ min: min * 1000, max: max * 1000 }).map((value) => value / 1000);
 const aPlace = (name_en, fields) => ({
@@ -59,13 +58,12 @@ test('a list filters first, then takes the nearest 50 within 25 km', () => {
     }),
   );
   const property = fc.property(lists, (list) => {
-    const expected = places
+    const expected = searchPlaces(places, list.query)
       .filter((place) => place.active && place.section === list.section)
       .filter((place) => !list.subcategory || place.subcategory === list.subcategory)
       .filter(
         (place) => (!list.alwaysOpen || place.open_24_7) && (!list.openAt || openState(place, list.openAt) === 'open'),
       )
-      .filter((place) => !list.query || hasParts(`${place.name_en} ${place.name_ar}`, queryParts(list.query)))
       .map((place) => ({ place, km: distanceKm(list.origin, place) }))
       .filter(({ km }) => km <= 25)
       .sort((a, b) => a.km - b.km);
@@ -113,9 +111,78 @@ test.each([
   ['متحف فن اسلامى', 'Museum of Islamic Art'],
   ['alwakra hosp', 'Al Wakra Hospital'],
   ['مستشفي وكره', 'Al Wakra Hospital'],
+  ['ritzcarlton', 'The Ritz-Carlton, Doha'],
+  ['souk waqif', 'Souq Waqif'],
+  ['soukwaqif', 'Souq Waqif'],
+  ['suq wakif', 'Souq Waqif'],
+  ['city centre', 'City Center Doha'],
+  ['l´wzaar', "L'wzaar Seafood Market"],
+  ['lʼwzaar', "L'wzaar Seafood Market"],
+  ['chapati and karak', 'Chapati & Karak, Katara'],
+  ['money changers & gold', 'Money changers near the Gold Souq'],
+  ['عبدالوهاب', 'Imam Muhammad ibn Abd al-Wahhab Mosque'],
+  ['mohammed abdulwahab', 'Imam Muhammad ibn Abd al-Wahhab Mosque'],
+  ['فندق فور سيزونز', 'Four Seasons Hotel Doha'],
+  ['لاغونا مول', 'Lagoona Mall'],
+  ['land mark mall', 'Landmark Mall'],
+  ['mallofqatar', 'Mall of Qatar'],
+  ['321 museum', '3-2-1 Qatar Olympic and Sports Museum'],
+  ['pediatric emergency center', 'Paediatric Emergency Centre Al Sadd'],
+  ['pearl civil defense', 'Pearl Civil Defence'],
+  ['az zubara', 'Al Zubarah Fort'],
+  ['mushayrib museum', 'Msheireb Museums'],
+  ['kornish', 'Doha Corniche'],
+  ['sheratn', 'Sheraton Grand Doha'],
+  ['kempisnki', 'Kempinski Residences & Suites'],
+  ['vilagio mall doha', 'Villaggio Mall'],
   ['صيدليه', 'Boots, Villaggio Mall'],
 ])('“%s” finds %s first', (query, name) => {
-  expect(starter.search(query)[0].name_en).toBe(name);
+  expect(starter.search(query)[0].place.name_en).toBe(name);
+});
+
+test.each([
+  ['restaurants', 'restaurant'],
+  ['مطاعم', 'restaurant'],
+  ['resturant', 'restaurant'],
+  ['coffee', 'cafe'],
+  ['coffeeshop', 'cafe'],
+  ['قهوة', 'cafe'],
+  ['pharmacies', 'pharmacy'],
+  ['الصيدليات', 'pharmacy'],
+  ['beaches', 'beach'],
+  ['فنادق', 'luxury'],
+  ['atm near me', 'atm'],
+])('“%s” finds every %s', (query, kind) => {
+  const places = starter.listed();
+  expect(searchPlaces(places, query)).toEqual(
+    expect.arrayContaining(places.filter((place) => place.subcategory === kind)),
+  );
+  expect(searchPlaces(places, query).length).toBeLessThan(40);
+});
+
+test('every kind has everyday words, its own name among them', () => {
+  const places = Object.keys(KIND_WORDS).map((subcategory) => aPlace('X', { subcategory }));
+  expect(Object.keys(KIND_WORDS).sort()).toEqual(Object.values(SUBCATEGORIES).flat().sort());
+  for (const place of places) expect(searchPlaces(places, place.subcategory.replace('_', ' '))).toContain(place);
+});
+
+test('“Alwakra” finds Al Wakra and Al Wakrah alike', () => {
+  const inWakra = starter.listed().filter((place) => /Al Wakra/.test(place.name_en));
+  expect(new Set(searchPlaces(starter.listed(), 'Alwakra'))).toEqual(new Set(inWakra));
+});
+
+test('an exact name comes first, in a search and in a list, wherever the visitor is', () => {
+  for (const { section, ...place } of starter.listed()) {
+    for (const field of ['name_en', 'name_ar']) {
+      const query = place[field];
+      const firsts = [
+        starter.search(query)[0],
+        listPlaces(starter, { section, query, origin: place })[0],
+        listPlaces(starter, { section, query })[0],
+      ];
+      expect(firsts.map((row) => row.place[field])).toEqual([query, query, query]);
+    }
+  }
 });
 
 test('a name is found at every keystroke of typing it, in either language', () => {
@@ -123,7 +190,7 @@ test('a name is found at every keystroke of typing it, in either language', () =
   for (const place of starter.listed()) {
     for (const name of [place.name_en, place.name_ar ?? '']) {
       for (let length = 1; length <= name.length; length += 1) {
-        if (!starter.matching(name.slice(0, length)).includes(place)) lost.push(name.slice(0, length));
+        if (!searchPlaces(starter.listed(), name.slice(0, length)).includes(place)) lost.push(name.slice(0, length));
       }
     }
   }
@@ -143,7 +210,7 @@ test('a word is found behind a joined article, and when it starts like one', () 
 });
 
 test('search reaches the whole country, and takes any text', () => {
-  expect(starter.search('desert trip').some((place) => distanceKm(CENTRAL_DOHA, place) > 25)).toBe(true);
+  expect(starter.search('desert trip').some(({ place }) => distanceKm(CENTRAL_DOHA, place) > 25)).toBe(true);
   expect(starter.search('constructor')).toEqual([]);
   fc.assert(
     fc.property(fc.string({ unit: 'binary' }), (query) => starter.search(query).length <= 50),
@@ -153,10 +220,10 @@ test('search reaches the whole country, and takes any text', () => {
 
 test('well-known places lead a search by name, and the nearest a search by kind', () => {
   const kind = { subcategory: 'museum' };
-  const catalogue = createCatalogue(
-    [aPlace('Pearl Room', kind), aPlace('Pearl Hall', { ...kind, lat: 25.5, well_known: true })],
-    KINDS,
-  );
+  const catalogue = createCatalogue([
+    aPlace('Pearl Room', kind),
+    aPlace('Pearl Hall', { ...kind, lat: 25.5, well_known: true }),
+  ]);
   expect(names(catalogue.search('pearl'))).toEqual(['Pearl Hall', 'Pearl Room']);
   expect(names(catalogue.search('museum'))).toEqual(['Pearl Room', 'Pearl Hall']);
 });

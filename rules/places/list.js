@@ -10,8 +10,8 @@ export function listOrigin(catalogue, section, position) {
   return catalogue.nearest(position, { section, limit: 1, maxKm: LIST_RADIUS_KM }).length ? position : CENTRAL_DOHA;
 }
 
-function firstByName(catalogue, { section, query, language, filter }) {
-  const among = new Set(catalogue.matching(query, section));
+function firstByName(catalogue, candidates, { section, language, filter }) {
+  const among = new Set(candidates);
   const rows = [];
   for (const place of catalogue.byName(language, section)) {
     if (among.has(place) && filter(place) && rows.push({ place }) === LIST_LIMIT) break;
@@ -21,7 +21,7 @@ function firstByName(catalogue, { section, query, language, filter }) {
 
 /**
  * A section's rows, `[{place, km}]`: filtered first, then the nearest in range of `origin`, or with none by name.
- * `openAt` is a Date.
+ * A place whose name is the query comes first. `openAt` is a Date.
  */
 export function listPlaces(
   catalogue,
@@ -34,9 +34,12 @@ export function listPlaces(
 
   const isOfKind = kindTest({ subcategory, alwaysOpen });
   const filter = (place) => isOfKind(place) && (!isOpen || isOpen(place));
-  return origin
-    ? catalogue.nearestOf(catalogue.matching(query, section), origin, { section, filter, limit, maxKm })
-    : firstByName(catalogue, { section, query, language, filter });
+  const inOrder = (places) =>
+    origin
+      ? catalogue.nearestOf(places, origin, { section, filter, limit, maxKm })
+      : firstByName(catalogue, places, { section, language, filter });
+  const [exact, ...others] = catalogue.matching(query, section).map(({ places }) => places);
+  return [exact, [].concat(...others)].flatMap((places) => (places.length ? inOrder(places) : [])).slice(0, limit);
 }
 
 /** How many places of each subcategory are in range of `origin`. One that has places only further away counts 0. */

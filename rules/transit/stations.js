@@ -1,8 +1,17 @@
 import { distanceKm } from '../common/geo.js';
-import { compareText, inLanguage, searchWords } from '../common/text.js';
+import { compareText, inLanguage } from '../common/text.js';
+import { createMatcher } from '../search/matcher.js';
 import { callsAt } from './timetable.js';
 
 export const MODES = ['metro', 'tram', 'bus'];
+
+const MODE_WORDS = {
+  metro: 'metro station subway underground train محطة مترو قطار',
+  tram: 'tram stop station محطة ترام',
+  bus: 'bus stop station محطة موقف حافلة باص',
+};
+// Districts and streets are named after airports too.
+const AIRPORT_NAMES = ['Airport', 'المطار'];
 
 const byMode = (a, b) => MODES.indexOf(a.mode) - MODES.indexOf(b.mode);
 
@@ -10,34 +19,31 @@ const byMode = (a, b) => MODES.indexOf(a.mode) - MODES.indexOf(b.mode);
 export const linesAt = (stop) =>
   [...new Set(callsAt(stop).map(([{ line }]) => line))].sort((a, b) => byMode(a, b) || compareText(a.name, b.name));
 
-/** Every station, and every stop that is not part of one, as `{stop, lines, mode}`. */
-const stationsOf = (timetable) =>
-  (timetable.stations ??= timetable.stops
-    .filter((stop) => !stop.station)
-    .map((stop) => ({ stop, lines: linesAt(stop) }))
-    .filter(({ lines }) => lines.length)
-    .map(({ stop, lines }) => ({ stop, lines, mode: lines[0].mode, words: null })));
+/** A search of every station, and every stop that is not part of one, as `{stop, lines, mode}`. */
+const matcherOf = (timetable) =>
+  (timetable.matchStations ??= createMatcher(
+    timetable.stops
+      .filter((stop) => !stop.station)
+      .map((stop) => ({ stop, lines: linesAt(stop) }))
+      .filter(({ lines }) => lines.length)
+      .map(({ stop, lines }) => ({ stop, lines, mode: lines[0].mode })),
+    ({ stop }) => [stop.name, stop.name_ar, ...(/international airport/i.test(stop.name) ? AIRPORT_NAMES : [])],
+    ({ lines }) => lines.map(({ mode }) => MODE_WORDS[mode]),
+  ));
 
-/** Each word follows a space, and again with the Arabic article, so that a search is one `includes` for each word typed. */
-function wordsOf(station) {
-  const { name, name_ar: arabic } = station.stop;
-  return (station.words ??= searchWords(`${name} ${arabic ?? ''}`)
-    .map((word) => ` ${word} ال${word}`)
-    .join(''));
-}
-
-/** `[{stop, lines, mode, km}]`: nearest first with `near`, and otherwise by mode and then by name. */
+/** `[{stop, lines, mode, rank, km}]`: the best matches first, then the nearest to `near`, or else by mode and name. */
 export function listStations(timetable, { query = '', mode, near, language = 'en', limit }) {
-  const wanted = searchWords(query).map((word) => ` ${word}`);
-  return stationsOf(timetable)
-    .filter(({ lines }) => !mode || lines.some((line) => line.mode === mode))
-    .filter((station) => wanted.every((word) => wordsOf(station).includes(word)))
-    .map(({ stop, lines, mode: main }) =>
-      near
-        ? { stop, lines, mode: main, km: distanceKm(near, stop) }
-        : { stop, lines, mode: main, name: inLanguage(stop, 'name', language) },
+  return matcherOf(timetable)(query)
+    .flatMap((stations, rank) =>
+      stations
+        .filter(({ lines }) => !mode || lines.some((line) => line.mode === mode))
+        .map(({ stop, lines, mode: main }) =>
+          near
+            ? { stop, lines, mode: main, rank, km: distanceKm(near, stop) }
+            : { stop, lines, mode: main, rank, name: inLanguage(stop, 'name', language) },
+        )
+        .sort((a, b) => (near ? a.km - b.km : byMode(a, b) || compareText(a.name, b.name))),
     )
-    .sort((a, b) => (near ? a.km - b.km : byMode(a, b) || compareText(a.name, b.name)))
     .slice(0, limit);
 }
 

@@ -48,7 +48,10 @@ export default {
     toMinutes: [time],
     toTime: [upTo(2000)],
   },
-  'common/groups.js': { groupBy: (groupBy) => [...groupBy([words(), words(), words()], (text) => text.length % 2)] },
+  'common/groups.js': {
+    kept: (kept) => many(words)().map(kept((text) => text.length)),
+    groupBy: (groupBy) => [...groupBy([words(), words(), words()], (text) => text.length % 2)],
+  },
   'common/fields.js': {
     ...withNoArguments('line', 'text', 'id', 'date', 'time', 'instant', 'email', 'phone', 'webAddress'),
     ...withNoArguments('decimal', 'positiveDecimal', 'number', 'flag', 'version'),
@@ -71,7 +74,7 @@ export default {
   'common/text.js': {
     tidy: (tidy) => many(() => tidy(anyText(), { compact: yesOrNo(), letters: pick(['upper', 'lower', null]) }), 30)(),
     searchWords: [() => many(words)().join(' ')],
-    wordMatcher: (matcher) => many(words)().map(matcher(words().slice(0, 3))),
+    foldedWords: [words],
     inLanguage: [place, fixed('name'), language],
     compareText: [words, words],
   },
@@ -79,6 +82,21 @@ export default {
   'updates/order.js': {
     newestFirst: [many(shaped({ id, published_at: serverTime }))],
     pinnedFirst: [many(shaped({ id, pinned: oneOf(true, false) }))],
+  },
+  'search/spelling.js': {
+    wordsOf: [anyText],
+    isFiller: [oneOf('ar', 'the', 'souq'), fixed(0), fixed(['ar', 'rayyan'])],
+    isArabic: [words],
+    withoutArticle: [words],
+    soundOf: (soundOf) => `${place().name_en} ${place().name_ar}`.toLowerCase().split(' ').map(soundOf),
+    consonantsOf: [words],
+    startsWithSlip: [fixed('sheraton'), oneOf('sheratn', 'shreaton', 'hilton')],
+  },
+  'search/matcher.js': { createMatcher: (create) => create(many(words, 30)(), (text) => [text])(words()) },
+  'search/countries.js': {
+    countryNamesIn: [language, oneOf('GB', 'EG')],
+    countryNames: [oneOf('GB', 'EG', 'DE')],
+    searchCountries: [oneOf('uk', 'مصري', 'Filipino', 'germny', 'united')],
   },
   'content/fields.js': {
     ...withNoArguments('placeIds', 'photos', 'riyals', 'weeklyHours', 'specialHours', 'rideTemplate'),

@@ -1,7 +1,6 @@
 // Recipes for places, emergency help, the map and rides.
 import { createCatalogue } from '#rules/places/catalogue.js';
 import { PLACE_SECTIONS, SUBCATEGORIES } from '#rules/places/sections.js';
-import { queryParts } from '#rules/places/words.js';
 import { STARTER } from '#rules/starter/index.js';
 import {
   anyText,
@@ -26,8 +25,7 @@ import {
   yesOrNo,
 } from './inputs.js';
 
-const KINDS = { pharmacy: 'pharmacy صيدلية' };
-const catalogue = fixed(createCatalogue(PLACES, KINDS));
+const catalogue = fixed(createCatalogue(PLACES));
 const places = fixed(STARTER.places());
 const section = oneOf(...PLACE_SECTIONS);
 const query = () => pick([place().name_en, place().name_ar, words(), 'pharmacy']).slice(0, below(6));
@@ -49,8 +47,9 @@ export default {
   'places/catalogue.js': {
     kindTest: (test) =>
       many(place)().map(test({ subcategory: pick([null, ...SUBCATEGORIES.eat]), alwaysOpen: yesOrNo() })),
+    searchPlaces: (search) => search(PLACES, query()).slice(0, 5),
     createCatalogue(create) {
-      const { search, byName, byId } = create(PLACES, KINDS);
+      const { search, byName, byId } = create(PLACES);
       return [search(query(), { near: point(), limit: 5 }), byName(language(), section()), byId.size];
     },
   },
@@ -73,11 +72,6 @@ export default {
     countInRange: [catalogue, section, sometimes(point)],
   },
   'places/nearest.js': { indexPositions: (index) => index(PLACES)(point(), { limit: 5 }) },
-  'places/words.js': {
-    queryParts: [words],
-    hasParts: [words, () => queryParts(words().slice(0, 2))],
-    indexWords: (index) => index(many(place, 60)(), KINDS)(queryParts(query())),
-  },
   'emergency/medicalCard.js': { isBlankCard: [sometimes(shaped({ name: sometimes(words) }))] },
   'emergency/nearestHelp.js': {
     nearestHelp: [shaped({ places, services: STARTER.emergency, fix: sometimes(fix), at: instant, language })],

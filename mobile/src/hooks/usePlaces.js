@@ -1,14 +1,11 @@
 import { createCatalogue } from '@visitor-companion/rules/places/catalogue.js';
-import strings from '#i18n/strings/places';
 import { useGuide } from './useGuide';
-
-const KINDS = Object.fromEntries(Object.entries(strings.subcategories).map(([kind, names]) => [kind, names.join(' ')]));
 
 // Every screen shares one catalogue, so an index is built once for each change of the section.
 const catalogues = new WeakMap();
 
 function catalogueOf(items, loading) {
-  if (!catalogues.has(items)) catalogues.set(items, Object.assign(createCatalogue(items, KINDS), { loading }));
+  if (!catalogues.has(items)) catalogues.set(items, Object.assign(createCatalogue(items), { loading }));
   return catalogues.get(items);
 }
 
@@ -17,7 +14,7 @@ function catalogueOf(items, loading) {
  *
  *   byId                                               a Map, with retired places too
  *   nearest(point, {section, filter, limit, maxKm})    [{place, km}]
- *   search(query, {section, filter, limit, near})      [place]
+ *   search(query, {section, filter, limit, near})      [{place, rank}]
  *   listed(section), byName(language, section)         [place]
  */
 export function usePlaces() {

@@ -1,5 +1,5 @@
 import { toCsv } from '#backend/utils/csv.js';
-import { compareText, searchWords, wordMatcher } from '#rules/common/text.js';
+import { compareText, searchWords } from '#rules/common/text.js';
 import { fullName } from '#rules/permit/answers.js';
 import {
   EXPORT_COLUMNS,
@@ -16,7 +16,9 @@ import { rowsOf, valid } from '../state.js';
 function isFound(row, phrases) {
   const parts = [fullName(row), row.passport_number, row.reference];
   const whole = [...parts, row.permit_number ?? ''].map((part) => searchWords(part).join(''));
-  return phrases.some((words) => words.length > 0 && wordMatcher(words.join(' '))([...parts, ...whole].join(' ')));
+  const indexed = [...searchWords(parts.join(' ')), ...whole];
+  const isIndexed = (typed) => indexed.some((word) => word.startsWith(typed) || `ال${word}`.startsWith(typed));
+  return phrases.some((words) => words.length > 0 && words.every(isIndexed));
 }
 
 function select(state, query) {

@@ -1,5 +1,5 @@
-import { wordMatcher } from '@visitor-companion/rules/common/text.js';
-import { useState } from 'react';
+import { createMatcher } from '@visitor-companion/rules/search/matcher.js';
+import { useMemo, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useText } from '#hooks/useText';
 import { layout } from '#styles/layout';
@@ -11,12 +11,20 @@ import { EmptyState } from '../StateViews';
 import { asField, FieldFrame } from './Field';
 import { PressableBox } from './PressableBox';
 
-/** A searchable list of `options`, each `{value, label, hint, keywords}`. Enter picks the first match. */
+/** A searchable list of `options`, each `{value, label, hint}` with any other `names` and texts `about` it. Enter picks the first match. */
 export function OptionSheet({ title, options, onPick, onClose }) {
   const t = useText();
   const [query, setQuery] = useState('');
-  const matches = wordMatcher(query);
-  const found = query ? options.filter(({ label, keywords = '' }) => matches(`${label} ${keywords}`)) : options;
+  const match = useMemo(
+    () =>
+      createMatcher(
+        options,
+        ({ label, names = [] }) => [label, ...names],
+        ({ about = [] }) => about,
+      ),
+    [options],
+  );
+  const found = match(query).flat();
   return (
     <Sheet title={title} onClose={onClose} tall>
       <SearchBox

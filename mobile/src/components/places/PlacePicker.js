@@ -1,8 +1,7 @@
-import { distanceKm } from '@visitor-companion/rules/common/geo.js';
 import { PLACE_SECTIONS } from '@visitor-companion/rules/places/sections.js';
 import { useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import { usePlaces } from '#hooks/usePlaces';
+import { useDestinations } from '#hooks/useDestinations';
 import { useText } from '#hooks/useText';
 import { formatKm, localised } from '#i18n/format';
 import { layout } from '#styles/layout';
@@ -12,25 +11,43 @@ import { LinkRow } from '../Rows';
 import { SearchBox } from '../SearchBox';
 import { Sheet } from '../Sheet';
 import { EmptyState, Loading } from '../StateViews';
+import { MODE_ICONS } from '../transit/looks';
 import { placeLook } from './looks';
 
 /**
  * A sheet to choose a place in, of any section unless one is given; `bySection` adds chips to change it. With `near`,
  * rows show their distance from that point. Enter picks the top row. Children are further choices, shown above
- * the places until something is typed; `matchesFor(query)` gives those that follow the query, as `{choice, icon, hint}`.
+ * the places until something is typed; `withStations` offers stations and stops too.
  */
-export function PlacePicker({ title, near, section: firstSection, bySection, matchesFor, onPick, onClose, children }) {
+export function PlacePicker({
+  title,
+  near,
+  section: firstSection,
+  bySection,
+  withStations = false,
+  onPick,
+  onClose,
+  children,
+}) {
   const t = useText();
-  const { search, loading } = usePlaces();
   const [query, setQuery] = useState('');
   const [section, setSection] = useState(firstSection);
   const sections = PLACE_SECTIONS.map((value) => ({ value, label: t(`sections.${value}`) }));
-  const found = search(query, { section, near });
-  const others = matchesFor?.(query) ?? [];
-  const top = others[0]?.choice ?? found[0];
-  const nothing = others.length ? null : <EmptyState icon="magnify" title={t('common.noMatches')} />;
-  const hintOf = (place) =>
-    [t(`subcategories.${place.subcategory}`), near && formatKm(distanceKm(near, place))].filter(Boolean).join(' · ');
+  const { rows, loading } = useDestinations(query, { section, near, withStations });
+  const choiceOf = ({ place, stop }) => place ?? stop;
+
+  function row({ item }) {
+    const { place, mode, km } = item;
+    const kind = t(place ? `subcategories.${place.subcategory}` : `transit.stopKinds.${mode}`);
+    return (
+      <LinkRow
+        {...(place ? placeLook(place) : { icon: MODE_ICONS[mode] })}
+        title={localised(choiceOf(item), 'name')}
+        hint={near ? `${kind} · ${formatKm(km)}` : kind}
+        onPress={() => onPick(choiceOf(item))}
+      />
+    );
+  }
 
   return (
     <Sheet title={title} onClose={onClose} tall>
@@ -39,7 +56,7 @@ export function PlacePicker({ title, near, section: firstSection, bySection, mat
         label={t('home.search')}
         value={query}
         onChange={setQuery}
-        onSubmitEditing={() => query.trim() && top && onPick(top)}
+        onSubmitEditing={() => query.trim() && rows[0] && onPick(choiceOf(rows[0]))}
         style={styles.search}
       />
       {bySection && (
@@ -48,28 +65,13 @@ export function PlacePicker({ title, near, section: firstSection, bySection, mat
         </ChipBar>
       )}
       <FlatList
-        data={found}
+        data={rows}
+        keyExtractor={(item) => choiceOf(item).id}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={layout.padded}
-        ListHeaderComponent={
-          (!query && children) || others.length ? (
-            <>
-              {!query && children}
-              {others.map(({ choice, ...look }) => (
-                <LinkRow key={choice.id} {...look} title={localised(choice, 'name')} onPress={() => onPick(choice)} />
-              ))}
-            </>
-          ) : null
-        }
-        ListEmptyComponent={loading ? <Loading /> : nothing}
-        renderItem={({ item }) => (
-          <LinkRow
-            {...placeLook(item)}
-            title={localised(item, 'name')}
-            hint={hintOf(item)}
-            onPress={() => onPick(item)}
-          />
-        )}
+        ListHeaderComponent={!query && children ? <>{children}</> : null}
+        ListEmptyComponent={loading ? <Loading /> : <EmptyState icon="magnify" title={t('common.noMatches')} />}
+        renderItem={row}
       />
     </Sheet>
   );

@@ -6,7 +6,7 @@ import { LocationPrompt } from '#components/LocationPrompt';
 import { MapPanel } from '#components/map/MapPanel';
 import { Notice } from '#components/Notice';
 import { NotInGuide } from '#components/places/NotInGuide';
-import { placeRows } from '#components/places/placeRows';
+import { PlaceRow } from '#components/places/PlaceRow';
 import { LinkRow } from '#components/Rows';
 import { Screen } from '#components/Screen';
 import { useText } from '#hooks/useText';
@@ -65,7 +65,12 @@ function SectionList({ section, navigation }) {
       top={top}
       loading={loading}
       onRefresh={refresh}
-      list={{ ...placeRows(rows, now), ListFooterComponent: end }}
+      list={{
+        data: rows,
+        keyExtractor: ({ place }) => place.id,
+        renderItem: ({ item }) => <PlaceRow {...item} at={now} />,
+        ListFooterComponent: end,
+      }}
     >
       <HoursFilters filters={filters} onChange={change} />
       {section === 'transact' && (

@@ -65,6 +65,7 @@ export default function Ride({ route, navigation }) {
         <PlacePicker
           title={t(picking === 'pickup' ? 'rides.pickup' : 'rides.dropoff')}
           near={pickup}
+          withStations
           onPick={pick}
           onClose={() => setPicking(undefined)}
         >

@@ -4,11 +4,11 @@ import { Button } from '#components/Button';
 import { Card } from '#components/Card';
 import { LocationPrompt } from '#components/LocationPrompt';
 import { LinkRow } from '#components/Rows';
+import { PlacePicker } from '#components/places/PlacePicker';
 import { Screen } from '#components/Screen';
 import { EmptyState } from '#components/StateViews';
 import { useText } from '#hooks/useText';
 import { localised } from '#i18n/format';
-import { EndPicker } from './components/EndPicker';
 import { Journey } from './components/Journey';
 import { NoJourney } from './components/NoJourney';
 import { useJourney } from './hooks/useJourney';
@@ -65,13 +65,15 @@ export default function Route({ route, navigation }) {
       {!chosenFrom && <LocationPrompt location={location} />}
       {outcome()}
       {picking && (
-        <EndPicker
-          end={picking}
-          timetable={timetable}
+        <PlacePicker
+          title={t(`transit.ends.${picking}`)}
           near={from ?? undefined}
+          withStations
           onPick={pick}
           onClose={() => setPicking(undefined)}
-        />
+        >
+          {picking === 'from' && <LinkRow icon="crosshairs-gps" title={t('rides.here')} onPress={() => pick()} />}
+        </PlacePicker>
       )}
     </Screen>
   );

@@ -1,33 +1,30 @@
-import { distanceKm, isInQatar } from '@visitor-companion/rules/common/geo.js';
+import { isInQatar } from '@visitor-companion/rules/common/geo.js';
 import { LIST_LIMIT } from '@visitor-companion/rules/places/catalogue.js';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { placeRows } from '#components/places/placeRows';
+import { PlaceRow } from '#components/places/PlaceRow';
 import { Screen } from '#components/Screen';
 import { SearchBox } from '#components/SearchBox';
 import { EmptyState } from '#components/StateViews';
 import { SectionHeading, Text } from '#components/Text';
+import { StationRow } from '#components/transit/StationRow';
+import { useDestinations } from '#hooks/useDestinations';
 import { useLocation } from '#hooks/useLocation';
 import { useNow } from '#hooks/useNow';
-import { usePlaces } from '#hooks/usePlaces';
 import { useText } from '#hooks/useText';
 import { styles } from './index.styles';
 
 const isWellKnown = (place) => place.well_known;
 
-/** Every section, across the whole country. */
+/** Every section and the stations, across the whole country. */
 export default function Search({ route }) {
   const t = useText();
-  const { search, loading } = usePlaces();
   const { fix } = useLocation();
   const now = useNow();
   const [query, setQuery] = useState(route.params?.q ?? '');
   const typed = Boolean(query.trim());
   const near = fix && isInQatar(fix) ? fix : undefined;
-  const rows = search(query, { near, filter: typed ? undefined : isWellKnown }).map((place) => ({
-    place,
-    km: near && distanceKm(near, place),
-  }));
+  const { rows, loading } = useDestinations(query, { near, filter: typed ? undefined : isWellKnown });
 
   const box = (
     <View style={styles.bar}>
@@ -35,14 +32,17 @@ export default function Search({ route }) {
     </View>
   );
   const list = {
-    ...placeRows(rows, now),
+    data: rows,
+    keyExtractor: ({ place, stop }) => (place ?? stop).id,
+    renderItem: ({ item }) =>
+      item.place ? <PlaceRow place={item.place} km={item.km} at={now} /> : <StationRow {...item} />,
     ListEmptyComponent: (
       <EmptyState icon="map-search-outline" title={t(typed ? 'common.noMatches' : 'home.search')}>
         {t('places.searchHint')}
       </EmptyState>
     ),
     ListFooterComponent:
-      typed && rows.length === LIST_LIMIT ? (
+      typed && rows.filter(({ place }) => place).length === LIST_LIMIT ? (
         <Text variant="small" soft centred>
           {t('places.capped', { limit: LIST_LIMIT })}
         </Text>

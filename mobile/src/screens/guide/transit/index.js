@@ -10,9 +10,9 @@ import { EmptyState } from '#components/StateViews';
 import { Text } from '#components/Text';
 import { MODE_ICONS } from '#components/transit/looks';
 import { FaresNote } from '#components/transit/Notes';
+import { StationRow } from '#components/transit/StationRow';
 import { useText } from '#hooks/useText';
 import { refreshGuide } from '#services/guide';
-import { StationRow } from './components/StationRow';
 import { MOST_STATIONS, useStations } from './hooks/useStations';
 import { MAP_HEIGHT, styles } from './index.styles';
 

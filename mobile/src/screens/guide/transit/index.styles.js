@@ -5,6 +5,4 @@ export const MAP_HEIGHT = size.button * 5;
 
 export const styles = StyleSheet.create({
   search: { paddingHorizontal: space.lg, paddingTop: space.md, backgroundColor: colours.card },
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  words: { flex: 1, gap: space.xs },
 });

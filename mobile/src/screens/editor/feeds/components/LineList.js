@@ -1,5 +1,5 @@
-import { wordMatcher } from '@visitor-companion/rules/common/text.js';
-import { useState } from 'react';
+import { createMatcher } from '@visitor-companion/rules/search/matcher.js';
+import { useMemo, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Button } from '#components/Button';
 import { FailureNotice } from '#components/Notice';
@@ -22,7 +22,7 @@ export function LineList({ feed, onClose }) {
   const t = useText();
   const [query, setQuery] = useState('');
   const [failure, setFailure] = useState();
-  const matches = wordMatcher(query);
+  const match = useMemo(() => createMatcher(feed.lines, (line) => [line.name, line.name_ar]), [feed.lines]);
   const toggle = ({ id, suspended }) =>
     editorWrite(api.put(feedPath(feed), { line_id: id, suspended: !suspended })).then(() => setFailure(), setFailure);
 
@@ -53,7 +53,7 @@ export function LineList({ feed, onClose }) {
         <FailureNotice error={failure} />
       </View>
       <FlatList
-        data={feed.lines.filter((line) => matches(`${line.name} ${line.name_ar ?? ''}`))}
+        data={match(query).flat()}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={layout.padded}
         ListEmptyComponent={<EmptyState icon="magnify" title={t('common.noMatches')} />}

@@ -1,14 +1,17 @@
+import { countryNames } from '@visitor-companion/rules/search/countries.js';
 import { CURRENCIES, QAR } from '@visitor-companion/rules/spending/currencies.js';
 import { currenciesUsed, lastRate } from '@visitor-companion/rules/spending/log.js';
 import { useMemo, useRef } from 'react';
+import arabic from 'cldr-numbers-full/main/ar/currencies.json';
 import { useWatch } from 'react-hook-form';
 import { SelectField } from '#components/form/SelectField';
 import { useText } from '#hooks/useText';
+import { i18n } from '#i18n';
 import { countryName } from '#i18n/countries';
 
 const COMMON = ['USD', 'EUR', 'GBP', 'SAR', 'AED', 'INR'];
 
-/** The visitor's own currencies come first, then common ones. ISO's names are English, so the country's name helps in Arabic. */
+/** The visitor's own currencies come first, then common ones. */
 function currencyOptions(expenses) {
   const first = [QAR, ...currenciesUsed(expenses), ...COMMON];
   const rank = ({ code }) => (first.includes(code) ? first.indexOf(code) : first.length);
@@ -18,7 +21,10 @@ function currencyOptions(expenses) {
       // A code starts with its country's, unless it is shared or no money at all.
       const country = code.slice(0, 2);
       const hint = code.startsWith('X') || countryName(country) === country ? '' : countryName(country);
-      return { value: code, label: `${code} · ${currency}`, hint, keywords: `${hint} ${countries.join(' ')}` };
+      const inArabic = arabic.main.ar.numbers.currencies[code]?.displayName;
+      const label = `${code} · ${(i18n.language === 'ar' && inArabic) || currency}`;
+      const about = hint ? [...countryNames(country), ...countries] : countries;
+      return { value: code, label, hint, names: [code, currency, inArabic], about };
     });
 }
 

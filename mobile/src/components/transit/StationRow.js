@@ -1,16 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
-import { Card } from '#components/Card';
-import { IconCircle } from '#components/Icon';
-import { Text } from '#components/Text';
-import { LineBadges } from '#components/transit/LineBadge';
-import { MODE_ICONS } from '#components/transit/looks';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../Card';
+import { IconCircle } from '../Icon';
+import { Text } from '../Text';
+import { LineBadges } from './LineBadge';
+import { MODE_ICONS } from './looks';
 import { useLargeText } from '#hooks/useLargeText';
 import { useText } from '#hooks/useText';
 import { formatKm, localised } from '#i18n/format';
 import { layout } from '#styles/layout';
-import { size } from '#styles/theme';
-import { styles } from '../index.styles';
+import { size, space } from '#styles/theme';
 
 const MOST_LINES = 8;
 
@@ -44,3 +43,8 @@ export function StationRow({ stop, lines, mode, km }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  words: { flex: 1, gap: space.xs },
+});
