@@ -10,7 +10,7 @@ export const KIND_WORDS = {
   ambulance_station: 'ambulance station مركز مراكز إسعاف',
   police_station: 'police station مركز مراكز شرطة مخفر',
   fire_station: 'fire station brigade مركز مراكز إطفاء مطافئ',
-  mall: 'shopping mall مجمع تجاري مول تسوق',
+  mall: 'mall shopping centre مجمع تجاري مول تسوق',
   brand: 'brand store shop shopping متجر متاجر محل علامة تجارية ماركة تسوق',
   play_zone: 'play zone playground kids children منطقة ألعاب أطفال',
   souq: 'souq market bazaar shopping سوق أسواق تسوق',

@@ -5,7 +5,7 @@ import published from './published.cjs';
 /** Everyday names and nationality words that the published lists lack. The Arabic is model-translated. */
 // prettier-ignore
 const EVERYDAY = {
-  AE: 'Emirates,Emirati,Dubai,Abu Dhabi,الإمارات,إماراتي', AF: 'أفغاني', AR: 'Argentine,Argentinian', AT: 'نمساوي',
+  AE: 'Emirates,Emirati,Dubai,Abu Dhabi,الإمارات,إماراتي', AF: 'أفغاني', AR: 'Argentine,Argentinian', AT: 'نمساوي', AU: 'Aussie',
   BA: 'Bosnia,Bosnian,البوسنة,بوسني', BD: 'Bengali,بنغالي', BN: 'Brunei', BY: 'بيلاروسيا,بيلاروسي', CD: 'DRC,DR Congo,كونغولي',
   CI: 'كوت ديفوار,إيفواري,عاجي', CV: 'Cabo Verde', CZ: 'التشيك,تشيكي', GR: 'Hellas', HK: 'Hongkonger', HU: 'هنغاريا,هنغاري',
   GB: 'Britain,Briton,England,English,Scotland,Scottish,Wales,Welsh,Northern Ireland,GB,بريطانيا,بريطاني,إنجلترا,إنجليزي,إنكلترا,اسكتلندا,اسكتلندي,ويلز',

@@ -27,10 +27,12 @@ function buildIndex(items, namesOf, aboutOf) {
     kept((text) => {
       const piece = { holders: [], plain: '', sound: '' };
       wordsOf(text).forEach((word, at, words) => {
-        const entry = { word, sound: soundOf(word), holders: piece.holders, about: isAbout && piece };
-        const bare = withoutArticle(word);
+        const filler = isFiller(word, at, words);
+        const entry = { word, sound: soundOf(word), filler, holders: piece.holders, about: isAbout && piece };
+        // Arabic joins "and" to the next word, with or without an article.
+        const bare = word[0] === 'و' && word.length > 3 && word[1] !== 'ا' ? word.slice(1) : withoutArticle(word);
         piece.plain += word;
-        if (!isFiller(word, at, words)) piece.sound += entry.sound;
+        if (!filler) piece.sound += entry.sound;
         file(byInitial, word[0], entry);
         if (bare !== word) file(byInitial, bare[0], { ...entry, word: bare });
         file(bySpelling, entry.sound, entry);
@@ -69,13 +71,15 @@ function holdersOf({ byInitial, bySpelling, plains, sounds }, typed) {
     (byInitial.get(start[0]) ?? []).filter(
       ({ word, about }) => word.startsWith(start) && (!about || start.length >= SHORTEST_ABOUT),
     );
-  const entries = [...new Set([typed, withoutArticle(typed)])].flatMap(starting).concat(bySpelling.get(sound) ?? []);
+  const respelt = (bySpelling.get(sound) ?? []).filter(({ filler }) => !filler);
+  const entries = [...new Set([typed, withoutArticle(typed)])].flatMap(starting).concat(respelt);
   const lists = entries.map(({ holders }) => holders);
   for (let cut = 1; cut < typed.length; cut += 1) {
     const head = soundOf(typed.slice(0, cut));
     if (!bySpelling.has(head)) continue;
-    const joined = `${head}${soundOf(typed.slice(cut))}|`;
-    const goesOn = (index) => plains[index].includes(typed) || (cut > 1 && sounds[index].includes(joined));
+    const joined = head + soundOf(typed.slice(cut));
+    const goesOn = (index) =>
+      plains[index].includes(typed) || (joined.length > LONG_WORD && sounds[index].includes(joined));
     for (const { holders, about } of bySpelling.get(head))
       if (!about || about.plain.includes(typed)) lists.push(about ? holders : holders.filter(goesOn));
   }

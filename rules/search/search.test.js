@@ -22,6 +22,8 @@ test.each([
   ['mcdonalds', 'McDonald’s'],
   ['q.n.b.', 'QNB ATM'],
   ['al khawr', 'Alkhor'],
+  ['saint regis', 'The St. Regis'],
+  ['كرك', 'جباتي وكرك'],
   ['garafa', 'Al Gharrafa'],
 ])('“%s” finds %s', (query, name) => {
   expect(among('Souq', name)(query).flat()).toEqual([name]);
@@ -35,6 +37,10 @@ test('matches are ranked: the name, its other spelling, its start, its words', (
 test('a slip is not forgiven in a short word or a number, or when the word itself is found', () => {
   const match = among('Bank', 'Bus 12345', 'Marina', 'Karina');
   expect(['tank', '12346', 'marina'].map((query) => match(query).flat())).toEqual([[], [], ['Marina']]);
+});
+
+test('a word is not taken for an article that sounds like it', () => {
+  expect(among('The Torch', 'Thai Snack')('thai').flat()).toEqual(['Thai Snack']);
 });
 
 test('any one slip in a long word is forgiven', () => {

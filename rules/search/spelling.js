@@ -6,6 +6,7 @@ const FILLERS = new Set('the al el and of at in near nearest nearby me doha ا �
 const SPOKEN_ARTICLE = /^[ae](sh|[dnrstz])$/;
 // "And", "for" and "in" are written as part of the next word, with its article.
 const ARABIC_ARTICLE = /^(?:[وب]?ال|لل)+(?=..)/;
+const SAME_WORD = new Map(Object.entries({ saint: 'st', masjid: 'mosque', مسجد: 'جامع' }));
 
 /** Each is applied in turn, so that plurals, British and American spellings and transliterations meet. */
 const LATIN = [
@@ -45,7 +46,7 @@ export const withoutArticle = (word) => word.replace(ARABIC_ARTICLE, '');
 
 /** What a word's spellings have in common: "souk" and "suq", "centre" and "center", "صيدلية" and "الصيدليات". */
 export const soundOf = (word) =>
-  (isArabic(word) ? ARABIC : LATIN).reduce((sound, [from, to]) => sound.replace(from, to), word);
+  (isArabic(word) ? ARABIC : LATIN).reduce((sound, [from, to]) => sound.replace(from, to), SAME_WORD.get(word) ?? word);
 
 /** Transliterations disagree most on vowels: "Msheireb" and "Mushayrib". */
 export const consonantsOf = (sound) => sound.replace(/[aiuاوي]/g, '');
