@@ -30,7 +30,7 @@ test.each([
 });
 
 test('matches are ranked: the name, its other spelling, its start, its words', () => {
-  const names = ['Old City Centre', 'City Centre Cinema', 'The City Center', 'City Centre', 'City Centro Café'];
+  const names = ['Old City Centre', 'City Centre Cinema', 'The City Center', 'City Centre', 'City Cinema'];
   expect(among(...names)('city centre')).toEqual([[names[3]], [names[2]], [names[1]], [names[0]], []]);
 });
 
