@@ -135,6 +135,16 @@ test.each([
   expect(times(timetable, 'hub', at('09:00'))).toEqual(['10:09', '10:16', '10:23']);
 });
 
+test.each([
+  ['"Old" Well', '"Old" Well'],
+  ['The "Old" Well', 'The "Old" Well'],
+  ['"The ""Old"" Well"', 'The "Old" Well'],
+  ['"The "Old" Well"', expect.stringMatching(/^"?The "Old" Well"?$/)],
+])('a stop name written as %s is read', async (written, name) => {
+  const timetable = await timetableOf(edit('stops.txt', 'Old Well', written));
+  expect(timetable.stopById.get('well')).toMatchObject({ name, lat: 25.7 });
+});
+
 test('trips on demand are left out whole, and counted', async () => {
   const { items, warnings } = await read({
     ...edit('trips.txt', /$/, 'b1,work,window,\nb1,work,area,\n'),

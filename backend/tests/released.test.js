@@ -2,6 +2,9 @@
 import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import { fileURLToPath } from 'node:url';
+import { qatarInstant } from '#rules/common/dates.js';
+import { planRoute } from '#rules/transit/planner.js';
+import { loadTimetable } from '#rules/transit/timetable.js';
 import { recordsOf } from '#testing/visit.js';
 import { restoreBackup } from '../services/backup/restore.js';
 import { loadModules } from '../utils/loadModules.js';
@@ -31,5 +34,12 @@ describe.each(fs.readdirSync(RELEASED))('release %s', (release) => {
     for (const [collection, count] of Object.entries(held.counts)) {
       expect((await visitor.get(`/sync/${collection}`)).body.items).toHaveLength(count);
     }
+
+    const timetable = loadTimetable((await visitor.get('/sync/transit')).body.items);
+    const ends = ['hia-t1', 'souq-waqif'].map((id) => timetable.stopById.get(id));
+    const firstTrain = (date) => planRoute(timetable, ...ends, qatarInstant(date, 4 * 60)).steps[1].time;
+    expect(['2027-03-11', '2027-03-12'].map(firstTrain)).toEqual(['05:37', '09:39']);
+    const uber = (await visitor.get('/sync/rides')).body.items.find(({ name }) => name === 'Uber');
+    expect(new URL(uber.deep_link_template).search).toMatch(/^[^[\]]*pickup%5Blatitude%5D=[^[\]]*$/);
   });
 });
