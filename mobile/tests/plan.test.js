@@ -266,6 +266,22 @@ test('dates that two devices crossed are shown, refused and repaired', async () 
   await waitFor(() => expect(screen.queryByText(/was not accepted/)).toBeNull());
 });
 
+test('dates that are refused move no stop, and are not shown', async () => {
+  const { api, trip } = await launchWith([{ day: WED }]);
+  await goOffline(api);
+  await press('Change dates');
+  await pick('First day', '2027-03-14');
+  await press('Move the whole plan', 'checkbox');
+  await press('Save');
+  api.put('trips', { id: trip.id, end_date: FRI });
+  await goOnline(api);
+  await screen.findByText(/was not accepted/);
+  await refresh();
+  expect(storedNotes(api)).toEqual(['10 Dinner']);
+  screen.getByText(/^10 Mar.* – 12 Mar/);
+  screen.getByRole('tab', { name: /10 March 2027, 1 stop/ });
+});
+
 test("during the trip Home shows today's next item and opens today; the plan is shared, and deleted", async () => {
   setDate('2027-03-11T12:00:00+03:00');
   const share = jest.spyOn(Share, 'share').mockResolvedValue({});

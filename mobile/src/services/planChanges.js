@@ -36,8 +36,12 @@ export function changing(item, fields, index) {
   ];
 }
 
-/** Every item of a trip, `days` later. */
-export const shifting = (tripId, days) =>
-  itemsOf(currentRecords('plan-items'), tripId).map(({ id, day }) =>
-    update('plan-items', id, { day: addDays(day, days) }),
-  );
+/** New `fields` for a trip, and every item `days` later. If the fields are refused, no item moves. */
+export function shifting(tripId, fields, days) {
+  const items = days ? itemsOf(currentRecords('plan-items'), tripId) : [];
+  const moves = items.map(({ id, day }) => ({
+    ...update('plan-items', id, { day: addDays(day, days) }),
+    follows: true,
+  }));
+  return [update('trips', tripId, fields), ...moves];
+}

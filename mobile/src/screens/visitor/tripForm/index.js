@@ -18,7 +18,7 @@ import { useText } from '#hooks/useText';
 import { useTrip } from '#hooks/useTrip';
 import { formatDays } from '#i18n/format';
 import { saveChanges } from '#services/account';
-import { changedFields, creation, deletion, update } from '#services/account/changes';
+import { changedFields, creation, deletion } from '#services/account/changes';
 import { confirm } from '#services/feedback';
 import { shifting } from '#services/planChanges';
 import { PermitDates } from './components/PermitDates';
@@ -40,10 +40,10 @@ function Form({ trip: latest, today, forItem, navigation }) {
 
   function changesFor(values) {
     if (!trip) return [creation('trips', values)];
-    const from = addDays(plannedFrom(trip, items), moveAll ? shift : 0);
+    const days = moveAll ? shift : 0;
+    const from = addDays(plannedFrom(trip, items), days);
     const after = { ...values, planned_from: items.length && from !== values.start_date ? from : null };
-    const fields = changedFields('trips', trip, after, trip.refused);
-    return [update('trips', trip.id, fields), ...(moveAll && shift ? shifting(trip.id, shift) : [])];
+    return shifting(trip.id, changedFields('trips', trip, after, trip.refused), days);
   }
 
   const save = form.submit(async (values) => {

@@ -6,7 +6,7 @@ import { formatShift } from '#components/plan/words';
 import { t } from '#i18n';
 import { formatDay } from '#i18n/format';
 import { currentRecords, saveChanges } from '#services/account';
-import { deletion, update } from '#services/account/changes';
+import { deletion } from '#services/account/changes';
 import { confirm, toast, toastFailure } from '#services/feedback';
 import { adding, changing, contentsOf, currentDay, currentItem, dayOrder, shifting } from '#services/planChanges';
 
@@ -75,7 +75,7 @@ function actionsFor(tripId, navigation) {
     },
 
     async shift(days, { planned_from = null }) {
-      const move = (by, from) => [update('trips', tripId, { planned_from: from }), ...shifting(tripId, by)];
+      const move = (by, from) => shifting(tripId, { planned_from: from }, by);
       if (await confirm({ title: t('plan.shift.action'), body: formatShift(days), action: t('plan.shift.confirm') }))
         await undoably(move(days, null), t('plan.shift.done'), () => move(-days, planned_from));
     },
