@@ -31,7 +31,7 @@ const WORDS = {
 };
 
 const field = (page, name) => page.getByRole('textbox', { name, exact: true });
-const plans = (page) => page.getByTestId('sim-plan');
+const bundles = (page) => page.getByTestId('sim-bundle');
 const CASE_10 = [/Ooredoo.*100\.00.*Visitor SIM Plus/, /Vodafone.*125\.00.*Ahlan 100/];
 
 for (const [language, words] of Object.entries(WORDS)) {
@@ -42,7 +42,7 @@ for (const [language, words] of Object.entries(WORDS)) {
     await button(page, words.connect).click();
     await field(page, words.days).fill('10');
     await expect(field(page, words.data)).toHaveValue('8');
-    await expect(plans(page)).toHaveText(CASE_10);
+    await expect(bundles(page)).toHaveText(CASE_10);
     await expectAccessible(page);
 
     await button(page, words.all).click();
@@ -62,7 +62,7 @@ for (const [language, words] of Object.entries(WORDS)) {
     await openApp(page, '/connect', { as: visitor, language });
     await expect(field(page, words.days)).toHaveValue('35');
     await field(page, words.data).fill('20');
-    await expect(plans(page).first()).toHaveText(/Ooredoo.*225\.00.*Visitor SIM Pro.*Visitor SIM Go/);
+    await expect(bundles(page).first()).toHaveText(/Ooredoo.*225\.00.*Visitor SIM Pro.*Visitor SIM Go/);
     await button(page, words.addToPlan).first().click();
     await expect(page).toHaveURL(/plan/);
     await button(page, words.addToPlan).click();
@@ -104,7 +104,7 @@ test.describe('with content of its own', () => {
       const page = await anotherPage();
       await openApp(page, '/connect', { language });
       await field(page, words.days).fill('10');
-      await expect(plans(page)).toHaveText(CASE_10);
+      await expect(bundles(page)).toHaveText(CASE_10);
       opened.push({ page, words });
     }
     const editor = await backend.signInEditor();
@@ -112,7 +112,7 @@ test.describe('with content of its own', () => {
     expect((await editor.put(`/editor/sim-offers/${id}`, { price_qar: '130.50' })).status).toBe(200);
     for (const { page, words } of opened) {
       await button(page, words.refresh).click();
-      await expect(plans(page)).toHaveText([/Vodafone.*125\.00/, /Ooredoo.*130\.50/]);
+      await expect(bundles(page)).toHaveText([/Vodafone.*125\.00/, /Ooredoo.*130\.50/]);
     }
   });
 });

@@ -15,7 +15,7 @@ export function covers(packs, need) {
   );
 }
 
-/** Tries every count of every pack, adding no more of one once the trip is covered. */
+/** Tries every count of every pack, giving up on a mix once it covers the trip or costs more than the best so far. */
 function cheapestMix(offers, need) {
   const packs = offers.map((offer) => ({
     days: offer.validity_days,
@@ -26,9 +26,10 @@ function cheapestMix(offers, need) {
   }));
   let best = null;
   function tryFrom(at, days, data, price, fee, count) {
+    const total = price + fee;
+    if (best && total > best.total) return;
     if (days <= 0 && data <= 0) {
-      const total = price + fee;
-      if (!best || total < best.total || (total === best.total && count < best.count)) best = { total, count };
+      if (!best || total < best.total || count < best.count) best = { total, count };
       return;
     }
     const pack = packs[at];
@@ -44,7 +45,7 @@ function cheapestMix(offers, need) {
 }
 
 /** `{'operator kind': {total, count}}`, with the total in hundredths of a riyal. */
-export function bruteForcePlans(offers, need) {
+export function bruteForceBundles(offers, need) {
   const usable = offers.filter((offer) => offer.active !== false && !(need.arrived && offer.abroad_only));
   const nameOf = (offer) => `${offer.operator} ${offer.kind}`;
   const bestFor = (name) =>

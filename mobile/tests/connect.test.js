@@ -15,7 +15,7 @@ jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
 
 const VISITOR = 'anna@example.test';
 const [basic, , plus, , ahlan75, ahlan100] = SIM_OFFERS;
-const best = () => within(screen.getAllByTestId('sim-plan')[0]);
+const best = () => within(screen.getAllByTestId('sim-bundle')[0]);
 
 test('the advice follows the days, the use and the arrival', async () => {
   await launchApp({ at: 'Connect' });
@@ -45,12 +45,12 @@ test('400 days is an error and 1,000 GB a question, and neither gets advice', as
   fireEvent(screen.getByLabelText('Days'), 'blur');
   screen.getByText('Enter a whole number, 1 to 365.');
   expect(screen.getByLabelText('Days')).toHaveDisplayValue('400');
-  expect(screen.queryByTestId('sim-plan')).toBeNull();
+  expect(screen.queryByTestId('sim-bundle')).toBeNull();
 
   await type('Days', '30');
   for (const gb of ['1', '1,0', '1,000']) await type('Data in GB', gb);
   screen.getByText(/Which do you mean/);
-  expect(screen.queryByTestId('sim-plan')).toBeNull();
+  expect(screen.queryByTestId('sim-bundle')).toBeNull();
   await press('1000');
   best().getByText(/enough for your 30 days and 1000 GB/);
 });

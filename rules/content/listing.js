@@ -5,7 +5,7 @@ import { compareText, searchWords } from '../common/text.js';
 import { PLACE_SECTIONS } from '../places/sections.js';
 import { countryNames } from '../search/countries.js';
 import { createMatcher } from '../search/matcher.js';
-import { isStale } from '../sim/freshness.js';
+import { isStale } from '../sim/offers.js';
 
 export const PAGE_SIZE = 25;
 

@@ -6,7 +6,7 @@ const MAX_DAYS = 3660;
 const MAX_GB = 100_000;
 /** Data is counted in whole kilobytes, so that 0.1 GB and 0.2 GB make 0.3. */
 const KB_PER_GB = 1e6;
-/** A pack costs its dirhams in these units, plus one: so of two plans at one price, that with fewer packs is cheaper. */
+/** The search counts in millionths of a dirham and adds one for each pack, so at one price fewer packs win. */
 const DIRHAM = 1e6;
 
 /** The need in whole numbers, and how much of it one pack meets. */
@@ -15,7 +15,8 @@ function measure({ days, gb, steady }) {
   const dataIn = (offer) => Math.min(Math.round(dataOf(offer) * KB_PER_GB), data);
   const daysIn = (offer) => Math.min(offer.validity_days, days);
   if (!steady || !data) return { need: { days, data }, daysIn, dataIn };
-  // At a steady pace a pack ends when its days or its data do, which leaves one need. Scaling by `days` keeps it whole.
+  // At a steady pace a pack lasts until its days or its data end, so only the time that it lasts is counted.
+  // That is `dataIn / data` of the trip; all is multiplied by `days` to stay in whole numbers.
   return {
     need: { days: 0, data: data * days },
     daysIn: () => 0,
@@ -53,7 +54,7 @@ function cheapestOnOneSim(offers, { need, daysIn, dataIn }, owned) {
   return best;
 }
 
-function asPlan({ cost, fee, chosen }) {
+function asBundle({ cost, fee, chosen }) {
   const packs = chosen.sort(inOrderOfUse).map((item) => item.offer);
   return {
     operator: packs[0].operator,
@@ -65,12 +66,11 @@ function asPlan({ cost, fee, chosen }) {
 }
 
 /**
- * For each operator and kind, the cheapest packs whose days add up to `days` and whose data adds up to `gb`:
- * `[{operator, kind, total_qar, sim_fee_qar, packs}]`, cheapest first. One that cannot cover the trip is left out.
+ * For each operator and kind that can cover the trip, the cheapest bundle of packs whose days add up to `days` and
+ * whose data adds up to `gb`: `[{operator, kind, total_qar, sim_fee_qar, packs}]`, cheapest first.
  *
- * `steady` is for a visitor who uses the same each day. A pack then counts only for the data that its own days
- * can use, so that one unlimited day does not stand in for a month's data. `owned` lists the operators whose SIM
- * the visitor has already.
+ * `steady` is for a visitor who uses the same each day. A pack then counts only for the data that its own days can
+ * use, so one unlimited day does not stand in for a month. `owned` lists the operators whose SIM needs no buying.
  */
 export function cheapestSimPlans(offers, { days, gb, arrived = false, steady = true, owned = [] }) {
   if (!(days >= 0 && days <= MAX_DAYS)) throw new RangeError(`days must be a number from 0 to ${MAX_DAYS}.`);
@@ -81,11 +81,11 @@ export function cheapestSimPlans(offers, { days, gb, arrived = false, steady = t
     .map((group) => cheapestOnOneSim(group, measured, owned))
     .filter(({ chosen }) => chosen)
     .sort((a, b) => a.cost - b.cost || compareText(simKey(a.chosen[0].offer), simKey(b.chosen[0].offer)))
-    .map(asPlan);
+    .map(asBundle);
 }
 
-/** What a plan adds up to, and its packs as `[{offer, count}]` in order of use. `gb` is null if any is unlimited. */
-export function summarisePlan({ packs }) {
+/** What a bundle adds up to, and its packs as `[{offer, count}]` in order of use. `gb` is null if any is unlimited. */
+export function summariseBundle({ packs }) {
   const counts = new Map();
   for (const offer of packs) counts.set(offer, (counts.get(offer) ?? 0) + 1);
   const kilobytes = packs.reduce((sum, offer) => sum + Math.round(dataOf(offer) * KB_PER_GB), 0);

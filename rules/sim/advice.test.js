@@ -1,10 +1,14 @@
 import fc from 'fast-check';
-import { bruteForcePlans, covers, madeUpOffers } from '../../testing/simOracle.js';
+import { bruteForceBundles, covers, madeUpOffers } from '../../testing/simOracle.js';
 import { SIM_OFFERS } from '../starter/simOffers.data.js';
-import { cheapestSimPlans, summarisePlan } from './advice.js';
+import { cheapestSimPlans, summariseBundle } from './advice.js';
 
 const brief = (offers, need) =>
-  cheapestSimPlans(offers, need).map((plan) => [plan.operator, plan.total_qar, ...plan.packs.map(({ name }) => name)]);
+  cheapestSimPlans(offers, need).map((bundle) => [
+    bundle.operator,
+    bundle.total_qar,
+    ...bundle.packs.map(({ name }) => name),
+  ]);
 const pack = (name, validity_days, data_gb, price_qar, more) => ({
   id: name,
   name,
@@ -59,7 +63,7 @@ test('nothing fits where offers are retired, sold abroad or without data', () =>
 test('fractions of a GB and of a riyal add up exactly, and a tie goes to fewer packs', () => {
   const offers = [pack('small', 1, 0.1, '0.10'), pack('large', 1, 0.7, '0.70')];
   expect(brief(offers, { days: 1, gb: 0.8 })).toEqual([['Alpha', '0.80', 'large', 'small']]);
-  expect(summarisePlan(cheapestSimPlans(offers, { days: 1, gb: 0.3 })[0])).toEqual({
+  expect(summariseBundle(cheapestSimPlans(offers, { days: 1, gb: 0.3 })[0])).toEqual({
     days: 3,
     gb: 0.3,
     lines: [{ offer: offers[0], count: 3, qar: '0.30' }],
@@ -78,15 +82,15 @@ test('a need that is no number is refused by name', () => {
 });
 
 function expectBruteForce(offers, need) {
-  const plans = cheapestSimPlans(offers, need);
-  const totals = plans.map(({ total_qar }) => Math.round(total_qar * 100));
-  const found = plans.map((plan, at) => [
-    `${plan.operator} ${plan.kind}`,
-    { total: totals[at], count: plan.packs.length },
+  const bundles = cheapestSimPlans(offers, need);
+  const totals = bundles.map(({ total_qar }) => Math.round(total_qar * 100));
+  const found = bundles.map((bundle, at) => [
+    `${bundle.operator} ${bundle.kind}`,
+    { total: totals[at], count: bundle.packs.length },
   ]);
-  expect(Object.fromEntries(found)).toEqual(bruteForcePlans(offers, need));
+  expect(Object.fromEntries(found)).toEqual(bruteForceBundles(offers, need));
   expect(totals).toEqual([...totals].sort((a, b) => a - b));
-  for (const { packs, total_qar } of plans) {
+  for (const { packs, total_qar } of bundles) {
     expect(covers(packs, need)).toBe(true);
     const fee = Math.max(...packs.map((offer) => Number(offer.sim_fee_qar ?? 0)));
     expect(packs.reduce((sum, offer) => sum + Number(offer.price_qar), fee).toFixed(2)).toBe(total_qar);

@@ -1,6 +1,6 @@
 // The cheapest way to cover two needs at once: a covering knapsack, solved exactly, one item at a time.
 // Everything is a whole number. An item is `{cost, days, data, once}`, with a cost above 0.
-// A mix is `{cost, days, data, item, before}`: what is paid, what is still needed, and the chain of items in it.
+// A mix is `{cost, days, data, item, before}`: what is paid, what is still needed, its last item and the mix before.
 import { lowerBound, tariffsFrom, tightestTariff } from './lowerBound.js';
 
 /** Leaves out each item that a repeatable one matches in everything, at no more cost. `items` is cheapest first. */
@@ -25,7 +25,7 @@ function unbeaten(mixes, need) {
     });
 }
 
-/** Best value first, so that a good answer soon cuts off the rest; but single-use items lead, as bounds let items repeat. */
+/** Best value first, so a good answer soon rules out the rest. Single-use items lead, as a tariff assumes repeats. */
 function inSearchOrder(items, need) {
   const repeatable = items.filter((item) => !item.once);
   const { day, unit } = tightestTariff(repeatable, need);
@@ -60,7 +60,7 @@ export function cheapestCover(candidates, need, limit = Infinity) {
         const data = mix.data > item.data ? mix.data - item.data : 0;
         if ((item.once && mix.item === item) || (days === mix.days && data === mix.data)) break;
         mix = { cost: mix.cost + item.cost, days, data, item, before: mix };
-        // Where prices are in proportion to size no bound bites, and many mixes leave the same need.
+        // Many mixes can leave the same need, and only the cheapest of them is worth growing.
         const left = data * (need.days + 1) + days;
         if (cheapestFor.get(left) <= mix.cost) break;
         cheapestFor.set(left, mix.cost);

@@ -1,10 +1,12 @@
-// The least that a need can cost if packs could be bought in fractions: the dual of the linear relaxation.
-// A tariff is `{day, unit}`, a price for a day and for a unit of data at which no pack is worth more than it costs.
+// The least that a need could cost if packs were sold in fractions, which lets the search drop hopeless mixes early.
+// With simpler estimates, a long trip at an uneven pace holds up a phone for as much as a second.
+// A tariff is `{day, unit}`: a price for a day and one for a unit of data, so low that no pack is worth more than it
+// costs. No packs can then meet a need for less than the need is worth at that tariff.
 
 /** Keeps rounding from lifting a bound over the best answer. */
 const SLACK = 1 - 1e-12;
 
-/** The points on the upper right of the convex hull, from left to right. */
+/** The points that no blend of others beats: the upper right of their convex hull, from left to right. */
 function frontier(points) {
   const hull = [];
   for (const point of points.sort((a, b) => a.x - b.x || a.y - b.y)) {
@@ -20,6 +22,7 @@ function frontier(points) {
   return hull;
 }
 
+/** The highest tariff whose two prices are in the proportion `day` to `unit`. */
 function tariffAlong(day, unit, hull) {
   let most = Number.MIN_VALUE;
   for (let at = 0; at < hull.length; at += 1) most = Math.max(most, hull[at].x * day + hull[at].y * unit);
@@ -27,6 +30,7 @@ function tariffAlong(day, unit, hull) {
   return { day: Math.min(day / most, Number.MAX_VALUE), unit: Math.min(unit / most, Number.MAX_VALUE) };
 }
 
+/** The days and the data that an item gives for one unit of money. */
 const pointOf = (item) => ({ x: item.days / item.cost, y: item.data / item.cost });
 
 function tariffsOn(hull) {

@@ -1,13 +1,17 @@
 // What an offer gives and costs. Prices have two decimals, so sums in whole dirhams (a hundredth of a riyal) are exact.
+import { daysBetween } from '../common/dates.js';
 import { groupBy } from '../common/groups.js';
 import { compareText } from '../common/text.js';
 
 export const MAX_COMPARED = 3;
+export const STALE_DAYS = 90;
 
 export const toDirhams = (qar) => Math.round(Number(qar ?? 0) * 100);
 export const toQar = (dirhams) => `${Math.floor(dirhams / 100)}.${String(dirhams % 100).padStart(2, '0')}`;
 
 export const isOnSale = (offer) => offer.active !== false;
+/** Whether its price was last checked more than `STALE_DAYS` before `today`, or never. */
+export const isStale = (offer, today) => !offer.checked_on || daysBetween(offer.checked_on, today) > STALE_DAYS;
 /** Infinity for an unlimited offer. */
 export const dataOf = (offer) => offer.data_gb ?? Infinity;
 /** Offers with the same key can follow each other on one SIM. */

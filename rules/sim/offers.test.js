@@ -1,8 +1,7 @@
 import { anExpense } from '../../testing/samples.js';
 import { SIM_OFFERS } from '../starter/simOffers.data.js';
-import { isStale } from './freshness.js';
 import { gbFor, MB_PER_DAY, mbPerDayOf, stayAhead } from './need.js';
-import { filterOffers, pricePerDay, pricePerGb, priceWithSim, sortOffers, withOwnedSims } from './offers.js';
+import { filterOffers, isStale, pricePerDay, pricePerGb, priceWithSim, sortOffers, withOwnedSims } from './offers.js';
 import { ownedSims, packsInUse, termsOf } from './purchases.js';
 
 const [basic, go, plus, pro, , ahlan100, ahlan150] = SIM_OFFERS;

@@ -203,9 +203,8 @@ export default {
     timingWarnings: [many(stop)],
     dayWarnings: [many(stop), context],
   },
-  'sim/advice.js': { cheapestSimPlans: [offers, need], summarisePlan: [shaped({ packs: many(offer) })] },
+  'sim/advice.js': { cheapestSimPlans: [offers, need], summariseBundle: [shaped({ packs: many(offer) })] },
   'sim/cover.js': { cheapestCover: [packs, wanted] },
-  'sim/freshness.js': { isStale: [offer, day] },
   'sim/lowerBound.js': {
     tightestTariff: [packs, wanted],
     tariffsFrom: [packs],
@@ -224,6 +223,7 @@ export default {
       ]),
     ),
     withOwnedSims: [offer, many(oneOf('Alpha', 'Beta'), 2)],
+    isStale: [offer, day],
     toDirhams: [amount],
     toQar: [upTo(1e6)],
     coversTrip: [offer, shaped({ days: upTo(10), gb: upTo(5), arrived: yesOrNo })],

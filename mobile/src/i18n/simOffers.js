@@ -1,7 +1,7 @@
 // SIM offers in words, for Connect, the expense form and the reminder.
 import { t } from './index';
 
-/** "Ooredoo eSIM", for an offer or a plan. */
+/** "Ooredoo eSIM", for an offer or a bundle. */
 export const simName = ({ operator, kind }) => t(`connect.simOf.${kind}`, { operator });
 
 /** Null is unlimited. */

@@ -5,7 +5,7 @@ import { EPSILON, visit } from './problem.js';
 
 const beats = (a, b) => a.length <= b.length && a.clock.free <= b.clock.free && a.clock.ready <= b.clock.ready;
 
-/** `floors[k][from]` is the least that is left to travel from a node, with the timed stops from the kth on to come. */
+/** `floors[k][from]`: the least distance still to go from node `from`, once `k` of the timed stops are done. */
 function floorsOf({ nodes, km, timed }) {
   const floors = [nodes.map(() => 0)];
   for (const next of [...timed].reverse()) {

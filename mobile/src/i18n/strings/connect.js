@@ -122,7 +122,7 @@ export default {
       days: ['Validity · the line is your {{need}}', 'الصلاحية · الخط عند حاجتك: {{need}}'],
       price: ['Price with the SIM', 'السعر مع الشريحة'],
       priceAgainst: [
-        'Price with SIM · the line is your best plan, {{best}}',
+        'Price with SIM · the line is your best price, {{best}}',
         'السعر مع الشريحة · الخط عند الأفضل لرحلتك: {{best}}',
       ],
       perGb: ['For each GB', 'لكل غيغابايت'],

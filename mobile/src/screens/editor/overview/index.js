@@ -1,4 +1,4 @@
-import { STALE_DAYS } from '@visitor-companion/rules/sim/freshness.js';
+import { STALE_DAYS } from '@visitor-companion/rules/sim/offers.js';
 import { QueryState } from '#components/console/QueryState';
 import { StatCard, StatCards } from '#components/console/StatCard';
 import { Screen } from '#components/Screen';

@@ -10,7 +10,7 @@ import { refreshAll } from '#services/refresh';
 import { NeedCard } from './components/NeedCard';
 import { NoteCard } from './components/NoteCard';
 import { PacksInUse } from './components/PacksInUse';
-import { PlanCard } from './components/PlanCard';
+import { BundleCard } from './components/BundleCard';
 import { useNeedAnswers } from './hooks/useNeed';
 
 export default function Connect({ navigation }) {
@@ -18,17 +18,23 @@ export default function Connect({ navigation }) {
   const { items, loading } = useGuide('sim-offers');
   const answers = useNeedAnswers();
   const { need, known, stay } = answers;
-  const plans = known ? cheapestSimPlans(items, need) : [];
+  const bundles = known ? cheapestSimPlans(items, need) : [];
   const count = items.filter(isOnSale).length;
 
   return (
     <Screen loading={loading} onRefresh={refreshAll}>
       <PacksInUse today={stay.today} />
       <NeedCard {...answers} offers={items} />
-      {plans.map((plan) => (
-        <PlanCard key={plan.operator + plan.kind} plan={plan} cheapest={plans[0]} need={need} today={stay.today} />
+      {bundles.map((bundle) => (
+        <BundleCard
+          key={bundle.operator + bundle.kind}
+          bundle={bundle}
+          cheapest={bundles[0]}
+          need={need}
+          today={stay.today}
+        />
       ))}
-      {known && !plans.length && (
+      {known && !bundles.length && (
         <Notice tone="warning" title={t('connect.advice.nothingFits')}>
           {t(count ? 'connect.advice.askForLess' : 'connect.offers.noneHint')}
         </Notice>

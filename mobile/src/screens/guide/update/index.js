@@ -1,3 +1,4 @@
+import { useQuery } from '@tanstack/react-query';
 import { isWebAddress } from '@visitor-companion/rules/common/fields.js';
 import { Button } from '#components/Button';
 import { Card } from '#components/Card';
@@ -5,10 +6,11 @@ import { Screen } from '#components/Screen';
 import { EmptyState, ErrorState } from '#components/StateViews';
 import { Text } from '#components/Text';
 import { UpdateByline } from '#components/UpdateCard';
+import { useGuide } from '#hooks/useGuide';
 import { useText } from '#hooks/useText';
 import { localised } from '#i18n/format';
+import { refreshGuide } from '#services/guide';
 import { openWebsite } from '#services/links';
-import { useUpdate } from './hooks/useUpdate';
 
 function Source({ source }) {
   const t = useText();
@@ -21,6 +23,20 @@ function Source({ source }) {
       {t('updates.source', { source })}
     </Text>
   );
+}
+
+/** A notification or a link can come before the update itself does, so one that is not held is fetched. */
+function useUpdate(id) {
+  const { items, loading } = useGuide('updates');
+  const update = items.find((held) => held.id === id);
+  const { isPending, isFetching, error, refetch } = useQuery({
+    queryKey: ['update-search', id],
+    queryFn: () => refreshGuide(['updates']).then(() => true),
+    enabled: !loading && !update,
+    gcTime: 0,
+    retry: false,
+  });
+  return { update, loading: !update && (isPending || isFetching), error, retry: refetch };
 }
 
 export default function Update({ navigation, route }) {

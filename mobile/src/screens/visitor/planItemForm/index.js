@@ -1,3 +1,6 @@
+import { isDate } from '@visitor-companion/rules/common/dates.js';
+import { placeFields } from '@visitor-companion/rules/plan/days.js';
+import { currentTrip, isTripDay, openingDay } from '@visitor-companion/rules/plan/trips.js';
 import { useEffect, useState } from 'react';
 import { RecordsScreen } from '#components/RecordsScreen';
 import { EmptyState, ErrorState } from '#components/StateViews';
@@ -5,8 +8,24 @@ import { usePlaces } from '#hooks/usePlaces';
 import { useRecords } from '#hooks/useRecords';
 import { useText } from '#hooks/useText';
 import { useTrip } from '#hooks/useTrip';
+import { contentsOf } from '#services/planChanges';
 import { ItemForm } from './components/ItemForm';
-import { openingValues } from './openingValues';
+
+/** What the form starts with, or undefined while there is no trip to put the item in. */
+function openingValues({ item, params: { tripId, placeId, note, day }, trips, today, placesById }) {
+  const named = trips.find(({ id }) => id === (item?.trip_id ?? tripId));
+  if (item && named) return contentsOf(item);
+
+  const wanted = item?.day ?? day;
+  const holdsDay = (trip) => isDate(wanted) && isTripDay(trip, wanted);
+  const trip = named ?? trips.find(holdsDay) ?? currentTrip(trips, today);
+  if (!trip) return undefined;
+  return contentsOf({
+    ...(item ?? { ...placeFields(placesById.get(placeId)), note }),
+    trip_id: trip.id,
+    day: holdsDay(trip) ? wanted : openingDay(trip, today),
+  });
+}
 
 /** Takes `{id}` to edit an item, or `{placeId, note, day}`, each optional, to add one. The plan adds `tripId`. */
 export default function PlanItemForm({ navigation, route: { params = {} } }) {

@@ -1,12 +1,14 @@
 import { addDays, daysBetween, isDate } from '@visitor-companion/rules/common/dates.js';
 import { itemsOf, plannedFrom } from '@visitor-companion/rules/plan/days.js';
 import { tripSchema } from '@visitor-companion/rules/plan/schemas.js';
+import { isTripDay } from '@visitor-companion/rules/plan/trips.js';
 import { useState } from 'react';
 import { Button } from '#components/Button';
+import { CheckInput } from '#components/form/ChoiceField';
 import { DateField } from '#components/form/DateField';
-import { FailureNotice } from '#components/Notice';
+import { FailureNotice, Notice } from '#components/Notice';
 import { showPlan } from '#components/plan/showPlan';
-import { formatStops, formatTrip } from '#components/plan/words';
+import { formatShift, formatStops, formatTrip } from '#components/plan/words';
 import { RecordsScreen } from '#components/RecordsScreen';
 import { Screen } from '#components/Screen';
 import { ErrorState } from '#components/StateViews';
@@ -22,7 +24,25 @@ import { changedFields, creation, deletion } from '#services/account/changes';
 import { confirm } from '#services/feedback';
 import { shifting } from '#services/planChanges';
 import { PermitDates } from './components/PermitDates';
-import { PlanEffect } from './components/PlanEffect';
+
+/** What new dates mean for the items, and the choice to move them all by `shift` days. */
+function PlanEffect({ dates, items, shift, moveAll, onMoveAll }) {
+  const t = useText();
+  const outside = items.filter(({ day }) => !isTripDay(dates, moveAll ? addDays(day, shift) : day)).length;
+  return (
+    <>
+      {shift !== 0 && (
+        <CheckInput
+          label={t('plan.shift.action')}
+          hint={moveAll ? formatShift(shift) : t('plan.shift.stays')}
+          value={moveAll}
+          onChange={onMoveAll}
+        />
+      )}
+      {outside > 0 && <Notice tone="warning">{t('plan.trip.leftOutside', { count: outside })}</Notice>}
+    </>
+  );
+}
 
 function Form({ trip: latest, today, forItem, navigation }) {
   const t = useText();

@@ -1,5 +1,5 @@
 import { qatarDate } from '@visitor-companion/rules/common/dates.js';
-import { isStale } from '@visitor-companion/rules/sim/freshness.js';
+import { isStale } from '@visitor-companion/rules/sim/offers.js';
 import { StatusChip } from '#components/StatusChip';
 import { t } from '#i18n';
 import { formatDays, formatQar } from '#i18n/format';

@@ -1,4 +1,4 @@
-import { isStale, STALE_DAYS } from '@visitor-companion/rules/sim/freshness.js';
+import { isStale, STALE_DAYS } from '@visitor-companion/rules/sim/offers.js';
 import { View } from 'react-native';
 import { StatusChip } from '#components/StatusChip';
 import { useText } from '#hooks/useText';

@@ -15,7 +15,7 @@ function createRowMemory() {
   };
 }
 
-/** A day's `stops`, and for each a row: what the timeline draws, and nothing that changes without showing. */
+/** A day's `stops`, and a row for each. A row holds only what is drawn, so a sync that shows nothing redraws nothing. */
 export function useDay({ trip, items, day, today }) {
   const { byId } = usePlaces();
   const [remembered] = useState(createRowMemory);

@@ -1,12 +1,13 @@
 import { check } from '@visitor-companion/rules/common/check.js';
 import { QAR } from '@visitor-companion/rules/spending/currencies.js';
-import { EXPENSE_CATEGORIES, typedExpenseSchema } from '@visitor-companion/rules/spending/schemas.js';
+import { EXPENSE_CATEGORIES, readingsOf, typedExpenseSchema } from '@visitor-companion/rules/spending/schemas.js';
 import { expenseInQar } from '@visitor-companion/rules/spending/totals.js';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Button } from '#components/Button';
 import { ChoiceField } from '#components/form/ChoiceField';
 import { DateField } from '#components/form/DateField';
+import { Readings } from '#components/form/Readings';
 import { TextField } from '#components/form/TextField';
 import { FailureNotice } from '#components/Notice';
 import { RecordsScreen } from '#components/RecordsScreen';
@@ -19,9 +20,24 @@ import { useText } from '#hooks/useText';
 import { errorText } from '#i18n';
 import { formatQar } from '#i18n/format';
 import { CurrencyField } from '../components/CurrencyField';
-import { NumberField } from '../components/NumberField';
 import { useExpenseForm } from '../hooks/useExpenseForm';
 import { CATEGORY_ICONS } from '../index.styles';
+
+/** The amount or the rate. Once a save has stopped at a number with two readings, it asks which was meant. */
+function NumberField({ form, name, ...props }) {
+  const typed = useWatch({ control: form.control });
+  const readings = form.formState.errors[name] ? readingsOf(typed, name) : [];
+  const question = readings.length > 0 && { error: errorText('ambiguous_number') };
+  return (
+    <>
+      <TextField form={form} name={name} inputMode="decimal" leftToRight {...props} {...question} />
+      <Readings
+        readings={readings}
+        onChoose={(reading) => form.setValue(name, reading, { shouldDirty: true, shouldValidate: true })}
+      />
+    </>
+  );
+}
 
 function Fields(start) {
   const t = useText();

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { summarisePlan } from '@visitor-companion/rules/sim/advice.js';
+import { summariseBundle } from '@visitor-companion/rules/sim/advice.js';
 import { hasSimFee, toDirhams, toQar } from '@visitor-companion/rules/sim/offers.js';
 import { View } from 'react-native';
 import { Button } from '#components/Button';
@@ -17,16 +17,16 @@ import { OfferMarks } from './OfferMarks';
 
 const lineName = ({ offer, count }) => (count > 1 ? `${offerName(offer)} × ${count}` : offerName(offer));
 
-/** One operator's answer: the total, the packs and the reason. `cheapest` is the first plan. */
-export function PlanCard({ plan, cheapest, need, today }) {
+/** One operator's answer: the total, the packs and the reason. `cheapest` is the first bundle. */
+export function BundleCard({ bundle, cheapest, need, today }) {
   const t = useText();
   const navigation = useNavigation();
   const addToPlan = useAddToPlan();
-  const { days, gb, lines } = summarisePlan(plan);
-  const extra = toDirhams(plan.total_qar) - toDirhams(cheapest.total_qar);
-  const what = `${simName(plan)}: ${lines.map(lineName).join(' + ')}`;
+  const { days, gb, lines } = summariseBundle(bundle);
+  const extra = toDirhams(bundle.total_qar) - toDirhams(cheapest.total_qar);
+  const what = `${simName(bundle)}: ${lines.map(lineName).join(' + ')}`;
 
-  const reason = t(plan.packs.length > 1 ? 'connect.advice.severalPacks' : 'connect.advice.onePack', {
+  const reason = t(bundle.packs.length > 1 ? 'connect.advice.severalPacks' : 'connect.advice.onePack', {
     days: formatDays(days),
     data: gb === null ? t('connect.advice.unlimitedData') : formatGb(gb),
     neededDays: formatDays(need.days),
@@ -35,14 +35,14 @@ export function PlanCard({ plan, cheapest, need, today }) {
 
   return (
     <Card
-      testID="sim-plan"
+      testID="sim-bundle"
       tone={extra ? 'neutral' : 'success'}
       actions={
         <Button
           small
-          kind={plan === cheapest ? 'primary' : 'secondary'}
+          kind={bundle === cheapest ? 'primary' : 'secondary'}
           icon="calendar-plus"
-          onPress={() => addToPlan({ what, qar: plan.total_qar })}
+          onPress={() => addToPlan({ what, qar: bundle.total_qar })}
         >
           {t('connect.addToPlan')}
         </Button>
@@ -51,14 +51,14 @@ export function PlanCard({ plan, cheapest, need, today }) {
       <View style={styles.priced}>
         <View style={styles.pricedWords}>
           <Text variant="heading" level={3}>
-            {simName(plan)}
+            {simName(bundle)}
           </Text>
           <StatusChip tone={extra ? 'neutral' : 'success'} icon={extra ? undefined : 'check-circle-outline'}>
             {extra ? t('connect.advice.dearer', { price: formatQar(toQar(extra)) }) : t('connect.advice.cheapest')}
           </StatusChip>
         </View>
         <Text variant="title" tone="info">
-          {formatQar(plan.total_qar)}
+          {formatQar(bundle.total_qar)}
         </Text>
       </View>
       <View style={styles.receipt}>
@@ -70,19 +70,19 @@ export function PlanCard({ plan, cheapest, need, today }) {
             onPress={() => navigation.navigate('SimOffer', { id: line.offer.id, owned: need.owned })}
           />
         ))}
-        {hasSimFee(plan) && (
+        {hasSimFee(bundle) && (
           <View style={layout.between}>
             <Text variant="small" style={layout.shrink}>
               {t('connect.advice.simFee')}
             </Text>
-            <Text variant="small">{formatQar(plan.sim_fee_qar)}</Text>
+            <Text variant="small">{formatQar(bundle.sim_fee_qar)}</Text>
           </View>
         )}
       </View>
       <Text variant="small" soft>
         {reason}
       </Text>
-      <OfferMarks offers={plan.packs} today={today} />
+      <OfferMarks offers={bundle.packs} today={today} />
     </Card>
   );
 }
