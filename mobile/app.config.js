@@ -10,20 +10,29 @@ const WORDING = {
   en: {
     name: 'Visitor Companion',
     location: 'Your location shows what is nearest, and where you are in an emergency. It stays on this device.',
-    photos: 'Choose a photo to share.',
+    photos: 'Choose a photo to share, or a picture of a passport or travel document.',
+    savePhoto: 'Save a picture that you are sharing to your photos.',
+    camera: 'The camera reads your passport, boarding passes and QR codes, so that you need not type them.',
+    motion: 'The app does not read your motion or fitness activity. Its location component includes this ability.',
   },
   ar: {
     name: 'رفيق الزائر',
     location: 'يُستخدم موقعك لعرض الأقرب إليك ولتحديد مكانك عند الطوارئ. يبقى على هذا الجهاز.',
-    photos: 'اختر صورة لمشاركتها.',
+    photos: 'اختر صورة لمشاركتها، أو صورة لجواز سفر أو وثيقة سفر.',
+    savePhoto: 'احفظ الصورة التي تشاركها في صورك.',
+    camera: 'تقرأ الكاميرا جواز سفرك وبطاقات الصعود ورموز QR حتى لا تحتاج إلى كتابتها.',
+    motion: 'لا يقرأ التطبيق بيانات حركتك أو لياقتك. مكوّن تحديد الموقع فيه يتضمن هذه الإمكانية.',
   },
 };
 
-const locale = ({ name, location, photos }) => ({
+const locale = ({ name, location, photos, savePhoto, camera, motion }) => ({
   ios: {
     CFBundleDisplayName: name,
     NSLocationWhenInUseUsageDescription: location,
     NSPhotoLibraryUsageDescription: photos,
+    NSPhotoLibraryAddUsageDescription: savePhoto,
+    NSCameraUsageDescription: camera,
+    NSMotionUsageDescription: motion,
   },
   android: { app_name: name },
 });
@@ -53,6 +62,8 @@ module.exports = {
     infoPlist: {
       CFBundleAllowMixedLocalizations: true,
       CFBundleLocalizations: Object.keys(WORDING),
+      // For Save Image in the share sheet.
+      NSPhotoLibraryAddUsageDescription: WORDING.en.savePhoto,
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
     },
   },
@@ -67,6 +78,8 @@ module.exports = {
   web: { output: 'single', favicon: './assets/icon.png' },
   extra: { ...(env.EAS_PROJECT_ID && { eas: { projectId: env.EAS_PROJECT_ID } }) },
   plugins: [
+    // iOS 27 ends at launch an app that does not use the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: colours.primary }],
     [
       'expo-location',
@@ -74,12 +87,13 @@ module.exports = {
         locationWhenInUsePermission: WORDING.en.location,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: false,
+        // The App Store refuses a build that links Core Motion, as this module does, without a reason.
+        motionUsagePermission: WORDING.en.motion,
       },
     ],
     [
       'expo-image-picker',
-      { photosPermission: WORDING.en.photos, cameraPermission: false, microphonePermission: false },
+      { photosPermission: WORDING.en.photos, cameraPermission: WORDING.en.camera, microphonePermission: false },
     ],
     // Its backup rules also keep the app's files out of Android's phone-to-phone transfer, which ignores allowBackup.
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: true }],

@@ -7,7 +7,9 @@ export const ROOT = fileURLToPath(new URL('..', import.meta.url));
 export const fromRoot = (path) => fileURLToPath(new URL(`../${path}`, import.meta.url));
 
 export const EXPO_CLI = fromRoot('node_modules/expo/bin/cli');
-export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+/** The dev server stays online, since an iPhone's Expo Go opens only a project that Expo's service has signed. */
+export const EXPO_DEV_ENV = { EXPO_NO_TELEMETRY: '1' };
+export const EXPO_ENV = { ...EXPO_DEV_ENV, EXPO_OFFLINE: '1' };
 
 // The output of `npm pack` is read by programs, so progress goes to the error stream while it builds.
 const PROGRESS = process.env.npm_lifecycle_event === 'prepare' ? process.stderr : process.stdout;

@@ -25,14 +25,35 @@ test('the store builds ask for no more than the app uses, in both languages, and
     .filter(({ $ }) => !$['tools:node'])
     .map(({ $ }) => $['android:name'].split('.').at(-1));
   expect(asked.sort()).toEqual(['ACCESS_COARSE_LOCATION', 'ACCESS_FINE_LOCATION', 'INTERNET', 'VIBRATE']);
+  // The image picker's own manifest asks for the camera, which must not be struck out.
+  expect(JSON.stringify(manifest['uses-permission'])).not.toContain('CAMERA');
   expect(manifest.application[0].$).toMatchObject({ 'android:allowBackup': 'false', 'android:supportsRtl': 'true' });
   expect(JSON.stringify(manifest)).toContain('android-key');
 
   const reasons = Object.keys(infoPlist)
     .filter((key) => key.endsWith('UsageDescription'))
     .sort();
-  expect(reasons).toEqual(['NSLocationWhenInUseUsageDescription', 'NSPhotoLibraryUsageDescription']);
-  for (const reason of reasons) expect(config.locales.ar.ios[reason]).toMatch(/[\u0600-\u06ff]/);
+  expect(reasons).toEqual([
+    'NSCameraUsageDescription',
+    'NSLocationWhenInUseUsageDescription',
+    'NSMotionUsageDescription',
+    'NSPhotoLibraryAddUsageDescription',
+    'NSPhotoLibraryUsageDescription',
+  ]);
+  for (const reason of reasons) {
+    expect(infoPlist[reason]).toBe(config.locales.en.ios[reason]);
+    expect(config.locales.ar.ios[reason]).toMatch(/[\u0600-\u06ff]/);
+  }
+  expect(infoPlist.UIApplicationSceneManifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication).toHaveLength(
+    1,
+  );
+  // expo-system-ui reads this string. Without it Android's own dialogs and pickers follow the phone's dark mode.
+  expect(config._internal.modResults.android.strings.resources.string).toContainEqual(
+    expect.objectContaining({
+      $: expect.objectContaining({ name: 'expo_system_ui_user_interface_style' }),
+      _: 'light',
+    }),
+  );
   expect(infoPlist).toMatchObject({ GMSApiKey: 'ios-key', NSAppTransportSecurity: { NSAllowsArbitraryLoads: false } });
   expect([config.ios.bundleIdentifier, config.android.package]).toEqual(['test.example.guide', 'test.example.guide']);
 });
