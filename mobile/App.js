@@ -2,7 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { ErrorBoundary } from 'react-error-boundary';
 import { Dimensions, I18nManager, StyleSheet, View } from 'react-native';
-import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { initialWindowMetrics, SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Provider, useSelector } from 'react-redux';
 import { CrashScreen } from './src/components/CrashScreen';
 import { FeedbackHost } from './src/components/FeedbackHost';
@@ -24,22 +24,26 @@ const METRICS = initialWindowMetrics ?? {
 function Shell({ initialState }) {
   const language = useSelector((state) => state.preferences.language);
   const { cover, opening, onOpened } = useLaunch();
+  // In landscape, clear of the notch and the system's buttons. Both sides alike, since Arabic swaps left and right.
+  const { left, right } = useSafeAreaInsets();
 
   // A new language remounts the app in its direction. On the web, the address brings the same screen back.
   return (
     <View key={language} dir={I18nManager.isRTL ? 'rtl' : 'ltr'} style={styles.ground}>
-      {opening && (
-        <View aria-hidden={Boolean(cover)} style={layout.fill}>
-          <ErrorBoundary FallbackComponent={CrashScreen} onError={onOpened}>
-            <RootNavigator
-              initialState={cover && opening === 'emergency' ? AT_EMERGENCY : initialState}
-              onReady={onOpened}
-            />
-          </ErrorBoundary>
-        </View>
-      )}
-      {cover && <Launch {...cover} />}
-      <FeedbackHost />
+      <View testID="between-insets" style={[layout.fill, { marginHorizontal: Math.max(left, right) }]}>
+        {opening && (
+          <View aria-hidden={Boolean(cover)} style={layout.fill}>
+            <ErrorBoundary FallbackComponent={CrashScreen} onError={onOpened}>
+              <RootNavigator
+                initialState={cover && opening === 'emergency' ? AT_EMERGENCY : initialState}
+                onReady={onOpened}
+              />
+            </ErrorBoundary>
+          </View>
+        )}
+        {cover && <Launch {...cover} />}
+        <FeedbackHost />
+      </View>
     </View>
   );
 }

@@ -68,6 +68,7 @@ test('the position can be read out, shared and texted, beside the stay and the e
     'Accurate to 10 m, found just now',
     'Mandarin Oriental Doha',
     'Children only',
+    'Boots, Villaggio Mall',
     /No 24\/7 pharmacy is listed/,
     '+97444962000',
   ])

@@ -26,12 +26,24 @@ test('a date and time survive the way to an instant and back', () => {
   );
 });
 
-test('distance and the border', () => {
+test('a degree of latitude is 111 km', () => {
   expect(distanceKm({ lat: 25, lng: 51 }, { lat: 26, lng: 51 })).toBeCloseTo(111.19, 2);
-  expect(
-    [
-      { lat: 25.41612, lng: 50.7653 },
-      { lat: 26.22, lng: 50.58 },
-    ].map(isInQatar),
-  ).toEqual([true, false]);
+});
+
+test.each([
+  ['Dukhan beach', 25.41612, 50.7653, true],
+  ['Abu Samra', 24.751, 50.8523, true],
+  ['the southern desert', 24.4816, 51.1224, true],
+  ['Khor Al Udeid', 24.63, 51.3, true],
+  ['Ras Abrouq', 25.615, 50.81, true],
+  ['Al Ruwais', 26.14, 51.21, true],
+  ['Halul island', 25.67, 52.41, true],
+  ['Salwa', 24.73, 50.77, false],
+  ['the Saudi desert', 24.55, 50.85, false],
+  ['the Saudi side of Khor Al Udeid', 24.5, 51.4, false],
+  ['Dalma island', 24.5, 52.3, false],
+  ['Hawar island', 25.65, 50.77, false],
+  ['Manama', 26.22, 50.58, false],
+])('%s, at %d, %d, is in Qatar: %s', (_, lat, lng, inside) => {
+  expect(isInQatar({ lat, lng })).toBe(inside);
 });

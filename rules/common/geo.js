@@ -14,8 +14,26 @@ export function distanceKm(a, b) {
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, Math.sqrt(chord)));
 }
 
-/** A box around the peninsula and its islands, less the corner that holds Bahrain. */
+/** Five decimals are about a metre. */
+export const coordinatesOf = ({ lat, lng }) => `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+
+/**
+ * Corners as [lat, lng]: the Saudi border from Salwa to Khor Al Udeid, a few hundred metres on its far side so that the
+ * border posts count; then at sea around Qatar's islands, leaving out the Emirates' and Bahrain's.
+ */
+// prettier-ignore
+const QATAR = [
+  [24.74, 50.806], [24.542, 50.923], [24.499, 50.991], [24.466, 51.098], [24.474, 51.157], [24.499, 51.305],
+  [24.59, 51.4], [24.66, 51.65], [25, 52.3], [25.6, 52.45], [26.25, 52.45], [26.25, 50.84], [25.7, 50.85],
+  [25.6, 50.78], [25.55, 50.8], [25.57, 50.72], [25.05, 50.72],
+];
+
+/** A line due west from a point inside crosses the outline an odd number of times. */
 export function isInQatar({ lat, lng }) {
-  const inBox = lat >= 24.45 && lat <= 26.25 && lng >= 50.72 && lng <= 52.45;
-  return inBox && !(lat > 25.6 && lng < 50.83);
+  const crossed = QATAR.filter(([fromLat, fromLng], index) => {
+    const [toLat, toLng] = QATAR[(index + 1) % QATAR.length];
+    const spans = fromLat > lat !== toLat > lat;
+    return spans && fromLng + ((lat - fromLat) * (toLng - fromLng)) / (toLat - fromLat) < lng;
+  });
+  return crossed.length % 2 === 1;
 }

@@ -15,6 +15,13 @@ function forAllAges(departments) {
   return departments.filter((entry) => shown.has(entry));
 }
 
+/** The nearest that never shut, or with none of those the nearest; and always the nearest that is known to be open. */
+function pharmaciesToTry(pharmacies, at) {
+  const allNight = pharmacies.filter(({ place }) => place.open_24_7);
+  const open = pharmacies.find(({ place }) => openState(place, at) === 'open');
+  return [...new Set([...(allNight.length ? allNight : pharmacies).slice(0, PHARMACIES), open])].filter(Boolean);
+}
+
 /**
  * `{measured, departments, pharmacies, stations}`, each list of `{place, km}`, nearest first and however far. A station
  * also has its service's `kind`. With no fix in Qatar, `measured` is false: the places are those nearest central Doha,
@@ -51,7 +58,12 @@ export function nearestHelp({ places, services, fix, at, language }) {
   return {
     measured,
     departments: shown(forAllAges(nearest(isDepartment))),
-    pharmacies: shown(nearest((place) => place.subcategory === 'pharmacy' && place.open_24_7).slice(0, PHARMACIES)),
+    pharmacies: shown(
+      pharmaciesToTry(
+        nearest((place) => place.subcategory === 'pharmacy'),
+        at,
+      ),
+    ),
     stations: shown(SERVICE_KINDS.flatMap(station)),
   };
 }

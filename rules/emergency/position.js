@@ -7,7 +7,7 @@ const { encode } = pluscodes.default ?? pluscodes;
 
 const WINDS = ['north', 'northEast', 'east', 'southEast', 'south', 'southWest', 'west', 'northWest'];
 const BESIDE_METRES = 50;
-const STALE_MS = 5 * 60_000;
+const STALE_MS = 2 * 60_000;
 
 /** A well-known place is chosen over another until it is this many times as far. */
 const FAME = 2;
@@ -22,9 +22,6 @@ const LANDMARK_KINDS = new Set([
 ]);
 
 export const isListed = (place) => hasPosition(place) && place.active !== false;
-
-/** Five decimals are about a metre. */
-export const coordinatesOf = ({ lat, lng }) => `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
 
 /** The full Open Location Code, a square of about 14 m. */
 export const plusCodeOf = ({ lat, lng }) => encode({ latitude: lat, longitude: lng });

@@ -1,4 +1,4 @@
-import { isInQatar } from '../common/geo.js';
+import { coordinatesOf, isInQatar } from '../common/geo.js';
 
 const PLACEHOLDER = /\{(\w+)\}/g;
 // A template is opened on visitors' phones, so it may name an app or a site and nothing that runs, reads or dials.
@@ -19,7 +19,7 @@ export const rideEnd = (lat, lng, name) =>
     : null;
 
 /** What to call an end. Uber ignores a drop-off that has no name. */
-export const endName = ({ lat, lng, name }) => name || `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+export const endName = (end) => end.name || coordinatesOf(end);
 
 /** A rough or old position would send the driver to the wrong spot, so the provider's app is left to find its own. */
 export const isGoodPickup = (fix, at) =>

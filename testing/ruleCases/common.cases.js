@@ -69,6 +69,7 @@ export default {
   },
   'common/geo.js': {
     distanceKm: [point, point],
+    coordinatesOf: [point],
     isInQatar: [shaped({ lat: oneOf(24, 25.3, 26), lng: oneOf(50.8, 51.5) })],
   },
   'common/text.js': {

@@ -84,7 +84,6 @@ export default {
   },
   'emergency/position.js': {
     isListed: [place],
-    coordinatesOf: [place],
     plusCodeOf: [point],
     isStaleFix: [fix, instant],
     directionOf: [point, point],

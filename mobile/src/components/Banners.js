@@ -7,8 +7,8 @@ import { formatInstant } from '#i18n/format';
 import { size, space, tones } from '#styles/theme';
 import { IconRow } from './Rows';
 
-export function Banner({ tone, icon, onPress, children }) {
-  const style = [styles.banner, { backgroundColor: tones[tone].tint }];
+export function Banner({ tone, icon, onPress, homeBar = 0, children }) {
+  const style = [styles.banner, { backgroundColor: tones[tone].tint, paddingBottom: space.sm + homeBar }];
   const row = (
     <IconRow icon={icon} tone={tone}>
       {children}
@@ -25,13 +25,13 @@ export function Banner({ tone, icon, onPress, children }) {
   );
 }
 
-export function OfflineBanner() {
+export function OfflineBanner({ homeBar }) {
   const t = useText();
   const offline = useOffline();
   const updatedAt = useSelector((state) => state.connection.updatedAt);
   if (!offline) return null;
   return (
-    <Banner tone="warning" icon="cloud-off-outline">
+    <Banner tone="warning" icon="cloud-off-outline" homeBar={homeBar}>
       {updatedAt ? t('sync.offline', { time: formatInstant(updatedAt) }) : t('sync.offlineBuiltIn')}
     </Banner>
   );
@@ -64,6 +64,6 @@ export function AccountBanner() {
 }
 
 const styles = StyleSheet.create({
-  banner: { justifyContent: 'center', paddingHorizontal: space.lg, paddingVertical: space.sm },
+  banner: { justifyContent: 'center', paddingHorizontal: space.lg, paddingTop: space.sm },
   pressable: { minHeight: size.touch },
 });

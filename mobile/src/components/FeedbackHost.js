@@ -13,7 +13,8 @@ export function FeedbackHost() {
   const [toast, setToast] = useState();
   const [question, ask] = useState();
   useEffect(
-    () => attachFeedbackHost({ ask, showToast: (next) => setToast((last) => ({ ...next, n: (last?.n ?? 0) + 1 })) }),
+    () =>
+      attachFeedbackHost({ ask, showToast: (next) => setToast((last) => next && { ...next, n: (last?.n ?? 0) + 1 }) }),
     [],
   );
 

@@ -1,38 +1,38 @@
 import { useText } from '#hooks/useText';
+import { formatAge } from '#i18n/format';
 import { enableLocation, locate } from '#services/location';
 import { Button } from './Button';
 import { Notice } from './Notice';
 
-/** Says why a position from `useLocation` is missing or rough, with the way to mend it. */
-export function LocationPrompt({ location: { status, fix } }) {
+const ENABLE = { label: 'location.enable', onPress: enableLocation };
+const RETRY = { label: 'common.tryAgain', onPress: locate };
+
+/** By the key of its words in `location`. */
+const PROMPTS = {
+  unasked: { icon: 'crosshairs-gps', action: ENABLE },
+  denied: { icon: 'crosshairs-gps', action: ENABLE },
+  off: { tone: 'warning', icon: 'crosshairs-off', action: ENABLE },
+  locating: { tone: 'neutral', icon: 'crosshairs-gps' },
+  unavailable: { tone: 'warning', icon: 'crosshairs-off', action: RETRY },
+  stale: { tone: 'warning', icon: 'clock-alert-outline' },
+  approximate: { tone: 'neutral', icon: 'crosshairs-question' },
+};
+
+/** Says why a position from `useLocation` is missing, old or rough, with the way to mend it. */
+export function LocationPrompt({ location: { status, fix, stale } }) {
   const t = useText();
-  const action = (label, onPress) => (
-    <Button small kind="secondary" onPress={onPress}>
-      {label}
-    </Button>
-  );
-  if (fix)
-    return fix.approximate ? (
-      <Notice tone="neutral" icon="crosshairs-question">
-        {t('location.approximate')}
-      </Notice>
-    ) : null;
-  if (status === 'checking') return null;
-  if (status === 'locating')
+  const names = [status, stale && 'stale', fix?.approximate && 'approximate'].filter((name) => name in PROMPTS);
+  return names.map((name) => {
+    const { action, ...look } = PROMPTS[name];
+    const button = action && (
+      <Button small kind="secondary" onPress={action.onPress}>
+        {t(action.label)}
+      </Button>
+    );
     return (
-      <Notice tone="neutral" icon="crosshairs-gps">
-        {t('location.locating')}
+      <Notice key={name} {...look} actions={button}>
+        {t(`location.${name}`, { age: fix && formatAge(fix.at) })}
       </Notice>
     );
-  if (status === 'unavailable')
-    return (
-      <Notice tone="warning" icon="crosshairs-off" actions={action(t('common.tryAgain'), locate)}>
-        {t('location.unavailable')}
-      </Notice>
-    );
-  return (
-    <Notice icon="crosshairs-gps" actions={action(t('location.enable'), enableLocation)}>
-      {t(status === 'denied' ? 'location.denied' : 'location.prompt')}
-    </Notice>
-  );
+  });
 }

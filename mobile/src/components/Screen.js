@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use, useRef, useState } from 'react';
+import { createContext, use, useRef, useState } from 'react';
 import { FlatList, KeyboardAvoidingView, Platform, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useText } from '#hooks/useText';
@@ -10,6 +10,9 @@ import { Button } from './Button';
 import { Loading } from './StateViews';
 
 const ON_WEB = Platform.OS === 'web';
+
+/** True inside a screen declared as `emergency`. Its offline banner goes at the foot, so that the calls keep still. */
+export const InEmergency = createContext(false);
 
 /** Pull to refresh on a phone. A browser has no such gesture, so it gets a button at the end. */
 function useRefresh(onRefresh) {
@@ -79,6 +82,7 @@ export function Screen({
 }) {
   const insets = useSafeAreaInsets();
   const homeBar = use(BottomTabBarHeightContext) ? 0 : insets.bottom;
+  const emergency = use(InEmergency);
   const refresh = useRefresh(onRefresh);
   const clearance = (footer ? 0 : homeBar) + (floating ? size.button + space.xxxl + space.sm : bare ? 0 : space.lg);
   const scrolling = {
@@ -106,14 +110,15 @@ export function Screen({
 
   return (
     <View style={[styles.page, style]}>
-      <OfflineBanner />
-      {accountBanner && <AccountBanner />}
+      {!emergency && <OfflineBanner />}
+      {!emergency && accountBanner && <AccountBanner />}
       <AboveKeyboard>
         {top}
         <View style={layout.fill}>
           {content()}
           {floating && <View style={[styles.floating, { bottom: (footer ? 0 : homeBar) + space.lg }]}>{floating}</View>}
         </View>
+        {emergency && <OfflineBanner homeBar={footer ? 0 : homeBar} />}
         {footer && !loading && <View style={[styles.footer, { paddingBottom: homeBar + space.md }]}>{footer}</View>}
       </AboveKeyboard>
     </View>

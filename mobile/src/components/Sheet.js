@@ -15,7 +15,13 @@ export function Sheet({ title, onClose, actions, tall, children }) {
   const t = useText();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Modal
+      supportedOrientations={['portrait', 'landscape']}
+      transparent
+      statusBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View
           dir={I18nManager.isRTL ? 'rtl' : 'ltr'}

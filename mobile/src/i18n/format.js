@@ -2,15 +2,19 @@
 // Western in both languages, as on Qatar's signs and price lists.
 import { inLanguage } from '@visitor-companion/rules/common/text.js';
 import { qatarDate, qatarMinutes, toTime, weekdayOf } from '@visitor-companion/rules/common/dates.js';
+import { coordinatesOf } from '@visitor-companion/rules/common/geo.js';
 import { i18n, t } from './index';
 
 const listed = (key, index) => t(key).split(',')[index];
 
-/** Keeps a phone number, a passport number or a range left to right inside Arabic text. */
+/** Keeps a phone number, a code, a range or a pair of numbers left to right in Arabic. A style does so only on iOS. */
 export const leftToRight = (text) => (i18n.language === 'ar' ? `\u2066${text}\u2069` : text);
 
 /** A record's field in the current language: `localised(place, 'name')`. */
 export const localised = (record, field) => inLanguage(record, field, i18n.language);
+
+/** One end of a ride or route: its name, or else its coordinates. */
+export const formatEnd = (end) => end.name || leftToRight(coordinatesOf(end));
 
 /** 10 Sep */
 export const formatDayAndMonth = (date) =>
@@ -31,13 +35,13 @@ export function formatInstant(instant) {
 }
 
 /** 3 hours ago */
-export function formatAge(instant, now = new Date()) {
+export function formatAge(instant, now = new Date(), lng = i18n.language) {
   const minutes = Math.floor((now - new Date(instant)) / 60_000);
-  if (minutes < 1) return t('format.justNow');
-  if (minutes < 60) return t('format.minutesAgo', { count: minutes });
+  if (minutes < 1) return t('format.justNow', { lng });
+  if (minutes < 60) return t('format.minutesAgo', { lng, count: minutes });
   return minutes < 1440
-    ? t('format.hoursAgo', { count: Math.floor(minutes / 60) })
-    : t('format.daysAgo', { count: Math.floor(minutes / 1440) });
+    ? t('format.hoursAgo', { lng, count: Math.floor(minutes / 60) })
+    : t('format.daysAgo', { lng, count: Math.floor(minutes / 1440) });
 }
 
 export function formatMinutes(total) {

@@ -10,6 +10,7 @@ import { useText } from '#hooks/useText';
 import { addStrings } from '#i18n';
 import { VISITOR_STRINGS } from '#i18n/strings';
 import { SignIn, Welcome } from '#screens/auth/signIn';
+import { dismissToast } from '#services/feedback';
 import { navigationRef } from '#services/navigationRef';
 import { layout } from '#styles/layout';
 import { navigationTheme, paperTheme } from '#styles/theme/libraries';
@@ -29,6 +30,10 @@ const STACKED = SCREENS.filter((screen) => !screen.tab).map((screen) => ({
 const Editor = screenComponent({ load: () => import('./EditorNavigator'), signedIn: true });
 const NO_HEADER = { headerShown: false };
 const paperSettings = { icon: ({ name, color, size }) => <Icon name={name} colour={color} size={size} /> };
+
+/** Also true on a screen that was opened from an emergency one, such as a hospital's map. */
+const inEmergency = () =>
+  navigationRef.getRootState().routes.some(({ name }) => STACKED.find((screen) => screen.name === name)?.emergency);
 
 /** Welcome stands where the tabs will be, until the visitor signs in or continues as a guest. */
 function Start() {
@@ -52,10 +57,13 @@ export const RootNavigator = memo(function RootNavigator({ initialState, onReady
   };
   const ready = Boolean(route);
 
-  // A 401 leads to sign-in, but never out of an emergency.
   useEffect(() => {
-    if (expired && ready && navigationRef.getCurrentRoute().name !== 'Emergency') navigationRef.navigate('SignIn');
+    if (expired && ready && !inEmergency()) navigationRef.navigate('SignIn');
   }, [expired, ready]);
+  // A toast from the screen before could lie over the calls.
+  useEffect(() => {
+    if (route === 'Emergency') dismissToast();
+  }, [route]);
 
   return (
     <PaperProvider theme={paperTheme} settings={paperSettings}>

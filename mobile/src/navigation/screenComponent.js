@@ -1,12 +1,13 @@
 import { ErrorBoundary } from 'react-error-boundary';
 import { CrashScreen } from '#components/CrashScreen';
 import { onDemand } from '#components/onDemand';
+import { InEmergency } from '#components/Screen';
 import { Loading } from '#components/StateViews';
 import { useSession } from '#hooks/useSession';
 import { SignInGate } from '#screens/auth/signIn';
 
 /** The component for a declared screen. A guest signs in where the screen would be, and so lands on it. */
-export function screenComponent({ component, load, signedIn }) {
+export function screenComponent({ component, load, signedIn, emergency }) {
   const Content = component ?? onDemand(load, Loading);
 
   return function DeclaredScreen(props) {
@@ -14,7 +15,9 @@ export function screenComponent({ component, load, signedIn }) {
     if (signedIn && !user) return <SignInGate />;
     return (
       <ErrorBoundary key={signedIn ? user.email : undefined} FallbackComponent={CrashScreen}>
-        <Content {...props} />
+        <InEmergency value={emergency}>
+          <Content {...props} />
+        </InEmergency>
       </ErrorBoundary>
     );
   };

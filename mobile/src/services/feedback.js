@@ -10,6 +10,7 @@ export function attachFeedbackHost(next) {
 
 /** `action` is `{label, onPress}`, such as Undo. */
 export const toast = (text, action) => host?.showToast({ text, action });
+export const dismissToast = () => host?.showToast(undefined);
 export const toastFailure = (failure) => toast(errorText(failure));
 
 /** Resolves to true if the user chose `action`, the label of the confirming button. */

@@ -1,5 +1,6 @@
 // Runs the whole app against the fake API.
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { Profiler } from 'react';
 import { createFakeApi } from '../../../testing/fakeApi/index.js';
 import App from '../../App';
 import { t } from '../../src/i18n';
@@ -39,6 +40,13 @@ const adapterFor =
 
 let running;
 
+/** Text outside a Text is an error on a phone, but the test renderer draws it. eachTest.js fails the test for it. */
+function noteBareText(node) {
+  if (typeof node === 'string') device.bareText.add(node);
+  else if (Array.isArray(node)) node.forEach(noteBareText);
+  else if (node && node.type !== 'Text') noteBareText(node.children);
+}
+
 /** Ends the app as the system would. The device's storage stays. */
 async function closeApp() {
   if (!running) return;
@@ -73,7 +81,11 @@ export async function startApp({ api = createFakeApi(), as, at, params, language
   }
   if (!fresh) device.storage.set('preferences', pack({ language, welcomed: true }));
   http.defaults.adapter = adapterFor(api);
-  running = render(<App initialState={at && stateAt(at, params)} />);
+  running = render(
+    <Profiler id="app" onRender={() => running && noteBareText(running.toJSON())}>
+      <App initialState={at && stateAt(at, params)} />
+    </Profiler>,
+  );
   return { api, user };
 }
 

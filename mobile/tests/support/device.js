@@ -16,7 +16,11 @@ const newDevice = () => ({
   /** `{uri, mimeType}` for each file given to the share sheet. */
   shared: [],
   /** `permission` is 'granted', 'denied' or 'undetermined'. With no `position`, `{lat, lng, accuracy}`, a fix hangs. */
-  location: { permission: 'undetermined', answer: 'granted', position: null },
+  location: { permission: 'undetermined', answer: 'granted', position: null, switchedOn: true, dialogs: 0 },
+  /** How often the app has asked to be loaded again. */
+  reloads: 0,
+  /** Each string that was drawn outside a Text. */
+  bareText: new Set(),
   networkListeners: new Set(),
 });
 
@@ -108,9 +112,18 @@ export const location = {
     return permission();
   },
   getLastKnownPositionAsync: async () => null,
-  getCurrentPositionAsync: () =>
-    new Promise((resolve) => {
-      const { lat, lng, accuracy = 10 } = device.location.position ?? {};
+  hasServicesEnabledAsync: async () => device.location.switchedOn,
+  async enableNetworkProviderAsync() {
+    device.location.dialogs += 1;
+    device.location.switchedOn = true;
+  },
+  // As LocationModule.kt: with the network provider off, it shows Android's settings dialog unless told not to.
+  getCurrentPositionAsync: ({ mayShowUserSettingsDialog = true }) =>
+    new Promise((resolve, reject) => {
+      const { switchedOn, networkProvider = switchedOn, position } = device.location;
+      if (!networkProvider && mayShowUserSettingsDialog) device.location.dialogs += 1;
+      if (!switchedOn) return reject(new Error('Current location is unavailable'));
+      const { lat, lng, accuracy = 10 } = position ?? {};
       if (lat) resolve({ coords: { latitude: lat, longitude: lng, accuracy }, timestamp: Date.now() });
     }),
 };

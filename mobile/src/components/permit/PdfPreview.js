@@ -1,29 +1,21 @@
 import { PDF_TYPE } from '@visitor-companion/rules/permit/document.js';
-import { File } from 'expo-file-system';
-import { startActivityAsync } from 'expo-intent-launcher';
 import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 import { WebView } from 'react-native-webview';
+import { openOnAndroid } from '#services/shareFile';
 import { fileAt } from '#services/storage/fileAt';
 import { layout } from '#styles/layout';
 import { OpenElsewhere } from './OpenElsewhere';
-
-const GRANT_READ_PERMISSION = 1;
-
-const openInViewer = (uri) =>
-  startActivityAsync('android.intent.action.VIEW', {
-    data: new File(uri).contentUri,
-    type: PDF_TYPE,
-    flags: GRANT_READ_PERMISSION,
-  });
 
 /** Android's WebView cannot draw a PDF, so the system's viewer does. */
 function SystemViewer({ uri, openAtOnce }) {
   const [failed, setFailed] = useState(false);
   useEffect(() => {
-    if (openAtOnce) openInViewer(uri).catch(() => setFailed(true));
+    if (openAtOnce) openOnAndroid(uri, PDF_TYPE).catch(() => setFailed(true));
   }, [uri, openAtOnce]);
-  return <OpenElsewhere failed={failed} onOpen={() => void openInViewer(uri).catch(() => setFailed(true))} />;
+  return (
+    <OpenElsewhere failed={failed} onOpen={() => void openOnAndroid(uri, PDF_TYPE).catch(() => setFailed(true))} />
+  );
 }
 
 /**

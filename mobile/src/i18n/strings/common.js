@@ -63,13 +63,18 @@ export default {
     partlyLoaded: ['Could not load everything. Try again', 'تعذّر تحميل كل شيء. حاول مرة أخرى'],
   },
   location: {
-    prompt: [
+    unasked: [
       'Turn on location to see what is nearest. It stays on this device.',
       'فعّل الموقع لترى الأقرب إليك. يبقى موقعك على هذا الجهاز.',
     ],
     denied: [
       'Location is off for this app. Allow it in your settings to see what is nearest.',
       'الموقع متوقف لهذا التطبيق. اسمح به من الإعدادات لترى الأقرب إليك.',
+    ],
+    off: ['Location is switched off on this phone.', 'خدمة الموقع متوقفة على هذا الهاتف.'],
+    stale: [
+      'This position was found {{age}}. If you have moved since, it is wrong.',
+      'حُدد هذا الموقع {{age}}. إن كنت قد تحركت بعدها فهو غير صحيح.',
     ],
     enable: ['Enable location', 'تفعيل الموقع'],
     locating: ['Finding your position…', 'جارٍ تحديد موقعك…'],

@@ -26,10 +26,6 @@ export default {
     accuracy: ['Accurate to {{distance}}', 'بدقة {{distance}}'],
     accuracyUnknown: ['Accuracy not known', 'الدقة غير معروفة'],
     quality: ['{{accuracy}}, found {{age}}', '{{accuracy}}، حُدد {{age}}'],
-    stale: [
-      'This position was found {{age}}. If you have moved since, it is wrong.',
-      'حُدد هذا الموقع {{age}}. إن كنت قد تحركت بعدها فهو غير صحيح.',
-    ],
     near: ['Near {{name}}', 'بالقرب من {{name}}'],
     from: ['About {{distance}} {{direction}} of {{name}}', 'على بعد نحو {{distance}} {{direction}} {{name}}'],
     winds: {
@@ -46,6 +42,7 @@ export default {
       'My position: {{coordinates}} (plus code {{code}}). {{accuracy}}, at {{time}} Qatar time.',
       'موقعي: {{coordinates}} (رمز بلس {{code}}). {{accuracy}}، في {{time}} بتوقيت قطر.',
     ],
+    old: ['That position was found {{age}}. I may have moved.', 'حُدد ذلك الموقع {{age}}. ربما تحركت بعدها.'],
     stay: ['I am staying at', 'مكان إقامتي'],
     plate: [
       'Responders ask for the zone, street and building number. They are on the blue plate of the nearest building.',
@@ -87,7 +84,7 @@ export default {
     failed: ['The nearest places could not be shown.', 'تعذّر عرض أقرب الأماكن.'],
     groups: {
       departments: ['Emergency departments', 'أقسام الطوارئ'],
-      pharmacies: ['24/7 pharmacies', 'صيدليات على مدار الساعة'],
+      pharmacies: ['Pharmacies', 'الصيدليات'],
       stations: ['Ambulance, police and fire stations', 'مراكز الإسعاف والشرطة والإطفاء'],
     },
     none: {

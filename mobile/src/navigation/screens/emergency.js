@@ -1,24 +1,27 @@
 import Emergency from '#screens/guide/emergency';
 
 export default [
-  { name: 'Emergency', path: 'emergency', title: 'emergency.title', component: Emergency },
+  { name: 'Emergency', path: 'emergency', title: 'emergency.title', component: Emergency, emergency: true },
   {
     name: 'Phrases',
     path: 'emergency/phrases',
     title: 'phrases.title',
     load: () => import('#screens/guide/phrases'),
+    emergency: true,
   },
   {
     name: 'MedicalCard',
     path: 'emergency/medical-card',
     title: 'medical.title',
     load: () => import('#screens/guide/medicalCard'),
+    emergency: true,
   },
   {
     name: 'MedicalCardForm',
     path: 'emergency/medical-card/edit',
     title: 'medical.title',
     load: () => import('#screens/guide/medicalCardForm'),
+    emergency: true,
   },
   {
     name: 'Map',

@@ -26,7 +26,7 @@ function HelpFailed({ resetErrorBoundary }) {
 /** The calls are drawn first, and nothing under them can delay or break them. */
 export default function Emergency() {
   return (
-    <Screen accountBanner={false}>
+    <Screen>
       <CallButtons />
       <ErrorBoundary FallbackComponent={HelpFailed}>
         <Help />

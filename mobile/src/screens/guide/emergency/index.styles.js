@@ -6,7 +6,7 @@ export const MAP_HEIGHT = size.button * 6;
 export const styles = StyleSheet.create({
   heading: { marginTop: space.sm },
   spoken: { gap: space.sm, padding: space.md, borderRadius: radius.control, backgroundColor: tones.info.tint },
-  figures: { writingDirection: 'ltr', fontVariant: ['tabular-nums'] },
+  figures: { fontVariant: ['tabular-nums'] },
   quote: { padding: space.md, borderRadius: radius.control, backgroundColor: colours.page },
   top: { alignItems: 'flex-start' },
   grow: { flexGrow: 1 },

@@ -1,9 +1,11 @@
 // A position in words, for reading aloud and for sending.
 import { qatarDate, qatarMinutes, toTime } from '@visitor-companion/rules/common/dates.js';
+import { coordinatesOf } from '@visitor-companion/rules/common/geo.js';
 import { inLanguage } from '@visitor-companion/rules/common/text.js';
-import { coordinatesOf, plusCodeOf, spokenMetres } from '@visitor-companion/rules/emergency/position.js';
+import { plusCodeOf, spokenMetres } from '@visitor-companion/rules/emergency/position.js';
 import { t } from '#i18n';
 import { inBothLanguages } from '#i18n/bothLanguages';
+import { formatAge } from '#i18n/format';
 
 const distanceIn = (lng, metres) =>
   metres < 1000 ? t('map.metres', { lng, metres }) : t('format.km', { lng, km: metres / 1000 });
@@ -32,7 +34,7 @@ export function landmarkWords({ place, metres, direction }) {
 }
 
 /** In English and Arabic, whatever the app's language. It carries the fix's time, since it may be read later. */
-export function positionText({ fix, landmark, stay }) {
+export function positionText({ fix, stale, landmark, stay }) {
   const lines = [];
   if (fix) {
     const at = new Date(fix.at);
@@ -42,6 +44,7 @@ export function positionText({ fix, landmark, stay }) {
       t('where.message', { lng: 'en', coordinates: coordinatesOf(fix), code: plusCodeOf(fix), accuracy, time }),
     );
   }
+  if (stale) lines.push(...['en', 'ar'].map((lng) => t('where.old', { lng, age: formatAge(fix.at, new Date(), lng) })));
   if (landmark) lines.push(...Object.values(landmarkWords(landmark)));
   if (stay) lines.push(`${t('where.stay', { lng: 'en' })}: ${stay}`);
   return lines.join('\n');

@@ -81,7 +81,7 @@ export default function MedicalCard({ navigation }) {
 
   if (own.loading || guests.loading || !card)
     return (
-      <Screen accountBanner={false} loading={own.loading || guests.loading}>
+      <Screen loading={own.loading || guests.loading}>
         <EmptyState
           icon="card-account-details"
           title={t('medical.emptyTitle')}
@@ -105,7 +105,6 @@ export default function MedicalCard({ navigation }) {
 
   return (
     <Screen
-      accountBanner={false}
       footer={
         !unclaimed && (
           <Button kind="secondary" icon="pencil" onPress={edit}>

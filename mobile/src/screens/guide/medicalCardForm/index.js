@@ -37,7 +37,7 @@ function Form({ user, card, onSaved }) {
   );
 
   return (
-    <Screen accountBanner={false} footer={footer}>
+    <Screen footer={footer}>
       <IconRow icon="lock-outline">{t(user ? 'medical.keptForAccount' : 'medical.keptForGuest')}</IconRow>
       {field('name', { autoComplete: 'name' })}
       {MEDICAL_FACTS.map((name) =>

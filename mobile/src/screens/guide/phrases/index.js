@@ -34,7 +34,7 @@ export default function Phrases() {
   );
 
   return (
-    <Screen top={top} accountBanner={false}>
+    <Screen top={top}>
       <CallButtons kinds={[kind]} />
       <Card tone="info">
         <SectionHeading>{t('phrases.tell')}</SectionHeading>

@@ -1,6 +1,7 @@
-import { endName, inOrder } from '@visitor-companion/rules/rides/links.js';
+import { inOrder } from '@visitor-companion/rules/rides/links.js';
 import { useState } from 'react';
 import { Card } from '#components/Card';
+import { LocationPrompt } from '#components/LocationPrompt';
 import { Notice } from '#components/Notice';
 import { PlacePicker } from '#components/places/PlacePicker';
 import { LinkRow } from '#components/Rows';
@@ -9,14 +10,14 @@ import { EmptyState } from '#components/StateViews';
 import { SectionHeading, Text } from '#components/Text';
 import { useGuide } from '#hooks/useGuide';
 import { useText } from '#hooks/useText';
-import { localised } from '#i18n/format';
+import { formatEnd, localised } from '#i18n/format';
 import { ProviderCard } from './components/ProviderCard';
 import { useRideEnds } from './hooks/useRideEnds';
 
 export default function Ride({ route, navigation }) {
   const t = useText();
   const { items, loading } = useGuide('rides');
-  const { pickup, dropoff, chosenPickup, here, rough } = useRideEnds(route.params);
+  const { location, pickup, dropoff, chosenPickup, here, rough } = useRideEnds(route.params);
   const [picking, setPicking] = useState();
 
   function pick(place) {
@@ -32,17 +33,18 @@ export default function Ride({ route, navigation }) {
         <LinkRow
           icon="crosshairs-gps"
           title={t('rides.pickup')}
-          hint={chosenPickup ? endName(chosenPickup) : t(here ? 'rides.here' : 'rides.setByProvider')}
+          hint={chosenPickup ? formatEnd(chosenPickup) : t(here ? 'rides.here' : 'rides.setByProvider')}
           onPress={() => setPicking('pickup')}
         />
         <LinkRow
           icon="map-marker"
           tone="success"
           title={t('rides.dropoff')}
-          hint={dropoff ? endName(dropoff) : t('rides.chooseDestination')}
+          hint={dropoff ? formatEnd(dropoff) : t('rides.chooseDestination')}
           onPress={() => setPicking('dropoff')}
         />
       </Card>
+      {!chosenPickup && <LocationPrompt location={location} />}
       {rough && <Notice tone="warning">{t('rides.checkPin')}</Notice>}
       {items.length ? (
         <>

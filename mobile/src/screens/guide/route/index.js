@@ -1,4 +1,3 @@
-import { endName } from '@visitor-companion/rules/rides/links.js';
 import { useState } from 'react';
 import { Button } from '#components/Button';
 import { Card } from '#components/Card';
@@ -8,7 +7,7 @@ import { PlacePicker } from '#components/places/PlacePicker';
 import { Screen } from '#components/Screen';
 import { EmptyState } from '#components/StateViews';
 import { useText } from '#hooks/useText';
-import { localised } from '#i18n/format';
+import { formatEnd, localised } from '#i18n/format';
 import { Journey } from './components/Journey';
 import { NoJourney } from './components/NoJourney';
 import { useJourney } from './hooks/useJourney';
@@ -51,14 +50,14 @@ export default function Route({ route, navigation }) {
         <LinkRow
           icon="crosshairs-gps"
           title={t('transit.ends.from')}
-          hint={chosenFrom ? endName(chosenFrom) : t(from ? 'rides.here' : 'common.choose')}
+          hint={chosenFrom ? formatEnd(chosenFrom) : t(from ? 'rides.here' : 'common.choose')}
           onPress={() => setPicking('from')}
         />
         <LinkRow
           icon="map-marker"
           tone="success"
           title={t('transit.ends.to')}
-          hint={to ? endName(to) : t('common.choose')}
+          hint={to ? formatEnd(to) : t('common.choose')}
           onPress={() => setPicking('to')}
         />
       </Card>

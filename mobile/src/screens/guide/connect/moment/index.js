@@ -34,6 +34,12 @@ export default function ShareMoment() {
     }
   }
 
+  // The picker hands over any file that is named like a picture.
+  function dropUnreadable() {
+    setPhoto(undefined);
+    setProblem('unreadable');
+  }
+
   async function share() {
     setProblem(undefined);
     try {
@@ -66,6 +72,7 @@ export default function ShareMoment() {
           <Image
             source={{ uri: photo.uri }}
             accessibilityLabel={t('connect.moment.photo')}
+            onError={dropUnreadable}
             contentFit="contain"
             style={styles.photo}
           />

@@ -49,7 +49,6 @@ export function EmbassyDetails({ embassy }) {
       )}
       {(phone || located) && (
         <View style={layout.wrap}>
-          {' '}
           {phone && (
             <Button icon="phone" style={layout.half} onPress={() => callNumber(phone)}>
               {t('common.call')}

@@ -4,6 +4,7 @@ import { Platform, View } from 'react-native';
 import { Button } from '#components/Button';
 import { SERVICE_ICONS } from '#components/CallButtons';
 import { ChoiceInput } from '#components/form/ChoiceField';
+import { LocationPrompt } from '#components/LocationPrompt';
 import { Notice } from '#components/Notice';
 import { LinkRow } from '#components/Rows';
 import { Sheet } from '#components/Sheet';
@@ -11,6 +12,7 @@ import { Text } from '#components/Text';
 import { useNote } from '#hooks/useGuide';
 import { useText } from '#hooks/useText';
 import { copyText } from '#services/links';
+import { locate } from '#services/location';
 import { openUrl } from '#services/openUrl';
 import { styles } from '../index.styles';
 import { deafLineText } from '../wording';
@@ -49,6 +51,7 @@ function MessageSheet({ number, whereabouts, onClose }) {
   return (
     <Sheet title={t('deaf.title', { number })} onClose={onClose} actions={actions}>
       {refused && <Notice tone="danger">{t('deaf.cannotText', { number })}</Notice>}
+      <LocationPrompt location={whereabouts} />
       <ChoiceInput label={t('deaf.service')} options={services} value={kind} onChange={setKind} />
       <View style={styles.quote}>
         {message.split('\n').map((line, index) => (
@@ -70,14 +73,15 @@ export function DeafLine({ whereabouts }) {
   const number = useNote('deaf_line')?.phone;
   const [writing, setWriting] = useState(false);
   if (!number) return null;
+
+  function write() {
+    locate();
+    setWriting(true);
+  }
+
   return (
     <>
-      <LinkRow
-        icon="message-alert"
-        title={t('deaf.title', { number })}
-        hint={t('deaf.hint')}
-        onPress={() => setWriting(true)}
-      />
+      <LinkRow icon="message-alert" title={t('deaf.title', { number })} hint={t('deaf.hint')} onPress={write} />
       {writing && <MessageSheet number={number} whereabouts={whereabouts} onClose={() => setWriting(false)} />}
     </>
   );

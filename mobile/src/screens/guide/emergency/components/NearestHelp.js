@@ -69,7 +69,7 @@ export function NearestHelp({ fix }) {
         ...entries.map((entry) => (
           <HelpPlace key={entry.marker.id} {...entry} tone={tone} phone={phoneOf(entry, name)} />
         )),
-        !entries.length && (
+        (name === 'pharmacies' ? !entries.some(({ place }) => place.open_24_7) : !entries.length) && (
           <Card key={`no ${name}`} tone="neutral">
             <Text>{t(`nearest.none.${name}`)}</Text>
             {name === 'pharmacies' && <HelpLine name="health_line" />}

@@ -1,16 +1,15 @@
-import { coordinatesOf, isStaleFix, plusCodeOf } from '@visitor-companion/rules/emergency/position.js';
+import { coordinatesOf } from '@visitor-companion/rules/common/geo.js';
+import { plusCodeOf } from '@visitor-companion/rules/emergency/position.js';
 import { View } from 'react-native';
 import { Button } from '#components/Button';
 import { Card } from '#components/Card';
 import { IconButton } from '#components/IconButton';
 import { LocationPrompt } from '#components/LocationPrompt';
-import { Notice } from '#components/Notice';
 import { Detail, IconRow } from '#components/Rows';
 import { SectionHeading, Text } from '#components/Text';
 import { TwoLanguages } from '#components/TwoLanguages';
-import { useNow } from '#hooks/useNow';
 import { useText } from '#hooks/useText';
-import { formatAge } from '#i18n/format';
+import { formatAge, leftToRight } from '#i18n/format';
 import { copyText, shareText } from '#services/links';
 import { locate } from '#services/location';
 import { layout } from '#styles/layout';
@@ -28,7 +27,7 @@ function Figures({ label, children }) {
         {label}
       </Text>
       <Text variant="title" maxFontSizeMultiplier={LARGEST_FIGURES} selectable centred style={styles.figures}>
-        {children}
+        {leftToRight(children)}
       </Text>
     </View>
   );
@@ -36,11 +35,9 @@ function Figures({ label, children }) {
 
 function Position({ fix, landmark }) {
   const t = useText();
-  const now = useNow();
-  const age = formatAge(fix.at, now);
+  const age = formatAge(fix.at);
   return (
     <>
-      {isStaleFix(fix, now) && <Notice tone="warning">{t('where.stale', { age })}</Notice>}
       {landmark && (
         <View style={styles.spoken}>
           <TwoLanguages words={landmarkWords(landmark)} variant="section" tone="info" selectable />

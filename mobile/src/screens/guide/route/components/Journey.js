@@ -1,4 +1,3 @@
-import { endName } from '@visitor-companion/rules/rides/links.js';
 import { Card } from '#components/Card';
 import { MapPanel } from '#components/map/MapPanel';
 import { Notice } from '#components/Notice';
@@ -6,7 +5,7 @@ import { SectionHeading, Text } from '#components/Text';
 import { mapLine, stopMarker, timeText } from '#components/transit/looks';
 import { EstimateNote, FaresNote } from '#components/transit/Notes';
 import { useText } from '#hooks/useText';
-import { formatMinutes } from '#i18n/format';
+import { formatEnd, formatMinutes } from '#i18n/format';
 import { MAP_HEIGHT } from '../index.styles';
 import { Steps } from './Steps';
 
@@ -20,7 +19,7 @@ export function Journey({ journey, lineById, destination, you }) {
     .map((ride) => ({ line: lineById.get(ride.line_id), points: ride.stops }));
   const leave = { time: timeText(journey.departure, estimated), wait: formatMinutes(wait) };
   const markers = [
-    { id: 'destination', ...destination, title: endName(destination) },
+    { id: 'destination', ...destination, title: formatEnd(destination) },
     ...rides.map(({ line, points }, index) => ({ ...stopMarker(points[0], line), id: `ride ${index}` })),
   ];
 

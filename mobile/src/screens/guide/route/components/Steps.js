@@ -1,11 +1,10 @@
-import { endName } from '@visitor-companion/rules/rides/links.js';
 import { View } from 'react-native';
 import { Icon } from '#components/Icon';
 import { Text } from '#components/Text';
 import { LineBadge } from '#components/transit/LineBadge';
 import { lineColour, MODE_ICONS, timeText, towardsText } from '#components/transit/looks';
 import { useText } from '#hooks/useText';
-import { formatKm, formatMinutes, localised } from '#i18n/format';
+import { formatEnd, formatKm, formatMinutes, localised } from '#i18n/format';
 import { colours } from '#styles/theme';
 import { styles } from '../index.styles';
 
@@ -15,7 +14,7 @@ function wordsFor(step, { t, line, destination }) {
   const nameOf = (stop) => localised(stop, 'name');
   const minutes = formatMinutes(step.minutes);
   if (step.kind === 'walk') {
-    const name = step.to ? nameOf(step.to) : endName(destination);
+    const name = step.to ? nameOf(step.to) : formatEnd(destination);
     return { icon: 'walk', title: t('transit.steps.walk', { name }), facts: [formatKm(step.km), minutes] };
   }
   if (step.kind === 'ride') {

@@ -1,7 +1,7 @@
 import { rideEnd } from '@visitor-companion/rules/rides/links.js';
 import { planRoute } from '@visitor-companion/rules/transit/planner.js';
 import { useMemo } from 'react';
-import { useLocation } from '#hooks/useLocation';
+import { useLiveLocation } from '#hooks/useLocation';
 import { useNow } from '#hooks/useNow';
 import { useTimetable } from '#hooks/useTimetable';
 
@@ -15,7 +15,7 @@ function planFromNow(timetable, from, to, now) {
 /** Both ends from the screen's parameters, and the journey between them. With no origin given, it is the visitor. */
 export function useJourney({ lat, lng, name, fromLat, fromLng, fromName } = {}) {
   const { timetable, loading } = useTimetable();
-  const location = useLocation();
+  const location = useLiveLocation();
   const now = useNow();
   const to = useMemo(() => rideEnd(lat, lng, name), [lat, lng, name]);
   const chosenFrom = useMemo(() => rideEnd(fromLat, fromLng, fromName), [fromLat, fromLng, fromName]);
