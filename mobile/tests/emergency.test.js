@@ -144,7 +144,7 @@ describe('the medical card', () => {
     await launchApp({ at: 'MedicalCardForm' });
     await type('Their phone', 'Erik');
     await press('Save');
-    await see('Enter a phone number in digits.');
+    await see('Enter one whole number, with + and the country code.');
     await type('Their phone', '+46 70 174 06 05');
     device.storage.set('filler', 'x'.repeat(6 * 2 ** 20));
     await press('Save');
