@@ -1,10 +1,10 @@
-// Each statement here sees only applications that have a `submitted_at`: no other has search words or a tally.
+// Editors see only submitted applications. A search needs no test for that, since no other has `search_words`.
 import { joinCursor, QUEUE_FILTERS, QUEUE_ORDERS, splitCursor } from '#rules/permit/queue.js';
 import { columnsOf } from '../database/models.js';
 import { query } from '../database/queries.js';
 import { PermitApplication } from './permit.model.js';
 
-/** Search words hold no punctuation, so none can end its quotes. */
+/** PostgreSQL's text query for "every word of either phrase, as a prefix". Words hold no punctuation to escape. */
 const asTextQuery = (phrases) => phrases.map((words) => words.map((word) => `'${word}':*`).join(' & ')).join(' | ');
 
 // Materialised, or the planner may walk the whole queue in order and test each row.
@@ -16,7 +16,9 @@ const matches = (parameter) => `WITH matches AS MATERIALIZED (
 export const countByState = ({ phrases }) =>
   phrases
     ? query(`${matches('$1')} SELECT state, count(*)::int AS total FROM matches GROUP BY state`, [asTextQuery(phrases)])
-    : query('SELECT state, sum(total)::int AS total FROM permit_tallies GROUP BY state');
+    : query(
+        'SELECT state, count(*)::int AS total FROM permit_applications WHERE submitted_at IS NOT NULL GROUP BY state',
+      );
 
 /** Up to `size` applications after `cursor`, and the cursor of the next page if there is one. */
 export async function readPage({ filter, order, phrases }, cursor, size) {

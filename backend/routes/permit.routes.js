@@ -1,11 +1,13 @@
 import { PDF_MEGABYTES, PDF_TYPE } from '#rules/permit/document.js';
+import { queueSchema, selectionSchema } from '#rules/permit/queue.js';
 import { applicationRefSchema, replacementSchema, statusSchema } from '#rules/permit/schemas.js';
 import * as permit from '../controllers/permit.controller.js';
 import { idParams } from './records.routes.js';
 
 const byVisitor = { method: 'post', access: 'visitor', body: applicationRefSchema };
 const reading = { method: 'get', access: 'visitor', params: idParams };
-// `answerAgain`: an answer kept under the editor's idempotency key would outlive the deletion of the applicant's data.
+// A repeated request reads the application afresh. A stored answer would belong to the editor, and so would keep the
+// applicant's passport details after their account is deleted.
 const byEditor = {
   access: 'editor',
   params: idParams,
@@ -54,5 +56,22 @@ export default [
     summary: "Replace an approved application's PDF, and its number if one is given",
     body: replacementSchema,
     handle: permit.replacePdf,
+  },
+  {
+    method: 'get',
+    path: '/editor/permits',
+    access: 'editor',
+    summary: 'A page of submitted applications, with the number of matches in each state',
+    query: queueSchema,
+    handle: permit.list,
+  },
+  {
+    method: 'get',
+    path: '/editor/export/permits',
+    access: 'editor',
+    summary: 'Every application that the list would show, as CSV',
+    query: selectionSchema,
+    produces: 'text/csv',
+    handle: permit.exportList,
   },
 ];

@@ -13,7 +13,7 @@ export const answersOf = (application, fields = ANSWER_FIELDS) =>
 
 export const differingFields = (a, b) => ANSWER_FIELDS.filter((field) => (a[field] ?? null) !== (b[field] ?? null));
 
-/** What "Apply again" starts from. An approved application's journey is not applied for twice. */
+/** What "Apply again" starts from. After an approval the next trip is another, so its dates and address are left out. */
 export const answersToReuse = (earlier) =>
   answersOf(earlier, earlier.state === 'approved' ? [...STEP_FIELDS.personal, ...STEP_FIELDS.passport] : undefined);
 

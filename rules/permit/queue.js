@@ -30,7 +30,7 @@ export const QUEUE_ORDERS = {
   newest: { field: 'submitted_at', descending: true },
 };
 
-/** Work is taken oldest first, and history is read newest first. */
+/** Undecided applications are listed oldest first, and any other list newest first. */
 export const usualOrder = (filter) =>
   QUEUE_FILTERS[filter].every((state) => WAITING_STATES.includes(state)) ? 'waiting' : 'newest';
 

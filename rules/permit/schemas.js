@@ -54,7 +54,7 @@ export const applicationSchema = draftSchema.shape({
   stay_address: fields.stay_address.required(),
 });
 
-/** Names an application and, if the sender wishes, the version that they saw. */
+/** The body of a submit or a withdrawal. With `version`, it is refused if the application has changed since. */
 export const applicationRefSchema = record({ id: id().required(), version: version() });
 
 const permitNumber = () => line(60);

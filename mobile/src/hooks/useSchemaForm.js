@@ -1,13 +1,6 @@
-import { check } from '@visitor-companion/rules/common/check.js';
+import { yupResolver } from '@hookform/resolvers/yup';
 import { useRef } from 'react';
-import { set, useForm } from 'react-hook-form';
-
-const resolverFor = (schema) => (input, context) => {
-  const { value, fields = {} } = check(schema, input, context);
-  const errors = {};
-  for (const [field, code] of Object.entries(fields)) set(errors, field, { type: code, message: code });
-  return { values: value ?? {}, errors };
-};
+import { useForm } from 'react-hook-form';
 
 /**
  * react-hook-form on a schema from rules/. `submit(work)` makes a press handler that validates and then runs
@@ -15,7 +8,7 @@ const resolverFor = (schema) => (input, context) => {
  * submission runs, a second tap or Enter joins it.
  */
 export function useSchemaForm(schema, options) {
-  const form = useForm({ resolver: resolverFor(schema), ...options });
+  const form = useForm({ resolver: yupResolver(schema, { stripUnknown: true }, { mode: 'sync' }), ...options });
 
   const running = useRef();
 

@@ -1,21 +1,14 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { createElement } from 'react';
 import { ConsoleFrame, ConsoleHeader } from '#components/console/ConsoleFrame';
 import { EmptyState } from '#components/StateViews';
 import { useSession } from '#hooks/useSession';
 import { useText } from '#hooks/useText';
-import { addStrings, errorText } from '#i18n';
-import consoleStrings from '#i18n/strings/editor/console';
-import Overview from '#screens/editor/overview';
-import content from './editorPages/content';
-import imports from './editorPages/imports';
-import permits from './editorPages/permits';
-import transit from './editorPages/transit';
+import { errorText } from '#i18n';
+import PAGES from '#screens/editor';
 import DECLARED from './screens/editor';
 
-addStrings(consoleStrings);
-
 const Stack = createNativeStackNavigator();
-const PAGES = { EditorOverview: Overview, ...permits, ...content, ...transit, ...imports };
 const MENU = DECLARED.filter((screen) => screen.menu);
 const parentOf = (name) => DECLARED.find((screen) => screen.name === name).parent;
 
@@ -52,8 +45,10 @@ export default function EditorNavigator({ navigation: root }) {
 
   return (
     <Stack.Navigator layout={frame} screenOptions={{ header }}>
-      {DECLARED.map(({ name, title }) => (
-        <Stack.Screen key={name} name={name} component={PAGES[name]} options={{ title: t(title) }} />
+      {DECLARED.map(({ name, title, page, props }) => (
+        <Stack.Screen key={name} name={name} options={{ title: t(title) }}>
+          {(screen) => createElement(PAGES[page], { ...screen, ...props })}
+        </Stack.Screen>
       ))}
     </Stack.Navigator>
   );

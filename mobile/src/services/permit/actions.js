@@ -2,8 +2,16 @@ import { answersOf, answersToReuse, differingFields } from '@visitor-companion/r
 import { store } from '#store';
 import { currentRecords, discardChange, retryChange, saveChanges, syncAccount } from '../account';
 import { creation, update } from '../account/changes';
+import { accountFolder } from '../account/disk';
 import { api, ApiFailure } from '../api';
-import { wizardProgress } from './progress';
+import { currentUser } from '../session';
+import { storedRecord } from '../storage/records';
+
+/**
+ * Where the wizard stood on this device: `{draftId, step, typing, typedAt, seen}`. `typing` is the answers that are in
+ * no draft yet; `newerTyping` explains the last two.
+ */
+export const wizardProgress = () => storedRecord(`${accountFolder(currentUser())}/permit-wizard`);
 
 export const refreshPermits = () => syncAccount(['permits']);
 
@@ -18,7 +26,7 @@ async function settled({ id }) {
   return current;
 }
 
-/** Whatever the answer, or if it was lost, the device's copy is brought up to date. */
+/** Posts and then syncs, even after a failure: the server may have acted although its reply was lost. */
 const act = (path, body) => api.post(path, body).finally(() => refreshPermits().catch(() => {}));
 
 /** Submits exactly the answers of `reviewed`, or nothing. Resolves to the submitted application. */
@@ -43,7 +51,7 @@ export async function discardDraft(draft) {
   for (const change of queuedFor(draft)) await discardChange(change);
 }
 
-/** Keeps a draft that was refused because `other` was open: in its place, or by itself if there is no other now. */
+/** The server refused `draft` because `other` was open. Copies its answers onto `other` or, if that is gone, resends it. */
 export async function keepDraft(draft, other) {
   if (!other) return retryChange(queuedFor(draft).find((change) => change.refused));
   await saveChanges(update('permits', other.id, answersOf(draft)));

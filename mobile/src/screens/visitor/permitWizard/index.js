@@ -6,7 +6,7 @@ import { DraftChoice } from '#components/permit/DraftChoice';
 import { Screen } from '#components/Screen';
 import { useApplications } from '#hooks/useApplications';
 import { useText } from '#hooks/useText';
-import { wizardProgress } from '#services/permit/progress';
+import { wizardProgress } from '#services/permit/actions';
 import { PassportStep } from './components/PassportStep';
 import { PersonalStep } from './components/PersonalStep';
 import { Review } from './components/Review';
@@ -27,7 +27,7 @@ function Steps({ draft, saved, previous }) {
   return <Page wizard={{ ...wizard, reminder }} />;
 }
 
-/** Reads where this device left off. It does so again after a choice between two drafts, which may move it. */
+/** Loads the saved progress. A choice between two drafts can rewrite it, so this is mounted afresh after one. */
 function Resumed(props) {
   const [saved, setSaved] = useState();
   useEffect(
@@ -46,7 +46,7 @@ export default function PermitWizard({ navigation }) {
   const sent = !rival && !draft && isOpen(current?.state);
   const focused = useIsFocused();
 
-  // Submitted, here or on another device: the status is the receipt.
+  // Once it is submitted, here or on another device, the status screen takes over.
   useEffect(() => {
     if (sent && focused) navigation.navigate('Tabs', { screen: 'Permit' }, { pop: true });
   }, [sent, focused, navigation]);

@@ -39,7 +39,7 @@ export function Frame({ wizard: { step, focus, back, reminder }, action, failure
       </View>
     </>
   );
-  // Submit comes after the answers. In the footer, a double tap on Continue would send them unread.
+  // Submit comes after the answers, so that they are scrolled past before they are sent.
   const last = number === STEPS.length;
   return (
     <Screen top={top} footer={!last && buttons} scrollRef={scrollRef}>

@@ -14,7 +14,7 @@ import { useNow } from '#hooks/useNow';
 import { saveChanges } from '#services/account';
 import { creation, update } from '#services/account/changes';
 import { toastFailure } from '#services/feedback';
-import { wizardProgress } from '#services/permit/progress';
+import { wizardProgress } from '#services/permit/actions';
 
 const stepOf = (field) => Object.keys(STEP_FIELDS).find((step) => STEP_FIELDS[step].includes(field));
 

@@ -1,1 +1,0 @@
-export default [{ name: 'EditorImports', path: 'import', title: 'imports.title', menu: 'swap-vertical' }];

@@ -1,4 +1,0 @@
-export default [
-  { name: 'EditorTransit', path: 'transit', title: 'feeds.title', menu: 'subway-variant' },
-  { name: 'EditorTransitImport', path: 'transit/import', title: 'feeds.import', parent: 'EditorTransit' },
-];

@@ -1,0 +1,19 @@
+// The console is one chunk. Code that a second lazy chunk shared with it would move into the one that visitors download.
+import { addStrings } from '#i18n';
+import frame from '#i18n/strings/editor/console';
+import content from '#i18n/strings/editor/content';
+import fields from '#i18n/strings/editor/fields';
+import imports from '#i18n/strings/editor/imports';
+import permits from '#i18n/strings/editor/permits';
+import transit from '#i18n/strings/editor/transit';
+import { ContentForm, ContentList } from './content';
+import FeedImport from './feedImport';
+import Feeds from './feeds';
+import Imports from './imports';
+import Overview from './overview';
+import Queue from './permits';
+import Application from './permits/application';
+
+addStrings(frame, content, fields, imports, permits, transit);
+
+export default { Application, ContentForm, ContentList, FeedImport, Feeds, Imports, Overview, Queue };
