@@ -48,7 +48,11 @@ test('a rate of 0 is refused, and a corrected rate changes only its expense, off
   screen.getByText('Waiting to send');
   await goOnline(api);
   await expectRows(api, [{ rate_to_qar: '3.70' }, { rate_to_qar: '3.64' }]);
-  expect(api.calls.findLast(({ method }) => method === 'PUT').body).toEqual({ rate_to_qar: '3.70' });
+  expect(api.calls.findLast(({ method }) => method === 'PUT').body).toEqual({
+    amount: '100.00',
+    currency: 'USD',
+    rate_to_qar: '3.70',
+  });
 });
 
 test('a currency that is changed and changed back keeps its rate', async () => {

@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { anExpense, aPlanItem, aTrip } from '../../testing/samples.js';
 import { currentRecords } from '../src/services/account';
 import { changedFields, creation, deletion, update } from '../src/services/account/changes';
+import { dayOrder } from '../src/services/planChanges';
 import { createFakeApi, goOffline, goOnline, launchApp, press, refresh, save, see, settle, type } from './support/app';
 
 const ANNA = 'anna@example.test';
@@ -32,6 +33,19 @@ test('a deletion that a restored server has lost is made again', async () => {
   api.state = backup;
   await refresh();
   expect([api.rows('expenses'), currentRecords('expenses')]).toEqual([[], []]);
+});
+
+test('an order that a restored server has lost is made again', async () => {
+  const { api } = await launchApp({ as: ANNA });
+  const trip = aTrip();
+  const [x, y] = [aPlanItem(trip), aPlanItem(trip)];
+  await save(creation('trips', trip), creation('plan-items', x), creation('plan-items', y));
+  await refresh();
+  const backup = structuredClone(api.state);
+  await save(dayOrder(trip.id, x.day, [y.id, x.id]));
+  api.state = backup;
+  await refresh();
+  expect(api.rows('plan-items').map(({ position }) => position)).toEqual([1, 0]);
 });
 
 test('an amount keeps its currency and rate when another device changed those', async () => {
@@ -129,7 +143,7 @@ test('an update published while Home stays open shows within a minute', async ()
   api.put('updates', {
     ...model,
     id: 'news',
-    title: 'Corniche closed',
+    title_en: 'Corniche closed',
     pinned: true,
     published_at: new Date().toISOString(),
   });

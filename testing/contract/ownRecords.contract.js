@@ -1,3 +1,4 @@
+import { PAGE_SIZES } from '#rules/sync/collections.js';
 import { aDraft, anExpense, aPlanItem, aTrip } from '../samples.js';
 
 export default function ownRecordsContract(api) {
@@ -93,6 +94,14 @@ export default function ownRecordsContract(api) {
     await visitor.post('/trips', aTrip());
     expect(await synced('trips', '99999999999')).toMatchObject({ reset: true, items: [{ start_date: '2027-03-10' }] });
     expect((await synced('trips')).reset).toBeUndefined();
+  });
+
+  test('a first copy is paged, and holds each item once', async () => {
+    const pages = [await synced('transit')];
+    while (pages.at(-1).more) pages.push(await synced('transit', pages.at(-1).cursor));
+    const ids = pages.flatMap(({ items }) => items.map(({ id }) => id));
+    expect([pages.length, new Set(ids).size]).toEqual([Math.ceil(ids.length / PAGE_SIZES.transit), ids.length]);
+    expect(await synced('transit', pages.at(-1).cursor)).toMatchObject({ items: [], more: false });
   });
 
   test('public content is synced once', async () => {

@@ -34,7 +34,8 @@ export function requestFor(change) {
 /** The id of the parent that a change puts its record under, if any. */
 export const parentNamedBy = ({ collection, body }) => body?.[RECORD_TYPES[collection].parent?.field];
 
-const matching = (records, fields) =>
+/** Those of a Map of records that have all of `fields`. */
+export const matching = (records, fields) =>
   [...records.values()].filter((record) => Object.entries(fields).every(([field, value]) => record[field] === value));
 
 /** A refused edit's values stay in view for repair, apart from a move under a parent that is gone. */

@@ -1,9 +1,13 @@
 // A server that was restored from a backup may have lost what this device saw it accept.
 import { RECORD_TYPES } from '@visitor-companion/rules/sync/records.js';
-import { command, creation, update } from './changes';
+import { command, commandOf, creation, matching, update } from './changes';
 
-/** Whether a collection as just fetched, `items` and the ids `deleted`, lacks a change that the server accepted. */
-export function lacks({ items, deleted }, { kind, id, accepted }) {
+/** Whether a collection as just fetched, its `items` and what was `changed` or `deleted`, lacks an accepted change. */
+export function lacks({ items, changed, deleted }, change) {
+  const { kind, id, accepted, resent } = change;
+  const among = commandOf(change)?.among?.(change);
+  // Such a command has no answer to compare and may have had nothing to change, so it is doubted only once.
+  if (among) return !resent && !matching(changed, among).length;
   const onServer = items.find((item) => item.id === id);
   if (kind === 'delete') return Boolean(onServer);
   return Boolean(accepted.updated_at) && !deleted.has(id) && !(onServer?.updated_at >= accepted.updated_at);

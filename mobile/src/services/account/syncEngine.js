@@ -95,7 +95,7 @@ export async function openSyncEngine({ send, disk, onChange }) {
         lostAccepted ||= accepted.some((change) => change.collection === name && lacks({ ...found, items }, change));
       }
       await onDisk(async () => {
-        const again = lostAccepted ? accepted.map(unsent) : [];
+        const again = lostAccepted ? accepted.map((change) => ({ ...unsent(change), resent: true })) : [];
         await editQueue({ put: [...numbered(recovered, (queue[0]?.n ?? 0) - recovered.length), ...again] });
         if (OWN_COLLECTIONS.some((name) => next[name]?.cursor !== mirror[name]?.cursor)) await disk.saveMirror(next);
         mirror = next;
