@@ -2,15 +2,18 @@ import { isDate } from '@visitor-companion/rules/common/dates.js';
 import { RECORD_TYPES } from '@visitor-companion/rules/sync/records.js';
 import { i18n, t } from '#i18n';
 import { formatDate, localised } from '#i18n/format';
+import strings from '#i18n/strings/unsent';
 import { knownRecord } from '#services/account';
 import { commandOf } from '#services/account/changes';
 
 const plain = (value) => (isDate(value) ? formatDate(value) : value);
+/** In Arabic, a Latin word would otherwise pull the digits of the next part to its side. */
+const isolated = (text) => (i18n.language === 'ar' ? `\u2068${text}\u2069` : text);
 
 function nameOf(collection, id) {
   const record = knownRecord(collection, id);
   const words = RECORD_TYPES[collection].namedBy.map((field) => plain(localised(record, field)));
-  return words.filter(Boolean).join(' · ');
+  return words.filter(Boolean).map(isolated).join(' · ');
 }
 
 /** Which record a change is to. A command on a parent's children names the parent. */
@@ -26,6 +29,6 @@ function valueWords(collection, field, value) {
 
 /** A line for each field that an edit sets. Those with no label, such as an item's position, mean nothing to a person. */
 export const editWords = ({ kind, collection, body }) =>
-  Object.entries(kind === 'update' ? body : {})
-    .filter(([field]) => i18n.exists(`unsent.fields.${field}`))
-    .map(([field, value]) => `${t(`unsent.fields.${field}`)}: ${valueWords(collection, field, value)}`);
+  Object.keys(strings.unsent.fields)
+    .filter((field) => kind === 'update' && field in body)
+    .map((field) => `${t(`unsent.fields.${field}`)}: ${valueWords(collection, field, body[field])}`);
