@@ -1,18 +1,11 @@
 // What runs on a timer. `run` is given an AbortSignal, which fires when the server stops.
-import { IMPORT_SECTIONS } from '#rules/content/imports.js';
 import { removeUnusedPhotos } from './services/content/photos.js';
 import { tidyDatabase } from './services/housekeeping.service.js';
-import { dropAbandonedPages, moveAllPages } from './services/imports/staging.js';
+import { finishImports } from './services/imports/index.js';
 import { checkReceipts } from './services/messages/pushReceipts.js';
 import { remindEditors } from './services/permitMessages.js';
 import { purgeDueAccounts } from './services/purge.service.js';
 import { releaseDueUpdates } from './services/updates.service.js';
-
-/** Finishes what a server that stopped part-way through an import left. */
-async function finishImports(signal) {
-  for (const section of IMPORT_SECTIONS) await moveAllPages(section, signal);
-  await dropAbandonedPages();
-}
 
 export const JOBS = {
   housekeeping: { everySeconds: 15 * 60, run: tidyDatabase },

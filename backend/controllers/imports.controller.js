@@ -1,24 +1,22 @@
 import { qatarDate } from '#rules/common/dates.js';
-import { exportContent, importContent } from '../services/imports/index.js';
+import { importFile, importProgress } from '../services/imports/index.js';
+import { exportContent } from '../services/imports/records.js';
 import { CSV_TYPE } from '../utils/csv.js';
 import { invalid } from '../utils/errors.js';
 
 export const importInto =
-  (section) =>
-  ({ file, query }) => {
+  (kind) =>
+  ({ file, query: { dry_run, ...options }, body }) => {
     if (!file) throw invalid({ file: 'required' });
-    return importContent({
-      section,
-      path: file.path,
-      previewed: query.previewed,
-      dryRun: ['1', 'true'].includes(query.dry_run),
-    });
+    return importFile({ ...options, ...body, kind, path: file.path, dryRun: ['1', 'true'].includes(dry_run) });
   };
 
-export const exportFrom = (section) => async (_input, response) => {
-  const bytes = await exportContent(section);
+export const progress = ({ params, query }) => importProgress({ ...params, ...query });
+
+export const exportFrom = (table) => async (_input, response) => {
+  const bytes = await exportContent(table);
   response
-    .attachment(`${section}-${qatarDate(new Date())}.csv`)
+    .attachment(`${table}-${qatarDate(new Date())}.csv`)
     .type(CSV_TYPE)
     .end(bytes);
 };

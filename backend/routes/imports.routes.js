@@ -1,24 +1,36 @@
-import { choice, record, verbatim } from '#rules/common/fields.js';
-import { IMPORT_MEGABYTES, IMPORT_SECTIONS } from '#rules/content/imports.js';
-import { exportFrom, importInto } from '../controllers/imports.controller.js';
+import { choice, line, record, verbatim } from '#rules/common/fields.js';
+import { IMPORT_TABLES } from '#rules/content/imports.js';
+import { exportFrom, importInto, progress } from '../controllers/imports.controller.js';
+import { IMPORT_KINDS } from '../services/imports/kinds.js';
 
-export default IMPORT_SECTIONS.flatMap((section) => [
-  {
-    method: 'post',
-    path: `/editor/import/${section}`,
-    access: 'editor',
-    summary: `Import ${section} from CSV${section === 'places' ? ' or Overpass JSON' : ''}, or preview it`,
-    query: record({ dry_run: choice(['0', '1', 'false', 'true']), previewed: verbatim(100) }),
-    upload: { field: 'file', megabytes: IMPORT_MEGABYTES, toDisk: true },
-    repeatable: true,
-    handle: importInto(section),
-  },
+const importRoute = ([kind, { from, megabytes, options }]) => ({
+  method: 'post',
+  path: `/editor/import/${kind}`,
+  summary: `Import ${kind} from ${from}, or preview it`,
+  query: options.omit(['name']).shape({ dry_run: choice(['0', '1', 'false', 'true']), previewed: verbatim(100) }),
+  body: options.fields.name && options.pick(['name']),
+  upload: { field: 'file', megabytes, toDisk: true },
+  repeatable: true,
+  handle: importInto(kind),
+});
+
+const exportRoute = (table) => ({
+  method: 'get',
+  path: `/editor/export/${table}`,
+  summary: `All ${table}, as CSV that can be imported again`,
+  produces: 'text/csv',
+  handle: exportFrom(table),
+});
+
+export default [
+  ...Object.entries(IMPORT_KINDS).map(importRoute),
+  ...IMPORT_TABLES.map(exportRoute),
   {
     method: 'get',
-    path: `/editor/export/${section}`,
-    access: 'editor',
-    summary: `All ${section}, as CSV that can be imported again`,
-    produces: 'text/csv',
-    handle: exportFrom(section),
+    path: '/editor/import/:kind/progress',
+    summary: 'How far an import has come',
+    params: record({ kind: choice(Object.keys(IMPORT_KINDS)).required() }),
+    query: record({ name: line(40, { letters: 'lower' }) }),
+    handle: progress,
   },
-]);
+].map((route) => ({ access: 'editor', ...route }));

@@ -1,18 +1,19 @@
 import fs from 'node:fs';
 import fc from 'fast-check';
-import { IMPORT_ROWS, IMPORT_SECTIONS } from '#rules/content/imports.js';
+import { IMPORT_ROWS, IMPORT_TABLES } from '#rules/content/imports.js';
 import { blankRecord, CONTENT_SCHEMAS } from '#rules/content/schemas.js';
 import { STARTER } from '#rules/starter/index.js';
 import { columnsOf } from '../services/imports/columns.js';
 import { PROBLEMS } from '../services/imports/messages.js';
 import { OSM_KINDS } from '../services/imports/osmKinds.js';
-import { planImport } from '../services/imports/plan.js';
+import { recordChanges } from '../services/imports/recordChanges.js';
 import { FileRefused } from '../utils/fileProblems.js';
 
 const at = new Date('2027-01-11T09:00:00Z');
-const plan = (section, file, more) => planImport({ section, bytes: Buffer.from(file), held: [], at, ...more });
+const changesOf = (section, file, more) =>
+  recordChanges({ collection: section, bytes: Buffer.from(file), held: [], at, ...more });
 const withoutIds = ({ records }) => records.map(({ id: _, ...record }) => JSON.stringify(record)).sort();
-const errorsOf = (...args) => plan(...args).catch(({ refusal }) => refusal.errors);
+const errorsOf = (...args) => changesOf(...args).catch(({ refusal }) => refusal.errors);
 const starter = (section) => STARTER[section]().map((item) => ({ ...blankRecord(section, at), ...item, version: 1 }));
 
 describe('CSV', () => {
@@ -38,9 +39,9 @@ describe('CSV', () => {
       'a spelt date': CLEAN.replace('2026-10-22', '22-Oct-26'),
     }),
   )('with %s gives the records of a clean file', async (_, file) => {
-    const clean = await plan('places', CLEAN);
+    const clean = await changesOf('places', CLEAN);
     expect(clean.records).toMatchObject([{ section: 'eat', name_ar: 'البومة', lat: 25.285, checked_on: '2026-10-22' }]);
-    expect(withoutIds(await plan('places', file))).toEqual(withoutIds(clean));
+    expect(withoutIds(await changesOf('places', file))).toEqual(withoutIds(clean));
   });
 
   test.each([
@@ -83,8 +84,8 @@ describe('CSV', () => {
 
   test('without ids, branches stay apart, a nudged place is the same, and a doubtful row is refused', async () => {
     const file = (...lats) => ['name,type,lat,lng', ...lats.map((lat) => `ATM,atm,${lat},51.5`)].join('\n');
-    const { records: held } = await plan('places', file(25.3, 25.3001));
-    expect((await plan('places', file(25.3002, 25.3, 25.4), { held })).report).toMatchObject({
+    const { records: held } = await changesOf('places', file(25.3, 25.3001));
+    expect((await changesOf('places', file(25.3002, 25.3, 25.4), { held })).report).toMatchObject({
       added: 1,
       changed: 1,
       unchanged: 1,
@@ -93,8 +94,8 @@ describe('CSV', () => {
   });
 
   test('a blank cell clears its field, and a missing column leaves it alone', async () => {
-    const { records: held } = await plan('places', CLEAN);
-    const { records } = await plan('places', 'name,phone,hours\nowl,,24/7', { held });
+    const { records: held } = await changesOf('places', CLEAN);
+    const { records } = await changesOf('places', 'name,phone,hours\nowl,,24/7', { held });
     expect(records).toEqual([{ ...held[0], name_en: 'owl', phone: null, hours: null, open_24_7: true, version: 2 }]);
   });
 
@@ -102,26 +103,26 @@ describe('CSV', () => {
     const offers = (end) => `operator,kind,validity_days,price_qar,data_gb\nTestel,sim,7,50${end}`;
     expect(await errorsOf('sim-offers', offers(','))).toMatchObject([{ code: 'data_needed', column: 'data_gb' }]);
     expect(await errorsOf('sim-offers', offers(''))).toMatchObject([{ code: 'row_cut_short', column: 'data_gb' }]);
-    expect((await plan('sim-offers', offers(',Unlimited'))).records).toMatchObject([{ data_gb: null }]);
+    expect((await changesOf('sim-offers', offers(',Unlimited'))).records).toMatchObject([{ data_gb: null }]);
   });
 
   test('hours end 24/7, and a hospital that becomes a pharmacy has no emergency care', async () => {
     const file = (cells) => `name,lat,lng,id,type,emergency_care,open_24_7,hours\nOwl,25.3,51.5,${cells}`;
-    const { records: held } = await plan('places', file(',hospital,all,yes,'));
-    const { records } = await plan('places', file(`${held[0].id},pharmacy,all,yes,Mo 09:00-17:00`), { held });
+    const { records: held } = await changesOf('places', file(',hospital,all,yes,'));
+    const { records } = await changesOf('places', file(`${held[0].id},pharmacy,all,yes,Mo 09:00-17:00`), { held });
     expect(records).toMatchObject([{ open_24_7: false, hours: { mon: ['09:00', '17:00'] }, emergency_care: null }]);
   });
 
   test('a stray quotation mark that swallows rows is remarked on, and a description of two lines is not', async () => {
     const file = (...cells) =>
       ['name,type,lat,lng,description', ...cells.map((cell, n) => `N${n},cafe,25.3,51.5,${cell}`)].join('\n');
-    const { report } = await plan('places', file('"Small,\nquiet"', '"Open', 'late', 'pipes 12"'));
+    const { report } = await changesOf('places', file('"Small,\nquiet"', '"Open', 'late', 'pipes 12"'));
     expect(report).toMatchObject({ added: 2, warnings: [{ code: 'rows_in_cell', value: '3' }] });
   });
 
   test('too many rows are refused', async () => {
     const file = `country\n${'x\n'.repeat(IMPORT_ROWS + 1)}`;
-    await expect(plan('embassies', file)).rejects.toMatchObject({ refusal: { limit: '200000 rows' } });
+    await expect(changesOf('embassies', file)).rejects.toMatchObject({ refusal: { limit: '200000 rows' } });
   });
 });
 
@@ -135,7 +136,7 @@ describe('OpenStreetMap', () => {
   const near = (name, degrees) => ({ lat: place(name).lat + degrees, lng: place(name).lng });
 
   test('elements are sorted into sections, and what cannot be used is counted', async () => {
-    const planned = await plan(
+    const found = await changesOf(
       'places',
       extract(
         node(1, { amenity: 'pharmacy', name: 'صيدلية', opening_hours: '24/7', phone: '4000 0000;4000 0001' }),
@@ -146,12 +147,12 @@ describe('OpenStreetMap', () => {
         node(6, { amenity: 'cafe', name: 'Abroad' }, { lat: 26.2, lng: 50.6 }),
       ),
     );
-    expect(planned.records.sort((a, b) => a.source.localeCompare(b.source))).toMatchObject([
+    expect(found.records.sort((a, b) => a.source.localeCompare(b.source))).toMatchObject([
       { section: 'health', name_ar: 'صيدلية', open_24_7: true, phone: '+97440000000', source: 'OpenStreetMap node/1' },
       { subcategory: 'luxury', hours: null, url: 'https://a.test' },
       { name_en: 'Testbank ATM', phone: null },
     ]);
-    expect(counts(planned)).toEqual({ unknown_hours: 1, dropped_values: 1, unnamed: 1, other_kind: 1, no_position: 1 });
+    expect(counts(found)).toEqual({ unknown_hours: 1, dropped_values: 1, unnamed: 1, other_kind: 1, no_position: 1 });
   });
 
   test('starter places are not doubled: gaps are filled, and a deleted one stays deleted', async () => {
@@ -168,7 +169,7 @@ describe('OpenStreetMap', () => {
       node(5, { amenity: 'pharmacy', name: 'Other Pharmacy' }, near('Boots, Villaggio Mall', 0)),
     );
     const left = held.filter((record) => record !== place('Boots, Villaggio Mall'));
-    const first = await plan('places', file, { held: left });
+    const first = await changesOf('places', file, { held: left });
     const changes = first.report.preview.changed.map(({ name, changes }) => [
       name,
       changes.map(({ column }) => column),
@@ -181,11 +182,14 @@ describe('OpenStreetMap', () => {
     expect(counts(first)).toMatchObject({ deleted_before: 1, mapped_twice: 1 });
 
     const now = [...new Map([...left, ...first.records].map((record) => [record.id, record])).values()];
-    expect(await plan('places', file, { held: now, links: first.links })).toMatchObject({ records: [], links: [] });
+    expect(await changesOf('places', file, { held: now, links: first.links })).toMatchObject({
+      records: [],
+      links: [],
+    });
   });
 
   test.each(['4000 0000, 4000 0001', '+974 4000 0000/4000 0001', 'ask;40000000'])('the phone of %s', async (phone) => {
-    const { records } = await plan('places', extract(node(1, { amenity: 'atm', phone })));
+    const { records } = await changesOf('places', extract(node(1, { amenity: 'atm', phone })));
     expect(records).toMatchObject([{ phone: '+97440000000' }]);
   });
 
@@ -195,9 +199,9 @@ describe('OpenStreetMap', () => {
     'Mo,PH 09:00-17:00',
     'PH,Mo 09:00-17:00; Fr off, PH off',
   ])('the ordinary week of %s is kept', async (opening_hours) => {
-    const planned = await plan('places', extract(node(1, { amenity: 'atm', opening_hours })));
-    expect(planned.records[0].hours).toEqual({ mon: ['09:00', '17:00'] });
-    expect(counts(planned)).toEqual({ holiday_hours: 1 });
+    const found = await changesOf('places', extract(node(1, { amenity: 'atm', opening_hours })));
+    expect(found.records[0].hours).toEqual({ mon: ['09:00', '17:00'] });
+    expect(counts(found)).toEqual({ holiday_hours: 1 });
   });
 
   test('a name in another spelling is the same place, and its neighbour is not', async () => {
@@ -207,13 +211,16 @@ describe('OpenStreetMap', () => {
       node(3, { amenity: 'fast_food', name: 'Saravana Bhavan' }, near('Saravanaa Bhavan', 0)),
       node(4, { tourism: 'museum', name: 'Company House' }, near('Msheireb Museums', 0)),
     );
-    expect((await plan('places', file, { held })).report.preview.added).toMatchObject([{ name: 'Company House' }]);
+    expect((await changesOf('places', file, { held })).report.preview.added).toMatchObject([{ name: 'Company House' }]);
   });
 
   test('a node that is redrawn as an outline is the same place', async () => {
     const tags = { amenity: 'cafe', name: 'Owl' };
-    const { records, links } = await plan('places', extract(node(1, tags)));
-    const redrawn = await plan('places', extract(way(7, tags, { lat: 25.9002, lng: 51.3 })), { held: records, links });
+    const { records, links } = await changesOf('places', extract(node(1, tags)));
+    const redrawn = await changesOf('places', extract(way(7, tags, { lat: 25.9002, lng: 51.3 })), {
+      held: records,
+      links,
+    });
     expect(redrawn.records).toMatchObject([{ id: records[0].id, lat: 25.9002 }]);
   });
 
@@ -255,17 +262,17 @@ describe('generated files give valid records that a second import leaves alone, 
   const options = { seed: 9, numRuns: Number(process.env.FUZZ_RUNS ?? 150) };
 
   async function holds(section, file, held) {
-    const first = await plan(section, file, { held }).catch((error) => error);
+    const first = await changesOf(section, file, { held }).catch((error) => error);
     if (first instanceof FileRefused)
       return first.refusal.errors.forEach(({ code }) => expect(PROBLEMS).toHaveProperty(code));
     if (first instanceof Error) throw first;
     for (const record of first.records) CONTENT_SCHEMAS[section].validateSync(record);
     expect(JSON.stringify([first.records, first.links])).not.toMatch(/(?<!\\)(\\\\)*\\u(0000|d[89a-f])/);
     const now = [...new Map([...held, ...first.records].map((record) => [record.id, record])).values()];
-    expect(await plan(section, file, { held: now, links: first.links })).toMatchObject({ records: [], links: [] });
+    expect(await changesOf(section, file, { held: now, links: first.links })).toMatchObject({ records: [], links: [] });
   }
 
-  test.each(IMPORT_SECTIONS)('CSV of %s', (section) => {
+  test.each(IMPORT_TABLES)('CSV of %s', (section) => {
     const records = starter(section).slice(0, 6);
     const columns = columnsOf(section);
     const names = Object.keys(columns);

@@ -2,15 +2,16 @@ import fs from 'node:fs/promises';
 import path from 'node:path';
 import { parse } from 'csv-parse/sync';
 import { stringify } from 'csv-stringify/sync';
-import { IMPORT_MEGABYTES, IMPORT_SECTIONS } from '#rules/content/imports.js';
+import { IMPORT_MEGABYTES, IMPORT_TABLES } from '#rules/content/imports.js';
 import { aPhoto, aPlace, aSimOffer } from '#testing/contentSamples.js';
 import { runCli } from '#testing/serverProcess.js';
 import { sampleUpload } from '#testing/transit/sampleFeed.js';
 import { query } from '../database/queries.js';
 import { JOBS } from '../jobs.js';
 import { up as mendPhones } from '../migrations/010-phone-numbers.migration.js';
-import { planImport } from '../services/imports/plan.js';
-import { commitPages } from '../services/imports/staging.js';
+import { commitChanges } from '../services/imports/index.js';
+import { recordChanges } from '../services/imports/recordChanges.js';
+import { newestTick } from '../services/sync/changes.js';
 import { useBackend } from './support/useBackend.js';
 
 const backend = useBackend();
@@ -109,7 +110,7 @@ test('an export imports again unchanged, and brings deleted records back whole, 
     embassies: (await synced('embassies')).items.find(({ address }) => address),
   };
 
-  for (const section of IMPORT_SECTIONS) {
+  for (const section of IMPORT_TABLES) {
     const file = await exported(section);
     const { id, version: _, updated_at: _at, ...fields } = saved[section];
     expect(file).toMatch(/^\ufeff?id,/);
@@ -151,23 +152,23 @@ test("editors' changes and deletions outlast the next OpenStreetMap import", asy
 });
 
 describe('an import that stops part-way', () => {
-  async function stage(start, isCurrent) {
+  async function stage(start, tick) {
     const bytes = Buffer.from(placesCsv(...[1, 2, 3, 4].map((number) => `${start} ${number},cafe,25.3,51.5`)));
-    const { records } = await planImport({ section: 'places', bytes, held: [], at: new Date() });
+    const { records } = await recordChanges({ collection: 'places', bytes, held: [], at: new Date() });
     const pages = records.map((record) => ({ lastId: record.id, items: JSON.stringify([record]) }));
-    await commitPages('places', pages, isCurrent);
+    await commitChanges({ kind: 'places', tick, changes: { pages } });
     return records;
   }
 
   test('before the switch leaves nothing', async () => {
-    await stage('Early', () => false);
+    await stage('Early', 'overtaken');
     await JOBS.imports.run();
     expect(await named('Early')).toEqual([]);
     expect(await query('SELECT number FROM import_pages')).toEqual([]);
   });
 
   test('after the switch shows whole, is finished by the next server, and an edit made meanwhile stays', async () => {
-    const records = await stage('Late', () => true);
+    const records = await stage('Late', await newestTick('places'));
     await backend.restart();
     expect(await named('Late')).toHaveLength(4);
     await editor.put(`/editor/places/${records[2].id}`, { phone: '123', version: 1 });

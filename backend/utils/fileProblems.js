@@ -1,3 +1,4 @@
+import { groupBy } from '#rules/common/groups.js';
 import { ApiError } from './errors.js';
 
 const MOST_LISTED = 100;
@@ -42,7 +43,9 @@ export function describeProblem({ file, row, column, value, message }) {
 }
 
 /** The 422 for a refused file. Its message names the first causes, and its details hold them all. */
-export function nothingImported(code, errors) {
+export function nothingImported(code, found) {
+  const byRow = (a, b) => (a.row ?? 0) - (b.row ?? 0);
+  const errors = [...groupBy(found, ({ file }) => file).values()].flatMap((ofFile) => ofFile.sort(byRow));
   const causes = errors.slice(0, CAUSES_IN_MESSAGE).map(describeProblem);
   const error = new ApiError(422, code, `Nothing was imported. ${causes.join(' ')}`, { file: code });
   return Object.assign(error, { details: { errors } });

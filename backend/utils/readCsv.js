@@ -1,9 +1,9 @@
 import { Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { CsvError, parse } from 'csv-parse';
+import Papa from 'papaparse';
 
 const HEADER_WITHIN = 8192;
-const SEPARATORS = [',', ';', '\t', '|'];
 
 export const CSV_MESSAGES = {
   missing_column: 'The header lacks this column.',
@@ -23,19 +23,18 @@ const columnName = (cell) =>
 /** csv-parse keeps the quotes of `"a" ,b`, where only spaces follow them. */
 const unpadded = (cell) => (cell.startsWith('"') ? cell.replace(/^"(.*)"[ \t]+$/s, '$1') : cell);
 
-const cellsOf = (line, delimiter) => line.split(new RegExp(`[${delimiter}](?=(?:[^"]*"[^"]*")*[^"]*$)`));
-
-/** The line and separator that give the most of the known columns, which passes over a title above the header. */
+/**
+ * The line that names the most of the known columns, which passes over a title above the header. Papa Parse finds each
+ * line's separator, since csv-parse's own search throws on any letter outside ASCII.
+ */
 function findHeader(lines, known, rename) {
-  let best = { score: -1 };
-  lines.forEach((line, index) => {
-    for (const delimiter of SEPARATORS) {
-      const names = cellsOf(line, delimiter).map(columnName).map(rename);
-      const score = known.filter((column) => names.includes(column)).length + (names.length > 1 ? 0.5 : 0);
-      if (score > best.score) best = { score, index, delimiter, names };
-    }
+  const candidates = lines.map((line, index) => {
+    const { data, meta } = Papa.parse(line);
+    const names = (data[0] ?? []).map(columnName).map(rename);
+    const score = known.filter((column) => names.includes(column)).length + (names.length > 1 ? 0.5 : 0);
+    return { score, index, delimiter: meta.delimiter, names };
   });
-  return best;
+  return candidates.reduce((best, candidate) => (candidate.score > best.score ? candidate : best));
 }
 
 async function readStart(chunks) {

@@ -4,7 +4,8 @@ import { crc32 } from 'node:zlib';
 import yauzl from 'yauzl';
 import { FEED_MEGABYTES } from '#rules/transit/schemas.js';
 import { overLimit } from '#backend/utils/fileProblems.js';
-import { readTable } from './table.js';
+import { readCsv } from '#backend/utils/readCsv.js';
+import { Row } from './row.js';
 
 const MOST_FILES = 1000;
 
@@ -62,9 +63,13 @@ async function openTables(zip, problems, onShare) {
 
   return {
     has: (name) => files.has(name),
-    /** Calls `onRow(row)` for each row of a file. An absent file has none. */
+    /** Calls `onRow(row)` for each row of a file, whose header must have `columns`. An absent file has none. */
     async eachRow(name, columns, onRow) {
-      if (files.has(name)) await readTable(textOf(name), { file: name, columns, problems }, onRow);
+      if (!files.has(name)) return;
+      await readCsv(textOf(name), { file: name, columns, problems }, (names) => {
+        const row = new Row(name, new Map(names.map((column, at) => [column, at])), problems);
+        return (cells, number) => onRow(Object.assign(row, { cells, number }));
+      });
     },
   };
 }

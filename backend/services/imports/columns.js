@@ -1,6 +1,9 @@
-// A section's CSV columns are its schema's fields. Each kind of field has `print(value)`, and `read(text)`, which gives
+// A collection's CSV columns are its schema's fields. Each kind of field has `print(value)`, and `read(text)`, which gives
 // `{value}` or `{error}` for a cell that is not blank. The schema then checks the value.
 import countries from 'i18n-iso-countries/entry-node.js';
+import { check } from '#rules/common/check.js';
+import { id } from '#rules/common/fields.js';
+import { withRingingPhones } from '#rules/common/phone.js';
 import { COUNTRIES, LANGUAGES } from '#rules/common/countries.js';
 import { tidy } from '#rules/common/text.js';
 import { hoursOf, parseHours, printHours } from '#rules/content/hoursText.js';
@@ -96,8 +99,11 @@ function columnFor(name, field) {
 }
 
 /** `{name: {kind, read, print}}`, in the order of an export. */
-export function columnsOf(section) {
-  const fields = Object.entries(CONTENT_SCHEMAS[section].fields).map(([name, field]) => [name, columnFor(name, field)]);
+export function columnsOf(collection) {
+  const fields = Object.entries(CONTENT_SCHEMAS[collection].fields).map(([name, field]) => [
+    name,
+    columnFor(name, field),
+  ]);
   return { id: { read: (text) => ({ value: text.toLowerCase() }), print: String }, ...Object.fromEntries(fields) };
 }
 
@@ -125,4 +131,19 @@ export function renamer(columns) {
   const names = [...Object.entries(OTHER_NAMES), ...Object.keys(columns).map((name) => [name, name])];
   const meant = new Map(names.filter(([, name]) => columns[name]).map(([heading, name]) => [squeezed(heading), name]));
   return (heading) => meant.get(squeezed(heading)) ?? heading;
+}
+
+/** Fields whose rules read each other. */
+const PARTNERS = { lat: 'lng', lng: 'lat', section: 'subcategory', subcategory: 'section' };
+
+/** `(record, names) => {value} or {fields}`. Only the named fields are checked, since that is most of an import's time. */
+export function fieldChecker(collection) {
+  const whole = withRingingPhones(CONTENT_SCHEMAS[collection]).shape({ id: id() });
+  const parts = new Map();
+  return (record, names) => {
+    const key = names.join();
+    if (!parts.has(key))
+      parts.set(key, whole.pick([...new Set(names.flatMap((name) => [name, PARTNERS[name] ?? name]))]));
+    return check(parts.get(key), record);
+  };
 }

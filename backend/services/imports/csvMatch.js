@@ -6,7 +6,7 @@ import { indexNearby } from './nearby.js';
 
 const SAME_SPOT_KM = 0.05;
 
-/** The first of `exact` is the column that a file without ids must have. */
+/** The fields that are equal in an `exact` match and in a `near` one. A file without ids must have the first of them. */
 export const IDENTITY = {
   places: { exact: ['name_en', 'subcategory', 'lat', 'lng'], near: ['name_en', 'subcategory'] },
   'sim-offers': {
@@ -26,9 +26,9 @@ function indexBy(records, keyOf) {
 }
 
 /** A place may have moved a little, and a named offer may have changed its allowance. */
-function nearlyAlike(section, records, names) {
-  const keyOf = keyBy(IDENTITY[section].near.filter((name) => names.includes(name)));
-  if (section !== 'places') {
+function nearlyAlike(collection, records, names) {
+  const keyOf = keyBy(IDENTITY[collection].near.filter((name) => names.includes(name)));
+  if (collection !== 'places') {
     const alike = indexBy(records, keyOf);
     return (offer) => (offer.name ? alike(offer) : []);
   }
@@ -40,8 +40,8 @@ function nearlyAlike(section, records, names) {
 }
 
 /** Sets on each row its `held` record, or `repeats` (an earlier row), or `doubtful`. A row with none is new. */
-export function matchRows(section, rows, names, held) {
-  const identity = IDENTITY[section].exact.filter((name) => names.includes(name));
+export function matchRows(collection, rows, names, held) {
+  const identity = IDENTITY[collection].exact.filter((name) => names.includes(name));
   const exactKey = keyBy(identity);
   const given = (row) => Object.fromEntries(identity.map((name) => [name, row.read[name]?.value]));
   const byId = new Map(held.map((record) => [record.id, record]));
@@ -55,7 +55,7 @@ export function matchRows(section, rows, names, held) {
   for (const row of rows) {
     const id = row.read.id?.value;
     // Another server's export has other ids, but a country still has one embassy.
-    if (id && (byId.has(id) || section !== 'embassies')) take(row, id, byId.get(id));
+    if (id && (byId.has(id) || collection !== 'embassies')) take(row, id, byId.get(id));
     else withoutId.push(row);
   }
   if (withoutId.length === 0) return;
@@ -68,10 +68,10 @@ export function matchRows(section, rows, names, held) {
     else take(row, record?.id ?? `new ${exactKey(given(row))}`, record);
   }
 
-  const similar = nearlyAlike(section, free(), names);
+  const similar = nearlyAlike(collection, free(), names);
   for (const row of withoutId.filter(({ held, repeats, doubtful }) => !held && !repeats && !doubtful)) {
     const [record, another] = similar(given(row)).filter(({ id }) => !takers.has(id));
-    if (another && section !== 'places') row.doubtful = true;
+    if (another && collection !== 'places') row.doubtful = true;
     else if (record) take(row, record.id, record);
   }
 }

@@ -1,104 +1,108 @@
+// Every import goes one way: what the database holds is read, a worker compares the file with it, the pages of changes
+// are staged, and one transaction switches them on. `kinds.js` says what differs from one kind of file to the next.
+import { randomUUID } from 'node:crypto';
 import fs from 'node:fs/promises';
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { compareText } from '#rules/common/text.js';
-import { PHOTO_PATH } from '#rules/content/fields.js';
-import { IMPORT_MEGABYTES } from '#rules/content/imports.js';
-import { query } from '#backend/database/queries.js';
-import { toCsv } from '#backend/utils/csv.js';
+import { Worker } from 'node:worker_threads';
+import pLimit from 'p-limit';
+import { inScope, query } from '#backend/database/queries.js';
 import { ApiError, conflict } from '#backend/utils/errors.js';
 import { nothingImported } from '#backend/utils/fileProblems.js';
-import { inTurn, inWorker } from '#backend/utils/inWorker.js';
+import { validate } from '#backend/utils/validate.js';
 import { newestTick } from '../sync/changes.js';
-import { COLLECTIONS } from '../sync/collections.js';
-import { columnsOf, nameOf } from './columns.js';
-import { commitPages, moveAllPages, STAGED_PAGE_SIZE } from './staging.js';
+import { IMPORT_KINDS } from './kinds.js';
+import { moveAllPages } from './staging.js';
 
-const ROWS_PER_READ = 500;
 const TRIES = 3;
+const WORKER_MEGABYTES = 2048;
 
-const tooLarge = (limit) => new ApiError(413, 'import_too_large', `The file is larger than the limit of ${limit}.`);
+// Each import may need much memory.
+const inTurn = pLimit(1);
+const progressByName = new Map();
 
-function badFile(errors) {
-  errors.sort((a, b) => (a.row ?? 0) - (b.row ?? 0));
-  return nothingImported('bad_import', errors);
-}
+const tooLarge = (kind, limit) =>
+  new ApiError(413, IMPORT_KINDS[kind].codes.tooLarge, `The file is larger than the limit of ${limit}.`);
 
-const work = (task) => inWorker(new URL('./worker.js', import.meta.url), task, { tooLarge });
-
-/** A table as pages of JSON text, read one at a time so that other requests get their turn. */
-async function pagesOf(table) {
-  const pages = [];
-  for (let after = null; ; await nextTurn()) {
-    const [{ items, last }] = await query(
-      `SELECT json_agg(page)::text AS items, max(id::text COLLATE "C") AS last
-        FROM (SELECT * FROM ${table} WHERE $1::uuid IS NULL OR id > $1 ORDER BY id LIMIT ${ROWS_PER_READ}) AS page`,
-      [after],
-    );
-    if (!last) return pages;
-    pages.push(items);
-    after = last;
-  }
-}
-
-async function heldPages(section) {
-  await moveAllPages(section);
-  return pagesOf(COLLECTIONS[section].model.tableName);
-}
-
-const placeDetails = async () => ({
-  links: await pagesOf('osm_links'),
-  photos: (await query('SELECT id FROM photos')).map(({ id }) => PHOTO_PATH + id),
-});
-
-/** The report, or undefined if an editor saved something in the section meanwhile. */
-async function tryImport({ section, path, dryRun, previewed }) {
-  const tick = await newestTick(section);
-  const held = await heldPages(section);
-  const details = section === 'places' && (await placeDetails());
-  const { report, pages, refusal } = await work({ section, path, held, ...details, pageSize: STAGED_PAGE_SIZE });
-  if (refusal) throw refusal.limit ? tooLarge(refusal.limit) : badFile(refusal.errors);
-  if (previewed && previewed !== report.digest)
-    throw conflict(
-      'preview_outdated',
-      'Nothing was imported, since the records changed after the preview. Preview again.',
-    );
-  if (dryRun || pages.length === 0) return report;
-  if (!(await commitPages(section, pages, async () => (await newestTick(section)) === tick))) return undefined;
-  await moveAllPages(section);
-  return report;
-}
-
-/** Imports the CSV or Overpass file at `path`, all or nothing; `dryRun` only reports. See docs/importing.md. */
-export async function importContent({ section, path, dryRun = false, previewed }) {
-  if ((await fs.stat(path)).size > IMPORT_MEGABYTES * 2 ** 20) throw tooLarge(`${IMPORT_MEGABYTES} MB`);
-  return inTurn(async () => {
-    for (let tries = 0; tries < TRIES; tries += 1) {
-      const report = await tryImport({ section, path, dryRun, previewed });
-      if (report) return { section, dry_run: dryRun, ...report };
-    }
-    throw conflict('import_overtaken', 'Nothing was imported, since editors kept changing this section. Try again.');
+async function readChanges(task, onProgress) {
+  const { reader, codes } = IMPORT_KINDS[task.kind];
+  const worker = new Worker(new URL('./worker.js', import.meta.url), {
+    workerData: { reader, task },
+    resourceLimits: { maxOldGenerationSizeMb: WORKER_MEGABYTES },
   });
+  const { changes, refusal } = await new Promise((resolve, reject) => {
+    worker.on('message', (message) => (message.progress ? onProgress(message.progress) : resolve(message)));
+    worker.on('error', (error) =>
+      reject(
+        error.code === 'ERR_WORKER_OUT_OF_MEMORY' ? tooLarge(task.kind, `${WORKER_MEGABYTES} MB of memory`) : error,
+      ),
+    );
+    worker.on('exit', () => reject(new Error('A worker stopped without an answer.')));
+  }).finally(() => worker.terminate());
+  if (refusal)
+    throw refusal.limit ? tooLarge(task.kind, refusal.limit) : nothingImported(codes.refused, refusal.errors);
+  return changes;
 }
 
-/** The section as the bytes of a CSV file, in the order of its kinds and names. */
-export async function exportContent(section) {
-  const columns = columnsOf(section);
-  const names = Object.keys(columns);
-  const rows = [];
-  for (const page of await heldPages(section)) {
-    for (const record of JSON.parse(page)) {
-      const cells = Object.fromEntries(names.map((name) => [name, columns[name].print(record[name], record)]));
-      rows.push({ cells, order: [record.section, record.subcategory, nameOf(record).toLowerCase()].join(' ') });
+/** Applies all of `changes`. Where somebody has written to the collection since `tick`, it applies none and gives false. */
+export async function commitChanges({ kind, tick, changes, onProgress }) {
+  const batch = randomUUID();
+  try {
+    for (const [number, { lastId, items }] of changes.pages.entries()) {
+      onProgress?.({ stage: 'saving', percent: 90 + Math.floor((10 * number) / changes.pages.length) });
+      const text = Buffer.from(items).toString();
+      await query('INSERT INTO import_pages VALUES ($1, $2, $3, $4, $5)', [batch, number, kind, lastId, text]);
+      await nextTurn();
     }
-    await nextTurn();
+    return await inScope(kind, async () => {
+      if ((await newestTick(kind)) !== tick) return false;
+      await IMPORT_KINDS[kind].switchOn({ ...changes, kind, batch });
+      return true;
+    });
+  } finally {
+    await query('DELETE FROM import_pages WHERE batch = $1 AND sync_tick IS NULL', [batch]);
   }
-  rows.sort((a, b) => compareText(a.order, b.order));
+}
 
-  const parts = [Buffer.from(toCsv(names, []))];
-  for (let first = 0; first < rows.length; first += ROWS_PER_READ) {
-    await nextTurn();
-    const some = rows.slice(first, first + ROWS_PER_READ).map(({ cells }) => cells);
-    parts.push(Buffer.from(toCsv(names, some, { header: false })));
+async function runImport({ dryRun, previewed, ...task }, onProgress) {
+  const { kind } = task;
+  for (let tries = 0; tries < TRIES; tries += 1) {
+    onProgress({ stage: 'reading', percent: 0 });
+    const tick = await newestTick(kind);
+    const held = await IMPORT_KINDS[kind].held(task);
+    const { report, ...changes } = await readChanges({ ...task, ...held, at: new Date() }, onProgress);
+    if (previewed && previewed !== report.digest)
+      throw conflict('preview_outdated', 'Nothing was imported, since the records changed after the preview.');
+    if (dryRun || changes.pages.length === 0 || (await commitChanges({ kind, tick, changes, onProgress }))) {
+      await moveAllPages(kind);
+      return { dry_run: dryRun, ...report };
+    }
   }
-  return Buffer.concat(parts);
+  throw conflict('import_overtaken', 'Nothing was imported, since editors kept changing these records. Try again.');
+}
+
+const progressKey = ({ kind, name }) => `${kind} ${name ?? ''}`;
+
+/** `{stage, percent}` of this process's import of a `kind` and `name`. The stage is null where there is none. */
+export const importProgress = (which) => progressByName.get(progressKey(which)) ?? { stage: null, percent: 0 };
+
+/**
+ * Imports the file at `path`, all or nothing, and gives the report. `dryRun` only reports. With `previewed`, an earlier
+ * report's digest, it applies only what that report showed. The other options are those that the kind declares.
+ */
+export async function importFile({ kind, path, dryRun = false, previewed, onProgress, ...given }) {
+  const { megabytes, options } = IMPORT_KINDS[kind];
+  const task = { ...validate(options, given), kind, path, dryRun, previewed };
+  if ((await fs.stat(path)).size > megabytes * 2 ** 20) throw tooLarge(kind, `${megabytes} MB`);
+  function tell(progress) {
+    progressByName.set(progressKey(task), progress);
+    onProgress?.(progress);
+  }
+  tell({ stage: 'waiting', percent: 0 });
+  return inTurn(() => runImport(task, tell)).finally(() => progressByName.delete(progressKey(task)));
+}
+
+/** Finishes or clears what a server that stopped part-way through an import left. */
+export async function finishImports(signal) {
+  for (const kind of Object.keys(IMPORT_KINDS)) await moveAllPages(kind, signal);
+  await query("DELETE FROM import_pages WHERE sync_tick IS NULL AND created_at < now() - interval '1 day'");
 }

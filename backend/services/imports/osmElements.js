@@ -3,8 +3,7 @@ import { readPhone } from '#rules/common/phone.js';
 import { parseHours } from '#rules/content/hoursText.js';
 import { IMPORT_ROWS } from '#rules/content/imports.js';
 import { overLimit } from '#backend/utils/fileProblems.js';
-import { fieldChecker } from './checker.js';
-import { sectionOf } from './columns.js';
+import { fieldChecker, sectionOf } from './columns.js';
 import { PLAIN_NAMES, subcategoryOf } from './osmKinds.js';
 
 const UNKNOWN_HOURS = { open_24_7: false, hours: null };

@@ -33,7 +33,7 @@ async function readChanges({ collection, userId, columns, from, upTo, limit }) {
     ORDER BY sync_tick, id::text COLLATE "C" LIMIT ${limit}`;
   const range = [from.tick, from.id, upTo];
   // Read before the table, so that a record that moves there meanwhile is seen twice rather than never.
-  const staged = userId ? [] : await stagedChanges({ section: collection, columns, from, upTo, limit });
+  const staged = userId ? [] : await stagedChanges({ collection, columns, from, upTo, limit });
   const rows = await query(
     `SELECT ${columns ?? columnsOf(model)}, sync_tick FROM ${model.tableName} WHERE ${userId ? 'user_id = $4 AND' : ''} ${page}`,
     userId ? [...range, userId] : range,

@@ -3,10 +3,7 @@ import { editorsOnly } from '../support/access.js';
 
 export default {
   'POST /editor/import/transit': [editorsOnly(), () => ({ form: { name: 'buses', file: sampleUpload() } })],
-  'GET /editor/import/transit/progress': [
-    editorsOnly(),
-    () => ({ path: '/editor/import/transit/progress?name=buses' }),
-  ],
+  'GET /editor/import/:kind/progress': [editorsOnly(), () => ({ path: '/editor/import/transit/progress?name=buses' })],
   'GET /editor/transit': [editorsOnly()],
   'PUT /editor/transit/:name': [
     editorsOnly(),

@@ -17,10 +17,6 @@ export default {
       added: ['Add {{added}}', 'إضافة {{added}}'],
       changed: ['Change {{changed}}', 'تعديل {{changed}}'],
     },
-    working: {
-      checking: ['Checking the file…', 'جارٍ فحص الملف…'],
-      importing: ['Importing. A large file takes a while…', 'جارٍ الاستيراد. الملف الكبير يستغرق بعض الوقت…'],
-    },
     outcomes: {
       previewed: ['This is a preview. Nothing has changed yet.', 'هذه معاينة. لم يتغير شيء بعد.'],
       same: ['This file would change nothing.', 'لن يغيّر هذا الملف شيئًا.'],

@@ -39,7 +39,7 @@ export default {
     stages: {
       sending: ['Sending the file', 'جارٍ إرسال الملف'],
       waiting: ['Waiting to start', 'بانتظار البدء'],
-      reading: ['Reading the feed', 'جارٍ قراءة الجدول'],
+      reading: ['Reading the file', 'جارٍ قراءة الملف'],
       packing: ['Building the timetable', 'جارٍ بناء المواعيد'],
       saving: ['Saving', 'جارٍ الحفظ'],
     },

@@ -1,17 +1,18 @@
 import { FEED_MEGABYTES, feedImportSchema } from '@visitor-companion/rules/transit/schemas.js';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '#components/Button';
 import { Card } from '#components/Card';
 import { FileErrors } from '#components/console/FileErrors';
+import { ImportProgress } from '#components/console/ImportProgress';
 import { DateField } from '#components/form/DateField';
 import { FieldFrame } from '#components/form/Field';
 import { PressableBox } from '#components/form/PressableBox';
 import { TextField } from '#components/form/TextField';
 import { FailureNotice } from '#components/Notice';
 import { Screen } from '#components/Screen';
-import { Text } from '#components/Text';
+import { useFileImport } from '#hooks/useFileImport';
 import { useLeaveGuard } from '#hooks/useLeaveGuard';
 import { useSchemaForm } from '#hooks/useSchemaForm';
 import { useText } from '#hooks/useText';
@@ -19,36 +20,15 @@ import { errorText } from '#i18n';
 import { toast } from '#services/feedback';
 import { pickFile } from '#services/pickFile';
 import { layout } from '#styles/layout';
+import { size, space } from '#styles/theme';
 import { FeedReport } from './components/FeedReport';
-import { useFeedUpload } from './hooks/useFeedUpload';
-import { styles } from './index.styles';
 
 const ZIP_TYPES = ['application/zip', 'application/x-zip-compressed'];
-
-function Progress({ stage, percent }) {
-  const t = useText();
-  const label = t(`feeds.stages.${stage}`);
-  return (
-    <>
-      <Text variant="label">{t('feeds.progress', { label, percent })}</Text>
-      <View
-        role="progressbar"
-        aria-label={label}
-        aria-valuenow={percent}
-        aria-valuemin={0}
-        aria-valuemax={100}
-        style={styles.track}
-      >
-        <View style={[styles.bar, { width: `${percent}%` }]} />
-      </View>
-    </>
-  );
-}
 
 export default function FeedImport({ route, navigation }) {
   const t = useText();
   const form = useSchemaForm(feedImportSchema, { defaultValues: { name: route.params?.name ?? '', week: null } });
-  const { send, progress } = useFeedUpload();
+  const { send, progress } = useFileImport('transit');
   const [file, setFile] = useState();
   const [outcome, setOutcome] = useState();
   useLeaveGuard(form);
@@ -61,19 +41,19 @@ export default function FeedImport({ route, navigation }) {
 
   const run = form.submit(async (values) => {
     if (!file || tooLarge) return;
-    try {
-      // What is imported is the week that was previewed, even if a new week has begun since.
-      const answer = await send({ ...values, week: report?.week ?? values.week }, file, !report);
-      if (answer.dry_run) return setOutcome({ choices, file, report: answer });
-      toast(t('feeds.imported', { name: answer.name }));
-      navigation.popTo('EditorTransit');
-    } catch (error) {
-      setOutcome({ choices, file, failure: error });
-    }
+    // What is imported is the week that was previewed, even if a new week has begun since.
+    const answer = await send(
+      file,
+      { name: values.name, week: report?.week ?? values.week ?? undefined },
+      report?.digest,
+    );
+    if (answer.failure || answer.report.dry_run) return setOutcome({ choices, file, ...answer });
+    toast(t('feeds.imported', { name: answer.report.name }));
+    navigation.popTo('EditorTransit');
   });
 
   const footer = progress ? (
-    <Progress {...progress} />
+    <ImportProgress {...progress} />
   ) : (
     <View style={layout.wrap}>
       <Button icon={report ? 'check' : 'eye-outline'} disabled={report?.unchanged} onPress={run}>
@@ -132,3 +112,8 @@ export default function FeedImport({ route, navigation }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  fields: { flexDirection: 'row', flexWrap: 'wrap', gap: space.lg },
+  field: { flexGrow: 1, flexShrink: 1, flexBasis: size.sidebar },
+});

@@ -1,50 +1,72 @@
-import { IMPORT_MEGABYTES, IMPORT_ROWS, IMPORT_SECTIONS } from '@visitor-companion/rules/content/imports.js';
+import { qatarDate } from '@visitor-companion/rules/common/dates.js';
+import { IMPORT_MEGABYTES, IMPORT_ROWS, IMPORT_TABLES } from '@visitor-companion/rules/content/imports.js';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '#components/Button';
 import { Card } from '#components/Card';
 import { ChipChoice } from '#components/Chips';
 import { FileErrors } from '#components/console/FileErrors';
+import { ImportProgress } from '#components/console/ImportProgress';
 import { Notice } from '#components/Notice';
 import { Screen } from '#components/Screen';
-import { Spinner } from '#components/StateViews';
 import { Text } from '#components/Text';
+import { useFileImport } from '#hooks/useFileImport';
 import { useText } from '#hooks/useText';
 import { errorText } from '#i18n';
+import { api } from '#services/api';
+import { pickFile } from '#services/pickFile';
+import { shareFile } from '#services/shareFile';
 import { layout } from '#styles/layout';
 import { ImportReport } from './components/ImportReport';
-import { exportSection, useImport } from './hooks/useImport';
 
+const EXPORT_MS = 15 * 60_000;
 const LIMITS = { megabytes: IMPORT_MEGABYTES, rows: IMPORT_ROWS };
 
 const confirmationOf = ({ added, changed }) =>
   `imports.confirm.${added && changed ? 'both' : added ? 'added' : 'changed'}`;
 
-function SectionImport({ section, onSection }) {
+async function exportTable(table) {
+  const content = await api.get(`/editor/export/${table}`, { expects: 'text/csv', timeout: EXPORT_MS, quiet: true });
+  await shareFile({ name: `${table}-${qatarDate(new Date())}.csv`, mimeType: 'text/csv', content });
+}
+
+function TableImport({ table, onTable }) {
   const t = useText();
-  const { file, working, report, failure, choose, checkAgain, confirm } = useImport(section);
+  const { send, progress } = useFileImport(table);
+  const [{ file, report, failure }, setStep] = useState({});
+
+  async function run(chosen, previewed) {
+    const tooLarge = chosen.size > IMPORT_MEGABYTES * 2 ** 20;
+    setStep({ file: chosen });
+    setStep({
+      file: chosen,
+      ...(tooLarge ? { failure: { code: 'import_too_large' } } : await send(chosen, {}, previewed)),
+    });
+  }
+
+  async function choose() {
+    // Systems disagree on the media type of a CSV file, and would grey some out.
+    const chosen = await pickFile('*/*');
+    if (chosen) void run(chosen);
+  }
+
   const errors = failure?.details?.errors;
   const explain = (code) =>
     t([`imports.problems.${code}`, `feeds.problems.${code}`, `errors.${code}`, 'errors.invalid']);
-  const sections = IMPORT_SECTIONS.map((value) => ({ value, label: t(`editor.lists.${value}`) }));
+  const tables = IMPORT_TABLES.map((value) => ({ value, label: t(`editor.lists.${value}`) }));
   const retry = !errors && !report && failure?.code !== 'import_too_large' && (
-    <Button kind="secondary" small onPress={checkAgain}>
+    <Button kind="secondary" small onPress={() => run(file)}>
       {t('imports.checkAgain')}
     </Button>
   );
 
-  const footer = working ? (
-    <View role="status" style={layout.row}>
-      <Spinner />
-      <Text variant="label" style={layout.shrink}>
-        {t(`imports.working.${working}`)}
-      </Text>
-    </View>
+  const footer = progress ? (
+    <ImportProgress {...progress} />
   ) : (
     report?.dry_run &&
     report.added + report.changed > 0 && (
       <View style={layout.wrap}>
-        <Button icon="check" onPress={confirm}>
+        <Button icon="check" onPress={() => run(file, report.digest)}>
           {t(confirmationOf(report), { added: report.added, changed: report.changed })}
         </Button>
       </View>
@@ -55,25 +77,21 @@ function SectionImport({ section, onSection }) {
     <Screen footer={footer}>
       <Card>
         <View role="radiogroup" aria-label={t('editor.fields.section')} style={layout.wrap}>
-          <ChipChoice
-            options={sections}
-            value={section}
-            onChange={(next) => working === 'importing' || onSection(next)}
-          />
+          <ChipChoice options={tables} value={table} onChange={(next) => progress || onTable(next)} />
         </View>
         <Text variant="small" soft>
-          {t(section === 'places' ? 'imports.placesHint' : 'imports.hint', LIMITS)}
+          {t(table === 'places' ? 'imports.placesHint' : 'imports.hint', LIMITS)}
         </Text>
         <View style={layout.wrap}>
           <Button
             kind={file ? 'secondary' : 'primary'}
             icon="file-upload-outline"
-            disabled={Boolean(working)}
+            disabled={Boolean(progress)}
             onPress={choose}
           >
             {t('imports.choose')}
           </Button>
-          <Button kind="tonal" icon="download" onPress={() => exportSection(section)}>
+          <Button kind="tonal" icon="download" onPress={() => exportTable(table)}>
             {t('imports.export')}
           </Button>
         </View>
@@ -91,7 +109,7 @@ function SectionImport({ section, onSection }) {
 }
 
 export default function Imports() {
-  const [section, setSection] = useState(IMPORT_SECTIONS[0]);
-  // A preview is of one section, so another section starts afresh.
-  return <SectionImport key={section} section={section} onSection={setSection} />;
+  const [table, setTable] = useState(IMPORT_TABLES[0]);
+  // A preview is of one table, so another table starts afresh.
+  return <TableImport key={table} table={table} onTable={setTable} />;
 }

@@ -38,8 +38,8 @@ function merge(held, said, { before, starter, blank }) {
   return { record, kept: differing.some((names) => !followed.includes(names) && !agree(names, said, blank)) };
 }
 
-/** `{entries, links}`: entries as `planCsv` gives them, and the rows of `osm_links` to write. */
-export function planOsm(text, context) {
+/** `{entries, links}`: entries as `csvChanges` gives them, and the rows of `osm_links` to write. */
+export function osmChanges(text, context) {
   const { blank, notes } = context;
   const found = readElements(text, context);
   const starters = STARTER.places();
@@ -54,7 +54,7 @@ export function planOsm(text, context) {
       notes.add('mapped_twice');
       continue;
     }
-    // The same element has the same id on every server, unless a place that is now another element has it.
+    // An element's id follows from its address, so it is alike on every server. If that id is taken, it is hashed again.
     let id = knownId ?? uuidFrom(`https://www.openstreetmap.org/${element}`, uuidFrom.URL);
     while (!knownId && (takenIds.has(id) || heldById.has(id) || linkById.has(id))) id = uuidFrom(element, id);
     const held = heldById.get(id);

@@ -1,13 +1,15 @@
 import { createHash } from 'node:crypto';
+import fs from 'node:fs/promises';
 import { getBOMEncoding } from '@exodus/bytes/encoding-lite.js';
 import { qatarDate } from '#rules/common/dates.js';
 import { compareText } from '#rules/common/text.js';
+import { STAGED_PAGE_SIZE } from '#rules/content/imports.js';
 import { blankRecord } from '#rules/content/schemas.js';
 import { gatherProblems } from '#backend/utils/fileProblems.js';
 import { columnsOf, nameOf } from './columns.js';
-import { planCsv } from './csvPlan.js';
+import { csvChanges } from './csvChanges.js';
 import { gatherNotes, PROBLEMS } from './messages.js';
-import { planOsm } from './osmPlan.js';
+import { osmChanges } from './osmChanges.js';
 
 const MOST_PREVIEWED = 50;
 
@@ -23,20 +25,20 @@ function textOf(bytes, problems) {
  * What importing `bytes` would do to the `held` records: `{report, records, links}`, where `records` are the added and
  * changed ones, whole and in the order of their ids. Throws FileRefused.
  */
-export async function planImport({ section, bytes, held, links = [], photos = [], at }) {
+export async function recordChanges({ collection, bytes, held, links = [], photos = [], at }) {
   const problems = gatherProblems(PROBLEMS);
   const notes = gatherNotes();
   const text = textOf(bytes, problems);
   // UTF-16 with no byte-order mark can pass for UTF-8.
   if (text.slice(0, 100).includes('\0')) problems.fail('not_utf8');
   const format = /^\s*(\{|\[\s*[{\]])/.test(text) ? 'overpass' : 'csv';
-  if (/^\s*<[?!a-z]/i.test(text) || (format === 'overpass' && section !== 'places')) problems.fail('not_csv');
+  if (/^\s*<[?!a-z]/i.test(text) || (format === 'overpass' && collection !== 'places')) problems.fail('not_csv');
 
-  const columns = columnsOf(section);
-  const blank = blankRecord(section, at);
+  const columns = columnsOf(collection);
+  const blank = blankRecord(collection, at);
   const context = {
     today: qatarDate(at),
-    section,
+    collection,
     columns,
     blank,
     held,
@@ -45,7 +47,7 @@ export async function planImport({ section, bytes, held, links = [], photos = []
     problems,
     notes,
   };
-  const planned = await (format === 'csv' ? planCsv : planOsm)(text, context);
+  const found = await (format === 'csv' ? csvChanges : osmChanges)(text, context);
 
   const changesIn = ({ held: before, record }) =>
     Object.entries(columns)
@@ -56,8 +58,8 @@ export async function planImport({ section, bytes, held, links = [], photos = []
         to: print(record[column], record),
       }))
       .filter(({ from, to }) => from !== to);
-  const added = planned.entries.filter((entry) => !entry.held);
-  const changed = planned.entries.filter((entry) => entry.held && changesIn(entry).length > 0);
+  const added = found.entries.filter((entry) => !entry.held);
+  const changed = found.entries.filter((entry) => entry.held && changesIn(entry).length > 0);
   const listed = (entries) =>
     entries
       .slice(0, MOST_PREVIEWED)
@@ -70,17 +72,39 @@ export async function planImport({ section, bytes, held, links = [], photos = []
 
   return {
     report: {
+      section: collection,
       format,
       digest: digest.digest('base64url'),
       added: added.length,
       changed: changed.length,
-      unchanged: planned.entries.length - added.length - changed.length,
+      unchanged: found.entries.length - added.length - changed.length,
       preview: { added: listed(added), changed: listed(changed) },
       warnings: notes.list(),
     },
     records: [...added, ...changed]
       .map(({ held: before, record }) => ({ ...record, version: (before?.version ?? 0) + 1, updated_at: at }))
       .sort((a, b) => compareText(a.id, b.id)),
-    links: planned.links ?? [],
+    links: found.links ?? [],
   };
+}
+
+const pagesOf = (items, lastIdOf) =>
+  Array.from({ length: Math.ceil(items.length / STAGED_PAGE_SIZE) }, (_, number) => {
+    const page = items.slice(number * STAGED_PAGE_SIZE, (number + 1) * STAGED_PAGE_SIZE);
+    return { lastId: lastIdOf(page), items: JSON.stringify(page) };
+  });
+
+/** The reader of a table's file. What is held arrives as pages of JSON text. A page of links has no `lastId`. */
+export async function readChanges({ kind, path, photos, at, ...task }) {
+  const [held, heldLinks] = [task.held, task.links].map((pages = []) => pages.flatMap((page) => JSON.parse(page)));
+  const bytes = await fs.readFile(path);
+  const { report, records, links } = await recordChanges({
+    collection: kind,
+    bytes,
+    held,
+    links: heldLinks,
+    photos,
+    at,
+  });
+  return { report, pages: [...pagesOf(records, (page) => page.at(-1).id), ...pagesOf(links, () => null)] };
 }

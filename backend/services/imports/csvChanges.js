@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { CONTENT_SCHEMAS, UNIQUE_FIELDS } from '#rules/content/schemas.js';
-import { fieldChecker } from './checker.js';
-import { sectionOf } from './columns.js';
+import { fieldChecker, sectionOf } from './columns.js';
 import { IDENTITY, matchRows } from './csvMatch.js';
 import { cellText, readRows } from './csvRows.js';
 
@@ -20,18 +19,20 @@ function implied({ cells, read }, values, base) {
   };
 }
 
-const requiredFields = (section) =>
-  Object.entries(CONTENT_SCHEMAS[section].fields)
+const requiredFields = (collection) =>
+  Object.entries(CONTENT_SCHEMAS[collection].fields)
     .filter(([, field]) => !field.spec.optional)
     .map(([name]) => name);
 
 /** The columns that a new record cannot do without. With no `data_gb`, every offer would pass for unlimited. */
-const neededColumns = (section) =>
-  [...requiredFields(section), ...(section === 'sim-offers' ? ['data_gb'] : [])].filter((name) => name !== 'section');
+const neededColumns = (collection) =>
+  [...requiredFields(collection), ...(collection === 'sim-offers' ? ['data_gb'] : [])].filter(
+    (name) => name !== 'section',
+  );
 
-function recordMaker({ section, columns, blank, photos, problems }) {
-  const checkFields = fieldChecker(section);
-  const required = requiredFields(section);
+function recordMaker({ collection, columns, blank, photos, problems }) {
+  const checkFields = fieldChecker(collection);
+  const required = requiredFields(collection);
 
   return (source) => {
     const { row, cells, read, held } = source;
@@ -45,11 +46,12 @@ function recordMaker({ section, columns, blank, photos, problems }) {
     }
     const base = held ?? { ...blank, id: null };
     if (values.open_24_7 && read.hours?.value) faults.hours = 'hours_and_all_day';
-    if (section === 'places') Object.assign(values, implied(source, values, base));
+    if (collection === 'places') Object.assign(values, implied(source, values, base));
     const changed = Object.keys(values).filter((name) => !isDeepStrictEqual(values[name], base[name]));
     const names = held ? changed : [...new Set([...required, ...changed])];
     const { value, fields = {} } = names.length ? checkFields({ ...base, ...values }, names) : {};
 
+    // One cause gives one error: a position is faulted once, and a section that was only implied not at all.
     const unread = 'lat' in faults || 'lng' in faults ? ['lat', 'lng'] : [];
     for (const [path, code] of Object.entries(fields)) {
       const [name] = path.split(/[[.]/);
@@ -74,16 +76,16 @@ function requireUnique(field, entries, held, problems) {
 }
 
 /** `{entries}`, each `{row, held, record}`: what a row's record is now, if it exists, and what it would be. */
-export async function planCsv(text, context) {
-  const { section, held, problems, notes } = context;
+export async function csvChanges(text, context) {
+  const { collection, held, problems, notes } = context;
   const { header, rows } = await readRows(text, context);
-  const [naming] = IDENTITY[section].exact;
+  const [naming] = IDENTITY[collection].exact;
   if (!header.names.includes('id') && !header.names.includes(naming))
     problems.fail('missing_column', { row: header.row, column: naming, value: header.names.join() });
-  matchRows(section, rows, header.names, held);
+  matchRows(collection, rows, header.names, held);
 
   const makeRecord = recordMaker(context);
-  const needed = neededColumns(section);
+  const needed = neededColumns(collection);
   const entries = [];
   for (const source of rows) {
     const where = { row: source.row, column: naming, value: source.cells[naming] };
@@ -98,7 +100,7 @@ export async function planCsv(text, context) {
     else if (isDeepStrictEqual(source.cells, source.repeats.cells)) notes.add('repeated_rows');
     else problems.add('repeated_row', where);
   }
-  if (UNIQUE_FIELDS[section]) requireUnique(UNIQUE_FIELDS[section], entries.filter(Boolean), held, problems);
+  if (UNIQUE_FIELDS[collection]) requireUnique(UNIQUE_FIELDS[collection], entries.filter(Boolean), held, problems);
   problems.stopIfAny();
   return { entries };
 }
