@@ -4,6 +4,7 @@ import { signingKey } from '../config/secret.js';
 import { columnsOf } from '../database/models.js';
 import { prepared, query } from '../database/queries.js';
 import { User } from '../models/user.model.js';
+import { batched } from '../utils/batched.js';
 import { ApiError } from '../utils/errors.js';
 
 const LIFETIME = "interval '90 days'";
@@ -30,14 +31,19 @@ function readToken(token) {
   }
 }
 
+const userOfSession = batched(async (ids) => {
+  const users = await prepared(
+    `SELECT ${columnsOf(User, 'users.')}, sessions.id AS session_id, expires_at < now() + ${LIFETIME} - interval '1 day' AS renew
+     FROM sessions JOIN users ON users.id = user_id WHERE sessions.id = ANY ($1) AND expires_at > now()`,
+    [ids],
+  );
+  return new Map(users.map((user) => [user.session_id, user]));
+});
+
 /** The user's row, with `session_id`, read afresh so that a sign-out or a lost role counts at once. */
 export async function userOfToken(token) {
   const { sub, sid } = readToken(token);
-  const [user] = await prepared(
-    `SELECT ${columnsOf(User, 'users.')}, sessions.id AS session_id, expires_at < now() + ${LIFETIME} - interval '1 day' AS renew
-     FROM sessions JOIN users ON users.id = user_id WHERE sessions.id = $1 AND expires_at > now()`,
-    [sid],
-  );
+  const user = await userOfSession(sid);
   if (!user) {
     const purged = await query('SELECT 1 FROM purged_accounts WHERE id_hash = $1', [purgedHash(sub)]);
     throw purged.length ? new ApiError(410, 'account_purged', 'This account has been deleted.') : signInNeeded();

@@ -4,6 +4,7 @@ import { createHash } from 'node:crypto';
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
 import { LRUCache } from 'lru-cache';
+import { batched } from '#backend/utils/batched.js';
 import { changesSince, newestTick } from './changes.js';
 
 const gzip = promisify(zlib.gzip);
@@ -18,8 +19,12 @@ const answers = new LRUCache({
   },
 });
 
+const sharedNewestTick = batched(
+  async (scopes) => new Map(await Promise.all(scopes.map(async (scope) => [scope, await newestTick(scope)]))),
+);
+
 /** `{gzipped, etag}` of the page after `since`. */
 export async function publicAnswer(collection, since) {
-  const upTo = await newestTick(collection);
+  const upTo = await sharedNewestTick(collection);
   return answers.fetch(`${collection} ${upTo} ${since ?? ''}`, { context: { collection, since, upTo } });
 }
