@@ -46,7 +46,7 @@ export async function prepared(text, values) {
 
 /**
  * Holds a named lock until the transaction ends. A write to a synced table takes its scope's lock (the owner's id,
- * or the public section's name) before it reads or changes any row, so that two such writes never deadlock.
+ * or the public collection's name) before it reads or changes any row, so that two such writes never deadlock.
  */
 export const lockScope = (scope) => prepared('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [scope]);
 

@@ -129,7 +129,7 @@ beforeAll(async () => {
   editor = await backend.signInEditor();
   await makeVisit({ visitor: editor, editor });
   const content = await Promise.all(
-    PUBLIC_COLLECTIONS.map(async (section) => (await editor.get(`/sync/${section}`)).body.items[0]),
+    PUBLIC_COLLECTIONS.map(async (collection) => (await editor.get(`/sync/${collection}`)).body.items[0]),
   );
   ids = [...Object.values(await recordsOf(editor)).flat(), ...content].map(({ id }) => id);
 });

@@ -4,14 +4,14 @@ import { check } from '../common/check.js';
 import { toTime, WEEKDAYS } from '../common/dates.js';
 import { STARTER } from '../starter/index.js';
 import { hoursOf, parseHours, printHours } from './hoursText.js';
-import { CONTENT_SCHEMAS, CONTENT_SECTIONS } from './schemas.js';
+import { CONTENT_SCHEMAS, CONTENT_COLLECTIONS } from './schemas.js';
 
-const faults = (section, item) => check(CONTENT_SCHEMAS[section], item).fields;
+const faults = (collection, item) => check(CONTENT_SCHEMAS[collection], item).fields;
 const everyDay = (...pairs) => hoursOf(() => pairs);
 
-test.each(CONTENT_SECTIONS)('every starter record of %s passes unchanged', (section) => {
-  for (const item of STARTER[section]()) {
-    const { value, fields } = check(CONTENT_SCHEMAS[section], item);
+test.each(CONTENT_COLLECTIONS)('every starter record of %s passes unchanged', (collection) => {
+  for (const item of STARTER[collection]()) {
+    const { value, fields } = check(CONTENT_SCHEMAS[collection], item);
     expect({ ...item, ...value, fields }).toEqual(item);
   }
 });

@@ -43,14 +43,14 @@ const LISTS = {
 /** The only columns of a place that its list entry needs. */
 export const LISTED_PLACE_COLUMNS = ['id', 'name_en', 'name_ar', 'section', 'active', 'open_24_7', 'hours'];
 
-const filtersOf = (section) => LISTS[section].filters ?? {};
+const filtersOf = (collection) => LISTS[collection].filters ?? {};
 
-export const listQuerySchema = (section) =>
-  record({ q: line(100), filter: choice(Object.keys(filtersOf(section))), cursor: integer(0, 10_000_000) });
+export const listQuerySchema = (collection) =>
+  record({ q: line(100), filter: choice(Object.keys(filtersOf(collection))), cursor: integer(0, 10_000_000) });
 
 /** A record, prepared for `listPage`. */
-export function listEntry(section, item) {
-  const { texts, order } = LISTS[section];
+export function listEntry(collection, item) {
+  const { texts, order } = LISTS[collection];
   const names = texts(item).filter(Boolean);
   return { item, names, key: order ? order(item) : searchWords(names.join(' ')).join(' ') };
 }
@@ -61,10 +61,10 @@ export const inListOrder = (entries) =>
 const matcherOf = kept((entries) => createMatcher(entries, ({ names }) => names), new WeakMap());
 
 /** One page of `entries`, which are in list order; a search puts its best matches first. `counts` has the number of matches under each filter. */
-export function listPage(section, entries, { q, filter, cursor }, today) {
+export function listPage(collection, entries, { q, filter, cursor }, today) {
   const matches = [].concat(...matcherOf(entries)(q ?? '')).map(({ item }) => item);
   const groups = { all: matches };
-  for (const [name, passes] of Object.entries(filtersOf(section)))
+  for (const [name, passes] of Object.entries(filtersOf(collection)))
     groups[name] = matches.filter((item) => passes(item, today));
 
   const found = groups[filter ?? 'all'];

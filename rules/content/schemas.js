@@ -120,16 +120,16 @@ export const CONTENT_SCHEMAS = {
   notes: noteSchema,
 };
 
-export const CONTENT_SECTIONS = Object.keys(CONTENT_SCHEMAS);
+export const CONTENT_COLLECTIONS = Object.keys(CONTENT_SCHEMAS);
 
-/** The field that no two records of a section share. */
+/** The field that no two records of a collection share. */
 export const UNIQUE_FIELDS = { embassies: 'country', emergency: 'kind', notes: 'key' };
 
 /** What a record that is added `at` some time holds where nothing is given. */
-export function blankRecord(section, at) {
+export function blankRecord(collection, at) {
   const defaults = { active: true, sim_fee_qar: '0.00', order: 0, published_at: at.toISOString() };
   const blank = (name, { type }) => defaults[name] ?? { boolean: false, array: [] }[type] ?? null;
   return Object.fromEntries(
-    Object.entries(CONTENT_SCHEMAS[section].fields).map(([name, field]) => [name, blank(name, field)]),
+    Object.entries(CONTENT_SCHEMAS[collection].fields).map(([name, field]) => [name, blank(name, field)]),
   );
 }

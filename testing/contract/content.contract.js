@@ -3,8 +3,8 @@ import { inDays } from '../samples.js';
 
 export default function contentContract(api) {
   let editor;
-  const listed = async (section, query = '') => (await editor.get(`/editor/${section}?${query}`)).body;
-  const synced = async (section, since = '') => (await api.guest.get(`/sync/${section}?since=${since}`)).body;
+  const listed = async (collection, query = '') => (await editor.get(`/editor/${collection}?${query}`)).body;
+  const synced = async (collection, since = '') => (await api.guest.get(`/sync/${collection}?since=${since}`)).body;
   const refusal = ({ status, body }) => [status, body.error?.fields ?? body.error?.code];
   beforeAll(async () => {
     editor = await api.signInEditor();
@@ -17,24 +17,24 @@ export default function contentContract(api) {
     ['embassies', anEmbassy(), { hours: 'By appointment' }],
     ['rides', aRideProvider(), { order: 3 }],
     ['notes', aNote(), { text_ar: 'اختبار' }],
-  ])('adding to, changing and deleting from %s reaches a guest', async (section, record, change) => {
-    const path = `/editor/${section}/${record.id}`;
-    const { cursor } = await synced(section);
-    const added = (await editor.post(`/editor/${section}`, record)).body;
+  ])('adding to, changing and deleting from %s reaches a guest', async (collection, record, change) => {
+    const path = `/editor/${collection}/${record.id}`;
+    const { cursor } = await synced(collection);
+    const added = (await editor.post(`/editor/${collection}`, record)).body;
     expect(added).toMatchObject(record);
-    expect((await editor.post(`/editor/${section}`, { ...record, ...change })).body).toEqual(added);
+    expect((await editor.post(`/editor/${collection}`, { ...record, ...change })).body).toEqual(added);
 
     const changed = (await editor.put(path, { ...change, version: added.version })).body;
     expect(changed).toMatchObject({ ...record, ...change, version: added.version + 1 });
     expect((await editor.get(path)).body).toEqual(changed);
-    expect((await synced(section, cursor)).items).toEqual([changed]);
+    expect((await synced(collection, cursor)).items).toEqual([changed]);
 
     expect(refusal(await editor.put(path, { source: 'Late', version: added.version }))).toEqual([409, 'stale_version']);
     expect(refusal(await editor.delete(`${path}?version=${added.version}`))).toEqual([409, 'stale_version']);
     expect((await editor.delete(`${path}?version=${changed.version}`)).status).toBe(204);
     expect((await editor.delete(path)).status).toBe(204);
     expect((await editor.get(path)).status).toBe(404);
-    expect(await synced(section, cursor)).toMatchObject({ items: [], deleted: [record.id] });
+    expect(await synced(collection, cursor)).toMatchObject({ items: [], deleted: [record.id] });
   });
 
   test('a change is checked against the fields that it leaves alone', async () => {
@@ -80,7 +80,7 @@ export default function contentContract(api) {
 
   test('lists are searched in either language, and follow each change', async () => {
     const place = aPlace({ name_en: 'Zéphyr Chemist', name_ar: 'صيدلية الأنسام' });
-    const found = async (q, section = 'places') => (await listed(section, `q=${encodeURIComponent(q)}`)).items;
+    const found = async (q, collection = 'places') => (await listed(collection, `q=${encodeURIComponent(q)}`)).items;
     expect(await found('zephyr')).toEqual([]);
     await editor.post('/editor/places', place);
     for (const q of ['chem ZEPH', 'انسام صيدليه', 'الأنس']) expect(await found(q)).toMatchObject([place]);

@@ -2,7 +2,7 @@
 import * as fields from '#rules/common/fields.js';
 import { parseHours } from '#rules/content/hoursText.js';
 import { listEntry } from '#rules/content/listing.js';
-import { CONTENT_SECTIONS } from '#rules/content/schemas.js';
+import { CONTENT_COLLECTIONS } from '#rules/content/schemas.js';
 import { STARTER } from '#rules/starter/index.js';
 import {
   anyDate,
@@ -28,7 +28,7 @@ import {
 } from './inputs.js';
 
 const withNoArguments = (...names) => Object.fromEntries(names.map((name) => [name, []]));
-const section = oneOf(...CONTENT_SECTIONS);
+const collection = oneOf(...CONTENT_COLLECTIONS);
 const entry = () => listEntry('places', place());
 const SERVER_TIMES = ['2027-03-10T08:00:00Z', '2027-03-10T08:00:00.123456+03:00', '2027-03-10T08:00+03:00'];
 const serverTime = () => pick([timestamp(), ...SERVER_TIMES]);
@@ -111,10 +111,10 @@ export default {
   },
   'content/listing.js': {
     listQuerySchema: [fixed('places')],
-    listEntry: (entryOf) => [section()].map((name) => entryOf(name, pick(STARTER[name]()))),
+    listEntry: (entryOf) => [collection()].map((name) => entryOf(name, pick(STARTER[name]()))),
     inListOrder: [many(entry)],
     listPage: [fixed('places'), many(entry, 40), shaped({ q: oneOf('', 'al', 'م'), filter: oneOf(null, 'eat') }), day],
   },
-  'content/schemas.js': { blankRecord: [section, instant] },
+  'content/schemas.js': { blankRecord: [collection, instant] },
   'starter/index.js': { STARTER: (starter) => Object.values(starter).map((items) => pick(items())) },
 };

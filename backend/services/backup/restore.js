@@ -36,7 +36,7 @@ async function readHeader(lines) {
   return JSON.parse(value);
 }
 
-/** Each change to content adds a row to `sync_ticks`. The starter content adds one a section, so any more is an edit. */
+/** Each change to content adds a row to `sync_ticks`. The starter content adds one a collection, so any more is an edit. */
 async function holdsWork() {
   const [{ work }] = await query(
     'SELECT EXISTS (SELECT FROM users UNION SELECT FROM purged_accounts) OR (SELECT count(*) FROM sync_ticks) > (SELECT count(*) FROM seeded) AS work',

@@ -31,20 +31,21 @@ async function catchUpWithPlaces() {
   return (places.ordered ??= inListOrder([...places.byId.values()]));
 }
 
-/** Each other section's entries, kept until anything in it changes. */
+/** Each other collection's entries, kept until anything in it changes. */
 const others = new Map();
 
-async function entriesOf(section) {
-  if (section === 'places') return places.inTurn(catchUpWithPlaces);
-  const tick = await newestTick(section);
-  if (others.get(section)?.tick !== tick) {
-    const rows = await COLLECTIONS[section].model.findAll({ raw: true });
-    others.set(section, { tick, entries: inListOrder(rows.map((row) => listEntry(section, row))) });
+async function entriesOf(collection) {
+  if (collection === 'places') return places.inTurn(catchUpWithPlaces);
+  const tick = await newestTick(collection);
+  if (others.get(collection)?.tick !== tick) {
+    const rows = await COLLECTIONS[collection].model.findAll({ raw: true });
+    others.set(collection, { tick, entries: inListOrder(rows.map((row) => listEntry(collection, row))) });
   }
-  return others.get(section).entries;
+  return others.get(collection).entries;
 }
 
-const pageOf = async (section, query) => listPage(section, await entriesOf(section), query, qatarDate(new Date()));
+const pageOf = async (collection, query) =>
+  listPage(collection, await entriesOf(collection), query, qatarDate(new Date()));
 
 /** What waits for an editor. */
 export const countWork = async () => ({
@@ -53,9 +54,9 @@ export const countWork = async () => ({
   places_without_hours: (await pageOf('places', { filter: 'no_hours' })).total,
 });
 
-export async function listContent(section, query) {
-  const page = await pageOf(section, query);
-  if (section !== 'places') return page;
+export async function listContent(collection, query) {
+  const page = await pageOf(collection, query);
+  if (collection !== 'places') return page;
   const ids = page.items.map(({ id }) => id);
   const rows = await COLLECTIONS.places.model.findAll({ where: { id: ids }, raw: true });
   return { ...page, items: rows.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id)) };

@@ -1,21 +1,21 @@
-import { CONTENT_SECTIONS } from '#rules/content/schemas.js';
+import { CONTENT_COLLECTIONS } from '#rules/content/schemas.js';
 import { STARTER } from '#rules/starter/index.js';
 import { aPhoto } from '#testing/contentSamples.js';
 import { anyone, editorsOnly } from '../support/access.js';
 
 const photoUpload = () => ({ form: { photo: aPhoto() } });
 
-function sectionAccess(section) {
-  const [first, second] = STARTER[section]();
+function collectionAccess(collection) {
+  const [first, second] = STARTER[collection]();
   const at =
     ({ id }, body) =>
-    () => ({ path: `/editor/${section}/${id}`, body });
+    () => ({ path: `/editor/${collection}/${id}`, body });
   return {
-    [`GET /editor/${section}`]: [editorsOnly()],
-    [`POST /editor/${section}`]: [editorsOnly(), () => ({ body: first })],
-    [`GET /editor/${section}/:id`]: [editorsOnly(), at(first)],
-    [`PUT /editor/${section}/:id`]: [editorsOnly(), at(first, { source: 'Checked by phone' })],
-    [`DELETE /editor/${section}/:id`]: [editorsOnly(section === 'emergency' ? 409 : 204), at(second)],
+    [`GET /editor/${collection}`]: [editorsOnly()],
+    [`POST /editor/${collection}`]: [editorsOnly(), () => ({ body: first })],
+    [`GET /editor/${collection}/:id`]: [editorsOnly(), at(first)],
+    [`PUT /editor/${collection}/:id`]: [editorsOnly(), at(first, { source: 'Checked by phone' })],
+    [`DELETE /editor/${collection}/:id`]: [editorsOnly(collection === 'emergency' ? 409 : 204), at(second)],
   };
 }
 
@@ -31,5 +31,5 @@ export default Object.assign(
       },
     ],
   },
-  ...CONTENT_SECTIONS.map(sectionAccess),
+  ...CONTENT_COLLECTIONS.map(collectionAccess),
 );

@@ -7,8 +7,8 @@ const FILES = {
 };
 
 export default Object.fromEntries(
-  Object.entries(FILES).flatMap(([section, bytes]) => [
-    [`POST /editor/import/${section}`, [editorsOnly(), () => ({ form: { file: { name: 'file.csv', bytes } } })]],
-    [`GET /editor/export/${section}`, [editorsOnly()]],
+  Object.entries(FILES).flatMap(([collection, bytes]) => [
+    [`POST /editor/import/${collection}`, [editorsOnly(), () => ({ form: { file: { name: 'file.csv', bytes } } })]],
+    [`GET /editor/export/${collection}`, [editorsOnly()]],
   ]),
 );

@@ -31,9 +31,9 @@ test('a running embedded deployment moves to PostgreSQL whole, and its phones ca
   const moved = (await deployment.serve(target)).as(visitor);
   expect(await recordsOf(moved)).toEqual(await recordsOf(visitor));
   expect((await moved.get(`/permit/${permitId}/pdf`)).body).toEqual(Buffer.from(aPermitFor(permitId).pdf.bytes));
-  for (const section of ['places', 'transit', 'expenses']) {
-    const before = (await server.as(visitor).get(`/sync/${section}`)).body;
-    expect((await moved.get(`/sync/${section}`)).body).toEqual(before);
+  for (const collection of ['places', 'transit', 'expenses']) {
+    const before = (await server.as(visitor).get(`/sync/${collection}`)).body;
+    expect((await moved.get(`/sync/${collection}`)).body).toEqual(before);
   }
   await makeVisit({ visitor: moved, editor: await (await deployment.serve(target)).signInEditor() });
 });

@@ -4,7 +4,7 @@ export const signedIn = (status = 200) => [401, status, status, status];
 export const ownerOnly = (status = 200) => [401, status, 404, 404];
 export const editorsOnly = (status = 200) => [401, 403, 403, status];
 
-/** The rows for a section of own records. `sample(owner)` gives a record that the owner can create. */
+/** The rows for a collection of own records. `sample(owner)` gives a record that the owner can create. */
 export function ownRecordAccess(path, sample, change) {
   async function created(owner) {
     const record = await sample(owner);

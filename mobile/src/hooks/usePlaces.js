@@ -1,7 +1,7 @@
 import { createCatalogue } from '@visitor-companion/rules/places/catalogue.js';
 import { useGuide } from './useGuide';
 
-// Every screen shares one catalogue, so an index is built once for each change of the section.
+// Every screen shares one catalogue, so an index is built once for each change of the collection.
 const catalogues = new WeakMap();
 
 function catalogueOf(items, loading) {
@@ -10,7 +10,7 @@ function catalogueOf(items, loading) {
 }
 
 /**
- * `loading` and the catalogue of rules/places/catalogue.js, the same object until the section changes:
+ * `loading` and the catalogue of rules/places/catalogue.js, the same object until the collection changes:
  *
  *   byId                                               a Map, with retired places too
  *   nearest(point, {section, filter, limit, maxKm})    [{place, km}]

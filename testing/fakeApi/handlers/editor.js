@@ -7,46 +7,46 @@ import { blankRecord, CONTENT_SCHEMAS, UNIQUE_FIELDS } from '#rules/content/sche
 import { WAITING_STATES } from '#rules/permit/queue.js';
 import { drop, newId, put, Refusal, requireVersion, rowOf, rowsOf, valid } from '../state.js';
 
-function list(state, section, query) {
-  const entries = inListOrder(rowsOf(state, section).map((row) => listEntry(section, row)));
-  return listPage(section, entries, valid(listQuerySchema(section), query), qatarDate(new Date()));
+function list(state, collection, query) {
+  const entries = inListOrder(rowsOf(state, collection).map((row) => listEntry(collection, row)));
+  return listPage(collection, entries, valid(listQuerySchema(collection), query), qatarDate(new Date()));
 }
 
-function find(state, section, recordId) {
-  const row = rowOf(state, section, recordId);
+function find(state, collection, recordId) {
+  const row = rowOf(state, collection, recordId);
   if (!row) throw new Refusal(404, 'not_found');
   return row;
 }
 
-function store(state, section, row) {
-  const field = UNIQUE_FIELDS[section];
-  if (field && rowsOf(state, section).some((other) => other.id !== row.id && other[field] === row[field]))
+function store(state, collection, row) {
+  const field = UNIQUE_FIELDS[collection];
+  if (field && rowsOf(state, collection).some((other) => other.id !== row.id && other[field] === row[field]))
     throw new Refusal(422, 'invalid', { [field]: 'already_used' });
-  if (section !== 'updates') return put(state, section, row);
+  if (collection !== 'updates') return put(state, collection, row);
   const at = new Date(row.published_at);
-  return put(state, section, { ...row, published_at: at.toISOString(), released: at <= new Date() });
+  return put(state, collection, { ...row, published_at: at.toISOString(), released: at <= new Date() });
 }
 
-const sectionHandlers = ([section, schema]) => ({
-  [`editor GET /editor/${section}`]: ({ state, query }) => list(state, section, query),
-  [`editor GET /editor/${section}/:id`]: ({ state, params }) => find(state, section, params.id),
-  [`editor POST /editor/${section}`]({ state, body }) {
+const collectionHandlers = ([collection, schema]) => ({
+  [`editor GET /editor/${collection}`]: ({ state, query }) => list(state, collection, query),
+  [`editor GET /editor/${collection}/:id`]: ({ state, params }) => find(state, collection, params.id),
+  [`editor POST /editor/${collection}`]({ state, body }) {
     const values = valid(schema.shape({ id: id() }), body);
-    const row = { ...valid(schema, { ...blankRecord(section, new Date()), ...values }), id: values.id ?? newId() };
-    return rowOf(state, section, row.id) ?? store(state, section, row);
+    const row = { ...valid(schema, { ...blankRecord(collection, new Date()), ...values }), id: values.id ?? newId() };
+    return rowOf(state, collection, row.id) ?? store(state, collection, row);
   },
-  [`editor PUT /editor/${section}/:id`]({ state, params, body }) {
+  [`editor PUT /editor/${collection}/:id`]({ state, params, body }) {
     const changes = valid(schema.partial(), body);
-    const row = find(state, section, params.id);
+    const row = find(state, collection, params.id);
     requireVersion(row, body.version);
-    return store(state, section, { ...row, ...valid(schema, { ...row, ...changes }) });
+    return store(state, collection, { ...row, ...valid(schema, { ...row, ...changes }) });
   },
-  [`editor DELETE /editor/${section}/:id`]({ state, params, query }) {
-    const row = rowOf(state, section, params.id);
+  [`editor DELETE /editor/${collection}/:id`]({ state, params, query }) {
+    const row = rowOf(state, collection, params.id);
     if (!row) return;
-    if (section === 'emergency') throw new Refusal(409, 'service_needed');
+    if (collection === 'emergency') throw new Refusal(409, 'service_needed');
     requireVersion(row, Number(query.version));
-    drop(state, section, row.id);
+    drop(state, collection, row.id);
   },
 });
 
@@ -65,5 +65,5 @@ export default Object.assign(
   },
   ...Object.entries(CONTENT_SCHEMAS)
     .map(([name, schema]) => [name, withRingingPhones(schema)])
-    .map(sectionHandlers),
+    .map(collectionHandlers),
 );

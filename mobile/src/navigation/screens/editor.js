@@ -6,7 +6,7 @@ const content = (path, name, menu) => [
     title: `editor.lists.${path}`,
     menu,
     page: 'ContentList',
-    props: { section: path, form: `${name}Form` },
+    props: { collection: path, form: `${name}Form` },
   },
   {
     name: `${name}Form`,
@@ -14,7 +14,7 @@ const content = (path, name, menu) => [
     title: `editor.records.${path}`,
     parent: name,
     page: 'ContentForm',
-    props: { section: path, list: name },
+    props: { collection: path, list: name },
   },
 ];
 

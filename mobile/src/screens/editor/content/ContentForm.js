@@ -13,7 +13,7 @@ import { contentApi } from './contentApi';
 import { useRecordForm } from './hooks/useRecordForm';
 import { styles } from './index.styles';
 import { fieldLabel } from './labels';
-import { SECTIONS } from './sections';
+import { CONTENT_VIEWS } from './collections';
 
 const isPlain = (value) => ['string', 'number'].includes(typeof value) && String(value).length <= 60;
 
@@ -35,10 +35,10 @@ function Problems({ form, conflict }) {
   );
 }
 
-function RecordForm({ section, onDone, ...records }) {
+function RecordForm({ collection, onDone, ...records }) {
   const t = useText();
-  const { nameOf, fixed } = SECTIONS[section];
-  const { form, schema, saved, conflict, save, remove } = useRecordForm({ section, onDone, ...records });
+  const { nameOf, fixed } = CONTENT_VIEWS[collection];
+  const { form, schema, saved, conflict, save, remove } = useRecordForm({ collection, onDone, ...records });
   const [uploading, setUploading] = useState(false);
   const heading = records.original ? t('editor.copyOf', { name: nameOf(records.original) }) : saved && nameOf(saved);
 
@@ -62,17 +62,17 @@ function RecordForm({ section, onDone, ...records }) {
     <Screen footer={footer}>
       <View style={styles.page}>
         {heading && <SectionHeading>{heading}</SectionHeading>}
-        <FieldGroups section={section} schema={schema} form={form} onUploading={setUploading} />
+        <FieldGroups collection={collection} schema={schema} form={form} onUploading={setUploading} />
       </View>
     </Screen>
   );
 }
 
-/** The form of any section of content. `list` is the name of the screen to go back to. */
-export function ContentForm({ section, list, navigation, route }) {
+/** The form of any collection of content. `list` is the name of the screen to go back to. */
+export function ContentForm({ collection, list, navigation, route }) {
   const { id, copy } = route.params ?? {};
   const wanted = id ?? copy;
-  const query = useEditorQuery(`${contentApi(section).path}/${encodeURIComponent(wanted)}`, undefined, {
+  const query = useEditorQuery(`${contentApi(collection).path}/${encodeURIComponent(wanted)}`, undefined, {
     enabled: Boolean(wanted),
     // Read once: the form keeps the version that the editor saw.
     staleTime: 'static',
@@ -86,5 +86,5 @@ export function ContentForm({ section, list, navigation, route }) {
       </Screen>
     );
   const records = id ? { existing: query.data } : { original: query.data };
-  return <RecordForm key={`${id} ${copy}`} section={section} onDone={onDone} {...records} />;
+  return <RecordForm key={`${id} ${copy}`} collection={collection} onDone={onDone} {...records} />;
 }

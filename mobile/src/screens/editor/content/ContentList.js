@@ -6,13 +6,13 @@ import { useText } from '#hooks/useText';
 import { toast, toastFailure } from '#services/feedback';
 import { contentApi } from './contentApi';
 import { filterLabel } from './labels';
-import { SECTIONS } from './sections';
+import { CONTENT_VIEWS } from './collections';
 
-/** The list of any section of content. `form` is the name of the screen that edits its records. */
-export function ContentList({ section, form, navigation, route }) {
+/** The list of any collection of content. `form` is the name of the screen that edits its records. */
+export function ContentList({ collection, form, navigation, route }) {
   const t = useText();
-  const { nameOf, toneOf, columns, copies, dated, fixed } = SECTIONS[section];
-  const calls = contentApi(section);
+  const { nameOf, toneOf, columns, copies, dated, fixed } = CONTENT_VIEWS[collection];
+  const calls = contentApi(collection);
   const filter = route.params?.filter;
   const list = useEditorList(calls.path, { filter });
   const today = qatarDate(new Date());
@@ -56,7 +56,7 @@ export function ContentList({ section, form, navigation, route }) {
   return (
     <PagedList
       list={list}
-      label={t(`editor.lists.${section}`)}
+      label={t(`editor.lists.${collection}`)}
       filter={options.length > 1 && { options, value: filter ?? 'all', onChange: setFilter }}
       buttons={
         !fixed && (
@@ -67,7 +67,7 @@ export function ContentList({ section, form, navigation, route }) {
       }
       emptyHint={t(filter ? 'editor.emptyFilter' : 'editor.emptyList')}
       columns={[
-        { title: t(`editor.records.${section}`), value: nameOf, flex: 2 },
+        { title: t(`editor.records.${collection}`), value: nameOf, flex: 2 },
         ...columns.map(({ field, value = (record) => record[field], flex }) => ({
           title: t([`editor.columns.${field}`, `editor.fields.${field}`]),
           value,

@@ -1,9 +1,9 @@
 import { editorWrite } from '#hooks/useEditorQuery';
 import { api } from '#services/api';
 
-/** The calls on one section. */
-export function contentApi(section) {
-  const path = `/editor/${section}`;
+/** The calls on one collection. */
+export function contentApi(collection) {
+  const path = `/editor/${collection}`;
   return {
     path,
     read: (id) => api.get(`${path}/${id}`),

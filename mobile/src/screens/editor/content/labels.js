@@ -3,9 +3,9 @@ import { t } from '#i18n';
 
 export const fieldLabel = (field) => t(`editor.fields.${field}`);
 
-/** A hint written for the field in this section, or else for every field of that name. */
-export const fieldHint = (section, field) =>
-  t([`editor.hints.${section}.${field}`, `editor.hints.${field}`], { defaultValue: '' }) || undefined;
+/** A hint written for the field in this collection, or else for every field of that name. */
+export const fieldHint = (collection, field) =>
+  t([`editor.hints.${collection}.${field}`, `editor.hints.${field}`], { defaultValue: '' }) || undefined;
 
 export function choiceLabel(field, value) {
   if (field === 'section') return t(`sections.${value}`);

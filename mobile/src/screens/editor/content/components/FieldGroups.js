@@ -4,14 +4,14 @@ import { Card } from '#components/Card';
 import { Text } from '#components/Text';
 import { useText } from '#hooks/useText';
 import { styles } from '../index.styles';
-import { SECTIONS } from '../sections';
+import { CONTENT_VIEWS } from '../collections';
 import { SchemaField } from './SchemaField';
 
-/** Every field of a section's schema, in the cards and rows that the section lays out. */
-export function FieldGroups({ section, schema, form, onUploading }) {
+/** Every field of a collection's schema, in the cards and rows that the collection lays out. */
+export function FieldGroups({ collection, schema, form, onUploading }) {
   const t = useText();
   const values = useWatch({ control: form.control });
-  const { groups, inputs } = SECTIONS[section];
+  const { groups, inputs } = CONTENT_VIEWS[collection];
   const placed = Object.values(groups).flat(2);
   const cards = { ...groups, source: [Object.keys(schema.fields).filter((name) => !placed.includes(name))] };
   const propsOf = (name) => inputs?.[name]?.(values) || {};
@@ -31,7 +31,7 @@ export function FieldGroups({ section, schema, form, onUploading }) {
               {row.filter(isShown).map((name) => (
                 <View key={name} style={styles.field}>
                   <SchemaField
-                    section={section}
+                    collection={collection}
                     name={name}
                     field={schema.fields[name]}
                     form={form}

@@ -43,11 +43,11 @@ function CoordinateField({ form, name, ...props }) {
 }
 
 /** The control for one `field` of a schema, by its type and format. `values` narrows its choices. */
-export function SchemaField({ section, field, values, onUploading, ...props }) {
+export function SchemaField({ collection, field, values, onUploading, ...props }) {
   const t = useText();
   const { type, oneOf, nullable, optional, meta: { format } = {} } = field.describe();
   const label = fieldLabel(props.name);
-  const common = { ...props, label: optional ? label : `${label} *`, hint: fieldHint(section, props.name) };
+  const common = { ...props, label: optional ? label : `${label} *`, hint: fieldHint(collection, props.name) };
   const Control = CONTROLS[format];
 
   if (Control) return <Control {...common} />;

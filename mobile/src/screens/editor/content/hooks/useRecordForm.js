@@ -8,7 +8,7 @@ import { useSchemaForm } from '#hooks/useSchemaForm';
 import { t } from '#i18n';
 import { confirm, toast } from '#services/feedback';
 import { contentApi } from '../contentApi';
-import { SECTIONS } from '../sections';
+import { CONTENT_VIEWS } from '../collections';
 
 /** JSON with sorted keys, since the database returns an object's keys in an order of its own. */
 const canonical = (value) =>
@@ -16,16 +16,16 @@ const canonical = (value) =>
     part?.constructor === Object ? Object.fromEntries(Object.entries(part).sort()) : part,
   );
 
-function newRecord(section, original) {
+function newRecord(collection, original) {
   const now = new Date();
-  const checked_on = SECTIONS[section].dated ? qatarDate(now) : null;
-  return { ...blankRecord(section, now), ...original, active: true, checked_on };
+  const checked_on = CONTENT_VIEWS[collection].dated ? qatarDate(now) : null;
+  return { ...blankRecord(collection, now), ...original, active: true, checked_on };
 }
 
 /** What is saved is what the form shows, so a field that it hides is blank. */
-function asShown(section, values) {
-  const { inputs = {}, settle = (same) => same } = SECTIONS[section];
-  const blank = blankRecord(section, new Date());
+function asShown(collection, values) {
+  const { inputs = {}, settle = (same) => same } = CONTENT_VIEWS[collection];
+  const blank = blankRecord(collection, new Date());
   const hidden = Object.keys(inputs).filter((name) => inputs[name](values)?.hidden);
   return settle({ ...values, ...Object.fromEntries(hidden.map((name) => [name, blank[name]])) });
 }
@@ -35,14 +35,14 @@ function asShown(section, values) {
  * it is saved or deleted. When somebody else saved first, their changes are taken into the form under the editor's
  * own, and `conflict` is `{record, fields}`: nothing is stored until the editor saves again.
  */
-export function useRecordForm({ section, existing, original, onDone }) {
-  const schema = CONTENT_SCHEMAS[section];
-  const calls = contentApi(section);
+export function useRecordForm({ collection, existing, original, onDone }) {
+  const schema = CONTENT_SCHEMAS[collection];
+  const calls = contentApi(collection);
   const names = Object.keys(schema.fields);
   const differing = (a, b) => names.filter((name) => canonical(a[name]) !== canonical(b[name]));
   const pick = (record, fields = names) => Object.fromEntries(fields.map((name) => [name, record[name] ?? null]));
 
-  const [start] = useState(() => ({ id: uuid(), values: pick(existing ?? newRecord(section, original)) }));
+  const [start] = useState(() => ({ id: uuid(), values: pick(existing ?? newRecord(collection, original)) }));
   const [saved, setSaved] = useState(existing);
   const [conflict, setConflict] = useState();
   const [done, setDone] = useState(false);
@@ -55,11 +55,11 @@ export function useRecordForm({ section, existing, original, onDone }) {
   const { watch, getFieldState, setValue } = form;
   useEffect(() => {
     const { unsubscribe } = watch((_, { name, type }) => {
-      if (type === 'change' && SECTIONS[section].prices?.includes(name) && !getFieldState('checked_on').isDirty)
+      if (type === 'change' && CONTENT_VIEWS[collection].prices?.includes(name) && !getFieldState('checked_on').isDirty)
         setValue('checked_on', qatarDate(new Date()), { shouldDirty: true });
     });
     return unsubscribe;
-  }, [section, watch, getFieldState, setValue]);
+  }, [collection, watch, getFieldState, setValue]);
 
   async function takeNewer(mine) {
     const record = await calls.read(saved.id);
@@ -102,7 +102,7 @@ export function useRecordForm({ section, existing, original, onDone }) {
 
   const save = form.submit((values) =>
     finish(
-      () => store(asShown(section, values)),
+      () => store(asShown(collection, values)),
       () => changesTo(saved, values),
       'editor.done.saved',
     ),

@@ -3,7 +3,7 @@ import { places } from './places';
 import { simOffers } from './simOffers';
 
 /**
- * How each section of content is shown. What its fields are, and so which controls they get, comes from its schema.
+ * How each collection of content is shown. What its fields are, and so which controls they get, comes from its schema.
  *
  *   nameOf    (record) => its name
  *   columns   after the name: {field, value(record), flex}. With no `value`, the field as it is
@@ -12,4 +12,4 @@ import { simOffers } from './simOffers';
  *   settle    (values) => what is saved, where one field follows from another
  *   copies    a record can be copied;  dated: marked as checked today from the list;  fixed: not added or deleted
  */
-export const SECTIONS = { places, 'sim-offers': simOffers, updates, embassies, rides, emergency, notes };
+export const CONTENT_VIEWS = { places, 'sim-offers': simOffers, updates, embassies, rides, emergency, notes };
