@@ -6,7 +6,7 @@ import { useNow } from '#hooks/useNow';
 import { useTimetable } from '#hooks/useTimetable';
 
 /** Today's journey; or, once today's are over, tomorrow's first, marked `tomorrow`. */
-function planFromNow(timetable, from, to, now) {
+function journeyFromNow(timetable, from, to, now) {
   const today = planRoute(timetable, from, to, now);
   if (today.reason !== 'no_journey') return today;
   return { ...planRoute(timetable, from, to, now, { tomorrow: true }), tomorrow: true };
@@ -20,6 +20,6 @@ export function useJourney({ lat, lng, name, fromLat, fromLng, fromName } = {}) 
   const to = useMemo(() => rideEnd(lat, lng, name), [lat, lng, name]);
   const chosenFrom = useMemo(() => rideEnd(fromLat, fromLng, fromName), [fromLat, fromLng, fromName]);
   const from = chosenFrom ?? location.fix;
-  const journey = useMemo(() => from && to && planFromNow(timetable, from, to, now), [timetable, from, to, now]);
+  const journey = useMemo(() => from && to && journeyFromNow(timetable, from, to, now), [timetable, from, to, now]);
   return { timetable, loading, location, chosenFrom, from, to, journey };
 }
