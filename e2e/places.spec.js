@@ -142,6 +142,27 @@ test('from search to a hotel’s booking page and a ride there, with the store i
   await expect(button(page, /^Pickup/)).toContainText('Where I am');
 });
 
+test('Home and Ride find the airport, and lists find a country by its people', async ({ page }) => {
+  await standAt(page, CENTRAL_DOHA);
+  await openApp(page);
+  await button(page, 'Search places').click();
+  await page.getByRole('searchbox').fill('airprot');
+  await page.getByTestId('station-row').filter({ hasText: 'Hamad International Airport' }).click();
+  await expect(page).toHaveURL(/station\//);
+
+  await page.goto('/ride');
+  await button(page, /^Drop-off/).click();
+  await page.getByRole('searchbox').fill('مطار');
+  await page.keyboard.press('Enter');
+  await expect(button(page, /^Drop-off/)).toContainText('Hamad International Airport');
+
+  await page.goto('/embassy');
+  await button(page, /^Country/).click();
+  await page.getByRole('searchbox').fill('هندي');
+  await page.keyboard.press('Enter');
+  await expect(page).toHaveURL(/IN$/);
+});
+
 test.describe('photos', () => {
   test.use({ ownBackend: true });
 

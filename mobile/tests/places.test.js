@@ -1,7 +1,9 @@
 import { screen, within } from '@testing-library/react-native';
+import { searchPlaces } from '@visitor-companion/rules/places/catalogue.js';
 import { STARTER } from '@visitor-companion/rules/starter/index.js';
 import { Platform } from 'react-native';
 import { navigationRef } from '../src/services/navigationRef';
+import strings from '../src/i18n/strings/places';
 import { createFakeApi, device, goOffline, launchApp, press, refresh, standAt, type } from './support/app';
 
 const WEST_BAY = { lat: 25.3244, lng: 51.5391 };
@@ -124,4 +126,11 @@ test('an address that names no place or section offers search', async () => {
   await launchApp({ at: 'Places', params: { section: 'constructor' } });
   await press('Search places');
   await screen.findByText('Well-known places');
+});
+
+test('the name shown for a kind finds that kind, in either language', () => {
+  for (const [subcategory, names] of Object.entries(strings.subcategories)) {
+    const places = [{ name_en: 'X', subcategory }];
+    for (const name of names) expect([name, searchPlaces(places, name)]).toEqual([name, places]);
+  }
 });

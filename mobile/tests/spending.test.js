@@ -13,6 +13,20 @@ async function chooseCurrency(code) {
   await press(new RegExp(`^${code} `));
 }
 
+test.each([
+  ['دولار', 'USD'],
+  ['ريال سعودي', 'SAR'],
+  ['british pounds', 'GBP'],
+])('the first currency for “%s” is %s', async (query, code) => {
+  await open();
+  await press('Add expense');
+  await press(/^Currency/);
+  await type('Search', query);
+  expect(
+    screen.getAllByText(/^[A-Z]{3} · /).filter(({ props }) => !props.children.startsWith('QAR'))[0],
+  ).toHaveTextContent(new RegExp(`^${code}`));
+});
+
 test('numbers are read as typed, and 1,250 is a question', async () => {
   const { api } = await open();
   await press('Add expense');
