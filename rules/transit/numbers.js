@@ -13,15 +13,12 @@ export function writeNumbers(numbers) {
 
 export function readNumbers(text) {
   const numbers = [];
-  for (let at = 0, value = 0, shift = 0; at < text.length; at += 1) {
-    const code = text.charCodeAt(at);
-    if (code >= MORE) {
-      value |= (code - MORE) << shift;
-      shift += 5;
-    } else {
-      numbers.push(value | ((code - LAST) << shift));
-      value = shift = 0;
-    }
+  for (let at = 0, count = 0, { length } = text; at < length; count += 1) {
+    let code = text.charCodeAt(at++);
+    let value = 0;
+    let shift = 0;
+    for (; code >= MORE; code = text.charCodeAt(at++), shift += 5) value |= (code - MORE) << shift;
+    numbers[count] = value | ((code - LAST) << shift);
   }
   return numbers;
 }
@@ -38,7 +35,8 @@ export const writeSteps = (numbers) =>
 export function readSteps(text) {
   const numbers = readNumbers(text);
   for (let index = 0, value = 0; index < numbers.length; index += 1) {
-    numbers[index] = value += (numbers[index] >>> 1) ^ -(numbers[index] & 1);
+    const step = numbers[index];
+    numbers[index] = value += (step >>> 1) ^ -(step & 1);
   }
   return numbers;
 }

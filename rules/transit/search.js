@@ -32,21 +32,25 @@ const rideTo = ({ boardings, positions }, { index }) => ({ ...boardings[index], 
 
 /** Follows a pattern from `first` to `last`, always on the earliest trip of the day that could be caught so far. */
 function followPattern(round, pattern, first, last, { day, shift }) {
-  const trips = tripsOf(pattern, day);
-  const soonest = firstLeaving(trips, last, round.earliest - shift);
-  if (soonest === trips.length) return;
-  const { deadline } = round;
-  if (shift + trips[soonest].start + trips[soonest].profile.departures[first] >= deadline) return;
-
-  const { ready, walks, times, boardings, positions, reached } = round;
+  const { ready, deadline } = round;
   const { indexes, limits } = pattern;
+  let position = first;
+  while (position < last && ready[indexes[position]] >= deadline) position += 1;
+  if (position === last) return;
+
+  // Many patterns have no trip under way between the round's start and its deadline.
+  const trips = tripsOf(pattern, day);
+  const soonest = trips[firstLeaving(trips, last, round.earliest - shift)];
+  if (!soonest || shift + soonest.start + soonest.profile.departures[position] >= deadline) return;
+
+  const { walks, times, boardings, positions, reached } = round;
   // Until a trip is caught, the times are those of the day's last.
   let current = trips.length;
   let boarding = null;
   let start = shift + trips[current - 1].start;
   let { arrivals, departures } = trips[current - 1].profile;
 
-  for (let position = first; position <= last; position += 1) {
+  for (; position <= last; position += 1) {
     const index = indexes[position];
     if (boarding !== null && start + arrivals[position] < times[index] && (!limits || canAlight(pattern, position))) {
       if (boardings[index] === undefined) reached.push(index);
@@ -120,8 +124,9 @@ function secondRound(timetable, { reached, times }, { ends, days }, deadline) {
     const changes = stops[reached[at]].changes ?? changesAt(timetable, stops[reached[at]]);
     for (let next = 0; next < changes.length; next += 1) {
       const change = changes[next];
-      if (arrival + change.seconds >= ready[change.index]) continue;
-      ready[change.index] = arrival + change.seconds;
+      const time = arrival + change.seconds;
+      if (time >= ready[change.index]) continue;
+      ready[change.index] = time;
       walks[change.index] = change;
     }
   }

@@ -72,8 +72,9 @@ export function readTimes(text, stopCount) {
     for (let left = numbers[at++], start = 0; left > 0; left -= 1) {
       const gap = numbers[at++] * unit;
       const choice = numbers[at++];
+      const profile = profiles[choice >> 1];
       for (let repeats = choice & 1 ? numbers[at++] : 0; repeats >= 0; repeats -= 1) {
-        ofDay.push({ start: (start += gap), profile: profiles[choice >> 1] });
+        ofDay.push({ start: (start += gap), profile });
       }
     }
     return ofDay;

@@ -135,7 +135,8 @@ export function firstLeaving(trips, position, time) {
   let low = 0;
   for (let high = trips.length; low < high;) {
     const middle = (low + high) >> 1;
-    if (trips[middle].start + trips[middle].profile.departures[position] < time) low = middle + 1;
+    const trip = trips[middle];
+    if (trip.start + trip.profile.departures[position] < time) low = middle + 1;
     else high = middle;
   }
   return low;

@@ -26,9 +26,9 @@ export function walksToStops(timetable, point, maxKm) {
   const east = point.lng + width;
   const walks = [];
   for (const { stops } of timetable.feeds) {
-    for (let at = firstWhere(stops.length, (index) => stops[index].lat >= south); at < stops.length; at += 1) {
+    const end = firstWhere(stops.length, (index) => stops[index].lat > north);
+    for (let at = firstWhere(stops.length, (index) => stops[index].lat >= south); at < end; at += 1) {
       const stop = stops[at];
-      if (stop.lat > north) break;
       if (stop.lng < west || stop.lng > east || !stop.calls.length) continue;
       const walk = walkBetween(point, stop);
       if (walk.km <= maxKm) walks.push(walk);
