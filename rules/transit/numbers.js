@@ -1,4 +1,5 @@
-// Lists of whole numbers as text that JSON need not escape. Each character carries five bits, lowest first.
+// Lists of whole numbers as text that JSON need not escape. Each character carries five bits, lowest first, added to
+// the code LAST if it ends its number, or to MORE if the number goes on.
 const LAST = 40;
 const MORE = 93;
 

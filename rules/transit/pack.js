@@ -55,7 +55,10 @@ function staysAhead(first, second) {
   return first.profile === second.profile || (keeps('arrivals') && keeps('departures'));
 }
 
-/** A group as patterns in which no trip overtakes another, so that the first to leave is the first to arrive. */
+/**
+ * Splits a group into lanes in which no trip overtakes another, and makes each a pattern. The search relies on the
+ * first trip to leave being the first to arrive.
+ */
 function toPatterns({ shared, trips }) {
   const lanes = [];
   for (const day of DAYS.keys()) {

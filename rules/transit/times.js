@@ -7,6 +7,7 @@ import { readNumbers, writeNumbers } from './numbers.js';
 // day that differs follows them, after its number.
 const TUESDAY = 2;
 
+/** Each run between two stops is doubled; an odd number means that the wait at the stop follows it. */
 function writeProfile({ arrivals, departures }, unit, numbers) {
   for (let position = 1; position < arrivals.length; position += 1) {
     const run = (arrivals[position] - departures[position - 1]) / unit;

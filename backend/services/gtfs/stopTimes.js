@@ -9,7 +9,10 @@ const ON_DEMAND_COLUMNS = ['location_id', 'location_group_id', 'start_pickup_dro
 const FIELDS = 7;
 const ROWS_PER_BLOCK = 16_384;
 
-/** Rows may come in any order, and there may be millions, so they wait as numbers, each linked to its trip's last. */
+/**
+ * Holds the rows until all are read, since they may come in any order. There may be millions, so each is a few numbers
+ * in a typed array, the last of which points to its trip's previous row.
+ */
 function createStore(stopList) {
   const blocks = [];
   let count = 0;
