@@ -236,11 +236,13 @@ test('what is left out or looks foreign is a warning', async () => {
     ...edit('routes.txt', '700', '4'),
     ...edit('stops.txt', '51.40000', '55.3'),
     ...edit('trips.txt', /$/, 'b1,work,empty,\n'),
+    'transfers.txt': 'from_stop_id,to_stop_id,transfer_type\nhub-a,hbu-b,3',
   });
   expect(warnings.map(({ code, value }) => `${code} ${value}`)).toEqual([
     'other_time_zone Asia/Dubai',
     'outside_qatar 1',
     'other_modes 1',
+    'unknown_transfers 1',
     'short_trips 1',
   ]);
 });

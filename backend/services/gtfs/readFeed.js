@@ -15,6 +15,7 @@ const WARNINGS = {
   other_time_zone: (zones) => `The feed keeps the time of ${zones}. Its times are shown unchanged, as Qatar time.`,
   outside_qatar: (count) => `Stops outside Qatar: ${count}.`,
   other_modes: (count) => `Lines left out because they are not bus, tram or metro: ${count}.`,
+  unknown_transfers: (count) => `Rows of transfers.txt left out because they name an unknown stop: ${count}.`,
   on_demand_trips: (count) => `Trips left out because they run on demand (GTFS-Flex): ${count}.`,
   short_trips: (count) => `Trips left out because they have fewer than two stops: ${count}.`,
 };
@@ -110,7 +111,7 @@ async function readArchive(archive, { name, week: chosenWeek, today }, problems,
   onProgress('packing', 0);
   const scheduled = running.filter(({ onDemand }) => !onDemand);
   const survey = surveyTrips(scheduled, callsOf, tables, problems);
-  const transfers = await readTransfers(archive, tables.trips, survey);
+  const { transfers, unknown } = await readTransfers(archive, tables, survey);
   problems.stopIfAny();
   function* packable() {
     for (const [index, trip] of survey.trips.entries()) {
@@ -126,6 +127,7 @@ async function readArchive(archive, { name, week: chosenWeek, today }, problems,
     other_time_zone: zones.join(', '),
     outside_qatar: stops.filter((stop) => !isInQatar(stop)).length,
     other_modes: [...tables.lines.values()].filter(({ mode }) => !mode).length,
+    unknown_transfers: unknown,
     on_demand_trips: running.length - scheduled.length,
     short_trips: scheduled.length - survey.trips.length,
   };

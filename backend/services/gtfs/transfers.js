@@ -23,11 +23,13 @@ function platformsById(stops) {
 /**
  * transfers.txt as `packFeed` takes it, between the `stops` and `lines` in use. As GTFS orders them, a row that names
  * lines comes before one that does not, and a platform's before its station's; among equals, the strictest is first.
+ * `unknown` counts the rows that name a stop which the feed lacks.
  */
-export async function readTransfers(archive, trips, { stops, lines }) {
+export async function readTransfers(archive, { trips, stops: known }, { stops, lines }) {
   const platforms = platformsById(stops);
   const lineIds = new Set([...lines].map(({ id }) => id));
   const transfers = [];
+  let unknown = 0;
 
   await archive.eachRow('transfers.txt', ['transfer_type'], (row) => {
     const type = row.integer('transfer_type', 0, 5, 0);
@@ -47,6 +49,7 @@ export async function readTransfers(archive, trips, { stops, lines }) {
       lineAt('from'),
       lineAt('to'),
     ];
+    if (!known.has(fromId) || !known.has(toId)) unknown += 1;
     for (const from of platforms.get(fromId) ?? []) {
       for (const to of platforms.get(toId) ?? []) {
         const rank = 3 * (Boolean(fromLine) + Boolean(toLine)) + (from === fromId) + (to === toId);
@@ -55,5 +58,5 @@ export async function readTransfers(archive, trips, { stops, lines }) {
       if (transfers.length > MOST_TRANSFERS) throw overLimit(`${MOST_TRANSFERS.toLocaleString('en')} transfers`);
     }
   });
-  return transfers.sort((a, b) => b.rank - a.rank || strictness(b) - strictness(a));
+  return { transfers: transfers.sort((a, b) => b.rank - a.rank || strictness(b) - strictness(a)), unknown };
 }

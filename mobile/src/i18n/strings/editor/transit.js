@@ -83,6 +83,10 @@ export default {
         'Lines left out because they are not bus, tram or metro: {{value}}.',
         'خطوط استُبعدت لأنها ليست حافلات أو ترام أو مترو: {{value}}.',
       ],
+      unknown_transfers: [
+        'Rows of transfers.txt left out because they name an unknown stop: {{value}}.',
+        'صفوف من transfers.txt استُبعدت لأنها تذكر محطة غير معروفة: {{value}}.',
+      ],
       on_demand_trips: [
         'Trips left out because they run on demand (GTFS-Flex): {{value}}.',
         'رحلات استُبعدت لأنها تعمل عند الطلب (GTFS-Flex): {{value}}.',
