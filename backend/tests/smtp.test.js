@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { eventually } from './support/eventually.js';
 import { useSmtpServer } from './support/useSmtpServer.js';
 import { useBackend } from './support/useBackend.js';
 
@@ -27,10 +28,11 @@ test('a code that the mail server refuses is not called sent', async () => {
 
 test('of two codes asked for while mail is down, only the one that works is sent', async () => {
   const email = 'twice@example.test';
-  smtp.down = true;
-  await backend.guest.post('/auth/code', { email }).expect(204);
-  await backend.guest.post('/auth/code', { email }).expect(204);
+  Object.assign(smtp, { down: true, connections: 0 });
+  const asked = Promise.all([1, 2].map(() => backend.guest.post('/auth/code', { email }).expect(204)));
+  await eventually(() => expect(smtp.connections).toBeGreaterThanOrEqual(2));
   smtp.down = false;
+  await asked;
   const code = (await smtp.mailNumber(3)).subject.slice(0, 6);
   // The two retries are a moment apart.
   await sleep(300);

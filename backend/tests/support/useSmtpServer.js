@@ -13,6 +13,7 @@ export function useSmtpServer() {
   const smtp = {
     mails: [],
     down: false,
+    connections: 0,
     async mailNumber(count) {
       await eventually(() => expect(smtp.mails.length).toBeGreaterThanOrEqual(count));
       return smtp.mails[count - 1];
@@ -22,7 +23,10 @@ export function useSmtpServer() {
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
-    onConnect: (_session, done) => done(smtp.down ? refusal(421) : null),
+    onConnect(_session, done) {
+      smtp.connections += 1;
+      done(smtp.down ? refusal(421) : null);
+    },
     onRcptTo: ({ address }, _session, done) => done(address.startsWith('nobody') ? refusal(550) : null),
     async onData(stream, _session, done) {
       const mail = await simpleParser(stream);
