@@ -4,7 +4,7 @@ import express from 'express';
 import morgan from 'morgan';
 import swaggerUi from 'swagger-ui-express';
 import { settings } from './config/settings.js';
-import { refuseOldApps } from './middlewares/appVersion.middleware.js';
+import { refuseOldApps } from './middlewares/access.middleware.js';
 import { answerError } from './middlewares/error.middleware.js';
 import { securityHeaders } from './middlewares/headers.middleware.js';
 import { webApp } from './middlewares/web.middleware.js';
