@@ -37,6 +37,11 @@ test('an editor exports places, mends a refused file, previews it and imports it
   await expect(shown(page, 'name_en: W Doha → W Hotel')).toBeVisible();
   await expectAccessible(page);
   expect(await owls()).toBe(0);
+  const [{ id }] = (await editor.get('/editor/places?q=W Doha')).body.items;
+  await editor.put(`/editor/places/${id}`, { phone: '4000 0002' });
+  await button(page, 'Add 1 and change 1').click();
+  await expect(shown(page, /somebody changed these records/)).toBeInViewport();
+  await expect(shown(page, /^phone: .*\+97440000002/)).toBeVisible();
   await button(page, 'Add 1 and change 1').click();
   await expect(shown(page, /^Imported/)).toBeVisible();
   expect(await owls()).toBe(1);

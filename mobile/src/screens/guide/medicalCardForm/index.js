@@ -22,7 +22,8 @@ function Form({ user, card, onSaved }) {
 
   const save = form.submit(async (values) => {
     const contact_phone = values.contact_phone && (await ringingNumber(values.contact_phone));
-    if (values.contact_phone && !contact_phone) throw { code: 'invalid', fields: { contact_phone: 'bad_phone' } };
+    if (values.contact_phone && !contact_phone)
+      return form.setError('contact_phone', { message: 'bad_phone' }, { shouldFocus: true });
     await saveMedicalCard(user, { ...values, contact_phone });
     onSaved();
   });
