@@ -75,7 +75,9 @@ describe('the position', () => {
     await press(/^Text 992/);
     await press('Open in Messages');
     device.location.switchedOn = false;
-    await wait(20);
+    // As on a return from the background, where no timer has fired.
+    jest.setSystemTime((now += 20 * 60_000));
+    await press('Update my position');
     await press('Open in Messages');
     const [fresh, old] = device.opened.map(decodeURIComponent);
     expect(fresh).toContain('25.25704, 51.61486');

@@ -29,7 +29,8 @@ export function useLocation() {
  */
 export function useLiveLocation() {
   const { status, fix } = useLocation();
-  const now = useNow();
+  // Only to redraw: its time lags after the app has been in the background.
+  useNow();
   useFocusEffect(keepLocating);
-  return { status, fix, stale: Boolean(fix) && isStaleFix(fix, now) };
+  return { status, fix, stale: Boolean(fix) && isStaleFix(fix, new Date()) };
 }

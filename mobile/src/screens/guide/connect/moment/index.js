@@ -28,7 +28,9 @@ export default function ShareMoment() {
     setProblem(undefined);
     try {
       const { assets } = await ImagePicker.launchImageLibraryAsync({ mediaTypes: ['images'] });
-      if (assets) setPhoto(assets[0]);
+      // In a browser the picker has tried to draw it already. On a phone a good picture may have no width.
+      if (Platform.OS === 'web' && assets?.[0].width === 0) setProblem('unreadable');
+      else if (assets) setPhoto(assets[0]);
     } catch (error) {
       setProblem(isRefusal(error) ? 'refused' : 'unreadable');
     }
