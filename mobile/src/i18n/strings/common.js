@@ -155,6 +155,18 @@ export default {
       'We could not send it. Check the address, or try another one.',
       'تعذّر إرسال الرمز. تحقّق من عنوان البريد أو جرّب عنوانًا آخر.',
     ],
+    camera_refused: [
+      'The app may not use the camera. Allow it in the phone’s settings, or choose a picture.',
+      'التطبيق غير مسموح له باستخدام الكاميرا. اسمح بذلك في إعدادات الهاتف، أو اختر صورة.',
+    ],
+    camera_missing: [
+      'The camera could not be opened. Choose a picture instead.',
+      'تعذّر فتح الكاميرا. اختر صورة بدلًا من ذلك.',
+    ],
+    picture_unreadable: [
+      'This device cannot open that picture. Take a new one, or choose a JPEG or PNG.',
+      'لا يستطيع هذا الجهاز فتح هذه الصورة. التقط صورة جديدة، أو اختر صورة بصيغة JPEG أو PNG.',
+    ],
     too_many_requests: [
       'Too many tries. Wait a few minutes, then try again.',
       'محاولات كثيرة. انتظر بضع دقائق ثم حاول مرة أخرى.',
