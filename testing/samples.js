@@ -13,6 +13,27 @@ export const aPlanItem = (trip, fields) => ({
   ...fields,
 });
 
+export const aFlight = (trip, fields) => ({
+  id: uuid(),
+  trip_id: trip.id,
+  number: 'QR16',
+  from_airport: 'LHR',
+  to_airport: 'DOH',
+  arrives_on: trip.start_date,
+  arrives_time: '02:30',
+  ...fields,
+});
+export const aStay = (trip, fields) => ({
+  id: uuid(),
+  trip_id: trip.id,
+  name: 'Corniche Hotel',
+  lat: 25.32,
+  lng: 51.53,
+  check_in: trip.start_date,
+  check_out: trip.end_date,
+  ...fields,
+});
+
 export const anExpense = (fields) => ({
   id: uuid(),
   amount: '100',

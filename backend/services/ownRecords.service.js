@@ -44,7 +44,7 @@ export function ownRecords(collection) {
 
   async function withDefaults(userId, values) {
     if (type.parent) await requireParent(userId, values[type.parent.field]);
-    const shared = type.siblings?.map((field) => [field, values[field]]);
+    const shared = type.siblings?.map((field) => [field, values[field] ?? null]);
     const siblings = shared && (await rowsLike(userId, Object.fromEntries(shared)));
     refuseConflict(undefined, siblings);
     const sql = `SELECT FROM ${table} WHERE user_id = $1 OFFSET ${MAX_RECORDS - 1} LIMIT 1`;

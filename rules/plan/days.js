@@ -5,9 +5,12 @@ import { isTripDay } from './trips.js';
 
 export const byDayAndPosition = (a, b) => compareText(a.day, b.day) || byPosition(a, b);
 
-export const itemsOf = (items, tripId) => items.filter((item) => item.trip_id === tripId);
+/** A trip's items that are on a day. */
+export const itemsOf = (items, tripId) => items.filter((item) => item.trip_id === tripId && item.day);
+/** A trip's saved places, which wait with no day. */
+export const savedOf = (items, tripId) => items.filter((item) => item.trip_id === tripId && !item.day).sort(byPosition);
 export const itemsOn = (items, tripId, day) =>
-  items.filter((item) => item.day === day && item.trip_id === tripId).sort(byPosition);
+  items.filter((item) => (item.day ?? null) === day && item.trip_id === tripId).sort(byPosition);
 
 /** The items that a change of dates has left behind. */
 export const itemsOutside = (trip, tripItems) =>
@@ -44,12 +47,18 @@ export function nextItem(dayItems, minutes) {
   return dayItems.find((item, index) => (item.time ? !passed[index] : index > lastPassed));
 }
 
-/** The fields by which an item refers to a place, or to none. */
+/** The fields by which an item refers to a place of the guide, to one of the visitor's own, or to none. */
 export const placeFields = (place) => ({
-  place_id: place?.id ?? null,
+  place_id: place && !place.own ? place.id : null,
   place_name_en: place?.name_en ?? null,
   place_name_ar: place?.name_ar ?? null,
+  lat: place?.own ? place.lat : null,
+  lng: place?.own ? place.lng : null,
 });
+
+/** The visitor's own place as the rules for places take it, if the item is one. Its hours are unknown. */
+export const ownPlace = ({ id, place_name_en: name_en, place_name_ar: name_ar, lat, lng }) =>
+  typeof lat === 'number' ? { id, own: true, active: true, name_en, name_ar, lat, lng, hours: null } : undefined;
 
 /** `{title, detail}`: the place's name and the note, or with no place the note's first line and the rest. */
 export function wordsOf(item, place, language) {

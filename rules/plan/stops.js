@@ -2,6 +2,7 @@
 // `place` is missing for a note, and for a place that has left the guide.
 import { toMinutes } from '../common/dates.js';
 import { distanceKm } from '../common/geo.js';
+import { ownPlace } from './days.js';
 
 const LONGEST_WALK_KM = 1;
 /** Streets are about this much longer than the straight line. */
@@ -11,7 +12,7 @@ const SPEED = { walk: 4.5, town: 35, highway: 80 };
 const PICK_UP_MINUTES = 5;
 
 export function stopOf(item, placesById) {
-  const place = placesById.get(item.place_id);
+  const place = placesById.get(item.place_id) ?? ownPlace(item);
   return {
     item,
     place: place?.active ? place : undefined,

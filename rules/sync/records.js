@@ -22,6 +22,7 @@
 import { date } from '../common/fields.js';
 import { draftSchema } from '../permit/schemas.js';
 import { isOpen } from '../permit/states.js';
+import { flightSchema, staySchema } from '../plan/bookings.js';
 import { nextPosition, reorder } from '../plan/order.js';
 import { dayOrderSchema, planItemSchema, tripSchema } from '../plan/schemas.js';
 import { expenseSchema } from '../spending/schemas.js';
@@ -64,7 +65,7 @@ export const RECORD_TYPES = {
     schema: () => tripSchema,
     scope: 'own',
     hidesRefused: true,
-    namedBy: ['start_date', 'end_date'],
+    namedBy: ['name', 'start_date', 'end_date'],
     editedIn: 'TripForm',
   },
 
@@ -76,7 +77,7 @@ export const RECORD_TYPES = {
     parent: { collection: 'trips', field: 'trip_id' },
     siblings: ['trip_id', 'day'],
     defaults: ({ position }, siblings) => ({ position: position ?? nextPosition(siblings) }),
-    together: [['place_id', 'place_name_en', 'place_name_ar']],
+    together: [['place_id', 'place_name_en', 'place_name_ar', 'lat', 'lng']],
     commands: {
       order: {
         request: ({ id, day, body }) => ['PUT', `/trips/${id}/days/${day}/order`, body],
@@ -93,6 +94,34 @@ export const RECORD_TYPES = {
     },
     namedBy: ['place_name', 'note', 'day'],
     editedIn: 'PlanItemForm',
+  },
+
+  flights: {
+    noun: 'a flight',
+    path: '/flights',
+    schema: () => flightSchema,
+    scope: 'own',
+    parent: { collection: 'trips', field: 'trip_id' },
+    together: [
+      ['departs_on', 'departs_time'],
+      ['arrives_on', 'arrives_time'],
+    ],
+    namedBy: ['number', 'from_airport', 'to_airport'],
+    editedIn: 'FlightForm',
+  },
+
+  stays: {
+    noun: 'a stay',
+    path: '/stays',
+    schema: () => staySchema,
+    scope: 'own',
+    parent: { collection: 'trips', field: 'trip_id' },
+    together: [
+      ['place_id', 'name', 'name_ar', 'lat', 'lng'],
+      ['check_in', 'check_out'],
+    ],
+    namedBy: ['name', 'check_in'],
+    editedIn: 'StayForm',
   },
 
   expenses: {

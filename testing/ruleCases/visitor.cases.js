@@ -155,6 +155,8 @@ export default {
   'plan/days.js': {
     byDayAndPosition: [item, item],
     itemsOf: [items, tripId],
+    savedOf: [many(shaped({ id, trip_id: tripId, day: oneOf(null, TODAY), position: upTo(5) })), tripId],
+    ownPlace: [() => ({ ...item(), ...pick([{}, place()]) })],
     itemsOn: [items, tripId, day],
     itemsOutside: [trip, items],
     countsByDay: [items],

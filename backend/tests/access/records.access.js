@@ -1,6 +1,6 @@
 import { PUBLIC_COLLECTIONS } from '#rules/sync/collections.js';
 import { OWN_COLLECTIONS } from '#rules/sync/records.js';
-import { aDraft, anExpense, aPlanItem, aTrip } from '#testing/samples.js';
+import { aDraft, aFlight, anExpense, aPlanItem, aStay, aTrip } from '#testing/samples.js';
 import { anyone, ownerOnly, ownRecordAccess, signedIn } from '../support/access.js';
 
 const savedTrip = async (owner) => (await owner.post('/trips', aTrip())).body;
@@ -11,6 +11,8 @@ export default {
   ...ownRecordAccess('/permit/drafts', () => aDraft(), { surname: 'Ng' }),
   ...ownRecordAccess('/trips', () => aTrip(), { end_date: '2027-03-12' }),
   ...ownRecordAccess('/plan-items', async (owner) => aPlanItem(await savedTrip(owner)), { note: 'Lunch' }),
+  ...ownRecordAccess('/flights', async (owner) => aFlight(await savedTrip(owner)), { seat: '12A' }),
+  ...ownRecordAccess('/stays', async (owner) => aStay(await savedTrip(owner)), { zone: '61' }),
   ...ownRecordAccess('/expenses', () => anExpense(), { amount: '80' }),
   'PUT /trips/:id/days/:day/order': [
     ownerOnly(204),

@@ -15,7 +15,7 @@ export const command = (collection, kind, details) => ({ ...details, kind, colle
  * it. A record that was `refused` is sent whole, which replaces the change that was turned down.
  */
 export function changedFields(collection, opened, values, refused) {
-  const differs = (field) => (values[field] ?? null) !== (opened[field] ?? null);
+  const differs = (field) => JSON.stringify(values[field] ?? null) !== JSON.stringify(opened[field] ?? null);
   const groupOf = (field) => RECORD_TYPES[collection].together?.find((group) => group.includes(field)) ?? [field];
   const sent = Object.keys(values).filter((field) => refused || groupOf(field).some(differs));
   return Object.fromEntries(sent.map((field) => [field, values[field] ?? null]));
@@ -36,7 +36,9 @@ export const parentNamedBy = ({ collection, body }) => body?.[RECORD_TYPES[colle
 
 /** Those of a Map of records that have all of `fields`. */
 export const matching = (records, fields) =>
-  [...records.values()].filter((record) => Object.entries(fields).every(([field, value]) => record[field] === value));
+  [...records.values()].filter((record) =>
+    Object.entries(fields).every(([field, value]) => (record[field] ?? null) === (value ?? null)),
+  );
 
 /** A refused edit's values stay in view for repair, apart from a move under a parent that is gone. */
 function shownOfRefused({ hidesRefused, siblings = [] }, { body, refused: { status } }) {
