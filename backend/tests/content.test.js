@@ -76,3 +76,17 @@ test('an application waits from when it is submitted until it is decided', async
   }
   expect(counts).toEqual([0, 1, 1, 0]);
 });
+
+test('a hospital that becomes a pharmacy gives no care, and special hours interrupt its 24/7', async () => {
+  const care = { section: 'health', subcategory: 'hospital', emergency_care: 'all', urgent_care: 'adults' };
+  const { body } = await editor.post('/editor/places', aPlace({ ...care, open_24_7: true, hours: null }));
+  const change = async (changes) => (await editor.put(`/editor/places/${body.id}`, changes)).body;
+  expect(await change({ subcategory: 'pharmacy' })).toMatchObject({
+    emergency_care: null,
+    urgent_care: null,
+    open_24_7: true,
+  });
+  const special_hours = [{ from: '2027-03-09', to: '2027-03-11', hours: {} }];
+  expect(await change({ special_hours })).toMatchObject({ open_24_7: false, hours: { fri: ['00:00', '24:00'] } });
+  expect(await change({ special_hours: [] })).toMatchObject({ open_24_7: true, hours: null });
+});

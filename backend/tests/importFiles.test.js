@@ -2,6 +2,7 @@ import fs from 'node:fs';
 import fc from 'fast-check';
 import { IMPORT_ROWS, IMPORT_TABLES } from '#rules/content/imports.js';
 import { blankRecord, CONTENT_SCHEMAS } from '#rules/content/schemas.js';
+import { openState } from '#rules/places/hours.js';
 import { STARTER } from '#rules/starter/index.js';
 import { columnsOf } from '../services/imports/columns.js';
 import { PROBLEMS } from '../services/imports/messages.js';
@@ -111,6 +112,17 @@ describe('CSV', () => {
     const { records: held } = await changesOf('places', file(',hospital,all,yes,'));
     const { records } = await changesOf('places', file(`${held[0].id},pharmacy,all,yes,Mo 09:00-17:00`), { held });
     expect(records).toMatchObject([{ open_24_7: false, hours: { mon: ['09:00', '17:00'] }, emergency_care: null }]);
+
+    const again = await changesOf('places', file(`${held[0].id},pharmacy,all,yes,Mo 09:00-17:00`), { held: records });
+    expect(again.report).toMatchObject({ changed: 0, unchanged: 1, warnings: [{ code: 'hours_kept' }] });
+  });
+
+  test('special hours interrupt a 24/7 place, and their file imports twice', async () => {
+    const file = 'name,type,lat,lng,open_24_7,special_hours\nOwl,cafe,25.3,51.5,yes,2027-02-08..2027-03-08 18:00-02:00';
+    const { records } = await changesOf('places', file);
+    const noonOn = (date) => openState(records[0], new Date(`${date}T09:00:00Z`));
+    expect(['2027-02-07', '2027-02-10', '2027-03-10'].map(noonOn)).toEqual(['open', 'closed', 'open']);
+    expect((await changesOf('places', file, { held: records })).report).toMatchObject({ changed: 0, unchanged: 1 });
   });
 
   test('a stray quotation mark that swallows rows is remarked on, and a description of two lines is not', async () => {

@@ -30,6 +30,8 @@ const placeSchema = sourced({
   name_ar: line(),
   description: paragraphs(4000),
   description_ar: paragraphs(4000),
+  address: line(500),
+  address_ar: line(500),
   lat: coordinate().required(),
   lng: coordinate().required(),
   approximate: flag(),
@@ -41,7 +43,12 @@ const placeSchema = sourced({
   special_hours: specialHours(),
   photos: photos(),
   emergency_care: choice(EMERGENCY_CARE),
+  urgent_care: choice(EMERGENCY_CARE),
   well_known: flag(),
+  fame: integer(0, 3),
+  visit_minutes: integer(5, 720),
+  outdoor: flag(),
+  no_road: flag(),
   active: flag(),
 });
 
@@ -76,6 +83,7 @@ const updateSchema = record({
 const embassySchema = sourced({
   country: choice(COUNTRIES, 'upper').required().meta({ format: 'country' }),
   address: line(500),
+  address_ar: line(500),
   lat: coordinate(),
   lng: coordinate(),
   approximate: flag(),

@@ -4,6 +4,7 @@ export const KIND_WORDS = {
   hotel: 'hotel accommodation فندق فنادق',
   apartment: 'apartment flat accommodation شقة شقق فندقية',
   hostel: 'hostel accommodation نزل',
+  airport: 'airport terminal flight مطار مطارات',
   hospital: 'hospital doctor مستشفى مشفى طبيب دكتور',
   pharmacy: 'pharmacy chemist drugstore medicine صيدلية دواء أدوية',
   health_centre: 'health centre clinic doctor مركز مراكز صحي عيادة مستوصف طبيب دكتور',
@@ -34,4 +35,5 @@ export const KIND_WORDS = {
   gallery: 'art gallery exhibition معرض معارض فني',
   art: 'art فن فنون',
   heritage: 'heritage history historical تراث تاريخي آثار',
+  mosque: 'mosque masjid prayer pray مسجد مساجد جامع صلاة',
 };

@@ -16,6 +16,8 @@ const PLACE_DEFAULTS = {
   special_hours: [],
   photos: [],
   well_known: false,
+  outdoor: false,
+  no_road: false,
   active: true,
 };
 

@@ -104,6 +104,7 @@ export default {
     paragraphs: [fixed(20)],
     coordinate: (coordinate) => fields.record({ lat: coordinate(), lng: coordinate() }),
   },
+  'content/implied.js': { impliedChanges: [fixed('places'), place] },
   'content/hoursText.js': {
     hoursOf: [fixed(many(() => [time(), time()], 2))],
     parseHours: [typed('hours')],

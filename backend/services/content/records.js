@@ -1,5 +1,6 @@
 import { Op } from 'sequelize';
 import { qatarDate } from '#rules/common/dates.js';
+import { impliedChanges } from '#rules/content/implied.js';
 import { blankRecord, CONTENT_SCHEMAS, UNIQUE_FIELDS } from '#rules/content/schemas.js';
 import { inScope } from '#backend/database/queries.js';
 import { conflict, invalid, notFound } from '#backend/utils/errors.js';
@@ -27,7 +28,8 @@ async function store(collection, row, values) {
   if (values.checked_on > qatarDate(new Date())) throw invalid({ checked_on: 'in_future' });
   await requireUnique(collection, values, row.id);
   if (values.photos) await requirePhotos(values.photos);
-  await row.set(values).save();
+  row.set(values);
+  await row.set(impliedChanges(collection, row.get(), Object.keys(values))).save();
   if (collection === 'updates') await releaseDueUpdates();
   return row.reload();
 }

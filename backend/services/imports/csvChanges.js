@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
+import { impliedChanges } from '#rules/content/implied.js';
 import { CONTENT_SCHEMAS, UNIQUE_FIELDS } from '#rules/content/schemas.js';
 import { fieldChecker, sectionOf } from './columns.js';
 import { IDENTITY, matchRows } from './csvMatch.js';
@@ -8,13 +9,10 @@ import { cellText, readRows } from './csvRows.js';
 /** What a place's cells mean for its other fields. `values` are the cells that differ from what was exported. */
 function implied({ cells, read }, values, base) {
   const section = sectionOf(read.subcategory?.value);
-  const { subcategory } = { ...base, ...values };
-  const retyped = 'subcategory' in values || 'emergency_care' in values;
   const newHours = cells.hours && (read.hours.allDay || !isDeepStrictEqual(read.hours.value, base.hours));
   const setsFlag = 'hours' in values && (newHours || !('open_24_7' in cells));
   return {
     ...(section && !cells.section && { section }),
-    ...(retyped && subcategory !== 'hospital' && { emergency_care: null }),
     ...(setsFlag && { open_24_7: Boolean(read.hours.allDay) }),
   };
 }
@@ -30,7 +28,7 @@ const neededColumns = (collection) =>
     (name) => name !== 'section',
   );
 
-function recordMaker({ collection, columns, blank, photos, problems }) {
+function recordMaker({ collection, columns, blank, photos, problems, notes }) {
   const checkFields = fieldChecker(collection);
   const required = requiredFields(collection);
 
@@ -45,9 +43,17 @@ function recordMaker({ collection, columns, blank, photos, problems }) {
       else values[name] = read[name].value;
     }
     const base = held ?? { ...blank, id: null };
-    if (values.open_24_7 && read.hours?.value) faults.hours = 'hours_and_all_day';
+    const differing = () => Object.keys(values).filter((name) => !isDeepStrictEqual(values[name], base[name]));
+    if (values.open_24_7 && read.hours?.value) {
+      // Hours that the place already has are those of a file that ended its 24/7, and is being imported again.
+      if (isDeepStrictEqual(read.hours.value, base.hours)) {
+        delete values.open_24_7;
+        notes.add('hours_kept');
+      } else faults.hours = 'hours_and_all_day';
+    }
     if (collection === 'places') Object.assign(values, implied(source, values, base));
-    const changed = Object.keys(values).filter((name) => !isDeepStrictEqual(values[name], base[name]));
+    Object.assign(values, impliedChanges(collection, { ...base, ...values }, differing()));
+    const changed = differing();
     const names = held ? changed : [...new Set([...required, ...changed])];
     const { value, fields = {} } = names.length ? checkFields({ ...base, ...values }, names) : {};
 

@@ -55,6 +55,7 @@ const NOTES = {
   unknown_columns: 'Columns that were not read',
   repeated_rows: 'Repeated rows, read once',
   rows_in_cell: 'Rows with a cell that seems to hold further rows, as after a stray quotation mark',
+  hours_kept: 'Places that keep their hours despite yes under open_24_7 (clear the hours to make one 24/7)',
   holiday_hours: 'Places whose hours on public holidays were left out',
   unknown_hours: 'Places whose hours cannot be represented, so are unknown',
   dropped_values: 'Unusable phone numbers, websites and texts, left out',

@@ -2,6 +2,7 @@ import { qatarDate } from '#rules/common/dates.js';
 import { id } from '#rules/common/fields.js';
 import { withRingingPhones } from '#rules/common/phone.js';
 import { PHOTO_PATH } from '#rules/content/fields.js';
+import { impliedChanges } from '#rules/content/implied.js';
 import { inListOrder, listEntry, listPage, listQuerySchema } from '#rules/content/listing.js';
 import { blankRecord, CONTENT_SCHEMAS, UNIQUE_FIELDS } from '#rules/content/schemas.js';
 import { WAITING_STATES } from '#rules/permit/queue.js';
@@ -22,7 +23,7 @@ function store(state, collection, row) {
   const field = UNIQUE_FIELDS[collection];
   if (field && rowsOf(state, collection).some((other) => other.id !== row.id && other[field] === row[field]))
     throw new Refusal(422, 'invalid', { [field]: 'already_used' });
-  if (collection !== 'updates') return put(state, collection, row);
+  if (collection !== 'updates') return put(state, collection, { ...row, ...impliedChanges(collection, row) });
   const at = new Date(row.published_at);
   return put(state, collection, { ...row, published_at: at.toISOString(), released: at <= new Date() });
 }

@@ -23,6 +23,8 @@ const ICONS = {
   cinema: 'movie-open',
   desert: 'weather-sunny',
   watersports: 'sail-boat',
+  airport: 'airplane',
+  mosque: 'mosque',
   indoor: 'bowling',
   outdoor: 'tree',
   gallery: 'image-frame',

@@ -4,6 +4,7 @@ export default {
     hotel: ['Hotel', 'فندق'],
     apartment: ['Apartment', 'شقة فندقية'],
     hostel: ['Hostel', 'نُزُل'],
+    airport: ['Airport', 'مطار'],
     hospital: ['Hospital', 'مستشفى'],
     pharmacy: ['Pharmacy', 'صيدلية'],
     health_centre: ['Health centre', 'مركز صحي'],
@@ -34,6 +35,7 @@ export default {
     gallery: ['Gallery', 'معرض فني'],
     art: ['Art', 'فن'],
     heritage: ['Heritage', 'تراث'],
+    mosque: ['Mosque', 'مسجد'],
   },
   places: {
     states: {

@@ -2,6 +2,7 @@ export default {
   editor: {
     groups: {
       about: ['Details', 'التفاصيل'],
+      visit: ['For trip plans', 'لخطط الرحلات'],
       position: ['Position', 'الموقع'],
       hours: ['Opening hours', 'ساعات العمل'],
       contact: ['Contact', 'التواصل'],
@@ -31,6 +32,12 @@ export default {
       special_hours: ['Special hours', 'ساعات خاصة'],
       photos: ['Photos', 'الصور'],
       emergency_care: ['Emergency department', 'قسم الطوارئ'],
+      urgent_care: ['Urgent care', 'الرعاية العاجلة'],
+      fame: ['Fame, from 0 to 3', 'الشهرة، من 0 إلى 3'],
+      visit_minutes: ['Usual visit (minutes)', 'مدة الزيارة المعتادة (دقائق)'],
+      outdoor: ['Mostly in the open air', 'معظمه في الهواء الطلق'],
+      no_road: ['No road leads there', 'لا يصل إليه طريق'],
+      address_ar: ['Address in Arabic', 'العنوان بالعربية'],
       well_known: ['A well-known landmark', 'معلم معروف'],
       active: ['Shown to visitors', 'يظهر للزوار'],
       source: ['Source', 'المصدر'],
@@ -73,6 +80,14 @@ export default {
       emergency_care: [
         'Only a hospital with one is offered on the emergency screen.',
         'لا يُعرض في شاشة الطوارئ إلا مستشفى فيه قسم طوارئ.',
+      ],
+      urgent_care: [
+        'Walk-in care for what cannot wait but does not threaten life.',
+        'رعاية دون موعد لما لا يحتمل الانتظار ولا يهدد الحياة.',
+      ],
+      fame: [
+        '1 is worth a detour, 2 is well known, and 3 is part of every first visit.',
+        '1 يستحق المرور به، و2 معروف، و3 لا تخلو منه زيارة أولى.',
       ],
       special_hours: [
         'For Ramadan or Eid. They replace the usual hours on their dates.',

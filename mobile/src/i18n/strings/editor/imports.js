@@ -35,6 +35,10 @@ export default {
         'Rows with a cell that seems to hold further rows, as after a stray quotation mark: {{value}}',
         'صفوف فيها خلية يبدو أنها تضم صفوفًا أخرى بسبب علامة اقتباس زائدة: {{value}}',
       ],
+      hours_kept: [
+        'Places that keep their hours despite yes under open_24_7 (clear the hours to make one 24/7): {{value}}',
+        'أماكن بقيت ساعاتها رغم yes في open_24_7 (امسح الساعات لجعل المكان مفتوحًا على مدار الساعة): {{value}}',
+      ],
       holiday_hours: [
         'Places whose hours on public holidays were left out: {{value}}',
         'أماكن استُبعدت ساعاتها في العطل الرسمية: {{value}}',

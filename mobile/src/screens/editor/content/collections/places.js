@@ -1,4 +1,5 @@
-import { parseHours, printHours } from '@visitor-companion/rules/content/hoursText.js';
+import { printHours } from '@visitor-companion/rules/content/hoursText.js';
+import { CARE_AT, impliedChanges } from '@visitor-companion/rules/content/implied.js';
 import { SUBCATEGORIES } from '@visitor-companion/rules/places/sections.js';
 import { StatusChip } from '#components/StatusChip';
 import { t } from '#i18n';
@@ -12,14 +13,8 @@ const hoursOf = (place) =>
     <StatusChip tone="warning">{t('editor.filters.no_hours')}</StatusChip>
   );
 
-/** A week that never closes is the flag, unless special hours interrupt it. */
-function settle(place) {
-  const neverCloses = parseHours(printHours(place))?.open_24_7 && !place.special_hours?.length;
-  return neverCloses ? { ...place, open_24_7: true, hours: null } : place;
-}
-
 export const places = {
-  settle,
+  settle: (place) => ({ ...place, ...impliedChanges('places', place) }),
   nameOf: (place) => localised(place, 'name'),
   copies: true,
   columns: [
@@ -31,19 +26,24 @@ export const places = {
     about: [
       ['name_en', 'name_ar'],
       ['section', 'subcategory'],
-      ['emergency_care'],
+      ['emergency_care', 'urgent_care'],
       ['description', 'description_ar'],
       ['active', 'well_known'],
     ],
-    position: [['lat', 'lng'], ['approximate']],
+    position: [
+      ['lat', 'lng'],
+      ['approximate', 'no_road'],
+      ['address', 'address_ar'],
+    ],
+    visit: [['fame', 'visit_minutes'], ['outdoor']],
     hours: [['open_24_7'], ['hours'], ['special_hours']],
     contact: [['phone'], ['url', 'booking_url']],
     photos: [['photos']],
   },
   inputs: {
     subcategory: ({ section }) => section && { values: SUBCATEGORIES[section] },
-    emergency_care: ({ subcategory }) => ({ hidden: subcategory !== 'hospital' }),
+    emergency_care: ({ subcategory }) => ({ hidden: !CARE_AT.emergency_care.includes(subcategory) }),
+    urgent_care: ({ subcategory }) => ({ hidden: !CARE_AT.urgent_care.includes(subcategory) }),
     hours: ({ open_24_7 }) => ({ hidden: open_24_7 }),
-    special_hours: ({ open_24_7 }) => ({ hidden: open_24_7 }),
   },
 };

@@ -29,7 +29,7 @@ export const embassies = {
   nameOf: (embassy) => countryName(embassy.country),
   columns: [{ field: 'address', flex: 2 }, phoneColumn('phone'), phoneColumn('emergency_phone')],
   groups: {
-    about: [['country'], ['address'], ['hours']],
+    about: [['country'], ['address', 'address_ar'], ['hours']],
     position: [['lat', 'lng'], ['approximate']],
     contact: [
       ['phone', 'emergency_phone'],
