@@ -1,5 +1,5 @@
 const { version } = require('./package.json');
-const { colours } = require('./src/styles/theme/colours.json');
+const { colours } = require('./src/styles/theme/colours.json').light;
 
 const { env } = process;
 const APP_ID = env.APP_ID ?? 'app.visitorcompanion';
@@ -51,7 +51,7 @@ module.exports = {
   scheme: 'visitorcompanion',
   version,
   platforms: ['ios', 'android', 'web'],
-  userInterfaceStyle: 'light',
+  userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   locales: { en: locale(WORDING.en), ar: locale(WORDING.ar) },
   ios: {

@@ -3,7 +3,7 @@ import fs from 'node:fs/promises';
 import sharp from 'sharp';
 import { fromRoot } from './run.js';
 
-const { colours } = JSON.parse(await fs.readFile(fromRoot('mobile/src/styles/theme/colours.json')));
+const { colours } = JSON.parse(await fs.readFile(fromRoot('mobile/src/styles/theme/colours.json'))).light;
 
 const point = (angle, length, width) =>
   `<g transform="rotate(${angle})"><path d="M0 ${-length}L${width} ${-width}L0 0Z"/><path opacity=".6" d="M0 ${-length}L${-width} ${-width}L0 0Z"/></g>`;

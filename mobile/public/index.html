@@ -4,6 +4,7 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <meta name="theme-color" content="#0066cc" />
+    <meta name="color-scheme" content="light dark" />
     <title>Visitor Companion</title>
     <style>
       html,
@@ -25,6 +26,11 @@
         font:
           600 16px/24px system-ui,
           sans-serif;
+      }
+      @media (prefers-color-scheme: dark) {
+        #launch {
+          background: #12559f;
+        }
       }
       #launch details {
         position: relative;

@@ -1,4 +1,5 @@
 import { keepFresh } from '#services/refresh';
+import { followColourScheme } from './colourScheme';
 import { keepPermitCopies } from './permitCopies';
 import { followNotifications } from './notifications';
 import { followOtherTabs } from './otherTabs';
@@ -10,6 +11,7 @@ import { keepAppOffline } from './serviceWorker';
 export function startBackgroundWork() {
   const stops = [
     keepFresh,
+    followColourScheme,
     followOtherTabs,
     keepAppOffline,
     keepPermitCopies,

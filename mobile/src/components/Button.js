@@ -9,9 +9,9 @@ import { Text } from './Text';
 
 const KINDS = {
   primary: { ground: colours.primary, ink: colours.onPrimary },
-  secondary: { ground: colours.card, ink: colours.primary, border: colours.primary },
+  secondary: { ground: colours.card, ink: colours.accent, border: colours.accent },
   tonal: { ground: tones.info.tint, ink: tones.info.text },
-  text: { ink: colours.primary },
+  text: { ink: colours.accent },
   danger: { ground: tones.danger.tint, ink: tones.danger.text },
   onBlue: { ink: colours.onPrimary, border: colours.onPrimary },
   disabled: { ground: colours.muted, ink: colours.textSoft },

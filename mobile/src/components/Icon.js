@@ -17,7 +17,7 @@ export function Icon({ name, size = sizes.icon, colour = colours.textSoft, mirro
 export function IconCircle({ name, tone = 'info', size = sizes.button }) {
   return (
     <View style={[styles.centred, styles.circle, { width: size, height: size, backgroundColor: tones[tone].tint }]}>
-      <Icon name={name} size={size / 2} colour={tone === 'info' ? colours.primary : tones[tone].text} />
+      <Icon name={name} size={size / 2} colour={tone === 'info' ? colours.accent : tones[tone].text} />
     </View>
   );
 }

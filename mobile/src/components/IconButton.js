@@ -4,7 +4,7 @@ import { colours, radius, size } from '#styles/theme';
 import { usePress } from './Button';
 import { Icon } from './Icon';
 
-export function IconButton({ icon, label, colour = colours.primary, ground, mirrored, disabled, onPress, ...props }) {
+export function IconButton({ icon, label, colour = colours.accent, ground, mirrored, disabled, onPress, ...props }) {
   const { press } = usePress(onPress);
   return (
     <TouchableRipple

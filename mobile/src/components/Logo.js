@@ -4,7 +4,7 @@ import { Icon } from './Icon';
 
 export const Logo = () => (
   <View style={styles.logo}>
-    <Icon name="compass-rose" size={size.button} colour={colours.primary} />
+    <Icon name="compass-rose" size={size.button} colour={colours.accent} />
   </View>
 );
 

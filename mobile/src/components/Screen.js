@@ -37,8 +37,8 @@ function useRefresh(onRefresh) {
       <RefreshControl
         refreshing={refreshing}
         onRefresh={refresh}
-        colors={[colours.primary]}
-        tintColor={colours.primary}
+        colors={[colours.accent]}
+        tintColor={colours.accent}
       />
     ),
   };

@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
     borderColor: colours.outline,
     backgroundColor: colours.card,
   },
-  focused: { borderColor: colours.primary, outlineColor: colours.primary, outlineStyle: 'solid', outlineWidth: 1 },
+  focused: { borderColor: colours.accent, outlineColor: colours.accent, outlineStyle: 'solid', outlineWidth: 1 },
   input: {
     // The whole box shows the focus.
     outlineStyle: 'solid',

@@ -6,7 +6,7 @@ import { Button } from './Button';
 import { IconCircle } from './Icon';
 import { Text } from './Text';
 
-export function Spinner({ colour = colours.primary, large }) {
+export function Spinner({ colour = colours.accent, large }) {
   const t = useText();
   return <ActivityIndicator aria-label={t('common.loading')} color={colour} size={large ? 'large' : 'small'} />;
 }

@@ -28,7 +28,7 @@ export function AppHeader({ navigation, route, options, back }) {
           icon="ambulance"
           label={t('common.emergency')}
           colour={colours.emergency}
-          ground={colours.card}
+          ground={colours.onPrimary}
           onPress={() => navigation.navigate('Emergency')}
         />
       )}

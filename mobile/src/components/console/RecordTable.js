@@ -20,7 +20,7 @@ const Value = ({ children }) =>
   );
 
 const Name = ({ linked, children }) => (
-  <Text variant={linked ? 'label' : 'strong'} colour={linked ? colours.primary : undefined}>
+  <Text variant={linked ? 'label' : 'strong'} colour={linked ? colours.accent : undefined}>
     {children}
   </Text>
 );

@@ -7,7 +7,7 @@ export const PIN = size.icon;
 /** White, or dark on a pale `#rrggbb` such as the Gold line's. */
 export function inkOn(colour) {
   const [red, green, blue] = [1, 3, 5].map((at) => (parseInt(colour.slice(at, at + 2), 16) / 255) ** 2.2);
-  return 0.2126 * red + 0.7152 * green + 0.0722 * blue > 0.25 ? colours.text : colours.onPrimary;
+  return 0.2126 * red + 0.7152 * green + 0.0722 * blue > 0.25 ? colours.onPale : colours.onPrimary;
 }
 
 export function Pin({ marker: { label, colour = colours.primary } }) {

@@ -3,7 +3,7 @@ import { DefaultTheme } from '@react-navigation/native';
 import { Platform } from 'react-native';
 // Paper's Babel plugin does not know the name MD3LightTheme, and would bring in every component for it.
 import { configureFonts, DefaultTheme as PaperDefaults } from 'react-native-paper';
-import { colours, radius, tones } from './index';
+import { colours, radius, scheme, tones } from './index';
 
 const surfaces = Object.fromEntries([1, 2, 3, 4, 5].map((level) => [`level${level}`, colours.card]));
 
@@ -14,11 +14,11 @@ export const paperTheme = {
   fonts: configureFonts({ config: { letterSpacing: 0, ...(Platform.OS === 'web' && { fontFamily: 'System' }) } }),
   colors: {
     ...PaperDefaults.colors,
-    primary: colours.primary,
-    onPrimary: colours.onPrimary,
+    primary: colours.accent,
+    onPrimary: colours.card,
     primaryContainer: tones.info.tint,
     onPrimaryContainer: tones.info.text,
-    secondary: colours.primary,
+    secondary: colours.accent,
     secondaryContainer: tones.info.tint,
     onSecondaryContainer: tones.info.text,
     background: colours.page,
@@ -29,8 +29,11 @@ export const paperTheme = {
     onSurfaceVariant: colours.textSoft,
     outline: colours.outline,
     outlineVariant: colours.line,
+    onSurfaceDisabled: colours.outline,
+    surfaceDisabled: colours.muted,
     error: colours.error,
     inverseSurface: colours.text,
+    inverseOnSurface: colours.card,
     inversePrimary: tones.info.tint,
     backdrop: colours.scrim,
     elevation: { level0: 'transparent', ...surfaces },
@@ -39,9 +42,10 @@ export const paperTheme = {
 
 export const navigationTheme = {
   ...DefaultTheme,
+  dark: scheme === 'dark',
   colors: {
     ...DefaultTheme.colors,
-    primary: colours.primary,
+    primary: colours.accent,
     background: colours.page,
     card: colours.card,
     text: colours.text,

@@ -21,7 +21,7 @@ export const styles = StyleSheet.create({
     backgroundColor: colours.page,
   },
   chosenDay: { backgroundColor: colours.primary },
-  hoveredDay: { borderColor: colours.primary, borderStyle: 'dashed', backgroundColor: tones.info.tint },
+  hoveredDay: { borderColor: colours.accent, borderStyle: 'dashed', backgroundColor: tones.info.tint },
 
   step: { flexDirection: 'row', gap: space.sm },
   rail: { width: BADGE, alignItems: 'center' },

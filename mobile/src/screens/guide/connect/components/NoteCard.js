@@ -23,7 +23,7 @@ export function NoteCard({ noteKey, icon, title }) {
   return (
     <Card actions={link || undefined}>
       <View style={layout.row}>
-        <Icon name={icon} colour={colours.primary} />
+        <Icon name={icon} colour={colours.accent} />
         <SectionHeading style={layout.fill}>{title}</SectionHeading>
       </View>
       <Text variant="small" soft>

@@ -36,8 +36,8 @@ export function Hero() {
         onPress={() => navigation.navigate('Search')}
         style={({ pressed }) => [styles.pill, pressed && layout.pressed]}
       >
-        <Icon name="magnify" colour={colours.primary} />
-        <Text variant="strong" colour={colours.primary}>
+        <Icon name="magnify" colour={colours.accent} />
+        <Text variant="strong" colour={colours.accent}>
           {t('home.search')}
         </Text>
       </Pressable>

@@ -47,7 +47,7 @@ const styles = StyleSheet.create({
   },
   prints: { flex: 1, gap: space.sm },
   print: { height: space.xs, borderRadius: radius.round, backgroundColor: colours.line },
-  lines: { ...framed, padding: space.sm, borderColor: colours.primary, backgroundColor: tones.info.tint },
+  lines: { ...framed, padding: space.sm, borderColor: colours.accent, backgroundColor: tones.info.tint },
   line: { flexDirection: 'row', justifyContent: 'space-between' },
   letter: { width: space.xs, height: space.xs, backgroundColor: colours.primary },
 });

@@ -35,7 +35,7 @@ function Suggestion({ place, day, ticked, onToggle }) {
           {place.open_24_7 ? t('places.alwaysOpen') : hours}
         </Text>
       </View>
-      <Icon name={ticked ? 'checkbox-marked' : 'checkbox-blank-outline'} colour={colours.primary} />
+      <Icon name={ticked ? 'checkbox-marked' : 'checkbox-blank-outline'} colour={colours.accent} />
     </Pressable>
   );
 }
