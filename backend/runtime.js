@@ -5,6 +5,7 @@ import { closeDatabase, databaseExists, openDatabase } from './database/connecti
 import { isSetUp, migrate } from './database/migrate.js';
 import { initModels } from './database/models.js';
 import { seedStarterContent } from './seeders/starter.seeder.js';
+import { checkDataKey, prepareDataKey } from './services/vault.service.js';
 import { OperatorError } from './utils/errors.js';
 import { configureLogger } from './utils/logger.js';
 import { clearAbandonedFiles } from './utils/workFiles.js';
@@ -26,9 +27,11 @@ export async function openRuntime(env, { mayCreate = true } = {}) {
   await loadSecret();
   await openDatabase(settings);
   if (!mayCreate && !(await isSetUp())) refuseNewDatabase();
+  await checkDataKey();
   await clearAbandonedFiles();
   initModels();
   await migrate();
+  await prepareDataKey();
   await seedStarterContent();
 }
 

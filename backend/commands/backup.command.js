@@ -1,10 +1,12 @@
 import path from 'node:path';
+import { settings } from '../config/settings.js';
 import { writeBackup } from '../services/backup/write.js';
 import { runCommand } from './runCommand.js';
 
-export async function perform({ file }, report) {
-  await writeBackup(file);
-  report(`Wrote ${file}. It holds passport details: keep it safe.`);
+export async function perform({ file }, report, { serving }) {
+  await writeBackup(file, { serving });
+  const care = settings.dataKey ? 'Only DATA_KEY opens it' : 'It holds passport details, unencrypted: keep it safe';
+  report(`Wrote ${file}. ${care}.`);
 }
 
 const datedName = () => `visitor-companion-${new Date().toISOString().replace(/:|\.\d+/g, '')}.backup`;

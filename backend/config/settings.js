@@ -8,6 +8,8 @@ const DEFAULT_EDITOR = 'editor@example.test';
 const address = (...protocols) =>
   rule(verbatim(2000), 'bad_url', (value) => URL.canParse(value) && protocols.includes(new URL(value).protocol));
 
+const SECRET = [verbatim(4000).min(32), 'at least 32 characters long'];
+
 /** Each variable's schema, and the words that complete its error: "PORT must be …". */
 const VARIABLES = {
   HOST: [line(), 'a host name or address'],
@@ -22,7 +24,8 @@ const VARIABLES = {
     line().matches(/^(\d+|((loopback|linklocal|uniquelocal|[\da-f]*[.:][\da-f.:/]*)(, ?|$))+)$/i),
     'a number of proxies, "loopback", or their addresses',
   ],
-  JWT_SECRET: [verbatim(4000).min(32), 'at least 32 characters long'],
+  JWT_SECRET: SECRET,
+  DATA_KEY: SECRET,
   OPERATOR_NAME: [line(), 'a name of at most 200 characters'],
   EXPO_BASE_URL: [webAddress(), 'an http or https address'],
   EXPO_ACCESS_TOKEN: [verbatim(4000), 'an access token'],
@@ -37,7 +40,20 @@ function missingSettings(env, production) {
     production && !env.PUBLIC_URL?.startsWith('https://') && 'PUBLIC_URL must be an https address in production.',
     production && !env.JWT_SECRET && 'JWT_SECRET must be set in production.',
     production && !env.SMTP_URL && 'SMTP_URL must be set in production.',
+    production && !env.DATA_KEY && 'DATA_KEY must be set in production.',
+    // This server speaks no TLS, so an https address means a proxy.
+    production &&
+      Number(env.TRUST_PROXY ?? 0) === 0 &&
+      'TRUST_PROXY must name the proxy in production, or all clients would share one rate limit. For one proxy, set it to 1.',
   ].filter(Boolean);
+}
+
+/** A key that one command reads for itself, or undefined. */
+export function readSecretKey(variables, name) {
+  const [field, requirement] = SECRET;
+  const { value, fields } = check(record({ key: field }), { key: variables[name] || undefined });
+  if (fields) throw new OperatorError(`${name} must be ${requirement}.`);
+  return value.key;
 }
 
 export function readSettings(variables) {
@@ -64,6 +80,7 @@ export function readSettings(variables) {
     publicUrl: env.PUBLIC_URL?.replace(/\/+$/, ''),
     trustProxy: /^\d+$/.test(env.TRUST_PROXY) ? Number(env.TRUST_PROXY) : (env.TRUST_PROXY ?? false),
     jwtSecret: env.JWT_SECRET,
+    dataKey: env.DATA_KEY,
     operatorName: env.OPERATOR_NAME ?? null,
     expoBaseUrl: env.EXPO_BASE_URL,
     expoAccessToken: env.EXPO_ACCESS_TOKEN,

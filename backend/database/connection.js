@@ -1,8 +1,10 @@
 import fs from 'node:fs';
 import path from 'node:path';
+import pLimit from 'p-limit';
 import pg from 'pg';
 import { Sequelize } from 'sequelize';
 import { OperatorError } from '../utils/errors.js';
+import { copyCluster } from './copyCluster.js';
 
 export let sequelize;
 /** The embedded database while it is open, or else undefined. */
@@ -33,8 +35,16 @@ export async function openDatabase({ databaseUrl, dataDir }) {
   }
 }
 
+const filesTurn = pLimit(1);
+
+/** Copies the open embedded database into another data folder, while requests go on. */
+export const copyEmbedded = (dataDir) => filesTurn(() => copyCluster(embedded.folder, clusterFolder(dataDir)));
+
+/** The only way to checkpoint the embedded database, since a copy under way needs the log. Call it outside any transaction. */
+export const checkpointEmbedded = () => filesTurn(() => sequelize.query('CHECKPOINT'));
+
 export async function closeDatabase() {
   await sequelize?.close();
-  await embedded?.close();
+  await filesTurn(() => embedded?.close());
   sequelize = embedded = undefined;
 }

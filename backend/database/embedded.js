@@ -49,6 +49,7 @@ export async function openEmbedded(folder) {
   }
 
   return {
+    folder,
     lock,
     options: {
       dialectModule: { ...pg, Client },

@@ -1,5 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { embedded } from '../database/connection.js';
+import { checkpointEmbedded, embedded } from '../database/connection.js';
 import { query } from '../database/queries.js';
 
 export async function tidyDatabase() {
@@ -14,5 +14,5 @@ export async function tidyDatabase() {
     await query(`VACUUM ANALYZE ${name}`);
     await nextTurn();
   }
-  await query('CHECKPOINT');
+  await checkpointEmbedded();
 }

@@ -72,5 +72,5 @@ test('what a killed backup and a killed import leave is cleared at the next star
   expect(await filesIn(folder, /^today.*partial$/)).toHaveLength(1);
 
   server = await spawnServer(database.env);
-  expect([await filesIn(folder, /^today/), await filesIn(database.dataDir, /upload|draft/)]).toEqual([[], []]);
+  expect([await filesIn(folder, /^today/), await filesIn(database.dataDir, /upload|draft|copy/)]).toEqual([[], []]);
 });

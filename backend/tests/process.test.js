@@ -10,7 +10,12 @@ test.each([
   [{ EDITOR_EMAILS: 'a@example.test; b@example.test' }, /^EDITOR_EMAILS must be/],
   [{ TRUST_PROXY: 'true' }, /^TRUST_PROXY must be/],
   [{ SMTP_URL: 'smtp://localhost' }, /^MAIL_FROM must be/],
-  [{ NODE_ENV: 'production', PUBLIC_URL: 'http://example.test' }, /PUBLIC_URL.*\nJWT_SECRET.*\nSMTP_URL/],
+  [
+    { NODE_ENV: 'production', PUBLIC_URL: 'http://example.test' },
+    /PUBLIC_URL.*\nJWT_SECRET.*\nSMTP_URL.*\nDATA_KEY.*\nTRUST_PROXY/,
+  ],
+  [{ NODE_ENV: 'production', TRUST_PROXY: '0' }, /TRUST_PROXY must name the proxy/],
+  [{ DATA_KEY: 'short' }, /^DATA_KEY must be at least 32/],
 ])('the settings %j are refused by name', (env, message) => {
   expect(() => readSettings(env)).toThrow(message);
 });

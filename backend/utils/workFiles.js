@@ -6,7 +6,7 @@ import os from 'node:os';
 import path from 'node:path';
 import { settings } from '../config/settings.js';
 
-const WORK_FILE = /^visitor-companion-(upload|draft)@(.*)@(\d+)@[\da-f-]{36}$/;
+const WORK_FILE = /^visitor-companion-(upload|draft|copy)@(.*)@(\d+)@[\da-f-]{36}$/;
 const DRAFT_ENDING = '.partial';
 
 export const workFolder = () => (settings.usesDataDir ? settings.dataDir : os.tmpdir());
@@ -39,7 +39,7 @@ async function remove(file, kind) {
   if ((await fs.lstat(file)).uid !== (process.getuid?.() ?? 0)) return;
   const draft = kind === 'draft' ? await fs.readFile(file, 'utf8') : '';
   if (draft.endsWith(DRAFT_ENDING)) await fs.rm(draft, { force: true });
-  await fs.rm(file);
+  await fs.rm(file, { recursive: true });
 }
 
 /** Call it once the database is open: whoever holds the embedded one is alone in its folder. */

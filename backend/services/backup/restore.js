@@ -1,33 +1,18 @@
-import fs from 'node:fs';
-import readline from 'node:readline';
-import { pipeline } from 'node:stream';
 import { finished } from 'node:stream/promises';
-import { createGunzip } from 'node:zlib';
+import { settings } from '#backend/config/settings.js';
 import { inScope, query } from '#backend/database/queries.js';
 import { migrate } from '#backend/database/migrate.js';
 import { OperatorError } from '#backend/utils/errors.js';
 import { eraseUsers } from '../purge.service.js';
+import { prepareDataKey, rewrapDataKey } from '../vault.service.js';
+import { BACKUP_FORMAT } from './dump.js';
+import { keyOfBackup, readLines, unzipped } from './file.js';
 import { advanceSequences, dropEverything, listTables } from './tables.js';
-import { BACKUP_FORMAT } from './write.js';
-
-const unzipped = (file) => pipeline(fs.createReadStream(file), createGunzip(), () => {});
 
 const unreadable = (file) => (error) => {
   if (error instanceof OperatorError) throw error;
   throw new OperatorError(`${file} could not be read as a backup (${error.message}). Nothing was changed.`);
 };
-
-async function* linesOf(file) {
-  const input = unzipped(file);
-  const lines = readline.createInterface(input);
-  try {
-    yield* lines;
-  } finally {
-    // Left open, it would pass on a later error of the file's when nothing listens, which ends the process.
-    lines.close();
-    input.destroy();
-  }
-}
 
 async function readHeader(lines) {
   const { value } = await lines.next();
@@ -86,7 +71,7 @@ async function reapplyDecisions() {
   return purged.length;
 }
 
-async function replaceData(lines, { replace, refuseFile }) {
+async function replaceData(lines, { replace, key, refuseFile }) {
   const { migrations, taken_at } = await readHeader(lines).catch(refuseFile);
   return inScope('migrations', async () => {
     await query(`LOCK TABLE ${DECISIONS}`);
@@ -97,17 +82,23 @@ async function replaceData(lines, { replace, refuseFile }) {
     await dropEverything();
     await migrate(migrations);
     await loadRows(lines).catch(refuseFile);
+    await rewrapDataKey(key, settings.dataKey);
     await migrate();
+    await prepareDataKey();
     await query('DELETE FROM sign_in_codes');
     return { takenAt: taken_at, leftOut: inUse ? await reapplyDecisions() : 0 };
   });
 }
 
+/** The key that opens a backup. It needs no database, so a wrong key can be refused before one is made. */
+export const findBackupKey = (file, keys) => keyOfBackup(file, keys).catch(unreadable(file));
+
 /** Replaces all data with a backup's, in one transaction, and brings an earlier release's up to date. */
-export async function restoreBackup(file, { replace }) {
+export async function restoreBackup(file, { replace, oldKey }) {
+  const key = await findBackupKey(file, { dataKey: settings.dataKey, oldKey });
   const refuseFile = unreadable(file);
   // gzip's checksum comes last, so the file is read through once before a running server is made to wait.
-  await finished(unzipped(file).resume()).catch(refuseFile);
-  const lines = linesOf(file);
-  return replaceData(lines, { replace, refuseFile }).finally(() => lines.return());
+  await finished(unzipped(file, key).resume()).catch(refuseFile);
+  const lines = readLines(file, key);
+  return replaceData(lines, { replace, key, refuseFile }).finally(() => lines.return());
 }

@@ -6,7 +6,7 @@ export async function listTables() {
     SELECT relname::text AS name,
       ARRAY(SELECT quote_ident(attname) FROM pg_attribute
             WHERE attrelid = t.oid AND attnum > 0 AND NOT attisdropped AND attgenerated = '' ORDER BY attnum) AS columns,
-      EXISTS (SELECT FROM pg_attribute WHERE attrelid = t.oid AND atttypid = 'bytea'::regtype) AS holds_files,
+      ARRAY(SELECT quote_ident(attname) FROM pg_attribute WHERE attrelid = t.oid AND atttypid = 'bytea'::regtype) AS file_columns,
       ARRAY(SELECT confrelid::regclass::text FROM pg_constraint
             WHERE conrelid = t.oid AND contype = 'f' AND confrelid <> t.oid) AS parents
     FROM pg_class t WHERE relkind = 'r' AND relnamespace = current_schema()::regnamespace AND relname <> 'migrations'

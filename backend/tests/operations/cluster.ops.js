@@ -54,6 +54,7 @@ async function startTwoBehindNginx() {
     PUBLIC_URL: 'https://guide.example.test',
     TRUST_PROXY: '1',
     JWT_SECRET: 's'.repeat(32),
+    DATA_KEY: 'k'.repeat(32),
     EDITOR_EMAILS: editorEmail,
   };
   const servers = await Promise.all([deployment.serve(production), deployment.serve(production)]);
