@@ -1,3 +1,5 @@
+import { v4 as uuid } from 'uuid';
+import { travellersOf } from '#rules/permit/travellers.js';
 import { aDraft, inDays } from './samples.js';
 
 /** A whole one-page PDF that shows `words`, as a file for a multipart `form`. */
@@ -37,6 +39,63 @@ export function setStatus(editor, id, state, more) {
 
 export const replacePdf = (editor, id, form) => editor.put(`/editor/permits/${id}/pdf`, undefined, { form });
 
+/** Three made-up companions for `aDraft`'s applicant: `anApplication(state, owner, editor, aFamily())`. */
+export const aFamily = () => ({
+  companions: [
+    ['Lars', '1972-03-04', 'SP0000002'],
+    ['Elsa', '2012-06-21', 'SP0000003'],
+    ['Nils', '2016-11-30', 'SP0000004'],
+  ].map(([given_names, date_of_birth, passport_number]) => ({
+    id: uuid(),
+    given_names,
+    surname: 'Eriksson',
+    date_of_birth,
+    nationality: 'SE',
+    passport_number,
+    passport_expiry: inDays(800),
+  })),
+});
+
+/** One traveller's outcome, 'approved' or 'rejected'. */
+export const decide = (editor, id, travellerId, state, more) =>
+  setStatus(editor, id, state, {
+    traveller_id: travellerId,
+    ...(state === 'approved' && aPermitFor(travellerId)),
+    ...more,
+  });
+
+/** Gives each traveller the outcome at their place in `states`, or else approves them. Resolves to the last answer. */
+export async function decideEach(editor, application, states = []) {
+  let answer;
+  for (const [index, { id }] of travellersOf(application).entries())
+    answer = await decide(editor, application.id, id, states[index] ?? 'approved');
+  return answer;
+}
+
+/** The multipart form of a document. It is the applicant's passport page, as a PDF, unless `fields` say otherwise. */
+export const aDocument = ({ id }, fields) => ({
+  id: uuid(),
+  application_id: id,
+  traveller_id: id,
+  kind: 'passport_page',
+  file: aPdf('Specimen passport page'),
+  ...fields,
+});
+
+export const attach = (owner, application, fields) =>
+  owner.post('/permit/documents', undefined, { form: aDocument(application, fields) });
+
+export const ask = (editor, id, fields, text = 'Please check this against the passport.') =>
+  editor.post(`/editor/permits/${id}/questions`, { fields, text });
+
+/** `values` are by path. */
+export const correct = (owner, id, values, more) =>
+  owner.post('/permit/correct', {
+    id,
+    changes: Object.entries(values).map(([field, value]) => ({ field, value })),
+    ...more,
+  });
+
 const WAYS = {
   draft: [],
   submitted: ['submit'],
@@ -53,7 +112,9 @@ export async function anApplication(state, owner, editor, fields) {
   for (const step of WAYS[state]) {
     answer = await (['submit', 'withdraw'].includes(step)
       ? owner.post(`/permit/${step}`, { id: draft.id })
-      : setStatus(editor, draft.id, step));
+      : step === 'approved' && draft.companions
+        ? decideEach(editor, draft)
+        : setStatus(editor, draft.id, step));
   }
   if (answer.body.state !== state) throw new Error(`Could not reach ${state}: ${JSON.stringify(answer.body)}`);
   return answer.body;

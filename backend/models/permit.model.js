@@ -1,6 +1,7 @@
+import { travellersOf } from '#rules/permit/travellers.js';
 import { defineModel } from '../database/models.js';
 import { query } from '../database/queries.js';
-import { DATE, INSTANT, INTEGER, synced, TEXT, UUID } from './columns.js';
+import { DATE, INSTANT, INTEGER, JSONB, synced, TEXT, UUID } from './columns.js';
 
 export const PermitApplication = defineModel(
   'permit_applications',
@@ -16,6 +17,10 @@ export const PermitApplication = defineModel(
     arrival_date: DATE,
     departure_date: DATE,
     stay_address: TEXT,
+    companions: JSONB,
+    document_ids: JSONB,
+    edited_at: JSONB,
+    attention: TEXT,
     reason_rejected: TEXT,
     permit_pdf_path: TEXT,
     permit_pdf_sha256: TEXT,
@@ -31,41 +36,56 @@ export const PermitApplication = defineModel(
 export async function withEvents(applications, { forEditors } = {}) {
   if (!applications.length) return applications;
   const events = await query(
-    `SELECT permit_events.id, application_id, from_state, to_state, at, actor, users.email AS editor_email
+    `SELECT permit_events.id, application_id, from_state, to_state, at, actor, details, users.email AS editor_email
      FROM permit_events LEFT JOIN users ON users.id = editor_id WHERE application_id = ANY($1::uuid[]) ORDER BY at`,
     [applications.map(({ id }) => id)],
   );
   const byId = new Map(applications.map((application) => [application.id, { ...application, events: [] }]));
-  for (const { editor_email, ...event } of events)
-    byId.get(event.application_id).events.push(forEditors ? { ...event, editor_email } : event);
+  for (const { editor_email, details, ...event } of events)
+    byId.get(event.application_id).events.push({ ...event, ...details, ...(forEditors && { editor_email }) });
   return [...byId.values()];
 }
 
-export const addEvent = ({ applicationId, from, to, editorId = null }) =>
+/** `details` are its `kind` and what goes with that, such as a correction's old and new values. */
+export const addEvent = ({ applicationId, from, to, editorId = null, details }) =>
   query(
-    'INSERT INTO permit_events (application_id, from_state, to_state, actor, editor_id) VALUES ($1, $2, $3, $4, $5)',
-    [applicationId, from, to, editorId ? 'editor' : 'user', editorId],
+    `INSERT INTO permit_events (application_id, from_state, to_state, actor, editor_id, details)
+     VALUES ($1, $2, $3, $4, $5, $6)`,
+    [applicationId, from, to, editorId ? 'editor' : 'user', editorId, details ? JSON.stringify(details) : null],
   );
 
-const HOLDS = { number: 'plain_number(permit_number) = plain_number($1)', pdf: 'permit_pdf_sha256 = $1' };
+const HOLDS = { number: 'plain_number(permit_number) = plain_number($1)', pdf: 'sha256 = $1' };
 
-/** `{id, reference}` of another person's application with that 'number' or 'pdf'. One person may use a permit twice. */
-export async function otherHolder({ id, user_id, passport_number }, kind, value) {
-  const [holder] = await query(
-    `SELECT id, reference FROM permit_applications
-     WHERE ${HOLDS[kind]} AND id <> $2 AND (user_id <> $3 OR passport_number <> $4) ORDER BY created_at, id LIMIT 1`,
-    [value, id, user_id, passport_number],
-  );
-  return holder;
+/**
+ * `{id, reference}` of each application in which another person than `traveller` has that 'number' or 'pdf'. One
+ * person may use a permit twice.
+ */
+export async function otherHolders(application, traveller, kind, value) {
+  const rows = await query(`SELECT application_id, traveller_id FROM permit_pdfs WHERE ${HOLDS[kind]}`, [value]);
+  if (!rows.length) return [];
+  const holders = await PermitApplication.findAll({
+    where: { id: rows.map((row) => row.application_id) },
+    order: ['created_at', 'id'],
+  });
+  const isAnother = (holder, { id, passport_number: passport }) =>
+    rows.some((row) => row.application_id === holder.id && row.traveller_id === id) &&
+    (holder.user_id !== application.user_id || passport !== traveller.passport_number);
+  return holders
+    .filter((holder) => travellersOf(holder).some((one) => isAnother(holder, one)))
+    .map(({ id, reference }) => ({ id, reference }));
 }
 
-export const savePdf = (applicationId, content) =>
+export const savePdf = (applicationId, travellerId, content, { permit_number, permit_pdf_sha256 }) =>
   query(
-    'INSERT INTO permit_pdfs VALUES ($1, $2) ON CONFLICT (application_id) DO UPDATE SET content = excluded.content',
-    [applicationId, content],
+    `INSERT INTO permit_pdfs (application_id, traveller_id, content, permit_number, sha256) VALUES ($1, $2, $3, $4, $5)
+     ON CONFLICT (application_id, traveller_id) DO UPDATE SET (content, permit_number, sha256) = ROW ($3, $4, $5)`,
+    [applicationId, travellerId, content, permit_number, permit_pdf_sha256],
   );
 
-export async function loadPdf(applicationId) {
-  const [row] = await query('SELECT content FROM permit_pdfs WHERE application_id = $1', [applicationId]);
+export async function loadPdf(applicationId, travellerId = applicationId) {
+  const [row] = await query('SELECT content FROM permit_pdfs WHERE application_id = $1 AND traveller_id = $2', [
+    applicationId,
+    travellerId,
+  ]);
   return row && Buffer.from(row.content);
 }

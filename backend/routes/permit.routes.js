@@ -1,6 +1,13 @@
+import { id } from '#rules/common/fields.js';
 import { PDF_MEGABYTES, PDF_TYPE } from '#rules/permit/document.js';
 import { queueSchema, selectionSchema } from '#rules/permit/queue.js';
-import { applicationRefSchema, replacementSchema, statusSchema } from '#rules/permit/schemas.js';
+import {
+  applicationRefSchema,
+  correctionSchema,
+  questionSchema,
+  replacementSchema,
+  statusSchema,
+} from '#rules/permit/schemas.js';
 import * as permit from '../controllers/permit.controller.js';
 import { idParams } from './records.routes.js';
 
@@ -29,6 +36,15 @@ export default [
     handle: permit.withdraw,
   },
   {
+    ...byVisitor,
+    path: '/permit/correct',
+    summary:
+      'Correct answers or documents of a submitted application, or send a note; with `question_id`, as an answer',
+    body: correctionSchema,
+    handle: permit.correct,
+    answerAgain: permit.show,
+  },
+  {
     ...reading,
     path: '/permit/:id',
     summary: 'An application with its events: for its owner, and for editors once submitted',
@@ -42,10 +58,36 @@ export default [
     handle: permit.download,
   },
   {
+    ...reading,
+    path: '/permit/:id/travellers/:traveller_id/pdf',
+    summary: "One traveller's permit",
+    params: idParams.shape({ traveller_id: id().required() }),
+    produces: PDF_TYPE,
+    handle: permit.download,
+  },
+  {
+    ...reading,
+    path: '/permit/:id/documents/:document_id',
+    summary: 'A document that was handed in with the application or a correction',
+    params: idParams.shape({ document_id: id().required() }),
+    produces: 'application/octet-stream',
+    handle: permit.downloadDocument,
+  },
+  {
+    ...byEditor,
+    method: 'post',
+    path: '/editor/permits/:id/questions',
+    summary: 'Ask the applicant about some answers or documents. The state stays as it is',
+    upload: undefined,
+    body: questionSchema,
+    handle: permit.ask,
+  },
+  {
     ...byEditor,
     method: 'post',
     path: '/editor/permits/:id/status',
-    summary: 'Take an application under review, reject it with a reason, or approve it with a number and a PDF',
+    summary:
+      'Take an application under review, reject a traveller with a reason, or approve one with a number and a PDF',
     body: statusSchema,
     handle: permit.setStatus,
   },

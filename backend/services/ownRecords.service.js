@@ -2,11 +2,14 @@
 import { RECORD_TYPES } from '#rules/sync/records.js';
 import { columnsOf } from '../database/models.js';
 import { inScope, prepared, query } from '../database/queries.js';
+import { loadFile, saveFile } from '../models/record.model.js';
 import { ApiError, conflict, notFound } from '../utils/errors.js';
 import { requireVersion, validate } from '../utils/validate.js';
 import { COLLECTIONS } from './sync/collections.js';
 
 const MAX_RECORDS = 20_000;
+/** Of one type's files, for one account. All of them go into one export. */
+const MAX_FILE_MEGABYTES = 100;
 
 const quoted = (fields) => Object.keys(fields).map((name) => `"${name}"`);
 
@@ -35,18 +38,26 @@ export function ownRecords(collection) {
     return (await wasDeleted(userId, id)) ? { id, deleted: true } : undefined;
   }
 
-  function refuseConflict(existing, siblings) {
-    const found = type.conflict?.(existing, siblings);
+  const requireParent = (userId, id) => ownRecords(type.parent.collection).find(userId, id);
+  const parentOf = (userId, record) => type.parent && requireParent(userId, record[type.parent.field]);
+
+  function refuseConflict(existing, siblings, parent) {
+    const found = type.conflict?.(existing, siblings, parent);
     if (found) throw conflict(found.code, found.message);
   }
 
-  const requireParent = (userId, id) => ownRecords(type.parent.collection).find(userId, id);
+  async function requireRoom(userId, size) {
+    const held = await model.sum('file_size', { where: { user_id: userId } });
+    if (held + size > MAX_FILE_MEGABYTES * 2 ** 20)
+      throw new ApiError(413, 'too_many_files', `An account holds at most ${MAX_FILE_MEGABYTES} MB of these files.`);
+  }
 
   async function withDefaults(userId, values) {
-    if (type.parent) await requireParent(userId, values[type.parent.field]);
+    const parent = await parentOf(userId, values);
     const shared = type.siblings?.map((field) => [field, values[field] ?? null]);
     const siblings = shared && (await rowsLike(userId, Object.fromEntries(shared)));
-    refuseConflict(undefined, siblings);
+    refuseConflict(undefined, siblings, parent);
+    if (type.file) await requireRoom(userId, values.file_size);
     const sql = `SELECT FROM ${table} WHERE user_id = $1 OFFSET ${MAX_RECORDS - 1} LIMIT 1`;
     if ((await prepared(sql, [userId])).length)
       throw new ApiError(413, 'too_many_records', `An account holds at most ${MAX_RECORDS} of these.`);
@@ -68,13 +79,23 @@ export function ownRecords(collection) {
     find,
     current,
 
-    /** Where it was made before, the answer is that record, whatever would now stand in the way of a new one. */
-    create: (userId, values) =>
+    async readFile(userId, id) {
+      const record = await find(userId, id);
+      return { record, content: await loadFile(model, id) };
+    },
+
+    /**
+     * Where it was made before, the answer is that record, whatever would now stand in the way of a new one.
+     * `file` is what `cleanFile` gave.
+     */
+    create: (userId, values, file) =>
       inScope(userId, async () => {
         try {
-          const row = await insert(await withDefaults(userId, values));
+          const row = await insert(await withDefaults(userId, { ...values, ...file?.facts }));
           if (!row) throw notFound();
-          return await show(row);
+          if (!file) return await show(row);
+          await saveFile(model, row.id, file.content);
+          return await current(userId, row.id);
         } catch (error) {
           const earlier = error instanceof ApiError && (await current(userId, values.id));
           if (!earlier) throw error;
@@ -83,14 +104,15 @@ export function ownRecords(collection) {
       }),
 
     /** Rules that span fields are checked on the record as it would be, since `changes` holds only some. */
-    update: (userId, id, { version, ...changes }) =>
+    update: (userId, id, { version, ...body }) =>
       inScope(userId, async () => {
         const existing = await find(userId, id);
         requireVersion(existing, version);
+        const changes = type.edits?.merge(existing.toJSON(), body, Date.now()) ?? body;
         const values = validate(type.schema(), { ...existing.toJSON(), ...changes });
-        refuseConflict(existing);
-        if (type.parent) await requireParent(userId, values[type.parent.field]);
-        return show((await existing.update(values)).toJSON());
+        refuseConflict(existing, undefined, type.conflict && (await parentOf(userId, existing)));
+        await parentOf(userId, values);
+        return show((await existing.update({ ...changes, ...values })).toJSON());
       }),
 
     remove: (userId, id, version) =>
@@ -98,7 +120,7 @@ export function ownRecords(collection) {
         if (await wasDeleted(userId, id)) return;
         const row = await find(userId, id);
         requireVersion(row, version);
-        refuseConflict(row);
+        refuseConflict(row, undefined, type.conflict && (await parentOf(userId, row)));
         await row.destroy();
       }),
 

@@ -20,6 +20,20 @@ const NEWS = {
     en: ['Your permit is approved', 'Open the app before you travel, so that a copy is kept on your phone.'],
     ar: ['تمت الموافقة على تصريحك', 'افتح التطبيق قبل سفرك لتُحفظ نسخة على هاتفك.'],
   },
+  partly_approved: {
+    en: [
+      'Your application is approved for some travellers',
+      'Open the app to see who has a permit. The others can apply again.',
+    ],
+    ar: ['تمت الموافقة على طلبك لبعض المسافرين', 'افتح التطبيق لمعرفة من صدر له تصريح. يمكن للآخرين التقديم من جديد.'],
+  },
+  question: {
+    en: [
+      'A question about your permit application',
+      'Open the app to read it and answer. Your application stays open.',
+    ],
+    ar: ['سؤال عن طلب التصريح', 'افتح التطبيق لقراءته والإجابة عنه. يبقى طلبك مفتوحًا.'],
+  },
   rejected: {
     en: ['Your permit application was rejected', 'Open the app to read the reason. You can apply again.'],
     ar: ['رُفض طلب التصريح', 'افتح التطبيق لقراءة السبب. يمكنك التقديم من جديد.'],
@@ -39,12 +53,17 @@ const WAITING = {
   ar: (count) => [`طلبات تصاريح بانتظار المراجعة: ${count}`, 'افتح لوحة المحرر لبدء مراجعتها.'],
 };
 
+const CORRECTED = {
+  en: (reference) => [`An applicant sent a correction (${reference})`, 'Open the application to see what they wrote.'],
+  ar: (reference) => [`أرسل مقدّم طلب تصحيحًا (${reference})`, 'افتح الطلب لقراءة ما كتبه.'],
+};
+
 function mail(user, [subject, body], path) {
   const text = [body, settings.publicUrl && `${settings.publicUrl}${path}`, settings.operatorName];
   return queueMail({ userId: user.id, to: user.email, subject, text: text.filter(Boolean).join('\n\n') });
 }
 
-/** `change` is the new state, or 'replaced' for a new PDF. */
+/** `change` is a key of `NEWS`. */
 export async function tellApplicant({ user_id: userId, reference }, change) {
   const user = await User.findByPk(userId);
   const [title, body] = NEWS[change][user.language];
@@ -53,11 +72,16 @@ export async function tellApplicant({ user_id: userId, reference }, change) {
   await queuePush({ userId, wording: Object.fromEntries(wording), data: { screen: 'Permit' } });
 }
 
+async function mailEditors(words, subject) {
+  for (const editor of await User.findAll({ where: { role: 'editor' } }))
+    await mail(editor, words[editor.language](subject), '/editor');
+}
+
+export const tellEditorsOfCorrection = ({ reference }) => mailEditors(CORRECTED, reference);
+
 /** Mails every editor, if any application has yet to be taken under review. */
 export const remindEditors = () =>
   inTransaction(async () => {
     const count = await PermitApplication.count({ where: { state: 'submitted' } });
-    if (!count) return;
-    for (const editor of await User.findAll({ where: { role: 'editor' } }))
-      await mail(editor, WAITING[editor.language](count), '/editor');
+    if (count) await mailEditors(WAITING, count);
   });

@@ -1,4 +1,4 @@
-import { EXPORT_COLUMNS, filterCounts, QUEUE_PAGE_SIZE, readSelection } from '#rules/permit/queue.js';
+import { EXPORT_COLUMNS, exportRows, filterCounts, QUEUE_PAGE_SIZE, readSelection } from '#rules/permit/queue.js';
 import { countByState, readPage } from '../models/permitQueue.model.js';
 import { toCsv } from '../utils/csv.js';
 
@@ -17,7 +17,7 @@ export async function* exportPermits(asked) {
   let cursor;
   do {
     const page = await readPage(selection, cursor, EXPORT_BATCH);
-    yield toCsv(EXPORT_COLUMNS, page.items, { header: !cursor });
+    yield toCsv(EXPORT_COLUMNS, page.items.flatMap(exportRows), { header: !cursor });
     cursor = page.cursor;
   } while (cursor);
 }

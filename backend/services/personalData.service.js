@@ -1,13 +1,24 @@
-import { OWN_COLLECTIONS } from '#rules/sync/records.js';
+import { OWN_COLLECTIONS, RECORD_TYPES } from '#rules/sync/records.js';
 import { inScope, query } from '../database/queries.js';
 import { loadPdf, withEvents } from '../models/permit.model.js';
+import { loadFile } from '../models/record.model.js';
 import { presentUser } from '../models/user.model.js';
 import { COLLECTIONS } from './sync/collections.js';
 
 async function withHistoryAndPdfs(applications) {
   const whole = await withEvents(applications);
-  for (const application of whole) application.pdf_base64 = (await loadPdf(application.id))?.toString('base64') ?? null;
+  for (const application of whole)
+    for (const traveller of [application, ...application.companions])
+      traveller.pdf_base64 = (await loadPdf(application.id, traveller.id))?.toString('base64') ?? null;
   return whole;
+}
+
+async function recordsOf(user, collection) {
+  const { model } = COLLECTIONS[collection];
+  const records = await model.findAll({ where: { user_id: user.id }, raw: true });
+  if (RECORD_TYPES[collection].file)
+    for (const record of records) record.file_base64 = (await loadFile(model, record.id)).toString('base64');
+  return records;
 }
 
 /** An editor's export lists their decisions without the applicants' details, which are other people's data. */
@@ -23,11 +34,7 @@ const OTHER_LISTS = {
 export const exportPersonalData = (user) =>
   inScope(user.id, async () => {
     const data = { exported_at: new Date(), user: presentUser(user) };
-    for (const collection of OWN_COLLECTIONS)
-      data[collection.replace('-', '_')] = await COLLECTIONS[collection].model.findAll({
-        where: { user_id: user.id },
-        raw: true,
-      });
+    for (const collection of OWN_COLLECTIONS) data[collection.replace('-', '_')] = await recordsOf(user, collection);
     data.permits = await withHistoryAndPdfs(data.permits);
     for (const [name, sql] of Object.entries(OTHER_LISTS)) data[name] = await query(sql, [user.id]);
     return data;

@@ -12,8 +12,14 @@ export function newReference(randomBelow) {
   return `${half()}-${half()}`;
 }
 
-export const pdfPath = ({ id }) => `/permit/${id}/pdf`;
-export const pdfFileName = ({ reference }) => `permit-${reference}.pdf`;
+export const pdfPath = ({ id }, travellerId = id) =>
+  travellerId === id ? `/permit/${id}/pdf` : `/permit/${id}/travellers/${travellerId}/pdf`;
+
+/** A companion's has their number among the travellers. */
+export function pdfFileName({ reference, companions = [] }, travellerId) {
+  const at = companions.findIndex(({ id }) => id === travellerId);
+  return `permit-${reference}${at < 0 ? '' : `-${at + 2}`}.pdf`;
+}
 
 const asText = (bytes) => String.fromCharCode(...bytes);
 

@@ -7,6 +7,7 @@ import { ANSWER_FIELDS } from './answers.js';
 import { PDF_MEGABYTES } from './document.js';
 import { replacementSchema, statusSchema } from './schemas.js';
 import { nextStates, PERMIT_STATES } from './states.js';
+import { outcomeOf, travellersOf } from './travellers.js';
 
 export const QUEUE_PAGE_SIZE = 25;
 const IMMINENT_DAYS = 3;
@@ -23,7 +24,7 @@ export const QUEUE_FILTERS = {
   all: QUEUE_STATES,
 };
 
-/** Ties go by id. Neither field changes after submission, so paging repeats and skips nothing while editors work. */
+/** Ties go by id. No editor changes either field, so paging repeats and skips nothing while they work. */
 export const QUEUE_ORDERS = {
   waiting: { field: 'submitted_at' },
   arrival: { field: 'arrival_date' },
@@ -94,4 +95,9 @@ export const EXPORT_COLUMNS = [
   'permit_number',
   'reason_rejected',
 ];
+
+/** A row for each traveller, whose `state` is their own outcome once they have one. */
+export const exportRows = (application) =>
+  travellersOf(application).map((one) => ({ ...application, ...one, state: outcomeOf(one) ?? application.state }));
+
 export const exportFileName = (filter, today) => `permits-${filter ?? 'all'}-${today}.csv`;

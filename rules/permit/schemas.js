@@ -1,28 +1,44 @@
 import { mixed } from 'yup';
+import { check } from '../common/check.js';
 import { NATIONALITIES } from '../common/countries.js';
 import { addMonths, isDate } from '../common/dates.js';
-import { choice, date, id, line, record, rule, text, version } from '../common/fields.js';
+import { choice, date, id, integer, line, list, record, rule, text, version } from '../common/fields.js';
 import { PERMIT_STATES } from './states.js';
+import { DOCUMENT_KINDS, MOST_COMPANIONS, pathOf, PERSON_DOCUMENTS, travellersOf } from './travellers.js';
 
 export const PASSPORT_VALID_MONTHS = 6;
 export const earliestExpiry = (arrival) => addMonths(arrival, PASSPORT_VALID_MONTHS);
 
 const NAME = /^[\p{L}][\p{L}\p{M}\u200c -]*$/u;
 
-/** A draft holds whatever has been answered so far. */
-export const draftSchema = record({
+const person = {
   given_names: line(100),
   surname: line(100),
   date_of_birth: date(),
   nationality: choice(NATIONALITIES, 'upper'),
   passport_number: line(40, { compact: true, letters: 'upper' }),
   passport_expiry: date(),
-  arrival_date: date(),
-  departure_date: date(),
-  stay_address: text(500),
+};
+const fields = { ...person, arrival_date: date(), departure_date: date(), stay_address: text(500) };
+
+const companions = rule(
+  list(record({ id: id().required(), ...person }).required(), MOST_COMPANIONS),
+  'repeated_id',
+  (all) => new Set(all.map((one) => one?.id)).size === all.length,
+);
+
+/** A draft holds whatever has been answered so far. */
+export const draftSchema = record({ ...fields, companions });
+
+/** What a queued edit adds: the values that it `was` made on, and how long ago. See `mergeEdit`. */
+export const draftEditSchema = record({ was: draftSchema, age_ms: integer(0, 2 ** 45) });
+
+export const documentSchema = record({
+  application_id: id().required(),
+  kind: choice(DOCUMENT_KINDS).required(),
+  traveller_id: id().when('kind', ([kind], field) => (PERSON_DOCUMENTS.includes(kind) ? field.required() : field)),
 });
 
-const { fields } = draftSchema;
 const name = (field) => rule(field, 'bad_name', (value) => NAME.test(value));
 
 const againstToday = (field, code, passes) =>
@@ -31,8 +47,8 @@ const againstToday = (field, code, passes) =>
 const againstArrival = (field, code, passes) =>
   rule(field, code, (value, { parent }) => !isDate(parent.arrival_date) || passes(value, parent.arrival_date));
 
-/** What can be submitted. Check it with the context `{today}`. */
-export const applicationSchema = draftSchema.shape({
+/** What each traveller must have to be submitted. Check it with the context `{today}`. */
+export const applicationSchema = record({
   given_names: name(fields.given_names),
   surname: name(fields.surname.required()),
   date_of_birth: againstToday(fields.date_of_birth, 'birth_in_future', (born, today) => born <= today),
@@ -41,7 +57,7 @@ export const applicationSchema = draftSchema.shape({
     /^[A-Z0-9]{6,9}$/.test(value),
   ),
   passport_expiry: againstArrival(
-    fields.passport_expiry.required(),
+    againstToday(fields.passport_expiry, 'passport_expired', (expiry, today) => expiry >= today),
     'expiry_too_soon',
     (expiry, arrival) => expiry >= earliestExpiry(arrival),
   ),
@@ -53,6 +69,21 @@ export const applicationSchema = draftSchema.shape({
   ),
   stay_address: fields.stay_address.required(),
 });
+
+/** The error code of each answer that could not be submitted today, by path. Every traveller is checked by `schema`. */
+export function travellerFaults(travellers, today, schema = applicationSchema) {
+  const faults = {};
+  const numbers = travellers.map((one) => one.passport_number && person.passport_number.cast(one.passport_number));
+  travellers.forEach((traveller, index) => {
+    for (const [field, code] of Object.entries(check(schema, traveller, { today }).fields ?? {}))
+      faults[pathOf(index, field)] = code;
+    if (numbers.indexOf(numbers[index]) < index) faults[pathOf(index, 'passport_number')] ??= 'passport_repeated';
+    if (index > 0 && traveller.id === travellers[0].id) faults[pathOf(index, 'id')] = 'repeated_id';
+  });
+  return faults;
+}
+
+export const applicationFaults = (application, today) => travellerFaults(travellersOf(application), today);
 
 /** The body of a submit or a withdrawal. With `version`, it is refused if the application has changed since. */
 export const applicationRefSchema = record({ id: id().required(), version: version() });
@@ -67,6 +98,7 @@ const neededFor = (state, field) =>
 
 /** An editor's "Set status". An approval also carries the file `pdf`. */
 export const statusSchema = record({
+  traveller_id: id(),
   state: choice(PERMIT_STATES).required(),
   reason_rejected: neededFor('rejected', text(2000)),
   permit_number: neededFor('approved', permitNumber()),
@@ -76,7 +108,24 @@ export const statusSchema = record({
 
 /** Goes with the file `pdf`. With no `permit_number` the earlier one stays. */
 export const replacementSchema = record({
+  traveller_id: id(),
   permit_number: permitNumber(),
   pdf_shared_with: sharedWith(),
   version: version(),
+});
+
+const MOST_PATHS = 100;
+
+/** An editor's question about the answers and documents at `fields`, which are paths. */
+export const questionSchema = record({
+  fields: list(line(60).required(), MOST_PATHS).min(1).required(),
+  text: text(2000).required(),
+  version: version(),
+});
+
+/** Each change has a path as its `field`. The `value` for a document is that document's id. */
+export const correctionSchema = applicationRefSchema.shape({
+  question_id: id(),
+  changes: list(record({ field: line(60).required(), value: text(500) }).required(), MOST_PATHS),
+  note: text(2000),
 });

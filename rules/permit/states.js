@@ -15,3 +15,6 @@ export const nextStates = (from, actor) => PERMIT_STATES.filter((to) => canMove(
 /** Whether a submit that names `version` has already been applied, as after a second tap or a lost reply. */
 export const isRepeatedSubmit = ({ state, submitted_version }, version) =>
   version ? version === submitted_version && state !== 'withdrawn' : state === 'submitted';
+
+/** Whether its owner can send the editors a correction. After an approval that is a note alone. */
+export const canCorrect = ({ state }) => ['submitted', 'under_review', 'approved'].includes(state);

@@ -9,7 +9,11 @@
  *   parent       {collection, field}: it needs that record, and is deleted with it
  *   siblings     the fields that two records share where one bears on the other
  *   defaults     (values, siblings) => more values for a new record
- *   conflict     (existing, siblings) => {code, message} where a write is forbidden; a new record has no `existing`
+ *   file         true where each record is made with a file (see files.js), which is read at `<path>/:id/file`. Its
+ *                fields travel as multipart, so they are all text
+ *   edits        {schema, merge}: what an update may carry beside its fields, and `merge(existing, body, now)`, the
+ *                values to store
+ *   conflict     (existing, siblings, parent) => {code, message} where a write is forbidden; a new record has no `existing`
  *   together     groups of fields that mean something only as a whole, so an edit of one sends all
  *   hidesRefused true where screens could not draw the values of a refused edit, which otherwise stay in view
  *   commands     other queued writes, by kind. `request(change)` gives [method, path, body], and `effect(records, body)`
@@ -20,7 +24,8 @@
  *   namedBy, editedIn   the fields that tell a person which record it is, and the screen that repairs it
  */
 import { date } from '../common/fields.js';
-import { draftSchema } from '../permit/schemas.js';
+import { mergeEdit } from '../permit/merge.js';
+import { documentSchema, draftEditSchema, draftSchema } from '../permit/schemas.js';
 import { isOpen } from '../permit/states.js';
 import { flightSchema, staySchema } from '../plan/bookings.js';
 import { nextPosition, reorder } from '../plan/order.js';
@@ -29,6 +34,8 @@ import { expenseSchema } from '../spending/schemas.js';
 
 const NOT_A_DRAFT = { code: 'not_a_draft', message: 'Only a draft can be changed or deleted.' };
 const ALREADY_OPEN = { code: 'open_application_exists', message: 'There is already an open application.' };
+const HANDED_IN = { code: 'handed_in', message: 'A document that editors have been given cannot be changed.' };
+const CLOSED = { code: 'state_forbids', message: 'Only an open application takes documents.' };
 
 export const RECORD_TYPES = {
   permits: {
@@ -38,7 +45,8 @@ export const RECORD_TYPES = {
     scope: 'own',
     stamps: ['created_at'],
     siblings: [],
-    defaults: () => ({ state: 'draft' }),
+    defaults: ({ companions = [] }) => ({ state: 'draft', companions }),
+    edits: { schema: () => draftEditSchema, merge: (...edit) => mergeEdit(...edit) },
     conflict: (existing, siblings) =>
       existing
         ? existing.state !== 'draft' && NOT_A_DRAFT
@@ -56,6 +64,20 @@ export const RECORD_TYPES = {
       return !onServer || onServer.state === 'draft' ? 'send' : 'drop';
     },
     namedBy: ['given_names', 'surname'],
+    editedIn: 'Permit',
+  },
+
+  'permit-documents': {
+    noun: "an application's document",
+    path: '/permit/documents',
+    schema: () => documentSchema,
+    scope: 'own',
+    stamps: ['created_at'],
+    parent: { collection: 'permits', field: 'application_id' },
+    file: true,
+    conflict: (existing, _, application) =>
+      existing ? application.document_ids.includes(existing.id) && HANDED_IN : !isOpen(application.state) && CLOSED,
+    namedBy: [],
     editedIn: 'Permit',
   },
 

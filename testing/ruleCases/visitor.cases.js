@@ -52,7 +52,13 @@ const application = () => ({
   state: state(),
   created_at: timestamp(),
   submitted_version: 2,
+  companions: [{ ...answers(), id: id(), permit_number: pick([null, 'P1']) }],
+  events: [{ id: id(), kind: pick(['question', 'correction']), fields: ['surname'] }],
 });
+const path = oneOf('surname', 'ticket', 'companions.0.passport_expiry', 'companions.0.portrait');
+const documents = many(
+  shaped({ id, application_id: fixed('first'), kind: oneOf('ticket', 'booking'), created_at: timestamp }),
+);
 const bytesOf = (text) => Uint8Array.from([...text].map((letter) => letter.charCodeAt(0)));
 
 const placesById = fixed(new Map(PLACES.map((one) => [one.id, one])));
@@ -111,6 +117,9 @@ export default {
     differingFields: [answers, answers],
     answersToReuse: [application],
     fullName: [answers],
+    ...Object.fromEntries(['asCompanion', 'draftOf'].map((name) => [name, [application]])),
+    isSameDraft: [application, application],
+    draftFor: [() => [application(), application()]],
   },
   'permit/document.js': {
     newReference: [fixed(below)],
@@ -126,9 +135,41 @@ export default {
     readSelection: [shaped({ state: filter, q: words })],
     filterCounts: [many(shaped({ state, total: upTo(99) }))],
     imminentDays: [application, day],
+    exportRows: [application],
     exportFileName: [filter, day],
   },
-  'permit/schemas.js': { earliestExpiry: [anyDate] },
+  'permit/schemas.js': {
+    earliestExpiry: [anyDate],
+    travellerFaults: [many(application), day],
+    applicationFaults: [application, day],
+  },
+  'permit/travellers.js': {
+    ...Object.fromEntries(['travellersOf', 'outcomeOf', 'pathsOf'].map((name) => [name, [application]])),
+    travellersWith: [application, oneOf('approved', undefined)],
+    pathOf: [upTo(3), oneOf(...ANSWER_FIELDS)],
+    splitPath: [path],
+    withValues: [application, oneOf(0, 1), answers],
+    withOutcome: [() => ({ ...application(), id: 'first' }), fixed('first'), fixed({ reason_rejected: 'No' })],
+    slotOf: [application, path],
+    documentsByPath: [() => ({ ...application(), id: 'first' }), documents],
+    handedIn: [application, documents],
+  },
+  'permit/corrections.js': {
+    eventKind: [shaped({ from_state: state, to_state: state })],
+    ...Object.fromEntries(['openPaths', 'openQuestions', 'attentionOf'].map((name) => [name, [application]])),
+    valueAt: [application, path, documents],
+    tryCorrection: [
+      application,
+      shaped({ changes: many(shaped({ field: path, value: words })) }),
+      shaped({ documents, today: day }),
+    ],
+  },
+  'permit/merge.js': {
+    mergeEdit: [application, shaped({ surname: words, was: answers, age_ms: upTo(9000) }), upTo(99_000)],
+  },
+  'sync/files.js': Object.fromEntries(
+    ['fileType', 'fileFault'].map((name) => [name, [() => bytesOf(pick(['%PDF-', '\xff\xd8\xff', 'PK']))]]),
+  ),
   'permit/standing.js': {
     stageOf: [application, day],
     inOrder: [many(application), day],
@@ -136,6 +177,7 @@ export default {
   },
   'permit/states.js': {
     isOpen: [state],
+    canCorrect: [application],
     canMove: [state, state, actor],
     nextStates: [state, actor],
     isRepeatedSubmit: [application, upTo(3)],

@@ -1,4 +1,6 @@
+import { createHash } from 'node:crypto';
 import { id } from '#rules/common/fields.js';
+import { fileFault, fileType } from '#rules/sync/files.js';
 import { RECORD_TYPES } from '#rules/sync/records.js';
 import { drop, ownRow, put, Refusal, requireVersion, rowOf, rowsOf, valid } from '../state.js';
 
@@ -8,13 +10,24 @@ const nulls = (fields) => Object.fromEntries(fields.map((field) => [field, null]
 const SERVER_FIELDS = {
   permits: {
     ...nulls(['reason_rejected', 'permit_pdf_path', 'permit_pdf_sha256', 'permit_number', 'reference']),
-    ...nulls(['submitted_version', 'submitted_at']),
+    ...nulls(['submitted_version', 'submitted_at', 'attention']),
+    document_ids: [],
+    edited_at: {},
     events: [],
   },
 };
 
 const rowsLike = (state, collection, fields) =>
   rowsOf(state, collection).filter((row) => Object.entries(fields).every(([field, value]) => row[field] === value));
+
+/** Keeps the file as it came, where the real server draws a picture afresh. */
+function keepFile(state, recordId, { bytes } = {}) {
+  const fault = fileFault(bytes);
+  if (fault) throw new Refusal(422, 'invalid', { file: fault });
+  (state.files ??= {})[recordId] = { type: fileType(bytes), bytes: [...bytes] };
+  const digest = createHash('sha256').update(Buffer.from(bytes)).digest('hex');
+  return { file_type: fileType(bytes), file_size: bytes.length, file_sha256: digest };
+}
 
 function dropWithChildren(state, collection, recordId) {
   for (const [child, { parent }] of Object.entries(RECORD_TYPES)) {
@@ -30,8 +43,8 @@ function handlersOf([collection, type]) {
   const wasDeleted = (state, user, recordId) => state.deletions[collection]?.[recordId]?.row.user_id === user.id;
   const requireParent = (state, user, values) => parent && ownRow(state, parent.collection, user, values[parent.field]);
 
-  function refuseConflict(existing, siblings) {
-    const found = type.conflict?.(existing, siblings);
+  function refuseConflict(existing, siblings, parentRow) {
+    const found = type.conflict?.(existing, siblings, parentRow);
     if (found) throw new Refusal(409, found.code);
   }
 
@@ -50,36 +63,42 @@ function handlersOf([collection, type]) {
   }
 
   return Object.entries({
-    [`visitor POST ${path}`]: answeredAfresh(({ state, user, body }) => {
-      const values = { ...valid(schema.shape({ id: id().required() }), body), user_id: user.id };
+    [`visitor POST ${path}`]: answeredAfresh(({ state, user, body, form }) => {
+      const values = { ...valid(schema.shape({ id: id().required() }), form ?? body), user_id: user.id };
       if (rowOf(state, collection, values.id) || wasDeleted(state, user, values.id))
         return current({ state, user }, values.id);
-      requireParent(state, user, values);
+      const parentRow = requireParent(state, user, values);
       const shared = type.siblings && ['user_id', ...type.siblings].map((field) => [field, values[field]]);
       const siblings = shared && rowsLike(state, collection, Object.fromEntries(shared));
-      refuseConflict(undefined, siblings);
+      refuseConflict(undefined, siblings, parentRow);
       return put(state, collection, {
         ...nulls(Object.keys(schema.fields)),
         ...SERVER_FIELDS[collection],
         ...Object.fromEntries(stamps.map((field) => [field, new Date().toISOString()])),
         ...values,
+        ...(type.file && keepFile(state, values.id, form?.file)),
         ...type.defaults?.(values, siblings),
       });
     }),
+    ...(type.file && {
+      [`visitor GET ${path}/:id/file`]: ({ state, user, params }) =>
+        state.files[ownRow(state, collection, user, params.id).id],
+    }),
     [`visitor PUT ${path}/:id`]: answeredAfresh(({ state, user, params, body }) => {
-      const changes = valid(schema.partial(), body);
+      const edit = valid(schema.partial().shape({ ...type.edits?.schema().fields }), body);
       const existing = ownRow(state, collection, user, params.id);
       requireVersion(existing, body.version);
+      const changes = type.edits?.merge(existing, edit, Date.now()) ?? edit;
       const values = valid(schema, { ...existing, ...changes });
-      refuseConflict(existing);
+      refuseConflict(existing, undefined, requireParent(state, user, existing));
       requireParent(state, user, values);
-      return put(state, collection, { ...values, id: params.id });
+      return put(state, collection, { ...changes, ...values, id: params.id });
     }),
     [`visitor DELETE ${path}/:id`]({ state, user, params, query }) {
       if (wasDeleted(state, user, params.id)) return;
       const row = ownRow(state, collection, user, params.id);
       requireVersion(row, Number(query.version));
-      refuseConflict(row);
+      refuseConflict(row, undefined, requireParent(state, user, row));
       dropWithChildren(state, collection, row.id);
     },
   }).concat(

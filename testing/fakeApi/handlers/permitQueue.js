@@ -3,6 +3,7 @@ import { compareText, searchWords } from '#rules/common/text.js';
 import { fullName } from '#rules/permit/answers.js';
 import {
   EXPORT_COLUMNS,
+  exportRows,
   filterCounts,
   joinCursor,
   QUEUE_FILTERS,
@@ -11,11 +12,15 @@ import {
   queueSchema,
   readSelection,
 } from '#rules/permit/queue.js';
+import { travellersOf } from '#rules/permit/travellers.js';
 import { rowsOf, valid } from '../state.js';
 
 function isFound(row, phrases) {
-  const parts = [fullName(row), row.passport_number, row.reference];
-  const whole = [...parts, row.permit_number ?? ''].map((part) => searchWords(part).join(''));
+  const travellers = travellersOf(row);
+  const parts = [...travellers.flatMap((one) => [fullName(one), one.passport_number]), row.reference];
+  const whole = [...parts, ...travellers.map((one) => one.permit_number ?? '')].map((part) =>
+    searchWords(part).join(''),
+  );
   const indexed = [...searchWords(parts.join(' ')), ...whole];
   const isIndexed = (typed) => indexed.some((word) => word.startsWith(typed) || `ال${word}`.startsWith(typed));
   return phrases.some((words) => words.length > 0 && words.every(isIndexed));
@@ -45,6 +50,6 @@ export default {
   },
   'editor GET /editor/export/permits': ({ state, query }) => ({
     type: 'text/csv',
-    bytes: [...Buffer.from(toCsv(EXPORT_COLUMNS, select(state, query).rows))],
+    bytes: [...Buffer.from(toCsv(EXPORT_COLUMNS, select(state, query).rows.flatMap(exportRows)))],
   }),
 };

@@ -7,6 +7,7 @@ export default {
     gone: ['one that was deleted', 'تم حذفها'],
     collections: {
       permits: ['Permit draft', 'مسودة التصريح'],
+      'permit-documents': ['Permit document', 'مستند لطلب التصريح'],
       trips: ['Trip', 'رحلة'],
       'plan-items': ['Plan item', 'بند في الخطة'],
       flights: ['Flight', 'رحلة جوية'],

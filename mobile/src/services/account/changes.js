@@ -7,6 +7,14 @@ import { v4 as uuid } from 'uuid';
 export const creation = (collection, { id = uuid(), ...body }) => ({ kind: 'create', collection, id, body });
 /** `body` holds only the fields that changed, so that another device's changes to the others survive. */
 export const update = (collection, id, body) => ({ kind: 'update', collection, id, body });
+/** An update that says what it was made on and when, for a type whose `edits` let the later of two win. */
+export const datedUpdate = (collection, record, body) => ({
+  ...update(collection, record.id, body),
+  was: Object.fromEntries(
+    Object.keys(body).map((field) => [field, record[field] ?? (Array.isArray(body[field]) ? [] : null)]),
+  ),
+  at: Date.now(),
+});
 export const deletion = (collection, id) => ({ kind: 'delete', collection, id });
 export const command = (collection, kind, details) => ({ ...details, kind, collection });
 
@@ -23,11 +31,14 @@ export function changedFields(collection, opened, values, refused) {
 
 export const commandOf = ({ collection, kind }) => RECORD_TYPES[collection].commands?.[kind];
 
+export const carriesFile = ({ collection, kind }) => kind === 'create' && RECORD_TYPES[collection].file;
+
 /** `[method, path, body]` */
 export function requestFor(change) {
-  const { kind, collection, id, body } = change;
+  const { kind, collection, id, body, was, at } = change;
   const { path } = RECORD_TYPES[collection];
   if (kind === 'create') return ['POST', path, { ...body, id }];
+  if (was) return ['PUT', `${path}/${id}`, { ...body, was, age_ms: Math.max(0, Date.now() - at) }];
   return commandOf(change)?.request(change) ?? [kind === 'update' ? 'PUT' : 'DELETE', `${path}/${id}`, body];
 }
 

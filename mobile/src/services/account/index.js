@@ -9,6 +9,7 @@ import { queryClient } from '../queryClient';
 import { withChanges } from './changes';
 import { accountDisk } from './disk';
 import { openSyncEngine } from './syncEngine';
+import { FILE_TIMEOUT_MS, fileSweeper, uploadForm } from './uploads';
 
 const LONGEST_BACKOFF_MS = 60_000;
 // To sign in again, or to update the app.
@@ -36,8 +37,20 @@ function publish({ mirror, queue }) {
 }
 
 export async function openAccount(user) {
-  const send = (method, path, body, options) => request(method, path, body, { ...options, quiet: true });
-  engine = await openSyncEngine({ send, disk: accountDisk(user), onChange: publish });
+  const sweepFiles = fileSweeper(user);
+  async function send(method, path, body, { withFile, ...options }) {
+    if (!withFile) return request(method, path, body, { ...options, quiet: true });
+    const form = await uploadForm(user, body);
+    // Somebody else may have signed in while the file was read.
+    if (engine !== opened) throw new Error('The account is closed.');
+    return request(method, path, form, { ...options, timeout: FILE_TIMEOUT_MS, quiet: true });
+  }
+  function onChange(state) {
+    publish(state);
+    sweepFiles(state);
+  }
+  const opened = await openSyncEngine({ send, disk: accountDisk(user), onChange });
+  engine = opened;
 }
 
 /** Stops the engine, and drops from memory all that was fetched for this person. */

@@ -8,7 +8,7 @@ import pLimit from 'p-limit';
 import { v4 as uuid } from 'uuid';
 import { mergePages, readPages } from '../syncPages';
 import { sharedTurns } from '../turns';
-import { parentNamedBy, requestFor, withChanges } from './changes';
+import { carriesFile, parentNamedBy, requestFor, withChanges } from './changes';
 import { lacks, recover } from './recovery';
 
 const REFUSALS = [400, 403, 404, 409, 413, 422];
@@ -37,7 +37,7 @@ const withAccepted = (mirror, accepted) =>
   );
 
 /**
- * `send(method, path, body, {key, params})` rejects with a `status`. `disk` has `load`, `saveMirror`, `put` and
+ * `send(method, path, body, {key, params, withFile})` rejects with a `status`. `disk` has `load`, `saveMirror`, `put` and
  * `remove`. `onChange({mirror, queue})` is given the server's records, as far as is known, and the unsent changes.
  */
 export async function openSyncEngine({ send, disk, onChange }) {
@@ -140,7 +140,7 @@ export async function openSyncEngine({ send, disk, onChange }) {
     if (refused) return takeOver(refused, change);
     let answer;
     try {
-      answer = await call(...requestFor(change), { key: change.key });
+      answer = await call(...requestFor(change), { key: change.key, ...(carriesFile(change) && { withFile: true }) });
     } catch (error) {
       if (!REFUSALS.includes(error.status)) throw error;
       return settleRefusal(change, error);
