@@ -10,14 +10,6 @@ import { createFakeApi, device, launchApp, press, type } from './support/app';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
-// A phone's FormData keeps a file as the object that it was given.
-globalThis.FormData = class extends Map {
-  append = this.set;
-  get [Symbol.toStringTag]() {
-    return 'FormData';
-  }
-};
-
 let api;
 let editor;
 let apply;

@@ -18,6 +18,16 @@ import { device } from './device';
 
 export { createFakeApi, device };
 
+// A phone's FormData keeps a file as the object that it was given, and reads its `uri` when it is sent.
+globalThis.FormData = class extends Map {
+  append(name, value) {
+    this.set(name, value.uri ? { bytes: device.files.get(value.uri), ...value } : value);
+  }
+  get [Symbol.toStringTag]() {
+    return 'FormData';
+  }
+};
+
 /** A handler may answer `{type, bytes}` for a file. */
 const adapterFor =
   (api) =>
