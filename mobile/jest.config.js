@@ -12,6 +12,8 @@ const ES_MODULES = [
   'react-redux',
   '@reduxjs',
   'kdbush',
+  'flatbush',
+  'flatqueue',
   'mrz',
   'ics',
   'nanoid',

@@ -7,3 +7,7 @@ export { cheapestSimPlans } from './sim/advice.js';
 export { spendingTotals } from './spending/totals.js';
 export { searchPlaces } from './places/catalogue.js';
 export { searchCountries } from './search/countries.js';
+export { loadStreets } from './streets/load.js';
+export { streetRoute } from './streets/route.js';
+export { streetTimes } from './streets/times.js';
+export { whereAmI } from './streets/whereAmI.js';

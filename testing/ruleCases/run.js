@@ -9,13 +9,14 @@ import common from './common.cases.js';
 import guide from './guide.cases.js';
 import { anyDate, below, pick, point, reseed, TODAY, TYPED, UUID } from './inputs.js';
 import journey from './journey.cases.js';
+import streets from './streets.cases.js';
 import transit from './transit.cases.js';
 import visitor from './visitor.cases.js';
 
 // The app gives Hermes this too. The calendar library draws ids with it, which are then replaced.
 globalThis.crypto ??= { getRandomValues: (bytes) => bytes };
 
-const RECIPES = { ...common, ...guide, ...journey, ...transit, ...visitor };
+const RECIPES = { ...common, ...guide, ...journey, ...streets, ...transit, ...visitor };
 const CALLS = 12;
 const DEEPEST = 7;
 const MOST_REPAIRS = 120;
