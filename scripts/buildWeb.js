@@ -28,7 +28,7 @@ async function writeServiceWorker() {
   const { generateSW } = await import('workbox-build');
   await generateSW({
     globDirectory: DIST,
-    globPatterns: ['**/*.{html,js,css,ttf,png,ico}'],
+    globPatterns: ['**/*.{html,js,css,ttf,png,svg,ico}'],
     // A visitor does not download the console.
     globIgnores: ['**/EditorNavigator-*.js'],
     swDest: path.join(DIST, 'sw.js'),

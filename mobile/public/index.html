@@ -35,14 +35,14 @@
       #launch details {
         position: relative;
         height: 100%;
-        max-width: 480px;
+        max-width: 640px;
         margin: auto;
       }
       #launch summary {
         position: absolute;
         right: 16px;
-        bottom: 76px;
-        padding: 16px 20px;
+        bottom: 68px;
+        padding: 12px 20px;
         border-radius: 28px;
         background: #dc3545;
         list-style: none;

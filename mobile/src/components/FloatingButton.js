@@ -2,13 +2,17 @@ import { Pressable, StyleSheet } from 'react-native';
 import { layout } from '#styles/layout';
 import { colours, radius, shadow, size, space } from '#styles/theme';
 import { Icon } from './Icon';
+import { absorbSecondTap } from './TapShield';
 import { Text } from './Text';
 
 /** Give it to Screen's `floating`, which leaves room for it. */
 export const FloatingButton = ({ icon, ground = colours.primary, onPress, children }) => (
   <Pressable
     role="button"
-    onPress={onPress}
+    onPress={(event) => {
+      absorbSecondTap(event);
+      onPress();
+    }}
     style={({ pressed }) => [layout.row, styles.button, { backgroundColor: ground }, pressed && layout.pressed]}
   >
     <Icon name={icon} colour={colours.onPrimary} />
@@ -20,7 +24,7 @@ export const FloatingButton = ({ icon, ground = colours.primary, onPress, childr
 
 const styles = StyleSheet.create({
   button: {
-    minHeight: size.button + space.sm,
+    minHeight: size.button,
     paddingHorizontal: space.xl,
     borderRadius: radius.round,
     ...shadow.raised,

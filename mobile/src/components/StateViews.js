@@ -1,21 +1,36 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useText } from '#hooks/useText';
 import { errorText } from '#i18n';
-import { colours, size, space } from '#styles/theme';
+import { layout } from '#styles/layout';
+import { colours, radius, size, space } from '#styles/theme';
 import { Button } from './Button';
 import { IconCircle } from './Icon';
 import { Text } from './Text';
 
-export function Spinner({ colour = colours.accent, large }) {
+export function Spinner({ colour = colours.accent }) {
   const t = useText();
-  return <ActivityIndicator aria-label={t('common.loading')} color={colour} size={large ? 'large' : 'small'} />;
+  return <ActivityIndicator aria-label={t('common.loading')} color={colour} />;
 }
 
-export const Loading = () => (
-  <View style={styles.state}>
-    <Spinner large />
-  </View>
-);
+const SKELETON_CARDS = ['70%', '55%', '80%', '60%'];
+
+/** The outline of the cards to come. It keeps still, which also suits a person who has asked for less motion. */
+export function Loading() {
+  const t = useText();
+  return (
+    <View accessible role="progressbar" aria-label={t('common.loading')} style={[layout.padded, layout.column]}>
+      {SKELETON_CARDS.map((width) => (
+        <View key={width} style={styles.card}>
+          <View style={[styles.bone, styles.picture]} />
+          <View style={[layout.fill, layout.stack]}>
+            <View style={[styles.bone, { width }]} />
+            <View style={[styles.bone, styles.short]} />
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}
 
 /** An icon, a few words and one thing to do next. `action` is `{label, onPress}`. */
 export function EmptyState({ icon, tone, title, action, children }) {
@@ -50,4 +65,8 @@ export function ErrorState({ error, onRetry }) {
 
 const styles = StyleSheet.create({
   state: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.md, padding: space.xxl },
+  card: { ...layout.row, gap: space.md, padding: space.lg, borderRadius: radius.card, backgroundColor: colours.card },
+  bone: { height: space.md, borderRadius: radius.control, backgroundColor: colours.muted },
+  picture: { width: size.button, height: size.button },
+  short: { width: '35%' },
 });

@@ -1,6 +1,7 @@
 import { I18nManager } from 'react-native';
 import { useSelector } from 'react-redux';
 import { IconButton } from '#components/IconButton';
+import { RefreshButton } from '#components/RefreshButton';
 import { Spinner } from '#components/StateViews';
 import { TitleBar } from '#components/TitleBar';
 import { useText } from '#hooks/useText';
@@ -23,6 +24,7 @@ export function AppHeader({ navigation, route, options, back }) {
     <TitleBar leading={backButton} title={options.title}>
       {waiting && <Spinner colour={colours.onPrimary} />}
       {options.headerRight?.()}
+      <RefreshButton onRefresh={options.onRefresh} colour={colours.onPrimary} />
       {route.name !== 'Emergency' && (
         <IconButton
           icon="ambulance"

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { createElement } from 'react';
 import { ConsoleFrame, ConsoleHeader } from '#components/console/ConsoleFrame';
+import { FullWidth } from '#components/Screen';
 import { EmptyState } from '#components/StateViews';
 import { useSession } from '#hooks/useSession';
 import { useText } from '#hooks/useText';
@@ -36,11 +37,20 @@ export default function EditorNavigator({ navigation: root }) {
   function header({ navigation, route, options }) {
     const parent = parentOf(route.name);
     const onBack = parent && (() => navigation.popTo(parent, undefined, { merge: true }));
-    return <ConsoleHeader title={options.title} menu={menuAt(route.name, navigation)} onBack={onBack} />;
+    return (
+      <ConsoleHeader
+        title={options.title}
+        menu={menuAt(route.name, navigation)}
+        onBack={onBack}
+        onRefresh={options.onRefresh}
+      />
+    );
   }
 
   const frame = ({ state, navigation, children }) => (
-    <ConsoleFrame menu={menuAt(state.routes[state.index].name, navigation)}>{children}</ConsoleFrame>
+    <ConsoleFrame menu={menuAt(state.routes[state.index].name, navigation)}>
+      <FullWidth value>{children}</FullWidth>
+    </ConsoleFrame>
   );
 
   return (

@@ -1,7 +1,7 @@
 import { NavigationContainer, useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { memo, useDeferredValue, useEffect, useState } from 'react';
-import { I18nManager, View } from 'react-native';
+import { I18nManager } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 import { Icon } from '#components/Icon';
@@ -12,7 +12,6 @@ import { VISITOR_STRINGS } from '#i18n/strings';
 import { SignIn, Welcome } from '#screens/auth/signIn';
 import { dismissToast } from '#services/feedback';
 import { navigationRef } from '#services/navigationRef';
-import { layout } from '#styles/layout';
 import { navigationTheme, paperTheme } from '#styles/theme/libraries';
 import { AppHeader } from './AppHeader';
 import { linking } from './linking';
@@ -67,30 +66,28 @@ export const RootNavigator = memo(function RootNavigator({ initialState, onReady
 
   return (
     <PaperProvider theme={paperTheme} settings={paperSettings}>
-      <View style={route === 'Editor' ? layout.fill : layout.phoneColumn}>
-        <NavigationContainer
-          ref={navigationRef}
-          initialState={firstState}
-          linking={linking}
-          theme={navigationTheme}
-          direction={I18nManager.isRTL ? 'rtl' : 'ltr'}
-          documentTitle={{ formatter: (options) => [options?.title, t('common.appName')].filter(Boolean).join(' – ') }}
-          onReady={() => {
-            noteRoute();
-            onReady();
-          }}
-          onStateChange={noteRoute}
-        >
-          <Stack.Navigator screenOptions={{ header: (props) => <AppHeader {...props} /> }}>
-            <Stack.Screen name="Tabs" component={Start} options={NO_HEADER} />
-            <Stack.Screen name="SignIn" component={SignIn} options={{ title: t('auth.signIn') }} />
-            <Stack.Screen name="Editor" component={Editor} options={NO_HEADER} />
-            {STACKED.map(({ name, title, component, options }) => (
-              <Stack.Screen key={name} name={name} component={component} options={{ title: t(title), ...options }} />
-            ))}
-          </Stack.Navigator>
-        </NavigationContainer>
-      </View>
+      <NavigationContainer
+        ref={navigationRef}
+        initialState={firstState}
+        linking={linking}
+        theme={navigationTheme}
+        direction={I18nManager.isRTL ? 'rtl' : 'ltr'}
+        documentTitle={{ formatter: (options) => [options?.title, t('common.appName')].filter(Boolean).join(' – ') }}
+        onReady={() => {
+          noteRoute();
+          onReady();
+        }}
+        onStateChange={noteRoute}
+      >
+        <Stack.Navigator screenOptions={{ header: (props) => <AppHeader {...props} /> }}>
+          <Stack.Screen name="Tabs" component={Start} options={NO_HEADER} />
+          <Stack.Screen name="SignIn" component={SignIn} options={{ title: t('auth.signIn') }} />
+          <Stack.Screen name="Editor" component={Editor} options={NO_HEADER} />
+          {STACKED.map(({ name, title, component, options }) => (
+            <Stack.Screen key={name} name={name} component={component} options={{ title: t(title), ...options }} />
+          ))}
+        </Stack.Navigator>
+      </NavigationContainer>
     </PaperProvider>
   );
 });

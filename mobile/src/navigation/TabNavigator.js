@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '#components/Icon';
 import { useText } from '#hooks/useText';
+import { useWide } from '#hooks/useWide';
 import { colours, size, type } from '#styles/theme';
 import { AppHeader } from './AppHeader';
 import { screenComponent } from './screenComponent';
@@ -16,6 +17,7 @@ const TABS = SCREENS.filter((screen) => screen.tab)
 
 export function TabNavigator() {
   const t = useText();
+  const wide = useWide();
   const { bottom } = useSafeAreaInsets();
   return (
     <Tabs.Navigator
@@ -26,7 +28,7 @@ export function TabNavigator() {
         tabBarLabelStyle: type.caption,
         // The bar's height is fixed. iOS shows a label large on a long press.
         tabBarAllowFontScaling: false,
-        tabBarLabelPosition: 'below-icon',
+        tabBarLabelPosition: wide ? 'beside-icon' : 'below-icon',
         tabBarStyle: { height: size.tabBar + bottom },
       }}
     >

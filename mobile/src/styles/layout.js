@@ -1,4 +1,4 @@
-import { Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { size, space } from './theme';
 
 /** Arrangements that most screens need. */
@@ -12,7 +12,8 @@ export const layout = StyleSheet.create({
   between: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: space.sm },
   stack: { gap: space.md },
   padded: { padding: space.lg, gap: space.md },
-  // A wide browser window shows the visitor's screens at a phone's width.
-  phoneColumn: { flex: 1, width: '100%', alignSelf: 'center', maxWidth: Platform.select({ web: size.phone }) },
+  // In a wide window, what one column and two columns may take.
+  column: { width: '100%', alignSelf: 'center', maxWidth: size.column },
+  spread: { width: '100%', alignSelf: 'center', maxWidth: size.spread },
   pressed: { opacity: 0.7 },
 });

@@ -9,6 +9,7 @@ import { layout } from '#styles/layout';
 import { colours, size, space } from '#styles/theme';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
+import { RefreshButton } from '../RefreshButton';
 import { Sheet } from '../Sheet';
 import { Spinner } from '../StateViews';
 import { Text } from '../Text';
@@ -76,7 +77,7 @@ function MenuButton({ menu }) {
 }
 
 /** A page's title, after a back arrow where it has a parent. On a phone the other pages have the menu there. */
-export function ConsoleHeader({ title, menu, onBack }) {
+export function ConsoleHeader({ title, menu, onBack, onRefresh }) {
   const t = useText();
   const wide = useWide();
   const { top } = useSafeAreaInsets();
@@ -97,6 +98,7 @@ export function ConsoleHeader({ title, menu, onBack }) {
         {title}
       </Text>
       {waiting && <Spinner colour={ink} />}
+      <RefreshButton onRefresh={onRefresh} colour={ink} />
     </View>
   );
 }

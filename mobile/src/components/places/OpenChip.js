@@ -2,11 +2,11 @@ import { openStatus } from '@visitor-companion/rules/places/hours.js';
 import { useNow } from '#hooks/useNow';
 import { useText } from '#hooks/useText';
 import { StatusChip } from '../StatusChip';
+import { Text } from '../Text';
 
 const LOOKS = {
   open: { tone: 'success', icon: 'clock-check-outline' },
   closed: { tone: 'danger', icon: 'clock-remove-outline' },
-  unknown: { tone: 'neutral', icon: 'clock-outline' },
 };
 
 function ChipAt({ place, at }) {
@@ -17,6 +17,12 @@ function ChipAt({ place, at }) {
     if (closes) return t('places.openUntil', { time: closes });
     return opens ? t('places.opensAt', { time: opens }) : t(`places.states.${state}`);
   }
+  if (state === 'unknown')
+    return (
+      <Text variant="caption" soft>
+        {words()}
+      </Text>
+    );
   return <StatusChip {...LOOKS[state]}>{words()}</StatusChip>;
 }
 

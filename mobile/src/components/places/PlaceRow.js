@@ -3,13 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { useText } from '#hooks/useText';
 import { formatKm, localised } from '#i18n/format';
 import { layout } from '#styles/layout';
-import { size, space } from '#styles/theme';
+import { space } from '#styles/theme';
 import { Card } from '../Card';
-import { IconCircle } from '../Icon';
 import { StatusChip } from '../StatusChip';
 import { Text } from '../Text';
-import { placeLook } from './looks';
 import { OpenChip } from './OpenChip';
+import { PlaceBadge } from './PlaceBadge';
 
 /** A place's open state, and whatever else a visitor should know before setting out. */
 export function PlaceChips({ place, at }) {
@@ -27,7 +26,6 @@ export function PlaceChips({ place, at }) {
 export function PlaceRow({ place, km, at, onPress, actions, children }) {
   const t = useText();
   const navigation = useNavigation();
-  const { icon, tone } = placeLook(place);
   return (
     <Card
       testID="place-row"
@@ -35,7 +33,7 @@ export function PlaceRow({ place, km, at, onPress, actions, children }) {
       actions={actions}
     >
       <View style={styles.row}>
-        <IconCircle name={icon} tone={tone} size={size.touch} />
+        <PlaceBadge place={place} />
         <View style={styles.words}>
           <Text variant="strong">{localised(place, 'name')}</Text>
           <View style={layout.between}>

@@ -24,6 +24,13 @@ export default {
     otherEmail: ['Use another email', 'استخدم بريدًا آخر'],
     usePassword: ['Use a password', 'استخدم كلمة مرور'],
     useCode: ['No password, or forgot it? Use a code', 'لا كلمة مرور أو نسيتها؟ استخدم رمزًا'],
+    visit: {
+      title: ['Your visit (optional)', 'زيارتك (اختياري)'],
+      nationality: ['Nationality', 'الجنسية'],
+      start_date: ['Arriving', 'الوصول'],
+      end_date: ['Leaving', 'المغادرة'],
+      backwards: ['This is before you arrive.', 'هذا التاريخ قبل وصولك.'],
+    },
     guest: ['Continue as guest', 'المتابعة كضيف'],
   },
   errors: {

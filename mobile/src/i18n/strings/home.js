@@ -1,6 +1,14 @@
+import { arabicPlural } from '../resources.js';
+
 export default {
   home: {
     greeting: ['Welcome to Qatar', 'أهلًا بك في قطر'],
+    countdown: [
+      { one: 'Qatar tomorrow', other: 'Qatar in {{count}} days' },
+      { ...arabicPlural('يوم', 'يومين', 'أيام', 'يومًا', 'يوم', 'قطر بعد …'), one: 'قطر غدًا' },
+    ],
+    lastDay: ['Your last day in Qatar', 'يومك الأخير في قطر'],
+    farewell: ['Thank you for visiting', 'شكرًا لزيارتك'],
     hello: ['Hello, {{name}}', 'مرحبًا، {{name}}'],
     search: ['Search places', 'ابحث عن مكان'],
     explore: ['Explore', 'استكشف'],

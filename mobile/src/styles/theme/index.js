@@ -24,7 +24,9 @@ export const size = {
   tabBar: 60,
   phone: 480,
   sidebar: 256,
+  column: 640,
   wide: 900,
+  spread: 1120,
 };
 export const shadow = {
   card: { boxShadow: '0 2px 4px rgba(0, 0, 0, 0.1)' },

@@ -5,6 +5,7 @@ import { FloatingButton } from '#components/FloatingButton';
 import { Logo } from '#components/Logo';
 import { TitleBar } from '#components/TitleBar';
 import { useText } from '#hooks/useText';
+import { useWide } from '#hooks/useWide';
 import { inBothLanguages } from '#i18n/bothLanguages';
 import { layout } from '#styles/layout';
 import { colours, size, space } from '#styles/theme';
@@ -14,9 +15,9 @@ function Greeting({ onEmergency }) {
   const { bottom } = useSafeAreaInsets();
   const { en, ar } = inBothLanguages('common.emergency');
   return (
-    <View style={styles.greeting}>
+    <View style={[styles.greeting, useWide() ? layout.spread : layout.column]}>
       <Logo />
-      <View style={[styles.floating, { bottom: bottom + size.tabBar + space.lg }]}>
+      <View style={[styles.floating, { bottom: bottom + size.tabBar + space.sm }]}>
         <FloatingButton icon="ambulance" ground={colours.emergency} onPress={onEmergency}>
           {`${en} · ${ar}`}
         </FloatingButton>
@@ -30,8 +31,10 @@ function Calls() {
   return (
     <>
       <TitleBar title={t('emergency.title')} />
-      <View style={[layout.padded, styles.calls]}>
-        <CallButtons />
+      <View style={styles.calls}>
+        <View style={[layout.padded, layout.column]}>
+          <CallButtons />
+        </View>
       </View>
     </>
   );
@@ -44,7 +47,7 @@ function Calls() {
 export function Launch({ emergency, onEmergency, ...touchHandlers }) {
   return (
     <View style={[StyleSheet.absoluteFill, styles.ground]} {...touchHandlers}>
-      <View style={layout.phoneColumn}>{emergency ? <Calls /> : <Greeting onEmergency={onEmergency} />}</View>
+      {emergency ? <Calls /> : <Greeting onEmergency={onEmergency} />}
     </View>
   );
 }

@@ -6,6 +6,7 @@ import { FloatingButton } from '#components/FloatingButton';
 import { LanguageButton } from '#components/LanguageButton';
 import { Logo } from '#components/Logo';
 import { Screen } from '#components/Screen';
+import { Skyline } from '#components/Skyline';
 import { Text } from '#components/Text';
 import { useSession } from '#hooks/useSession';
 import { useText } from '#hooks/useText';
@@ -13,13 +14,14 @@ import { savePreferences } from '#services/preferences';
 import { layout } from '#styles/layout';
 import { colours } from '#styles/theme';
 import { SignInCard } from './components/SignInCard';
+import { VisitCard } from './components/VisitCard';
 import { styles } from './index.styles';
 
-function BlueGround({ title, subtitle, style, top, children }) {
+function BlueGround({ title, subtitle, style, top, footer, children }) {
   return (
-    <Screen accountBanner={false} top={top} style={[styles.ground, style]}>
+    <Screen accountBanner={false} top={top} footer={footer} style={[styles.ground, style]}>
       <View style={styles.column}>
-        <Logo />
+        {!top && <Logo />}
         <View>
           <Text variant="title" level={top ? 1 : 2} centred colour={colours.onPrimary}>
             {title}
@@ -48,12 +50,22 @@ export function Welcome() {
       </FloatingButton>
     </View>
   );
+  const guest = (
+    <Button kind="secondary" onPress={() => savePreferences({ welcomed: true })}>
+      {t('auth.guest')}
+    </Button>
+  );
   return (
-    <BlueGround title={t('common.appName')} subtitle={t('auth.tagline')} top={bar} style={{ paddingTop: top }}>
+    <BlueGround
+      title={t('common.appName')}
+      subtitle={t('auth.tagline')}
+      top={bar}
+      footer={guest}
+      style={{ paddingTop: top }}
+    >
+      <Skyline style={styles.skyline} />
+      <VisitCard />
       <SignInCard />
-      <Button kind="onBlue" onPress={() => savePreferences({ welcomed: true })}>
-        {t('auth.guest')}
-      </Button>
     </BlueGround>
   );
 }

@@ -1,9 +1,11 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Columns } from '#components/Columns';
 import { FloatingButton } from '#components/FloatingButton';
 import { Screen } from '#components/Screen';
 import { SectionHeading } from '#components/Text';
 import { useText } from '#hooks/useText';
+import { useWide } from '#hooks/useWide';
 import { refreshAll } from '#services/refresh';
 import { layout } from '#styles/layout';
 import { colours } from '#styles/theme';
@@ -16,6 +18,7 @@ import { styles } from './index.styles';
 
 export default function Home({ navigation }) {
   const t = useText();
+  const wide = useWide();
   const { top } = useSafeAreaInsets();
   const emergency = (
     <FloatingButton icon="ambulance" ground={colours.emergency} onPress={() => navigation.navigate('Emergency')}>
@@ -25,14 +28,22 @@ export default function Home({ navigation }) {
 
   return (
     <View style={[styles.underStatusBar, { paddingTop: top }]}>
-      <Screen bare floating={emergency} onRefresh={refreshAll}>
+      <Screen bare wide floating={emergency} onRefresh={refreshAll}>
         <Hero />
         <View style={layout.padded}>
-          <TripCard />
-          <PermitCard />
-          <SectionHeading>{t('home.explore')}</SectionHeading>
-          <SectionTiles />
-          <LatestUpdates />
+          <Columns
+            lead={
+              <>
+                <TripCard />
+                <PermitCard />
+                {wide && <LatestUpdates />}
+              </>
+            }
+          >
+            <SectionHeading>{t('home.explore')}</SectionHeading>
+            <SectionTiles />
+            {!wide && <LatestUpdates />}
+          </Columns>
         </View>
       </Screen>
     </View>

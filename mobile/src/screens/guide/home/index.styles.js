@@ -4,13 +4,13 @@ import { colours, radius, shadow, size, space } from '#styles/theme';
 export const styles = StyleSheet.create({
   underStatusBar: { flex: 1, backgroundColor: colours.primary },
   hero: {
-    gap: space.xl,
     padding: space.xl,
-    paddingBottom: space.xxl,
     backgroundColor: colours.primary,
     borderBottomStartRadius: radius.hero,
     borderBottomEndRadius: radius.hero,
   },
+  // Its waterline is hidden by the search pill.
+  skyline: { height: size.button * 2, marginBottom: -space.xs, marginHorizontal: space.sm },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

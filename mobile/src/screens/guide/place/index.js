@@ -2,6 +2,7 @@ import { distanceKm, isInQatar } from '@visitor-companion/rules/common/geo.js';
 import { useLayoutEffect } from 'react';
 import { View } from 'react-native';
 import { Button } from '#components/Button';
+import { Columns } from '#components/Columns';
 import { Notice } from '#components/Notice';
 import { NotInGuide } from '#components/places/NotInGuide';
 import { PlaceChips } from '#components/places/PlaceRow';
@@ -42,50 +43,51 @@ function Details({ place, navigation }) {
   );
 
   return (
-    <Screen footer={footer}>
-      <Photos place={place} />
-      <View style={styles.title}>
-        <Text variant="title" level={2} selectable>
-          {name}
-        </Text>
-        {otherName && otherName !== name ? (
-          <Text soft selectable>
-            {otherName}
+    <Screen wide footer={footer}>
+      <Columns lead={<Photos place={place} />}>
+        <View style={styles.title}>
+          <Text variant="title" level={2} selectable>
+            {name}
+          </Text>
+          {otherName && otherName !== name ? (
+            <Text soft selectable>
+              {otherName}
+            </Text>
+          ) : null}
+          {fix && isInQatar(fix) && (
+            <Text variant="label" tone="info">
+              {t('places.away', { distance: formatKm(distanceKm(fix, place)) })}
+            </Text>
+          )}
+        </View>
+        {retired ? <Notice tone="warning">{t('places.retired')}</Notice> : <PlaceChips place={place} at={now} />}
+        {description ? <Text>{description}</Text> : null}
+        {!retired && (
+          <>
+            <BookButton place={place} />
+            <Button
+              kind="tonal"
+              icon="calendar-plus"
+              onPress={() => navigation.navigate('PlanItemForm', { placeId: place.id })}
+            >
+              {t('places.addToPlan')}
+            </Button>
+            <WeekHours place={place} at={now} />
+          </>
+        )}
+        <Contacts place={place} />
+        {place.approximate ? <Notice tone="warning">{t('places.approximateHint')}</Notice> : null}
+        {place.source ? (
+          <Text variant="caption" soft>
+            {t('places.source', { source: place.source })}
           </Text>
         ) : null}
-        {fix && isInQatar(fix) && (
-          <Text variant="label" tone="info">
-            {t('places.away', { distance: formatKm(distanceKm(fix, place)) })}
+        {place.checked_on ? (
+          <Text variant="caption" soft>
+            {t('places.checkedOn', { date: formatDate(place.checked_on) })}
           </Text>
-        )}
-      </View>
-      {retired ? <Notice tone="warning">{t('places.retired')}</Notice> : <PlaceChips place={place} at={now} />}
-      {description ? <Text>{description}</Text> : null}
-      {!retired && (
-        <>
-          <BookButton place={place} />
-          <Button
-            kind="tonal"
-            icon="calendar-plus"
-            onPress={() => navigation.navigate('PlanItemForm', { placeId: place.id })}
-          >
-            {t('places.addToPlan')}
-          </Button>
-          <WeekHours place={place} at={now} />
-        </>
-      )}
-      <Contacts place={place} />
-      {place.approximate ? <Notice tone="warning">{t('places.approximateHint')}</Notice> : null}
-      {place.source ? (
-        <Text variant="caption" soft>
-          {t('places.source', { source: place.source })}
-        </Text>
-      ) : null}
-      {place.checked_on ? (
-        <Text variant="caption" soft>
-          {t('places.checkedOn', { date: formatDate(place.checked_on) })}
-        </Text>
-      ) : null}
+        ) : null}
+      </Columns>
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { colours, radius, space } from '#styles/theme';
 
 export const styles = StyleSheet.create({
-  panel: { alignItems: 'center', padding: space.xxxl, borderRadius: radius.tile },
+  cover: { width: '100%', aspectRatio: 9 / 5, borderRadius: radius.tile },
   photos: { flexGrow: 0 },
   strip: { gap: space.sm },
   photo: { aspectRatio: 3 / 2, borderRadius: radius.tile, backgroundColor: colours.muted },

@@ -62,6 +62,7 @@ function SectionList({ section, navigation }) {
   );
   return (
     <Screen
+      wide
       top={top}
       loading={loading}
       onRefresh={refresh}

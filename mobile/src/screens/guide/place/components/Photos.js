@@ -1,28 +1,21 @@
 import { Image } from 'expo-image';
 import { useState } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { Icon } from '#components/Icon';
-import { placeLook } from '#components/places/looks';
+import { ScrollView, useWindowDimensions } from 'react-native';
+import { Drawing } from '#components/Drawing';
+import { coverDrawing } from '#components/places/drawings';
 import { SERVER_URL } from '#config/apiUrl';
 import { useText } from '#hooks/useText';
-import { size, space, tones } from '#styles/theme';
+import { size, space } from '#styles/theme';
 import { styles } from '../index.styles';
 
-/** A place's photos side by side, or an icon panel when none can be shown. */
+/** A place's photos side by side, or a drawing when none can be shown. */
 export function Photos({ place }) {
   const t = useText();
   const [failed, setFailed] = useState([]);
   const page = Math.min(useWindowDimensions().width, size.phone) - 2 * space.lg;
   const paths = (place.photos ?? []).filter((path) => path.startsWith('/') && !failed.includes(path));
 
-  if (!paths.length) {
-    const { icon, tone } = placeLook(place);
-    return (
-      <View style={[styles.panel, { backgroundColor: tones[tone].tint }]}>
-        <Icon name={icon} size={2 * size.iconLarge} colour={tones[tone].text} />
-      </View>
-    );
-  }
+  if (!paths.length) return <Drawing source={coverDrawing(place)} style={styles.cover} />;
 
   // The edge of the next photo shows that there are more.
   const width = paths.length > 1 ? page - space.xxxl : page;
