@@ -6,6 +6,7 @@ export { loadTimetable } from './transit/timetable.js';
 export { cheapestSimPlans } from './sim/advice.js';
 export { spendingTotals } from './spending/totals.js';
 export { searchPlaces } from './places/catalogue.js';
+export { entryRule } from './entry/rule.js';
 export { searchCountries } from './search/countries.js';
 export { loadStreets } from './streets/load.js';
 export { streetRoute } from './streets/route.js';

@@ -8,6 +8,7 @@ export const aPlace = sample({ section: 'health', subcategory: 'pharmacy', name_
 export const aSimOffer = sample({ operator: 'Testel', kind: 'esim', data_gb: 5, validity_days: 7, price_qar: '60' });
 export const anUpdate = sample({ title_en: 'Test notice', body: 'This is a test.' });
 export const anEmbassy = sample({ country: 'AQ' });
+export const anEntryRule = sample({ country: 'GI', kind: 'waiver', max_days: 30 });
 export const aRideProvider = sample({ name: 'Test Cabs', store_url: 'https://example.test/app' });
 export const aNote = (fields) => sample({ key: `test_${uuid().slice(0, 8)}`, text_en: 'A test.' })(fields);
 

@@ -105,4 +105,21 @@ export const Embassy = defineModel(
   }),
 );
 
+export const EntryRule = defineModel(
+  'entry_rules',
+  sourced({
+    country: TEXT,
+    kind: TEXT,
+    max_days: INTEGER,
+    extension_days: INTEGER,
+    fee_qar: DECIMAL,
+    bring: TEXT,
+    bring_ar: TEXT,
+    note: TEXT,
+    note_ar: TEXT,
+    url: TEXT,
+    source_date: DATE,
+  }),
+);
+
 export const Note = defineModel('notes', sourced({ key: TEXT, text_en: TEXT, text_ar: TEXT, url: TEXT, phone: TEXT }));

@@ -108,6 +108,7 @@ test('an export imports again unchanged, and brings deleted records back whole, 
     places: (await editor.post('/editor/places', place)).body,
     'sim-offers': (await editor.post('/editor/sim-offers', offer)).body,
     embassies: (await synced('embassies')).items.find(({ address }) => address),
+    'entry-rules': (await synced('entry-rules')).items.find(({ country }) => country === 'GCC'),
   };
 
   for (const section of IMPORT_TABLES) {

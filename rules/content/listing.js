@@ -2,6 +2,7 @@
 import { choice, integer, line, record } from '../common/fields.js';
 import { kept } from '../common/groups.js';
 import { compareText, searchWords } from '../common/text.js';
+import { ENTRY_KINDS } from '../entry/rule.js';
 import { PLACE_SECTIONS } from '../places/sections.js';
 import { countryNames } from '../search/countries.js';
 import { createMatcher } from '../search/matcher.js';
@@ -34,6 +35,10 @@ const LISTS = {
   embassies: {
     texts: (embassy) => [...countryNames(embassy.country), embassy.country, embassy.address],
     filters: { no_phone: (embassy) => !embassy.phone },
+  },
+  'entry-rules': {
+    texts: (rule) => [...countryNames(rule.country), rule.country],
+    filters: Object.fromEntries(ENTRY_KINDS.map((kind) => [kind, (rule) => rule.kind === kind])),
   },
   rides: { texts: (ride) => [ride.name, ride.name_ar], order: (ride) => ride.order },
   emergency: { texts: (service) => [service.kind, service.number] },

@@ -14,6 +14,7 @@ import {
   rule,
   webAddress,
 } from '../common/fields.js';
+import { ENTRY_KINDS, MAX_STAY_DAYS, RULE_SUBJECTS } from '../entry/rule.js';
 import { EMERGENCY_CARE, PLACE_SECTIONS, SUBCATEGORIES } from '../places/sections.js';
 import { coordinate, paragraphs, photos, placeIds, rideTemplate, riyals, specialHours, weeklyHours } from './fields.js';
 
@@ -118,6 +119,20 @@ const noteSchema = sourced({
   phone: phone(),
 });
 
+const entryRuleSchema = sourced({
+  country: choice(RULE_SUBJECTS, 'upper').required().meta({ format: 'country' }),
+  kind: choice(ENTRY_KINDS).required(),
+  max_days: integer(1, MAX_STAY_DAYS),
+  extension_days: integer(0, MAX_STAY_DAYS),
+  fee_qar: riyals(),
+  bring: paragraphs(1000),
+  bring_ar: paragraphs(1000),
+  note: paragraphs(1000),
+  note_ar: paragraphs(1000),
+  url: webAddress(),
+  source_date: date(),
+});
+
 export const CONTENT_SCHEMAS = {
   places: placeSchema,
   'sim-offers': simOfferSchema,
@@ -126,12 +141,13 @@ export const CONTENT_SCHEMAS = {
   rides: rideSchema,
   emergency: emergencySchema,
   notes: noteSchema,
+  'entry-rules': entryRuleSchema,
 };
 
 export const CONTENT_COLLECTIONS = Object.keys(CONTENT_SCHEMAS);
 
 /** The field that no two records of a collection share. */
-export const UNIQUE_FIELDS = { embassies: 'country', emergency: 'kind', notes: 'key' };
+export const UNIQUE_FIELDS = { embassies: 'country', emergency: 'kind', notes: 'key', 'entry-rules': 'country' };
 
 /** What a record that is added `at` some time holds where nothing is given. */
 export function blankRecord(collection, at) {

@@ -7,6 +7,7 @@ export const PUBLIC_COLLECTIONS = [
   'updates',
   'embassies',
   'notes',
+  'entry-rules',
   'transit',
 ];
 

@@ -1,4 +1,13 @@
-import { aNote, anEmbassy, anUpdate, aPhoto, aPlace, aRideProvider, aSimOffer } from '../contentSamples.js';
+import {
+  aNote,
+  anEmbassy,
+  anEntryRule,
+  anUpdate,
+  aPhoto,
+  aPlace,
+  aRideProvider,
+  aSimOffer,
+} from '../contentSamples.js';
 import { inDays } from '../samples.js';
 
 export default function contentContract(api) {
@@ -15,6 +24,7 @@ export default function contentContract(api) {
     ['sim-offers', aSimOffer({ price_qar: '60.00' }), { price_qar: '55.50', data_gb: null }],
     ['updates', anUpdate(), { pinned: true }],
     ['embassies', anEmbassy(), { hours: 'By appointment' }],
+    ['entry-rules', anEntryRule(), { fee_qar: '100.00' }],
     ['rides', aRideProvider(), { order: 3 }],
     ['notes', aNote(), { text_ar: 'اختبار' }],
   ])('adding to, changing and deleting from %s reaches a guest', async (collection, record, change) => {

@@ -44,6 +44,12 @@ const provider = oneOf(...STARTER.rides());
 const rideEnd = () => ({ ...point(), name: sometimes(words)() });
 
 export default {
+  'entry/rule.js': {
+    entryRule: [
+      fixed(STARTER['entry-rules']()),
+      shaped({ nationality: oneOf('SA', 'GB', 'IN', 'NG', 'XX'), days: upTo(99), stopover: yesOrNo }),
+    ],
+  },
   'places/catalogue.js': {
     kindTest: (test) =>
       many(place)().map(test({ subcategory: pick([null, ...SUBCATEGORIES.eat]), alwaysOpen: yesOrNo() })),

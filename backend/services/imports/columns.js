@@ -8,6 +8,7 @@ import { COUNTRIES, LANGUAGES } from '#rules/common/countries.js';
 import { tidy } from '#rules/common/text.js';
 import { hoursOf, parseHours, printHours } from '#rules/content/hoursText.js';
 import { CONTENT_SCHEMAS } from '#rules/content/schemas.js';
+import { RULE_SUBJECTS } from '#rules/entry/rule.js';
 import { PLACE_SECTIONS, SUBCATEGORIES } from '#rules/places/sections.js';
 import { readTypedNumber } from '#rules/spending/typedNumber.js';
 
@@ -37,7 +38,7 @@ function readPeriod(text) {
 
 function readCountry(text) {
   const code = tidy(text, { letters: 'upper' });
-  if (COUNTRIES.includes(code)) return { value: code };
+  if (COUNTRIES.includes(code) || RULE_SUBJECTS.includes(code)) return { value: code };
   const named = LANGUAGES.map((language) => countries.getAlpha2Code(tidy(text), language));
   const value = [...named, countries.alpha3ToAlpha2(code)].find((found) => COUNTRIES.includes(found));
   return value ? { value } : { error: 'bad_country' };
@@ -122,6 +123,7 @@ const OTHER_NAMES = {
   price: 'price_qar',
   data: 'data_gb',
   days: 'validity_days',
+  nationality: 'country',
 };
 
 const squeezed = (name) => name.replace(/[^a-z\d]/g, '');

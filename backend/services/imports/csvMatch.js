@@ -2,6 +2,7 @@
 // nearly so. No record is taken by two rows.
 import { groupBy } from '#rules/common/groups.js';
 import { tidy } from '#rules/common/text.js';
+import { UNIQUE_FIELDS } from '#rules/content/schemas.js';
 import { indexNearby } from './nearby.js';
 
 const SAME_SPOT_KM = 0.05;
@@ -14,6 +15,7 @@ export const IDENTITY = {
     near: ['operator', 'name', 'kind'],
   },
   embassies: { exact: ['country'], near: ['country'] },
+  'entry-rules': { exact: ['country'], near: ['country'] },
 };
 
 const NUMBERS = ['lat', 'lng', 'validity_days', 'data_gb'];
@@ -54,8 +56,8 @@ export function matchRows(collection, rows, names, held) {
   const withoutId = [];
   for (const row of rows) {
     const id = row.read.id?.value;
-    // Another server's export has other ids, but a country still has one embassy.
-    if (id && (byId.has(id) || collection !== 'embassies')) take(row, id, byId.get(id));
+    // Another server's export has other ids, but a country still has one embassy and one entry rule.
+    if (id && (byId.has(id) || !UNIQUE_FIELDS[collection])) take(row, id, byId.get(id));
     else withoutId.push(row);
   }
   if (withoutId.length === 0) return;

@@ -53,7 +53,7 @@ export async function moveAllPages(collection, signal) {
 
 export async function switchOnRecords({ kind, batch }) {
   await query('UPDATE import_pages SET sync_tick = (SELECT sync_tick($2)) WHERE batch = $1', [batch, kind]);
-  // Embassies fit one page, so no editor can take a country between the switch and the move.
+  // Embassies and entry rules fit one page, so no editor can take a country between the switch and the move.
   await movePage(kind);
 }
 

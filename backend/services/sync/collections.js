@@ -2,6 +2,7 @@ import { RECORD_TYPES } from '#rules/sync/records.js';
 import {
   Embassy,
   EmergencyService,
+  EntryRule,
   Note,
   OfficialUpdate,
   Place,
@@ -25,6 +26,7 @@ export const COLLECTIONS = {
   updates: { model: OfficialUpdate, shownWhen: 'released' },
   embassies: { model: Embassy },
   notes: { model: Note },
+  'entry-rules': { model: EntryRule },
 
   transit: {
     model: TransitPart,

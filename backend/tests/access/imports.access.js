@@ -4,6 +4,7 @@ const FILES = {
   places: 'name_en,subcategory,lat,lng\nTest Pharmacy,pharmacy,25.3,51.5',
   'sim-offers': 'operator,kind,data_gb,validity_days,price_qar\nTestel,sim,5,7,60',
   embassies: 'country\nBV',
+  'entry-rules': 'country,kind\nXX,unknown',
 };
 
 export default Object.fromEntries(

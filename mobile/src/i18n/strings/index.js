@@ -3,6 +3,7 @@ import common from './common.js';
 import connect from './connect.js';
 import embassy from './embassy.js';
 import emergency from './emergency.js';
+import entry from './entry.js';
 import home from './home.js';
 import permit from './permit.js';
 import places from './places.js';
@@ -20,6 +21,7 @@ export const VISITOR_STRINGS = [
   connect,
   embassy,
   emergency,
+  entry,
   permit,
   places,
   plan,

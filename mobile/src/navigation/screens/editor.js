@@ -49,6 +49,7 @@ export default [
   ...content('places', 'EditorPlaces', 'map-marker-outline'),
   ...content('updates', 'EditorUpdates', 'bullhorn-outline'),
   ...content('embassies', 'EditorEmbassies', 'flag-outline'),
+  ...content('entry-rules', 'EditorEntryRules', 'earth'),
   ...content('rides', 'EditorRides', 'taxi'),
   ...content('emergency', 'EditorEmergency', 'ambulance'),
   ...content('notes', 'EditorNotes', 'note-text-outline'),

@@ -6,6 +6,7 @@ export default [
     load: () => import('#screens/visitor/permit'),
     tab: 'passport',
   },
+  { name: 'EntryRule', path: 'permit/check', title: 'entry.title', load: () => import('#screens/guide/entry') },
   {
     name: 'PermitWizard',
     path: 'permit/apply',

@@ -1,3 +1,4 @@
+import { ENTRY_KINDS } from '@visitor-companion/rules/entry/rule.js';
 import { PLACE_SECTIONS } from '@visitor-companion/rules/places/sections.js';
 import { t } from '#i18n';
 
@@ -9,8 +10,9 @@ export const fieldHint = (collection, field) =>
 
 export function choiceLabel(field, value) {
   if (field === 'section') return t(`sections.${value}`);
+  if (field === 'kind' && ENTRY_KINDS.includes(value)) return t(`entry.kinds.${value}`);
   return field === 'subcategory' ? t(`subcategories.${value}`) : t(`editor.choices.${value}`);
 }
 
 export const filterLabel = (name) =>
-  PLACE_SECTIONS.includes(name) ? t(`sections.${name}`) : t(`editor.filters.${name}`);
+  PLACE_SECTIONS.includes(name) ? t(`sections.${name}`) : t([`editor.filters.${name}`, `entry.kinds.${name}`]);

@@ -9,6 +9,7 @@ import { leftToRight } from '#i18n/format';
 import { applyAgain } from '#services/permit/actions';
 import { refreshAll } from '#services/refresh';
 import { Introduction } from './components/Introduction';
+import { NeedOneCard } from './components/NeedOneCard';
 import { Status } from './components/Status';
 import { useLiveStatus } from './hooks/useLiveStatus';
 
@@ -42,6 +43,7 @@ export default function Permit({ navigation }) {
       onRefresh={refreshAll}
       footer={main && <Button onPress={main.onPress}>{main.label}</Button>}
     >
+      {!current && <NeedOneCard />}
       {current && <Status application={current} />}
       {second && (
         <Button kind="secondary" onPress={second.onPress}>
@@ -49,6 +51,7 @@ export default function Permit({ navigation }) {
         </Button>
       )}
       {(!current || current.state === 'draft') && <Introduction headed={!current} />}
+      {current && <NeedOneCard />}
       {earlier.length > 0 && <SectionHeading>{t('permit.earlier')}</SectionHeading>}
       {earlier.map((application) => (
         <ApplicationCard

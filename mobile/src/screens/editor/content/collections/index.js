@@ -1,4 +1,4 @@
-import { embassies, emergency, notes, rides, updates } from './plain';
+import { embassies, emergency, entryRules, notes, rides, updates } from './plain';
 import { places } from './places';
 import { simOffers } from './simOffers';
 
@@ -12,4 +12,13 @@ import { simOffers } from './simOffers';
  *   settle    (values) => what is saved, where one field follows from another
  *   copies    a record can be copied;  dated: marked as checked today from the list;  fixed: not added or deleted
  */
-export const CONTENT_VIEWS = { places, 'sim-offers': simOffers, updates, embassies, rides, emergency, notes };
+export const CONTENT_VIEWS = {
+  places,
+  'sim-offers': simOffers,
+  updates,
+  embassies,
+  'entry-rules': entryRules,
+  rides,
+  emergency,
+  notes,
+};

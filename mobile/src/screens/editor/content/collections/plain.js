@@ -38,6 +38,26 @@ export const embassies = {
   },
 };
 
+export const entryRules = {
+  nameOf: (rule) => countryName(rule.country),
+  copies: true,
+  dated: true,
+  columns: [
+    { field: 'kind', value: (rule) => t(`entry.kinds.${rule.kind}`), flex: 2 },
+    { field: 'max_days' },
+    checkedColumn,
+  ],
+  groups: {
+    about: [
+      ['country', 'kind'],
+      ['max_days', 'extension_days', 'fee_qar'],
+      ['bring', 'bring_ar'],
+      ['note', 'note_ar'],
+    ],
+  },
+  inputs: { source_date: () => ({ clearable: true }) },
+};
+
 export const rides = {
   nameOf: (provider) => localised(provider, 'name'),
   columns: [

@@ -1,4 +1,5 @@
 import { CheckField, ChoiceField } from '#components/form/ChoiceField';
+import { DateField } from '#components/form/DateField';
 import { SelectField } from '#components/form/SelectField';
 import { TextField } from '#components/form/TextField';
 import { useText } from '#hooks/useText';
@@ -24,7 +25,7 @@ const TEXT_FORMATS = {
 };
 
 const CONTROLS = {
-  date: CheckedOnField,
+  date: DateField,
   'date-time': InstantField,
   hours: HoursField,
   'special-hours': SpecialHoursField,
@@ -48,7 +49,7 @@ export function SchemaField({ collection, field, values, onUploading, ...props }
   const { type, oneOf, nullable, optional, meta: { format } = {} } = field.describe();
   const label = fieldLabel(props.name);
   const common = { ...props, label: optional ? label : `${label} *`, hint: fieldHint(collection, props.name) };
-  const Control = CONTROLS[format];
+  const Control = props.name === 'checked_on' ? CheckedOnField : CONTROLS[format];
 
   if (Control) return <Control {...common} />;
   if (format === 'photos') return <PhotosField {...common} onUploading={onUploading} />;

@@ -1,0 +1,53 @@
+export default {
+  entry: {
+    title: ['Do I need one?', 'هل أحتاج إلى تصريح؟'],
+    invitation: ['Many nationalities need no permit. Check yours.', 'جنسيات كثيرة لا تحتاج إلى تصريح. تحقق من جنسيتك.'],
+    nationality: ['Nationality', 'الجنسية'],
+    days: ['Days in Qatar', 'عدد الأيام في قطر'],
+    daysHint: ['Count the day you arrive and the day you leave.', 'احسب يوم الوصول ويوم المغادرة.'],
+    badDays: ['Enter a whole number from 1 to {{most}}.', 'أدخل عددًا صحيحًا من 1 إلى {{most}}.'],
+    gccResident: ['I live in a GCC country', 'أقيم في دولة خليجية'],
+    stopover: ['Only a stopover', 'توقف مؤقت فقط'],
+    choose: ['Choose your nationality', 'اختر جنسيتك'],
+    chooseHint: ['As on the passport that you will travel with.', 'كما في جواز السفر الذي ستسافر به.'],
+    groups: {
+      GCC: ['Residents of a GCC country', 'المقيمون في دولة خليجية'],
+      TRANSIT: ['Stopovers', 'التوقف المؤقت'],
+    },
+    kinds: {
+      none: ['No visa needed', 'لا حاجة إلى تأشيرة'],
+      waiver: ['No permit needed in advance', 'لا حاجة إلى تصريح مسبق'],
+      conditional: ['Entry on arrival, with conditions', 'الدخول عند الوصول بشروط'],
+      permit: ['A permit is needed before travel', 'يلزم تصريح قبل السفر'],
+      unknown: ['Check with the official portal', 'تحقق من البوابة الرسمية'],
+    },
+    silent: ['This guide has no rule for that nationality.', 'ليس في هذا الدليل قاعدة لهذه الجنسية.'],
+    stays: {
+      extended: [
+        'This stay is longer than the {{allowed}} given on arrival. It needs an extension, asked for in Qatar.',
+        'هذه الإقامة أطول من المدة الممنوحة عند الوصول ({{allowed}}). يلزمها تمديد يُطلب في قطر.',
+      ],
+      too_long: [
+        'This stay is longer than the {{allowed}} that the rule allows. Check the dates, or ask the official portal.',
+        'هذه الإقامة أطول مما تسمح به القاعدة ({{allowed}}). راجع التواريخ أو اسأل البوابة الرسمية.',
+      ],
+    },
+    stillApply: ['You can still apply.', 'يمكنك التقديم مع ذلك.'],
+    length: ['How long', 'المدة'],
+    upTo: ['Up to {{days}}', 'حتى {{days}}'],
+    extendable: ['Up to {{days}}, extendable by {{more}}', 'حتى {{days}}، قابلة للتمديد {{more}}'],
+    cost: ['Cost', 'التكلفة'],
+    free: ['Free', 'مجانًا'],
+    bring: ['What to bring', 'ما تحضره معك'],
+    source: ['Source: {{source}}', 'المصدر: {{source}}'],
+    dated: ['Published {{date}}.', 'نُشر في {{date}}.'],
+    read: ['Read on {{date}}.', 'قُرئ في {{date}}.'],
+    openSource: ['Open the source', 'افتح المصدر'],
+    changes: [
+      'Rules change, and the border decides. Confirm with the official portal before you book.',
+      'القواعد تتغير والقرار لسلطات الحدود. تأكد من البوابة الرسمية قبل الحجز.',
+    ],
+    apply: ['Apply for a permit', 'قدّم طلب تصريح'],
+    applyAnyway: ['Apply anyway', 'قدّم طلبًا مع ذلك'],
+  },
+};
