@@ -4,6 +4,8 @@ import { exportContent } from '../services/imports/records.js';
 import { CSV_TYPE } from '../utils/csv.js';
 import { invalid } from '../utils/errors.js';
 
+export { IMPORT_KINDS } from '../services/imports/kinds.js';
+
 export const importInto =
   (kind) =>
   ({ file, query: { dry_run, ...options }, body }) => {

@@ -1,7 +1,6 @@
 import { choice, line, record, verbatim } from '#rules/common/fields.js';
 import { IMPORT_TABLES } from '#rules/content/imports.js';
-import { exportFrom, importInto, progress } from '../controllers/imports.controller.js';
-import { IMPORT_KINDS } from '../services/imports/kinds.js';
+import { exportFrom, IMPORT_KINDS, importInto, progress } from '../controllers/imports.controller.js';
 
 const importRoute = ([kind, { from, megabytes, options }]) => ({
   method: 'post',

@@ -16,7 +16,6 @@ const quoted = (fields) => Object.keys(fields).map((name) => `"${name}"`);
 export function ownRecords(collection) {
   const type = RECORD_TYPES[collection];
   const { model, present = (rows) => rows } = COLLECTIONS[collection];
-  const table = model.tableName;
   const show = async (row) => (await present([row]))[0];
   const rowsLike = (userId, fields) => model.findAll({ where: { ...fields, user_id: userId } });
 
@@ -58,7 +57,7 @@ export function ownRecords(collection) {
     const siblings = shared && (await rowsLike(userId, Object.fromEntries(shared)));
     refuseConflict(undefined, siblings, parent);
     if (type.file) await requireRoom(userId, values.file_size);
-    const sql = `SELECT FROM ${table} WHERE user_id = $1 OFFSET ${MAX_RECORDS - 1} LIMIT 1`;
+    const sql = `SELECT FROM ${model.tableName} WHERE user_id = $1 OFFSET ${MAX_RECORDS - 1} LIMIT 1`;
     if ((await prepared(sql, [userId])).length)
       throw new ApiError(413, 'too_many_records', `An account holds at most ${MAX_RECORDS} of these.`);
     return { ...values, ...type.defaults?.(values, siblings), user_id: userId };
@@ -68,7 +67,7 @@ export function ownRecords(collection) {
   async function insert(values) {
     const given = quoted({ ...type.schema().fields, ...values });
     const [row] = await prepared(
-      `INSERT INTO ${table} (${given}) SELECT ${given} FROM json_populate_record(NULL::${table}, $1)
+      `INSERT INTO ${model.tableName} (${given}) SELECT ${given} FROM json_populate_record(NULL::${model.tableName}, $1)
        ON CONFLICT (id) DO NOTHING RETURNING ${columnsOf(model)}`,
       [JSON.stringify(values)],
     );
@@ -131,7 +130,7 @@ export function ownRecords(collection) {
         if (!changed.length) return;
         const fields = quoted(changed[0]);
         await query(
-          `UPDATE ${table} SET (${fields}) = (SELECT ${fields} FROM json_populate_record(${table}, change))
+          `UPDATE ${model.tableName} SET (${fields}) = (SELECT ${fields} FROM json_populate_record(${model.tableName}, change))
            FROM json_array_elements($1) change WHERE id = (change ->> 'id')::uuid`,
           [JSON.stringify(changed)],
         );
