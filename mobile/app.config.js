@@ -59,6 +59,8 @@ module.exports = {
     buildNumber: BUILD_NUMBER,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    // Lets an urgent alert through a Focus.
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     infoPlist: {
       CFBundleAllowMixedLocalizations: true,
       CFBundleLocalizations: Object.keys(WORDING),

@@ -13,12 +13,13 @@ export const updateProfile = (userId, { version, ...changes }) =>
 const perClient = defineLimit('devices', 1000, 15);
 
 /** Without a session the device is a guest's, whoever it belonged to before. */
-export async function registerDevice({ token, language }, sessionId, client) {
+export async function registerDevice({ token, language, urgent_channel = false }, sessionId, client) {
   await perClient.spend(client);
   await query(
-    `INSERT INTO push_tokens (token, language, session_id)
-     VALUES ($1, $2, (SELECT id FROM sessions WHERE id = $3 FOR KEY SHARE))
-     ON CONFLICT (token) DO UPDATE SET language = excluded.language, session_id = excluded.session_id, registered_at = now()`,
-    [token, language, sessionId],
+    `INSERT INTO push_tokens (token, language, urgent_channel, session_id)
+     VALUES ($1, $2, $4, (SELECT id FROM sessions WHERE id = $3 FOR KEY SHARE))
+     ON CONFLICT (token) DO UPDATE SET language = excluded.language, urgent_channel = excluded.urgent_channel,
+       session_id = excluded.session_id, registered_at = now()`,
+    [token, language, sessionId, urgent_channel],
   );
 }

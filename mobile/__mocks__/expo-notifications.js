@@ -25,7 +25,7 @@ function listen(listeners, listener) {
   return { remove: () => listeners.delete(listener) };
 }
 
-export const AndroidImportance = { HIGH: 6 };
+export const AndroidImportance = { HIGH: 6, MAX: 7 };
 export const SchedulableTriggerInputTypes = { DATE: 'date' };
 
 export const getPermissionsAsync = async () => ({

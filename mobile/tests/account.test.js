@@ -78,7 +78,7 @@ describe('notifications', () => {
     const { api, user } = await launchApp({ as: ANNA, at: 'Profile' });
     await goOffline(api);
     await press('Allow: Notifications');
-    expect(centre.channels.length > 0).toBe(Platform.OS === 'android');
+    expect([...new Set(centre.channels)]).toEqual(Platform.OS === 'android' ? ['default', 'urgent'] : []);
     await goOnline(api);
     await waitFor(() => expect(api.state.sessions[registration(api)?.session]).toBe(user.id));
 

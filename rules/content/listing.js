@@ -30,7 +30,12 @@ const LISTS = {
   updates: {
     texts: (update) => [update.title_en, update.title_ar, update.body, update.body_ar],
     order: (update) => -new Date(update.published_at),
-    filters: { scheduled: (update) => !update.released, pinned: (update) => update.pinned },
+    filters: {
+      urgent: (update) => update.urgent && !update.withdrawn,
+      scheduled: (update) => !update.released && !update.withdrawn,
+      pinned: (update) => update.pinned,
+      withdrawn: (update) => update.withdrawn,
+    },
   },
   embassies: {
     texts: (embassy) => [...countryNames(embassy.country), embassy.country, embassy.address],

@@ -71,13 +71,21 @@ const simOfferSchema = sourced({
   active: flag(),
 });
 
+/** A field that is left out of a change is checked once the change is laid over its record. */
+const neededIfUrgent = (field) =>
+  field.test('needed_if_urgent', 'needed_if_urgent', (value, { parent }) => !parent.urgent || value !== null);
+const endsAfterItStarts = (end, { parent }) => !(Date.parse(end) <= Date.parse(parent.published_at));
+
 const updateSchema = record({
   title_en: line().required(),
-  title_ar: line(),
+  title_ar: neededIfUrgent(line()),
   body: paragraphs(20_000).required(),
-  body_ar: paragraphs(20_000),
+  body_ar: neededIfUrgent(paragraphs(20_000)),
   published_at: instant().nonNullable(),
   pinned: flag(),
+  urgent: flag(),
+  ends_at: neededIfUrgent(rule(instant(), 'ends_before_published', endsAfterItStarts)),
+  withdrawn: flag(),
   source: line(300),
 });
 

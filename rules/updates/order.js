@@ -8,3 +8,6 @@ export const pinnedFirst = (updates) => [
   ...updates.filter(({ pinned }) => pinned),
   ...updates.filter(({ pinned }) => !pinned),
 ];
+
+/** Whether an update is an urgent alert that has not ended by `at`. */
+export const isStanding = (update, at) => Boolean(update.urgent) && at < new Date(update.ends_at);

@@ -83,6 +83,7 @@ export default {
   'updates/order.js': {
     newestFirst: [many(shaped({ id, published_at: serverTime }))],
     pinnedFirst: [many(shaped({ id, pinned: oneOf(true, false) }))],
+    isStanding: [shaped({ urgent: oneOf(true, false), ends_at: serverTime }), instant],
   },
   'search/spelling.js': {
     wordsOf: [anyText],

@@ -18,17 +18,16 @@ const fitted = (wording) =>
     ]),
   );
 
-const store = ({ userId = null, updateId = null, wording, data = {} }, devices, values = []) =>
+const store = ({ userId = null, updateId = null, urgent = false, wording, data = {} }, devices, values = []) =>
   inTransaction(async () => {
     const [{ id }] = await query(
       'INSERT INTO push_messages (user_id, update_id, wording, data) VALUES ($1, $2, $3, $4) RETURNING id',
       [userId, updateId, JSON.stringify(fitted(wording)), JSON.stringify(data)],
     );
-    await query(`INSERT INTO push_deliveries (message_id, to_everyone, token) SELECT $1, $2, token FROM ${devices}`, [
-      id,
-      !userId,
-      ...values,
-    ]);
+    await query(
+      `INSERT INTO push_deliveries (message_id, to_everyone, urgent, token) SELECT $1, $2, $3, token FROM ${devices}`,
+      [id, !userId, urgent, ...values],
+    );
     wakeSender();
   });
 
@@ -37,12 +36,16 @@ const store = ({ userId = null, updateId = null, wording, data = {} }, devices, 
  * `data` is `{screen, params}`, which a tap opens.
  */
 export const queuePush = ({ userId, wording, data }) =>
-  store({ userId, wording, data }, 'push_tokens JOIN sessions ON sessions.id = session_id WHERE user_id = $3', [
+  store({ userId, wording, data }, 'push_tokens JOIN sessions ON sessions.id = session_id WHERE user_id = $4', [
     userId,
   ]);
 
 /** To every registered device. Deleting the update takes back whatever has not been sent. */
-export const queueAnnouncement = ({ updateId, wording, data }) => store({ updateId, wording, data }, 'push_tokens');
+export const queueAnnouncement = ({ updateId, urgent, wording, data }) =>
+  store({ updateId, urgent, wording, data }, 'push_tokens');
+
+/** Drops the pushes of these updates, so that none that has not left does. */
+export const takeBack = (updateIds) => query('DELETE FROM push_messages WHERE update_id = ANY ($1)', [updateIds]);
 
 /** Holds back, or lets go, the unsent pushes of updates whose release has just changed. */
 export async function followRelease(updateIds) {

@@ -23,16 +23,23 @@ async function takeTurn() {
 const endTurn = (pauseMs, failures) =>
   query('UPDATE push_turn SET free_at = now() + make_interval(secs => $1), failures = $2', [pauseMs / 1000, failures]);
 
-/** A person's own news goes first. It is `wanted` only while they are still signed in on that device. */
+/**
+ * Urgent alerts go first, and are `wanted` only until they end. Then comes a person's own news, which is `wanted`
+ * only while they are still signed in on that device.
+ */
 const readBatch = () =>
   query(
     `SELECT delivery.id, delivery.token, attempts, data, coalesce(wording -> language, wording -> 'en') AS words,
-       language IS NOT NULL AND (to_everyone OR sessions.user_id = push_messages.user_id) AS wanted
-     FROM (SELECT * FROM push_deliveries WHERE ${WAITING} ORDER BY to_everyone, id LIMIT ${MESSAGES_PER_REQUEST}) delivery
+       delivery.urgent, ends_at, urgent_channel,
+       language IS NOT NULL AND (to_everyone OR sessions.user_id = push_messages.user_id)
+         AND (NOT delivery.urgent OR ends_at > now()) AS wanted
+     FROM (SELECT * FROM push_deliveries WHERE ${WAITING}
+           ORDER BY urgent DESC, to_everyone, id LIMIT ${MESSAGES_PER_REQUEST}) delivery
      JOIN push_messages ON push_messages.id = message_id
+     LEFT JOIN official_updates ON official_updates.id = update_id
      LEFT JOIN push_tokens USING (token)
      LEFT JOIN sessions ON sessions.id = session_id
-     ORDER BY to_everyone, delivery.id`,
+     ORDER BY delivery.urgent DESC, to_everyone, delivery.id`,
   );
 
 /** Just after a broadcast PostgreSQL still thinks the queue is short, and would sort all of it for each batch. */
@@ -44,7 +51,21 @@ const nextBatch = () =>
 
 // At normal priority, an Android phone that is dozing holds a notice back.
 const DELIVERY = { sound: 'default', channelId: 'default', priority: 'high' };
-const toMessage = ({ token, words, data }) => ({ to: token, ...words, data, ...DELIVERY });
+
+/** With `expiration`, a phone that was off does not ring for an alert that has ended. */
+const asAlert = ({ ends_at, urgent_channel }) => ({
+  ...(urgent_channel && { channelId: 'urgent' }),
+  interruptionLevel: 'time-sensitive',
+  expiration: Math.ceil(ends_at / 1000),
+});
+
+const toMessage = (delivery) => ({
+  to: delivery.token,
+  ...delivery.words,
+  data: delivery.data,
+  ...DELIVERY,
+  ...(delivery.urgent && asAlert(delivery)),
+});
 
 async function keepTickets(batch, tickets) {
   const answered = batch.map((delivery, index) => ({

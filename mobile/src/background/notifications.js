@@ -29,7 +29,11 @@ function keepRegistered() {
     if (expired || notificationStatus() !== 'granted' || wanted === registered) return;
     registered = undefined;
     const token = await pushToken();
-    await api.post(userId ? '/me/push-token' : '/push-token', { token, language }, { quiet: true });
+    await api.post(
+      userId ? '/me/push-token' : '/push-token',
+      { token, language, urgent_channel: true },
+      { quiet: true },
+    );
     registered = wanted;
   });
   const attempt = () => register().catch(() => {});

@@ -41,6 +41,7 @@ export function FeedbackHost() {
           }
         >
           {question.body && <Text selectable>{question.body}</Text>}
+          {question.details}
         </Sheet>
       )}
       {toast && (

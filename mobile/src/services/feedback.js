@@ -13,6 +13,6 @@ export const toast = (text, action) => host?.showToast({ text, action });
 export const dismissToast = () => host?.showToast(undefined);
 export const toastFailure = (failure) => toast(errorText(failure));
 
-/** Resolves to true if the user chose `action`, the label of the confirming button. */
-export const confirm = ({ title, body, action, danger }) =>
-  new Promise((resolve) => host.ask({ title, body, action, danger, resolve }));
+/** Resolves to true if the user chose `action`, the label of the confirming button. `details` go under `body`. */
+export const confirm = ({ title, body, details, action, danger }) =>
+  new Promise((resolve) => host.ask({ title, body, details, action, danger, resolve }));

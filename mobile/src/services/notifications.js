@@ -22,11 +22,16 @@ const inTurn = pLimit(1);
 const reminders = new Map();
 
 /** Android shows its question only to an app that has a channel. */
-async function createChannel() {
+async function createChannels() {
   if (Platform.OS !== 'android') return;
   await Notifications.setNotificationChannelAsync(CHANNEL, {
     name: t('common.appName'),
     importance: Notifications.AndroidImportance.HIGH,
+  });
+  // A visitor who silences the news can still be warned.
+  await Notifications.setNotificationChannelAsync('urgent', {
+    name: t('common.urgentAlerts'),
+    importance: Notifications.AndroidImportance.MAX,
   });
 }
 
@@ -61,7 +66,7 @@ export function setReminders(group, list) {
 async function follow(readPermission) {
   const before = status;
   try {
-    await createChannel();
+    await createChannels();
     const { granted, canAskAgain } = await readPermission();
     status = granted ? 'granted' : canAskAgain ? 'unasked' : 'denied';
   } catch {

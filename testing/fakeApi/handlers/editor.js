@@ -25,7 +25,11 @@ function store(state, collection, row) {
     throw new Refusal(422, 'invalid', { [field]: 'already_used' });
   if (collection !== 'updates') return put(state, collection, { ...row, ...impliedChanges(collection, row) });
   const at = new Date(row.published_at);
-  return put(state, collection, { ...row, published_at: at.toISOString(), released: at <= new Date() });
+  return put(state, collection, {
+    ...row,
+    published_at: at.toISOString(),
+    released: at <= new Date() && !row.withdrawn,
+  });
 }
 
 const collectionHandlers = ([collection, schema]) => ({

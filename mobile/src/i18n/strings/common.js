@@ -2,6 +2,7 @@ import { arabicPlural } from '../resources.js';
 
 export default {
   common: {
+    urgentAlerts: ['Urgent alerts', 'التنبيهات العاجلة'],
     appName: ['Visitor Companion', 'رفيق الزائر'],
     back: ['Back', 'رجوع'],
     cancel: ['Cancel', 'إلغاء'],

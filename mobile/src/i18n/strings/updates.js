@@ -5,6 +5,8 @@ export default {
     latest: ['Latest updates', 'آخر الأخبار'],
     all: ['All updates', 'كل الأخبار'],
     pinned: ['Pinned', 'مثبّت'],
+    urgentUntil: ['Urgent · until {{time}}', 'عاجل · حتى {{time}}'],
+    ended: ['This alert ended {{time}}', 'انتهى هذا التنبيه في {{time}}'],
     none: ['No updates yet', 'لا توجد أخبار بعد'],
     noneHint: ['News that affects your trip will appear here.', 'ستظهر هنا الأخبار التي تهم رحلتك.'],
     gone: ['This update is no longer available', 'لم يعد هذا الخبر متاحًا'],

@@ -25,6 +25,8 @@ export default {
       no_hours: ['No hours', 'بلا ساعات'],
       retired: ['Retired', 'مسحوب'],
       stale: ['Stale price', 'سعر قديم'],
+      urgent: ['Urgent', 'عاجل'],
+      withdrawn: ['Withdrawn', 'مسحوب'],
       scheduled: ['Scheduled', 'مجدول'],
       pinned: ['Pinned', 'مثبّت'],
       no_phone: ['No phone', 'بلا هاتف'],
@@ -36,7 +38,37 @@ export default {
       published_at: ['Published', 'تاريخ النشر'],
       text: ['Text', 'النص'],
     },
-    states: { live: ['Live', 'منشور'] },
+    states: { live: ['Live', 'منشور'], ended: ['Ended', 'منتهٍ'] },
+    alert: {
+      title: ['Check this urgent alert', 'راجع هذا التنبيه العاجل'],
+      now: [
+        'Every visitor sees it from now until {{until}}, Qatar time.',
+        'يراه كل الزوار من الآن حتى {{until}} بتوقيت قطر.',
+      ],
+      later: [
+        'Every visitor sees it from {{from}} until {{until}}, Qatar time.',
+        'يراه كل الزوار من {{from}} حتى {{until}} بتوقيت قطر.',
+      ],
+      over: [
+        'Its end, {{until}}, has passed. It gets no banner and no push.',
+        'مضى وقت انتهائه، {{until}}. لن يظهر له شريط ولن يُرسل إشعار.',
+      ],
+      once: [
+        'It is pushed once, ahead of all other news. A push that has left cannot be called back or corrected.',
+        'يُرسل إشعاره مرة واحدة قبل كل الأخبار. لا يمكن استرجاع إشعار أُرسل أو تصحيحه.',
+      ],
+      actions: {
+        now: ['Publish the alert', 'انشر التنبيه'],
+        later: ['Schedule the alert', 'جدوِل التنبيه'],
+        over: ['Save as ended', 'احفظه منتهيًا'],
+      },
+      withdraw: ['Withdraw', 'سحب'],
+      withdrawTitle: ['Withdraw {{name}}?', 'سحب {{name}}؟'],
+      withdrawBody: [
+        'It leaves each phone within a minute, or when that phone next has a signal. Pushes that have not left are dropped.',
+        'يختفي من كل هاتف خلال دقيقة، أو عند عودة اتصاله. وتُلغى الإشعارات التي لم تُرسل.',
+      ],
+    },
     notes: {
       official_portal: ['Official portal', 'البوابة الرسمية'],
       permit_processing_time: ['Permit processing time', 'مدة معالجة التصريح'],
@@ -87,6 +119,8 @@ export default {
     },
   },
   errors: {
+    needed_if_urgent: ['An urgent alert needs this.', 'هذا مطلوب للتنبيه العاجل.'],
+    ends_before_published: ['Choose a time after it is published.', 'اختر وقتًا بعد وقت النشر.'],
     already_used: ['Another record has this already. Edit that one.', 'هذه القيمة في سجل آخر. عدّل ذلك السجل.'],
     service_needed: ['Each emergency service needs a number.', 'تحتاج كل خدمة طوارئ إلى رقم.'],
     negative: ['This cannot be below 0.', 'لا يمكن أن يكون أقل من 0.'],

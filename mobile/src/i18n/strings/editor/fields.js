@@ -59,6 +59,9 @@ export default {
       body: ['Text in English', 'النص بالإنجليزية'],
       body_ar: ['Text in Arabic', 'النص بالعربية'],
       published_at: ['Publish at (Qatar time)', 'وقت النشر (بتوقيت قطر)'],
+      urgent: ['Urgent alert', 'تنبيه عاجل'],
+      ends_at: ['Ends at (Qatar time)', 'وقت الانتهاء (بتوقيت قطر)'],
+      withdrawn: ['Withdrawn: untick to publish and push it again', 'مسحوب: ألغِ الاختيار لنشره وإرسال إشعاره مجددًا'],
       pinned: ['Pinned to the top', 'مثبّت في الأعلى'],
       country: ['Country', 'الدولة'],
       address: ['Address', 'العنوان'],
@@ -109,6 +112,10 @@ export default {
       fee_qar: ['0 is free, and empty is not known.', 'الصفر يعني مجانًا، والفراغ يعني غير معروف.'],
       bring: ['One thing on each line.', 'شيء واحد في كل سطر.'],
       sim_fee_qar: ['Paid once, on top of the price.', 'تُدفع مرة واحدة فوق السعر.'],
+      urgent: [
+        'For danger or disruption only. It is pushed first, and stands on Home, the plan and Emergency.',
+        'للخطر أو التعطّل فقط. يُرسل أولًا، ويبقى ظاهرًا في الرئيسية والخطة والطوارئ.',
+      ],
       published_at: [
         'Visitors see it and are notified from this time.',
         'يراه الزوار ويصلهم إشعار به ابتداءً من هذا الوقت.',

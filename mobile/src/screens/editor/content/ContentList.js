@@ -3,7 +3,7 @@ import { Button } from '#components/Button';
 import { PagedList } from '#components/console/PagedList';
 import { useEditorList } from '#hooks/useEditorQuery';
 import { useText } from '#hooks/useText';
-import { toast, toastFailure } from '#services/feedback';
+import { confirm, toast, toastFailure } from '#services/feedback';
 import { contentApi } from './contentApi';
 import { filterLabel } from './labels';
 import { CONTENT_VIEWS } from './collections';
@@ -11,7 +11,7 @@ import { CONTENT_VIEWS } from './collections';
 /** The list of any collection of content. `form` is the name of the screen that edits its records. */
 export function ContentList({ collection, form, navigation, route }) {
   const t = useText();
-  const { nameOf, toneOf, columns, copies, dated, fixed } = CONTENT_VIEWS[collection];
+  const { nameOf, toneOf, columns, copies, dated, fixed, actions } = CONTENT_VIEWS[collection];
   const calls = contentApi(collection);
   const filter = route.params?.filter;
   const list = useEditorList(calls.path, { filter });
@@ -23,8 +23,15 @@ export function ContentList({ collection, form, navigation, route }) {
     toast(t(message, { name: nameOf(record) }), { label: t('editor.undo'), onPress: undo });
   }
 
+  const ownActionsOf = (record) =>
+    (actions?.(record) ?? []).map(({ question, changes, ...button }) => ({
+      ...button,
+      onPress: async () => (await confirm(question)) && calls.change(record, changes),
+    }));
+
   const actionsOf = (record) =>
     [
+      ...ownActionsOf(record),
       dated &&
         record.checked_on !== today && {
           icon: 'calendar-check',

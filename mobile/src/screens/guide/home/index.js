@@ -4,6 +4,7 @@ import { Columns } from '#components/Columns';
 import { FloatingButton } from '#components/FloatingButton';
 import { Screen } from '#components/Screen';
 import { SectionHeading } from '#components/Text';
+import { UrgentAlerts } from '#components/UrgentAlerts';
 import { useText } from '#hooks/useText';
 import { useWide } from '#hooks/useWide';
 import { refreshAll } from '#services/refresh';
@@ -31,6 +32,7 @@ export default function Home({ navigation }) {
       <Screen bare wide floating={emergency} onRefresh={refreshAll}>
         <Hero />
         <View style={layout.padded}>
+          <UrgentAlerts />
           <Columns
             lead={
               <>

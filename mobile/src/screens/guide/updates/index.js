@@ -4,6 +4,7 @@ import { NotificationPrompt } from '#components/NotificationPrompt';
 import { Screen } from '#components/Screen';
 import { EmptyState } from '#components/StateViews';
 import { UpdateCard } from '#components/UpdateCard';
+import { UrgentAlerts } from '#components/UrgentAlerts';
 import { useText } from '#hooks/useText';
 import { useUpdates } from '#hooks/useUpdates';
 import { refreshGuide } from '#services/guide';
@@ -26,6 +27,7 @@ export default function Updates() {
   };
   return (
     <Screen loading={loading} list={list} onRefresh={refresh}>
+      <UrgentAlerts />
       <NotificationPrompt topic="updates">{t('updates.whyNotify')}</NotificationPrompt>
     </Screen>
   );

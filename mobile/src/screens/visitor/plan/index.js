@@ -1,5 +1,6 @@
 import { RecordsScreen } from '#components/RecordsScreen';
 import { EmptyState } from '#components/StateViews';
+import { UrgentAlerts } from '#components/UrgentAlerts';
 import { usePlaces } from '#hooks/usePlaces';
 import { useRecords } from '#hooks/useRecords';
 import { useText } from '#hooks/useText';
@@ -20,6 +21,7 @@ export default function Plan({ navigation, route: { params = {} } }) {
   const action = { label: t('plan.empty.action'), onPress: () => navigation.navigate('TripForm') };
   return (
     <RecordsScreen collection="trips" loading={places.loading} onRefresh={refreshAll}>
+      <UrgentAlerts />
       <EmptyState icon="calendar-heart" title={t('plan.empty.title')} action={action}>
         {t('plan.empty.body')}
       </EmptyState>

@@ -1,29 +1,7 @@
-import { StatusChip } from '#components/StatusChip';
 import { t } from '#i18n';
 import { countryName } from '#i18n/countries';
-import { formatInstant, localised } from '#i18n/format';
+import { localised } from '#i18n/format';
 import { checkedColumn, phoneColumn } from './columns';
-
-const releaseOf = ({ released, pinned }) => (
-  <StatusChip tone={released ? 'success' : 'info'} icon={pinned ? 'pin' : undefined}>
-    {t(released ? 'editor.states.live' : 'editor.filters.scheduled')}
-  </StatusChip>
-);
-
-export const updates = {
-  nameOf: (update) => localised(update, 'title'),
-  columns: [
-    { field: 'published_at', value: (update) => formatInstant(update.published_at) },
-    { field: 'active', value: releaseOf, flex: 0.6 },
-  ],
-  groups: {
-    about: [
-      ['title_en', 'title_ar'],
-      ['body', 'body_ar'],
-    ],
-    publishing: [['published_at'], ['pinned']],
-  },
-};
 
 export const embassies = {
   nameOf: (embassy) => countryName(embassy.country),

@@ -44,7 +44,7 @@ export const InstantField = asField(function InstantInput({ label, hint, error, 
           <View key={mode} style={[layout.row, styles.part]}>
             <SystemPicker
               mode={mode}
-              label={t(`editor.publishing.${mode}`)}
+              label={`${label}: ${t(`editor.publishing.${mode}`)}`}
               error={error}
               value={parts[mode]}
               onChange={(part) => change({ [mode]: part })}

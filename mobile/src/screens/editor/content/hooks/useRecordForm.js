@@ -100,13 +100,16 @@ export function useRecordForm({ collection, existing, original, onDone }) {
       );
   }
 
-  const save = form.submit((values) =>
-    finish(
-      () => store(asShown(collection, values)),
+  const save = form.submit(async (values) => {
+    const shown = asShown(collection, values);
+    const question = CONTENT_VIEWS[collection].ask?.(shown);
+    if (question && !(await confirm(question))) return;
+    await finish(
+      () => store(shown),
       () => changesTo(saved, values),
       'editor.done.saved',
-    ),
-  );
+    );
+  });
 
   return { form, schema, saved, conflict, save, remove };
 }

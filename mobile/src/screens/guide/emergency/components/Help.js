@@ -6,6 +6,7 @@ import { HelpLine } from '#components/HelpLine';
 import { Notice } from '#components/Notice';
 import { LinkRow } from '#components/Rows';
 import { SectionHeading } from '#components/Text';
+import { UrgentAlerts } from '#components/UrgentAlerts';
 import { useText } from '#hooks/useText';
 import { useWhereabouts } from '../hooks/useWhereabouts';
 import { styles } from '../index.styles';
@@ -25,6 +26,9 @@ export default function Help() {
 
   return (
     <>
+      <ErrorBoundary fallback={null}>
+        <UrgentAlerts />
+      </ErrorBoundary>
       {fix && !isInQatar(fix) && (
         <Notice tone="warning" icon="earth" title={t('emergency.abroadTitle')}>
           {t('emergency.abroad')}

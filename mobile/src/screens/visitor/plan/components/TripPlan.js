@@ -8,6 +8,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useAnimatedRef } from 'react-native-reanimated';
 import { FloatingButton } from '#components/FloatingButton';
 import { RecordsScreen } from '#components/RecordsScreen';
+import { UrgentAlerts } from '#components/UrgentAlerts';
 import { useText } from '#hooks/useText';
 import { refreshAll } from '#services/refresh';
 import { layout } from '#styles/layout';
@@ -62,6 +63,7 @@ export function TripPlan({ trip, trips, items: allItems, wantedDay, today }) {
   return (
     <GestureHandlerRootView style={layout.fill}>
       <RecordsScreen collection="trips" top={top} floating={add} scrollRef={scrollRef} onRefresh={refreshAll}>
+        <UrgentAlerts />
         <OutsideTray trip={trip} items={items} actions={actions} onMenu={setMenuId} />
         <DayHeader trip={trip} day={day} stops={stops} actions={actions} showMap={showMap} onShowMap={setShowMap} />
         {showMap && <DayMap rows={rows} onPressStop={setMenuId} />}
