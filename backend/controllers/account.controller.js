@@ -10,5 +10,5 @@ export const changePassword = ({ user, body }) => setPassword(user, body.passwor
 export const exportData = ({ user }) => exportPersonalData(user);
 export const askForDeletion = ({ user }) => requestDeletion(user.id);
 export const keepAccount = ({ user }) => cancelDeletion(user.id);
-export const addDevice = ({ user, body: { token, language }, ip }) =>
-  registerDevice({ token, language: language ?? user?.language ?? 'en' }, user?.session_id ?? null, ip);
+export const addDevice = ({ user, body, ip }) =>
+  registerDevice({ ...body, language: body.language ?? user?.language ?? 'en' }, user?.session_id ?? null, ip);
