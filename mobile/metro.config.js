@@ -7,6 +7,8 @@ const own = (file) => ({ type: 'sourceFile', filePath: path.join(__dirname, file
 const QUERY = require.resolve('@tanstack/react-query/package.json');
 const ICON_SUBSET = 'generated/icons.js';
 
+config.resolver.assetExts.push('wasm');
+
 // A module runs when it is first used, not at launch.
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },

@@ -28,7 +28,7 @@ async function writeServiceWorker() {
   const { generateSW } = await import('workbox-build');
   await generateSW({
     globDirectory: DIST,
-    globPatterns: ['**/*.{html,js,css,ttf,png,svg,ico}'],
+    globPatterns: ['**/*.{html,js,css,ttf,png,svg,ico,wasm}'],
     // A visitor does not download the console.
     globIgnores: ['**/EditorNavigator-*.js'],
     swDest: path.join(DIST, 'sw.js'),
@@ -45,7 +45,7 @@ async function writeServiceWorker() {
 /** Writes `<file>.br` beside each script and font, which the server sends to browsers that take it. */
 async function precompress() {
   const names = (await fs.readdir(DIST, { recursive: true })).filter((name) =>
-    /^(_expo|assets).*\.(js|ttf)$/.test(name),
+    /^(_expo|assets).*\.(js|ttf|wasm)$/.test(name),
   );
   const compress = async (file) =>
     fs.writeFile(`${file}.br`, await promisify(brotliCompress)(await fs.readFile(file), BROTLI));

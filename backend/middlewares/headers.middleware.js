@@ -19,7 +19,8 @@ export async function securityHeaders() {
       useDefaults: false,
       directives: {
         defaultSrc: ["'none'"],
-        scriptSrc: own,
+        // The barcode reader is WebAssembly. This allows no eval of JavaScript.
+        scriptSrc: [...own, "'wasm-unsafe-eval'"],
         workerSrc: ["'self'", ...(googleMaps ? ['blob:'] : [])],
         connectSrc: [...own, 'blob:'],
         imgSrc: [...own, 'data:', 'blob:'],
