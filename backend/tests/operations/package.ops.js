@@ -27,7 +27,7 @@ test('the package, installed in an empty folder, runs the whole product without 
   const page = await request(server.url)
     .get('/emergency')
     .expect(200)
-    .expect('Content-Security-Policy', /default-src 'none';script-src 'self';/);
+    .expect('Content-Security-Policy', /default-src 'none';script-src 'self' 'wasm-unsafe-eval';/);
   const { text: worker } = await request(server.url).get('/sw.js').expect(200);
   const addresses = [...page.text.matchAll(/src="\/([^"]+)"/g), ...worker.matchAll(/url:"([^"]+)"/g)].map(
     ([, address]) => address,
