@@ -3,6 +3,7 @@ export { openState } from './places/hours.js';
 export { nextDepartures } from './transit/departures.js';
 export { planRoute } from './transit/planner.js';
 export { loadTimetable } from './transit/timetable.js';
+export { planTrip } from './plan/planner/index.js';
 export { cheapestSimPlans } from './sim/advice.js';
 export { spendingTotals } from './spending/totals.js';
 export { searchPlaces } from './places/catalogue.js';

@@ -126,3 +126,8 @@ export const EntryRule = defineModel(
 );
 
 export const Note = defineModel('notes', sourced({ key: TEXT, text_en: TEXT, text_ar: TEXT, url: TEXT, phone: TEXT }));
+
+export const Holiday = defineModel(
+  'holidays',
+  sourced({ kind: TEXT, name_en: TEXT, name_ar: TEXT, start_date: DATE, end_date: DATE, expected: BOOLEAN }),
+);

@@ -1,5 +1,7 @@
 // What editors keep. The API, the console's forms and the importers all check against these.
+import { HOLIDAY_KINDS } from '../calendar/holidays.js';
 import { COUNTRIES } from '../common/countries.js';
+import { daysBetween, isDate } from '../common/dates.js';
 import {
   choice,
   date,
@@ -141,6 +143,29 @@ const entryRuleSchema = sourced({
   source_date: date(),
 });
 
+const LONGEST_HOLIDAY = 31;
+const lasting =
+  (passes) =>
+  (end, { parent: { start_date: start } }) =>
+    !isDate(start) || !isDate(end) || passes(daysBetween(start, end) + 1);
+
+const holidaySchema = sourced({
+  kind: choice(HOLIDAY_KINDS).required(),
+  name_en: line(100).required(),
+  name_ar: line(100),
+  start_date: date().required(),
+  end_date: rule(
+    rule(
+      date().required(),
+      'end_before_start',
+      lasting((days) => days > 0),
+    ),
+    'holiday_too_long',
+    lasting((days) => days <= LONGEST_HOLIDAY),
+  ),
+  expected: flag(),
+});
+
 export const CONTENT_SCHEMAS = {
   places: placeSchema,
   'sim-offers': simOfferSchema,
@@ -150,6 +175,7 @@ export const CONTENT_SCHEMAS = {
   emergency: emergencySchema,
   notes: noteSchema,
   'entry-rules': entryRuleSchema,
+  holidays: holidaySchema,
 };
 
 export const CONTENT_COLLECTIONS = Object.keys(CONTENT_SCHEMAS);

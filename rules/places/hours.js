@@ -12,7 +12,7 @@ import {
 /** A day's entry in `hours` is one pair or a list of pairs. */
 export const pairsOf = (entry) => (typeof entry?.[0] === 'string' ? [entry] : (entry ?? []));
 
-const specialOn = (place, date) => place.special_hours?.find(({ from, to }) => from <= date && date <= to);
+export const specialOn = (place, date) => place.special_hours?.find(({ from, to }) => from <= date && date <= to);
 
 /**
  * The ranges that open on `date`, as sorted `[open, close]` minutes, or null when the hours are unknown.
@@ -50,6 +50,10 @@ function closingAfter(place, date, close) {
     close,
   );
 }
+
+/** Each stretch for which a place is open on `date`, to its real end, or null when the hours are unknown. */
+export const openSpansOn = (place, date) =>
+  openRangesOn(place, date)?.map(([open, close]) => [open, closingAfter(place, date, close)]) ?? null;
 
 /** `{state}`, with `closes` where it shuts within 24 hours, and `opens` where it opens later that day. */
 export function openStatusOn(place, date, minutes) {

@@ -1,8 +1,7 @@
 // Where and when a day starts and must end. Times are minutes from that day's midnight, and may lie outside the day.
 import { addDays, daysBetween, MINUTES_PER_DAY, toMinutes } from '../common/dates.js';
-import { distanceKm } from '../common/geo.js';
 import { AIRPORT, landsInQatar, leavesQatar, placeOfStay, stayOnNight } from './bookings.js';
-import { travelMinutes } from './stops.js';
+import { legBetween } from './legs.js';
 
 /** From touching down to the kerb: the border and the bags. */
 export const AFTER_LANDING = 60;
@@ -11,7 +10,7 @@ const CHECKING_IN = 30;
 /** With no bed for the night, a day runs on to a flight that must be reached before this. */
 const DAWN = MINUTES_PER_DAY + 6 * 60;
 
-const estimate = (from, to) => travelMinutes(distanceKm(from, to));
+const estimate = (from, to) => legBetween(from, to).minutes;
 
 /** The landings in Qatar and the take-offs from it whose times are known, in order: `{flight, lands, at}`. */
 export function movementsOf(flights, day) {

@@ -12,7 +12,7 @@ import { planAsText } from './asText.js';
 import { countsByDay, itemsOutside, nextItem, placeFields, shiftToFit, wordsOf } from './days.js';
 import { idsByTime, slotFor } from './order.js';
 import { planItemFormSchema, planItemSchema, tripSchema } from './schemas.js';
-import { legsOf, stopsOf } from './stops.js';
+import { scheduleOf, stopsOf } from './stops.js';
 import { CLOSE_KM, suggestPlaces } from './suggestions.js';
 import { currentTrip, openingDay, tripDays } from './trips.js';
 import { dayWarnings } from './warnings.js';
@@ -92,7 +92,7 @@ describe('an item', () => {
   });
 
   test('is reached from the last place, on foot if that is near', () => {
-    const legs = legsOf(stopsOf([at(souq), note(), at(named('Gold Souq')), at(mall)], byId));
+    const legs = scheduleOf(stopsOf([at(souq), note(), at(named('Gold Souq')), at(mall)], byId)).map(({ leg }) => leg);
     expect(legs).toMatchObject([undefined, undefined, { from: souq, mode: 'walk' }, { mode: 'drive' }]);
   });
 });

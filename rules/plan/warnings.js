@@ -1,67 +1,99 @@
-// A warning is `{kind, fix, …}`. Its fix is one of `{day}`, `{time}`, `{sort: true}` and `{edit: true}`.
-import { addDays, MINUTES_PER_DAY, toTime } from '../common/dates.js';
-import { openStatusOn, rangesOpeningOn } from '../places/hours.js';
-import { clockAfter, earliestAt, legsOf, NO_CLOCK } from './stops.js';
-import { isTripDay } from './trips.js';
+// A warning is `{kind, fix, …}`; fixes.js has the fixes. A `context` is `{trip, today}`, with what is known of `now`
+// (minutes), `holidays`, `bookings`, `travel` and `stopsOn(day)`.
+import { holidayInDoubt } from '../calendar/holidays.js';
+import { badHours, localDay } from '../calendar/localDay.js';
+import { toTime } from '../common/dates.js';
+import { openSpansOn, rangesOpeningOn } from '../places/hours.js';
+import { anotherDay, anotherTime, EDIT, laterTime, settingOf, shorterStay } from './fixes.js';
+import { roundUp } from './spans.js';
+import { legTo, scheduleOf } from './stops.js';
 
-const USUAL_STAY = 60;
-const TIME_STEP = 5;
-/** Nearest first, and later before earlier. Two weeks reach past a weekly closing day and past Eid. */
-const OTHER_DAYS = Array.from({ length: 14 }, (_, n) => [n + 1, -n - 1]).flat();
-const EDIT = { edit: true };
+/** A visit that runs into bad hours by no more than this is not worth a warning. */
+const TRIFLE = 15;
 
-const opensOn = (place, day) => rangesOpeningOn(place, day)?.length > 0;
-const stateAt = (place, day, at) => openStatusOn(place, day, at).state;
+const elsewhen = (stop, context) => anotherTime(stop, context) ?? anotherDay(stop, context) ?? EDIT;
 
-function anotherDay({ item, place, at }, { trip, today }) {
-  const days = OTHER_DAYS.map((offset) => addDays(item.day, offset)).filter(
-    (day) => isTripDay(trip, day) && day >= today && opensOn(place, day),
-  );
-  const day = days.find((other) => at === undefined || stateAt(place, other, at) === 'open') ?? days[0];
-  return day ? { day } : EDIT;
+function closedWarning(stop, context) {
+  const { item, place, at, stay } = stop;
+  const spans = openSpansOn(place, item.day);
+  if (!spans) return undefined;
+  const open = spans.find(([from, to]) => from <= at && at < to);
+  if (open) {
+    const over = at + stay - open[1];
+    if (over <= 0) return undefined;
+    return { kind: 'past_closing', time: toTime(open[1]), fix: shorterStay(stop, over) ?? elsewhen(stop, context) };
+  }
+  const ranges = rangesOpeningOn(place, item.day);
+  if (!ranges.length) return { kind: 'closed_all_day', fix: anotherDay(stop, context) ?? EDIT };
+  return at === undefined ? undefined : { kind: 'closed_at_time', ranges, fix: elsewhen(stop, context) };
 }
 
-/** The next opening, or after the last closing a time that leaves room for the stay. */
-function anotherTime({ at, stay }, ranges) {
-  const next = ranges.find(([open]) => open > at);
-  const [open, close] = ranges[ranges.length - 1];
-  return { time: toTime(next ? next[0] : Math.max(open, close - (stay || USUAL_STAY))) };
+function badHoursWarning(stop, context) {
+  const { item, place, at, stay } = stop;
+  const local = localDay(item.day, context.holidays);
+  const bad = badHours(place, local).find(({ from, to }) => at < to && (at >= from || at + stay > from + TRIFLE));
+  if (!bad) return undefined;
+  const time = toTime(bad.kind.startsWith('friday') ? local.prayers.dhuhr : bad.to);
+  return { kind: bad.kind, time, fix: elsewhen(stop, context) };
 }
 
-/** The warning for a stop whose place is shut, if it is known to be. */
+/**
+ * The warning for a stop whose place is shut then, or at which the day's prayer, fast or heat gets in the way.
+ * `doubt` is the holiday in which the hours that it rests on may differ.
+ */
 export function hoursWarning(stop, context) {
-  const { item, place, at } = stop;
-  const ranges = place && rangesOpeningOn(place, item.day);
-  if (!ranges || (at !== undefined && stateAt(place, item.day, at) === 'open')) return undefined;
-  if (!ranges.length) return { kind: 'closed_all_day', fix: anotherDay(stop, context) };
-  return at === undefined ? undefined : { kind: 'closed_at_time', ranges, fix: anotherTime(stop, ranges) };
+  if (!stop.place || !stop.item.day) return undefined;
+  const closed = closedWarning(stop, context);
+  const doubt = closed && holidayInDoubt(stop.place, stop.item.day, context.holidays ?? []);
+  return doubt ? { ...closed, doubt } : (closed ?? badHoursWarning(stop, context));
 }
 
-function tooTight(stop, earliest) {
-  const later = Math.ceil(earliest / TIME_STEP) * TIME_STEP;
-  const possible = later < MINUTES_PER_DAY && !(stop.place && stateAt(stop.place, stop.item.day, later) === 'closed');
-  return { kind: 'too_tight', short: earliest - stop.at, fix: possible ? { time: toTime(later) } : EDIT };
-}
-
-/** For each stop, the warning that comes from its place in the order, or undefined. */
-export function timingWarnings(stops) {
-  const legs = legsOf(stops);
-  let clock = NO_CLOCK;
+/** For each stop, `{kind, …}` if its place in the order is at fault, or undefined. */
+export function timingFaults(stops, setting, schedule = scheduleOf(stops, setting)) {
   let lastTime = -1;
-  return stops.map((stop, index) => {
-    const travel = legs[index]?.minutes ?? 0;
-    const earliest = earliestAt(stop, clock, travel);
-    clock = clockAfter(stop, clock, travel);
-    if (stop.at === undefined) return undefined;
+  return stops.map(({ at }, index) => {
+    if (at === undefined) return undefined;
     const before = lastTime;
-    lastTime = stop.at;
-    if (stop.at < before) return { kind: 'backwards', before: toTime(before), fix: { sort: true } };
-    return earliest > stop.at ? tooTight(stop, earliest) : undefined;
+    lastTime = at;
+    if (at < before) return { kind: 'backwards', before: toTime(before) };
+    const short = schedule[index].earliest - at;
+    return short > 0 ? { kind: 'too_tight', short } : undefined;
   });
 }
 
-/** A list of warnings for each of a day's stops. `context` is `{trip, today}`: no fix leads outside it or into the past. */
-export function dayWarnings(stops, context) {
-  const timing = timingWarnings(stops);
-  return stops.map((stop, index) => [hoursWarning(stop, context), timing[index]].filter(Boolean));
+function timingFix({ kind, short }, stop, previous, context) {
+  if (kind === 'backwards') return { sort: true };
+  const shorter = previous && shorterStay(previous, short);
+  return laterTime(stop, roundUp(stop.at + short), context) ?? (shorter ? { id: previous.item.id, ...shorter } : EDIT);
+}
+
+/** The warning for a visit that the trip's flights leave no room for. */
+function flightWarning(stop, { ends }, setting, context) {
+  const { away, start, end } = setting.frame;
+  if (away) return { kind: 'away', fix: anotherDay(stop, context) ?? EDIT };
+  if (stop.at < start.at) return { kind: 'before_arrival', time: toTime(start.at), fix: elsewhen(stop, context) };
+  const short = end.by === undefined ? 0 : ends + legTo(stop.place, end, setting).minutes - end.by;
+  return short > 0
+    ? { kind: 'late_for_flight', short, fix: shorterStay(stop, short) ?? elsewhen(stop, context) }
+    : undefined;
+}
+
+/** A list of warnings for each of one day's stops. A stop that is done has none. */
+export function dayWarnings(stops, given) {
+  if (!stops.length) return [];
+  const context = { stopsOn: (day) => stops.filter(({ item }) => item.day === day), ...given };
+  const setting = settingOf(stops[0].item.day, context);
+  const schedule = scheduleOf(stops, setting);
+  const faults = timingFaults(stops, setting, schedule);
+  return stops.map((stop, index) => {
+    if (stop.item.done) return [];
+    const flight = stop.place && flightWarning(stop, schedule[index], setting, context);
+    if (flight) return [flight];
+    const fault = faults[index];
+    return [
+      hoursWarning(stop, context),
+      fault && { ...fault, fix: timingFix(fault, stop, stops[index - 1], context) },
+      schedule[index].leg?.stopped && { kind: 'no_transit', fix: { travel_mode: null } },
+    ].filter(Boolean);
+  });
 }

@@ -4,6 +4,7 @@ import { estimatedFeed } from '../transit/estimate.js';
 import { EMBASSIES } from './embassies.data.js';
 import { EMERGENCY_SERVICES } from './emergency.data.js';
 import { entryRules } from './entryRules.data.js';
+import { HOLIDAYS } from './holidays.data.js';
 import { NOTES } from './notes.data.js';
 import { PLACES } from './places.data.js';
 import { RIDE_PROVIDERS } from './rides.data.js';
@@ -33,5 +34,6 @@ export const STARTER = {
   embassies: () => EMBASSIES.map((embassy) => ({ approximate: false, source: 'OpenStreetMap, Wikidata', ...embassy })),
   notes: () => NOTES,
   'entry-rules': entryRules,
+  holidays: () => HOLIDAYS,
   transit: () => [METRO, TRAM].flatMap(estimatedFeed),
 };

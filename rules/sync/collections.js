@@ -8,6 +8,7 @@ export const PUBLIC_COLLECTIONS = [
   'embassies',
   'notes',
   'entry-rules',
+  'holidays',
   'transit',
 ];
 

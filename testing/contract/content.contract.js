@@ -1,4 +1,5 @@
 import {
+  aHoliday,
   aNote,
   anEmbassy,
   anEntryRule,
@@ -26,6 +27,7 @@ export default function contentContract(api) {
     ['embassies', anEmbassy(), { hours: 'By appointment' }],
     ['entry-rules', anEntryRule(), { fee_qar: '100.00' }],
     ['rides', aRideProvider(), { order: 3 }],
+    ['holidays', aHoliday(), { end_date: '2040-01-04', expected: true }],
     ['notes', aNote(), { text_ar: 'اختبار' }],
   ])('adding to, changing and deleting from %s reaches a guest', async (collection, record, change) => {
     const path = `/editor/${collection}/${record.id}`;

@@ -62,6 +62,8 @@ export default {
   'places/hours.js': {
     pairsOf: [() => place().hours?.sun],
     rangesOpeningOn: [timedPlace, day],
+    specialOn: [timedPlace, day],
+    openSpansOn: [timedPlace, day],
     openStatusOn: [timedPlace, day, minutes],
     openStatus: [timedPlace, instant],
     openState: [timedPlace, instant],

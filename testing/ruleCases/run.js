@@ -6,6 +6,7 @@ import { isSchema } from 'yup';
 import { check } from '#rules/common/check.js';
 import { PHOTO_PATH } from '#rules/content/fields.js';
 import common from './common.cases.js';
+import days from './days.cases.js';
 import guide from './guide.cases.js';
 import { anyDate, below, pick, point, reseed, TODAY, TYPED, UUID } from './inputs.js';
 import journey from './journey.cases.js';
@@ -16,7 +17,7 @@ import visitor from './visitor.cases.js';
 // The app gives Hermes this too. The calendar library draws ids with it, which are then replaced.
 globalThis.crypto ??= { getRandomValues: (bytes) => bytes };
 
-const RECIPES = { ...common, ...guide, ...journey, ...streets, ...transit, ...visitor };
+const RECIPES = { ...common, ...days, ...guide, ...journey, ...streets, ...transit, ...visitor };
 const CALLS = 12;
 const DEEPEST = 7;
 const MOST_REPAIRS = 120;

@@ -9,6 +9,7 @@ import { OFFER_ORDERS } from '#rules/sim/offers.js';
 import { EXPENSE_CATEGORIES } from '#rules/spending/schemas.js';
 import { randomDay } from '../planDays.js';
 import { madeUpOffers } from '../simOracle.js';
+import { setting } from './days.cases.js';
 import {
   anyDate,
   below,
@@ -219,19 +220,21 @@ export default {
   'plan/stops.js': {
     stopOf: [item, placesById],
     stopsOf: [items, placesById],
-    travelMinutes: [() => below(400) / 10],
-    legsOf: [stops],
-    routeKm: [stops],
+    clockAtStart: [() => setting().frame],
+    legTo: [place, shaped({ place }), setting],
+    scheduleOf: [stops, setting],
+    routeLength: [stops, setting],
     earliestAt: [stop, clock, upTo(60)],
     clockAfter: [stop, clock, upTo(60)],
   },
   'plan/suggestions.js': { suggestPlaces: [many(place, 99), day, () => new Set([place().id])] },
   'plan/tidy/exact.js': { shortestOrder: [problem, fixed(Infinity)] },
-  'plan/tidy/index.js': { tidyDay: [stops, oneOf(0, 8)] },
+  'plan/tidy/index.js': { tidyDay: [stops, setting, oneOf(0, 8)] },
   'plan/tidy/local.js': { improved: withOrder, builtUp: (build, given = problem()) => build(given, given.free) },
   'plan/tidy/problem.js': {
     problemOf: [stops],
     visit: [() => pick(problem().nodes), clock, upTo(20)],
+    homeward: [problem, fixed(0), clock],
     lengthOf: withOrder,
   },
   'plan/trips.js': {
@@ -244,7 +247,7 @@ export default {
   },
   'plan/warnings.js': {
     hoursWarning: [stop, context],
-    timingWarnings: [many(stop)],
+    timingFaults: [many(stop)],
     dayWarnings: [many(stop), context],
   },
   'sim/advice.js': { cheapestSimPlans: [offers, need], summariseBundle: [shaped({ packs: many(offer) })] },

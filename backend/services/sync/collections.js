@@ -3,6 +3,7 @@ import {
   Embassy,
   EmergencyService,
   EntryRule,
+  Holiday,
   Note,
   OfficialUpdate,
   Place,
@@ -27,6 +28,7 @@ export const COLLECTIONS = {
   embassies: { model: Embassy },
   notes: { model: Note },
   'entry-rules': { model: EntryRule },
+  holidays: { model: Holiday },
 
   transit: {
     model: TransitPart,

@@ -1,34 +1,35 @@
 // Held–Karp over the free stops, with the timed ones taken in turn. A shorter way to the same point may also be a
 // later one, so each point keeps every way that no other beats in both length and time.
 import { NO_CLOCK } from '../stops.js';
-import { EPSILON, visit } from './problem.js';
+import { EPSILON, homeward, visit } from './problem.js';
 
 const beats = (a, b) => a.length <= b.length && a.clock.free <= b.clock.free && a.clock.ready <= b.clock.ready;
 
 /** `floors[k][from]`: the least distance still to go from node `from`, once `k` of the timed stops are done. */
-function floorsOf({ nodes, km, timed }) {
-  const floors = [nodes.map(() => 0)];
+function floorsOf({ nodes, lengths, timed }) {
+  const floors = [lengths.map((row) => row[nodes.length])];
   for (const next of [...timed].reverse()) {
     const after = floors[0];
-    floors.unshift(nodes[next].place ? nodes.map((_, from) => km[from][next] + after[next]) : after);
+    floors.unshift(nodes[next].place ? nodes.map((_, from) => lengths[from][next] + after[next]) : after);
   }
   return floors;
 }
 
 /** The shortest order, if there is one shorter than `bound`. */
 export function shortestOrder(problem, bound) {
-  const { nodes, km, free, timed } = problem;
+  const { nodes, lengths, minutes, free, timed, deadline } = problem;
   const floors = floorsOf(problem);
-  const clockMattersUntil = timed.map((index) => nodes[index].onTime).lastIndexOf(true);
+  const clockMattersUntil =
+    deadline < Infinity ? Infinity : timed.map((index) => nodes[index].onTime).lastIndexOf(true);
   let ways = [{ node: 0, last: 0, seen: 0, timedSeen: 0, length: 0, clock: problem.clock }];
   let points;
 
   function extend(before, node, seen, timedSeen) {
-    const step = km[before.last][node];
     const last = nodes[node].place ? node : before.last;
-    const length = before.length + step;
+    const length = before.length + lengths[before.last][node];
     if (length + floors[timedSeen][last] >= bound - EPSILON) return;
-    const clock = before.timedSeen > clockMattersUntil ? NO_CLOCK : visit(nodes[node], before.clock, step);
+    const travel = minutes[before.last][node];
+    const clock = before.timedSeen > clockMattersUntil ? NO_CLOCK : visit(nodes[node], before.clock, travel);
     if (!clock) return;
     const way = { before, node, last, seen, timedSeen, length, clock };
     const key = seen * nodes.length + last;
@@ -50,8 +51,10 @@ export function shortestOrder(problem, bound) {
     ways = Array.from(points.values()).flat();
   }
 
-  if (!ways.length) return undefined;
+  const whole = ({ length, last, clock }) => length + homeward(problem, last, clock);
+  const best = ways.length > 0 && ways.reduce((a, b) => (whole(b) < whole(a) ? b : a));
+  if (!best || whole(best) >= bound - EPSILON) return undefined;
   const order = [];
-  for (let way = ways.reduce((a, b) => (b.length < a.length ? b : a)); way; way = way.before) order.unshift(way.node);
+  for (let way = best; way; way = way.before) order.unshift(way.node);
   return order;
 }

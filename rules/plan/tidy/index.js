@@ -1,4 +1,4 @@
-import { routeKm } from '../stops.js';
+import { routeLength } from '../stops.js';
 import { shortestOrder } from './exact.js';
 import { builtUp, improved } from './local.js';
 import { EPSILON, lengthOf, problemOf } from './problem.js';
@@ -6,8 +6,8 @@ import { EPSILON, lengthOf, problemOf } from './problem.js';
 const EXACT_UP_TO = 8;
 
 function bestOrder(problem, exactUpTo) {
-  const { nodes, km, free } = problem;
-  const farthestFirst = [...free].sort((a, b) => km[0][b] - km[0][a]);
+  const { nodes, lengths, free } = problem;
+  const farthestFirst = [...free].sort((a, b) => lengths[0][b] - lengths[0][a]);
   const isSmall = free.length <= exactUpTo;
   const fresh = (isSmall ? [] : [farthestFirst, [...farthestFirst].reverse()]).map((turns) => builtUp(problem, turns));
   const good = [nodes.map((_, index) => index), ...fresh.filter(Boolean)]
@@ -17,13 +17,13 @@ function bestOrder(problem, exactUpTo) {
 }
 
 /**
- * The shortest order of a day's stops that keeps the first place and the order of the timed ones, and adds no
- * warning: `{stops, km, savedKm}`. With more than `exactUpTo` free stops it is a good order, not surely the best.
+ * The shortest order of a day's stops that keeps its start and the order of the timed and fixed ones, and adds no
+ * warning: `{stops, length, saved}`. With more than `exactUpTo` free stops it is a good order, not surely the best.
  */
-export function tidyDay(stops, exactUpTo = EXACT_UP_TO) {
-  const problem = problemOf(stops);
+export function tidyDay(stops, setting, exactUpTo = EXACT_UP_TO) {
+  const problem = problemOf(stops, setting);
   const nodes = problem && [...problem.leading, ...bestOrder(problem, exactUpTo).map((index) => problem.nodes[index])];
   const tidied = nodes ? nodes.flatMap((node) => node.stops) : stops;
-  const km = routeKm(tidied);
-  return { stops: tidied, km, savedKm: routeKm(stops) - km };
+  const length = routeLength(tidied, setting);
+  return { stops: tidied, length, saved: routeLength(stops, setting) - length };
 }

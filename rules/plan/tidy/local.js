@@ -13,44 +13,46 @@ function placesAround({ nodes }, order) {
   return { before, after };
 }
 
-const ifOnTime = (problem, order) => (lengthOf(problem, order) < Infinity ? order : undefined);
+// One-way streets make a stretch's length depend on its direction, so a move that looks shorter is measured whole.
+const ifShorter = (problem, order, bound) => (lengthOf(problem, order) < bound - EPSILON ? order : undefined);
 
-function turnedRound(problem, order, { before, after }, start) {
-  const { nodes, km } = problem;
+function turnedRound(problem, order, { before, after }, start, length) {
+  const { nodes, lengths } = problem;
   const head = order[start];
-  const outer = km[before[start]];
+  const outer = lengths[before[start]];
   let timed = 0;
   for (let end = start; end < order.length; end += 1) {
     const tail = order[end];
-    if (nodes[tail].at !== undefined && ++timed > 1) break;
+    if (nodes[tail].held && ++timed > 1) break;
     const next = after[end + 1];
-    if (!nodes[tail].place || outer[tail] + km[head][next] - outer[head] - km[tail][next] > -EPSILON) continue;
+    if (!nodes[tail].place || outer[tail] + lengths[head][next] - outer[head] - lengths[tail][next] > -EPSILON)
+      continue;
     const stretch = order.slice(start, end + 1).reverse();
-    const found = ifOnTime(problem, order.slice(0, start).concat(stretch, order.slice(end + 1)));
+    const found = ifShorter(problem, order.slice(0, start).concat(stretch, order.slice(end + 1)), length);
     if (found) return found;
   }
   return undefined;
 }
 
-function moved(problem, order, { before, after }, start) {
-  const { nodes, km } = problem;
+function moved(problem, order, { before, after }, start, length) {
+  const { nodes, lengths } = problem;
   const head = order[start];
   for (let end = start; end < Math.min(order.length, start + LONGEST_MOVE); end += 1) {
     const tail = order[end];
-    if (nodes[tail].at !== undefined) break;
-    const gain = km[before[start]][head] + km[tail][after[end + 1]] - km[before[start]][after[end + 1]];
+    if (nodes[tail].held) break;
+    const gain = lengths[before[start]][head] + lengths[tail][after[end + 1]] - lengths[before[start]][after[end + 1]];
     for (let gap = 1; gap <= order.length; gap += 1) {
       const next = after[gap];
       if ((gap >= start && gap <= end + 1) || before[gap] === tail || next === head) continue;
-      const from = km[before[gap]];
-      const forwards = from[head] + km[tail][next];
-      const backwards = from[tail] + km[head][next];
+      const from = lengths[before[gap]];
+      const forwards = from[head] + lengths[tail][next];
+      const backwards = from[tail] + lengths[head][next];
       if (Math.min(forwards, backwards) - from[next] > gain - EPSILON) continue;
       const rest = order.slice();
       const stretch = rest.splice(start, end - start + 1);
       if (backwards < forwards) stretch.reverse();
       rest.splice(gap < start ? gap : gap - stretch.length, 0, ...stretch);
-      if (ifOnTime(problem, rest)) return rest;
+      if (ifShorter(problem, rest, length)) return rest;
     }
   }
   return undefined;
@@ -60,31 +62,32 @@ function moved(problem, order, { before, after }, start) {
 export function improved(problem, first) {
   let order = first;
   let around = placesAround(problem, order);
+  let length = lengthOf(problem, order);
   for (let start = 1, failures = 0; failures < order.length - 1; start = (start % (order.length - 1)) + 1) {
     const better =
       problem.nodes[order[start]].place &&
-      (turnedRound(problem, order, around, start) ?? moved(problem, order, around, start));
+      (turnedRound(problem, order, around, start, length) ?? moved(problem, order, around, start, length));
     failures = better ? 0 : failures + 1;
-    if (better) [order, around] = [better, placesAround(problem, better)];
+    if (better) [order, around, length] = [better, placesAround(problem, better), lengthOf(problem, better)];
   }
   return order;
 }
 
 /** A fresh order: the timed stops, then each free one where it costs least. Undefined if one fits nowhere. */
 export function builtUp(problem, free) {
-  const { km, timed } = problem;
+  const { lengths, timed } = problem;
   let order = [0, ...timed];
   for (const node of free) {
     const { before, after } = placesAround(problem, order);
     const costs = before.map((from, gap) =>
-      gap ? km[from][node] + km[node][after[gap]] - km[from][after[gap]] : Infinity,
+      gap ? lengths[from][node] + lengths[node][after[gap]] - lengths[from][after[gap]] : Infinity,
     );
     let next;
     while (!next) {
       const gap = costs.indexOf(Math.min(...costs));
       if (costs[gap] === Infinity) return undefined;
       costs[gap] = Infinity;
-      next = ifOnTime(problem, order.slice(0, gap).concat(node, order.slice(gap)));
+      next = ifShorter(problem, order.slice(0, gap).concat(node, order.slice(gap)), Infinity);
     }
     order = next;
   }

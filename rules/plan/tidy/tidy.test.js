@@ -1,13 +1,13 @@
 import fc from 'fast-check';
 import { randomDay } from '../../../testing/planDays.js';
-import { routeKm } from '../stops.js';
-import { timingWarnings } from '../warnings.js';
+import { routeLength } from '../stops.js';
+import { timingFaults } from '../warnings.js';
 import { tidyDay } from './index.js';
 
 const ids = (stops) => stops.map(({ item }) => item.id);
 const isTimed = (stop) => stop.at !== undefined;
 const warned = (stops) =>
-  timingWarnings(stops).flatMap((warning, index) => (warning ? [`${stops[index].item.id} ${warning.kind}`] : []));
+  timingFaults(stops).flatMap((warning, index) => (warning ? [`${stops[index].item.id} ${warning.kind}`] : []));
 
 /** Tries every order that Tidy may choose from, judging each with the warnings that the screen shows. */
 function bruteForceKm(stops) {
@@ -19,8 +19,8 @@ function bruteForceKm(stops) {
   const allowed = warned(stops);
   let best = Infinity;
   (function place(order, left) {
-    if (!left.length && routeKm(order) < best && warned(order).every((warning) => allowed.includes(warning)))
-      best = routeKm(order);
+    if (!left.length && routeLength(order) < best && warned(order).every((warning) => allowed.includes(warning)))
+      best = routeLength(order);
     const nextTimed = left.find(([head]) => isTimed(head));
     for (const group of left.filter((other) => other === nextTimed || !isTimed(other[0])))
       place(
@@ -38,7 +38,7 @@ test('Tidy matches brute force on random days with times, stays and notes', () =
   fc.assert(
     fc.property(days(5, 2, 2), ({ seed, ...shape }) => {
       const stops = randomDay(seed, shape);
-      expect(tidyDay(stops).km).toBeCloseTo(bruteForceKm(stops), 6);
+      expect(tidyDay(stops).length).toBeCloseTo(bruteForceKm(stops), 6);
     }),
     { seed: 5, numRuns: 120 },
   ));
@@ -48,7 +48,7 @@ test.each([
   [3, 1],
 ])('Tidy matches brute force at eight free stops (seed %i, %i timed)', (seed, timed) => {
   const stops = randomDay(seed, { free: 8, timed });
-  expect(tidyDay(stops).km).toBeCloseTo(bruteForceKm(stops), 6);
+  expect(tidyDay(stops).length).toBeCloseTo(bruteForceKm(stops), 6);
 });
 
 test('at any size it keeps every item, the first stop and the timed order, and adds no length or warning', () =>
@@ -59,7 +59,7 @@ test('at any size it keeps every item, the first stop and the timed order, and a
       expect(ids(tidied.stops).sort()).toEqual(ids(stops).sort());
       expect(tidied.stops[0]).toBe(stops[0]);
       expect(ids(tidied.stops.filter(isTimed))).toEqual(ids(stops.filter(isTimed)));
-      expect(tidied.savedKm).toBeGreaterThanOrEqual(0);
+      expect(tidied.saved).toBeGreaterThanOrEqual(0);
       expect(warned(stops)).toEqual(expect.arrayContaining(warned(tidied.stops)));
     }),
     { seed: 5, numRuns: 300 },
@@ -67,9 +67,9 @@ test('at any size it keeps every item, the first stop and the timed order, and a
 
 test('a day that is already shortest, has no place, or starts with a note keeps its start', () => {
   const best = tidyDay(randomDay(4, { free: 6 })).stops;
-  expect(tidyDay(best)).toMatchObject({ stops: best, savedKm: 0 });
+  expect(tidyDay(best)).toMatchObject({ stops: best, saved: 0 });
   const note = { item: { id: 'note' }, stay: 0 };
-  expect(tidyDay([note])).toEqual({ stops: [note], km: 0, savedKm: 0 });
+  expect(tidyDay([note])).toEqual({ stops: [note], length: 0, saved: 0 });
   expect(tidyDay([]).stops).toEqual([]);
   expect(ids(tidyDay([note, ...randomDay(4, { free: 6 })]).stops)).toEqual(['note', ...ids(best)]);
 });

@@ -1,6 +1,10 @@
+import { holidayInDoubt } from '@visitor-companion/rules/calendar/holidays.js';
+import { qatarDate } from '@visitor-companion/rules/common/dates.js';
 import { openStatus } from '@visitor-companion/rules/places/hours.js';
+import { useGuide } from '#hooks/useGuide';
 import { useNow } from '#hooks/useNow';
 import { useText } from '#hooks/useText';
+import { localised } from '#i18n/format';
 import { StatusChip } from '../StatusChip';
 import { Text } from '../Text';
 
@@ -12,6 +16,7 @@ const LOOKS = {
 function ChipAt({ place, at }) {
   const t = useText();
   const { state, opens, closes } = openStatus(place, at);
+  const doubt = holidayInDoubt(place, qatarDate(at), useGuide('holidays').items);
   function words() {
     if (place.open_24_7) return t('places.alwaysOpen');
     if (closes) return t('places.openUntil', { time: closes });
@@ -22,6 +27,12 @@ function ChipAt({ place, at }) {
       <Text variant="caption" soft>
         {words()}
       </Text>
+    );
+  if (doubt)
+    return (
+      <StatusChip tone="warning" icon="clock-alert-outline">
+        {t('places.mayDiffer', { hours: words(), holiday: localised(doubt, 'name') })}
+      </StatusChip>
     );
   return <StatusChip {...LOOKS[state]}>{words()}</StatusChip>;
 }

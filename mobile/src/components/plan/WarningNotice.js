@@ -1,33 +1,39 @@
 import { toTime, weekdayOf } from '@visitor-companion/rules/common/dates.js';
 import { useText } from '#hooks/useText';
-import { formatDay, formatDayAndMonth, formatMinutes, formatWeekday, leftToRight } from '#i18n/format';
+import { formatDay, formatDayAndMonth, formatMinutes, formatWeekday, leftToRight, localised } from '#i18n/format';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
+
+const ICONS = { heat: 'weather-sunny-alert', fasting: 'weather-night', late_for_flight: 'airplane-alert' };
 
 export const formatRanges = (ranges) =>
   ranges.map(([open, close]) => leftToRight(`${toTime(open)}–${toTime(close)}`)).join(' · ');
 
+function fixLabel(t, { id, day, time, stay_minutes: stay, sort, edit }) {
+  if (day) return t(time ? 'days.fixes.dayAndTime' : 'days.fixes.day', { day: formatDay(day), time });
+  if (time) return t('days.fixes.time', { time });
+  if (stay) return t(id ? 'days.fixes.stayBefore' : 'days.fixes.stay', { stay: formatMinutes(stay) });
+  return t(sort ? 'days.fixes.sort' : edit ? 'days.fixes.edit' : 'days.fixes.way');
+}
+
 /** A warning of rules/plan/warnings.js about a stop on `day`. `onFix` is given its fix. */
-export function WarningNotice({ warning: { kind, ranges = [], before, short = 0, fix }, day, onFix }) {
+export function WarningNotice({ warning: { kind, ranges = [], before, time, short = 0, doubt, fix }, day, onFix }) {
   const t = useText();
-  function fixLabel() {
-    if (fix.day) return t('plan.fixes.day', { day: formatDay(fix.day) });
-    if (fix.time) return t('plan.fixes.time', { time: fix.time });
-    return t(fix.sort ? 'plan.fixes.sort' : 'plan.fixes.edit');
-  }
   const action = onFix && (
     <Button small kind="secondary" onPress={() => onFix(fix)}>
-      {fixLabel()}
+      {fixLabel(t, fix)}
     </Button>
   );
+  const words = t(`days.warnings.${kind}`, {
+    day: `${formatWeekday(weekdayOf(day))} ${formatDayAndMonth(day)}`,
+    hours: formatRanges(ranges),
+    before,
+    time,
+    short: formatMinutes(short),
+  });
   return (
-    <Notice tone="warning" actions={action}>
-      {t(`plan.warnings.${kind}`, {
-        day: `${formatWeekday(weekdayOf(day))} ${formatDayAndMonth(day)}`,
-        hours: formatRanges(ranges),
-        before,
-        short: formatMinutes(short),
-      })}
+    <Notice tone="warning" icon={ICONS[kind]} actions={action}>
+      {doubt ? `${words} ${t('days.usualHours', { holiday: localised(doubt, 'name') })}` : words}
     </Notice>
   );
 }

@@ -1,6 +1,7 @@
 import auth from './auth.js';
 import common from './common.js';
 import connect from './connect.js';
+import days from './days.js';
 import embassy from './embassy.js';
 import emergency from './emergency.js';
 import entry from './entry.js';
@@ -19,6 +20,7 @@ export const VISITOR_STRINGS = [
   auth,
   home,
   connect,
+  days,
   embassy,
   emergency,
   entry,

@@ -92,6 +92,8 @@ export default {
     photo: ['Photo {{number}} of {{total}}', 'الصورة {{number}} من {{total}}'],
     hours: ['Hours, in Qatar time', 'المواعيد بتوقيت قطر'],
     today: ['Today', 'اليوم'],
+    mayDiffer: ['{{hours}} · may differ in {{holiday}}', '{{hours}} · قد تختلف في {{holiday}}'],
+    mayDifferIn: ['May differ in {{holiday}}', 'قد تختلف في {{holiday}}'],
     specialHours: ['Special hours', 'مواعيد خاصة'],
     book: ['Book', 'احجز'],
     website: ['Website', 'الموقع الإلكتروني'],

@@ -28,10 +28,6 @@ export default {
     moved: ['Moved to {{day}}', 'نُقلت إلى {{day}}'],
     retimed: ['Time changed to {{time}}', 'تغيّر الوقت إلى {{time}}'],
     sorted: ['Sorted by time', 'رُتّبت حسب الوقت'],
-    legs: {
-      walk: ['{{km}} · about {{time}} on foot', '{{km}} · نحو {{time}} مشيًا'],
-      drive: ['{{km}} · about {{time}} by car', '{{km}} · نحو {{time}} بالسيارة'],
-    },
     empty: {
       title: ['Plan your days in Qatar', 'خطّط لأيامك في قطر'],
       body: [
@@ -117,29 +113,6 @@ export default {
       moveToDay: ['Move to day', 'نقل إلى يوم'],
       duplicate: ['Duplicate', 'تكرار'],
       place: ['Place details', 'تفاصيل المكان'],
-    },
-    warnings: {
-      closed_all_day: ['Closed on {{day}}.', 'مغلق يوم {{day}}.'],
-      closed_at_time: ['Closed at this time. Open {{hours}}.', 'مغلق في هذا الوقت. يفتح {{hours}}.'],
-      backwards: ['This is earlier than the {{before}} stop above it.', 'وقتها أبكر من محطة {{before}} التي قبلها.'],
-      too_tight: ['Too little time: you would be about {{short}} late.', 'الوقت لا يكفي: ستتأخر نحو {{short}}.'],
-    },
-    fixes: {
-      day: ['Move to {{day}}', 'انقل إلى {{day}}'],
-      time: ['Change to {{time}}', 'غيّر إلى {{time}}'],
-      sort: ['Sort by time', 'رتّب حسب الوقت'],
-      edit: ['Change this stop', 'عدّل هذه المحطة'],
-    },
-    tidy: {
-      action: ['Tidy this day', 'رتّب هذا اليوم'],
-      saves: ['Saves {{km}}', 'يوفّر {{km}}'],
-      keeps: [
-        '{{km}} instead of {{before}}. Your first stop and your times stay as they are.',
-        '{{km}} بدلًا من {{before}}. تبقى محطتك الأولى وأوقاتك كما هي.',
-      ],
-      accept: ['Use this order', 'اعتمد هذا الترتيب'],
-      done: ['Tidied: {{km}} shorter', 'تم الترتيب: أقصر بمقدار {{km}}'],
-      already: ['No shorter order was found for this day', 'لم نجد ترتيبًا أقصر لهذا اليوم'],
     },
     suggest: {
       nothing: ['Nothing planned for this day', 'لا شيء مخطط لهذا اليوم'],

@@ -8,6 +8,7 @@ export default {
       'entry-rules': ['Entry rules', 'قواعد الدخول'],
       rides: ['Ride providers', 'مزوّدو سيارات الأجرة'],
       emergency: ['Emergency services', 'خدمات الطوارئ'],
+      holidays: ['Holidays', 'المناسبات والعطلات'],
       notes: ['Notes', 'الملاحظات'],
     },
     records: {
@@ -18,6 +19,7 @@ export default {
       'entry-rules': ['Entry rule', 'قاعدة دخول'],
       rides: ['Ride provider', 'مزوّد سيارات أجرة'],
       emergency: ['Emergency service', 'خدمة طوارئ'],
+      holidays: ['Holiday', 'مناسبة'],
       notes: ['Note', 'ملاحظة'],
     },
     filters: {
@@ -38,7 +40,12 @@ export default {
       published_at: ['Published', 'تاريخ النشر'],
       text: ['Text', 'النص'],
     },
-    states: { live: ['Live', 'منشور'], ended: ['Ended', 'منتهٍ'] },
+    states: {
+      live: ['Live', 'منشور'],
+      expected: ['Expected', 'متوقع'],
+      confirmed: ['Confirmed', 'مؤكد'],
+      ended: ['Ended', 'منتهٍ'],
+    },
     alert: {
       title: ['Check this urgent alert', 'راجع هذا التنبيه العاجل'],
       now: [
@@ -135,6 +142,7 @@ export default {
       'Give each range an opening and a closing time, as in Sa-Th 09:00-22:00; Fr off.',
       'حدّد وقت فتح ووقت إغلاق لكل فترة، مثل \u2066Sa-Th 09:00-22:00; Fr off\u2069.',
     ],
+    holiday_too_long: ['A holiday can last up to 31 days.', 'أقصى مدة للمناسبة 31 يومًا.'],
     period_backwards: ['A period ends before it starts.', 'إحدى الفترات تنتهي قبل أن تبدأ.'],
     periods_overlap: ['Two periods share a day.', 'فترتان تشتركان في يوم.'],
     bad_app_link: [

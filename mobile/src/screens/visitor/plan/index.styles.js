@@ -37,6 +37,7 @@ export const styles = StyleSheet.create({
     backgroundColor: colours.primary,
   },
   noteBadge: { backgroundColor: colours.muted },
+  way: { gap: space.xs, minHeight: size.touch },
   leg: { flex: 1, gap: space.xs, minHeight: space.md },
 
   stop: {

@@ -1,4 +1,4 @@
-import { embassies, emergency, entryRules, notes, rides } from './plain';
+import { embassies, emergency, entryRules, holidays, notes, rides } from './plain';
 import { places } from './places';
 import { simOffers } from './simOffers';
 import { updates } from './updates';
@@ -24,4 +24,5 @@ export const CONTENT_VIEWS = {
   rides,
   emergency,
   notes,
+  holidays,
 };

@@ -1,6 +1,6 @@
 import { t } from '#i18n';
 import { countryName } from '#i18n/countries';
-import { localised } from '#i18n/format';
+import { formatDate, localised } from '#i18n/format';
 import { checkedColumn, phoneColumn } from './columns';
 
 export const embassies = {
@@ -64,4 +64,14 @@ export const notes = {
   nameOf: (note) => t(`editor.notes.${note.key}`, { defaultValue: note.key }),
   columns: [{ field: 'text', value: (note) => localised(note, 'text'), flex: 3 }, phoneColumn('phone')],
   groups: { about: [['key'], ['text_en', 'text_ar']], contact: [['phone', 'url']] },
+};
+
+export const holidays = {
+  nameOf: (holiday) => localised(holiday, 'name'),
+  copies: true,
+  columns: [
+    ...['start_date', 'end_date'].map((field) => ({ field, value: (holiday) => formatDate(holiday[field]) })),
+    { field: 'active', value: ({ expected }) => t(expected ? 'editor.states.expected' : 'editor.states.confirmed') },
+  ],
+  groups: { about: [['kind'], ['name_en', 'name_ar'], ['start_date', 'end_date'], ['expected']] },
 };

@@ -1,38 +1,43 @@
 import { daysBetween } from '@visitor-companion/rules/common/dates.js';
-import { routeKm } from '@visitor-companion/rules/plan/stops.js';
+import { routeLength } from '@visitor-companion/rules/plan/stops.js';
 import { tidyDay } from '@visitor-companion/rules/plan/tidy/index.js';
 import { tripLength } from '@visitor-companion/rules/plan/trips.js';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '#components/Button';
 import { Chip } from '#components/Chips';
+import { DayFacts } from '#components/plan/DayFacts';
+import { formatLength } from '#components/plan/legLooks';
 import { formatFullDay } from '#components/plan/words';
 import { SectionHeading, Text } from '#components/Text';
 import { useText } from '#hooks/useText';
-import { formatKm } from '#i18n/format';
 import { toast, toastFailure } from '#services/feedback';
 import { layout } from '#styles/layout';
 import { TidySheet } from './TidySheet';
 
-/** Less than this would show as 0.0 km. */
-const WORTH_SAVING_KM = 0.05;
+/** Less than this would show as nothing. */
+const WORTH_SAVING = 0.05;
 
-export function DayHeader({ trip, day, stops, actions, showMap, onShowMap }) {
+export function DayHeader({ trip, setting, stops, actions, showMap, onShowMap }) {
   const t = useText();
+  const { day, travel, local } = setting;
   const [proposal, setProposal] = useState();
   const places = stops.filter(({ place }) => place).length;
   const dayNumber = t('plan.dayOf', { day: daysBetween(trip.start_date, day) + 1, days: tripLength(trip) });
+  const length = () => formatLength(routeLength(stops, setting), travel);
 
   function propose() {
-    const tidied = tidyDay(stops);
-    if (tidied.savedKm < WORTH_SAVING_KM) toast(t('plan.tidy.already'));
+    const tidied = tidyDay(stops, setting);
+    if (tidied.saved < WORTH_SAVING) toast(t('days.tidy.already'));
     else setProposal(tidied);
   }
 
   function accept() {
     setProposal(undefined);
     const ids = proposal.stops.map(({ item }) => item.id);
-    actions.orderUndoably(day, ids, t('plan.tidy.done', { km: formatKm(proposal.savedKm) })).catch(toastFailure);
+    actions
+      .orderUndoably(day, ids, t('days.tidy.done', { saved: formatLength(proposal.saved, travel) }))
+      .catch(toastFailure);
   }
 
   return (
@@ -40,22 +45,25 @@ export function DayHeader({ trip, day, stops, actions, showMap, onShowMap }) {
       <View>
         <SectionHeading>{formatFullDay(day)}</SectionHeading>
         <Text variant="small" soft>
-          {places > 1 ? `${dayNumber} · ${formatKm(routeKm(stops))}` : dayNumber}
+          {places > 1 ? `${dayNumber} · ${t('days.travelTime', { time: length() })}` : dayNumber}
         </Text>
+        <DayFacts local={local} />
       </View>
       {places > 0 && (
         <View style={layout.wrap}>
           <Chip icon="map-outline" selected={showMap} onPress={() => onShowMap(!showMap)}>
             {t('plan.map')}
           </Chip>
-          {places > 2 && (
+          {places > (setting.frame.start.place ? 1 : 2) && (
             <Button small kind="tonal" icon="auto-fix" onPress={propose}>
-              {t('plan.tidy.action')}
+              {t('days.tidy.action')}
             </Button>
           )}
         </View>
       )}
-      {proposal && <TidySheet proposal={proposal} onAccept={accept} onClose={() => setProposal(undefined)} />}
+      {proposal && (
+        <TidySheet proposal={proposal} travel={travel} onAccept={accept} onClose={() => setProposal(undefined)} />
+      )}
     </>
   );
 }

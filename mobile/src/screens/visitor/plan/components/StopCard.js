@@ -25,8 +25,8 @@ function toneOf({ place, refused, warnings }) {
 
 export const StopCard = memo(function StopCard({ card, actions, onMenu }) {
   const t = useText();
-  const { id, day, title, detail, time, stay, retired, refused, warnings } = card;
-  const when = [time, stay && formatMinutes(stay)].filter(Boolean).join(' · ');
+  const { id, day, title, detail, time, stay, fixed, retired, refused, warnings } = card;
+  const when = [time, stay && formatMinutes(stay), fixed && t('days.fixed')].filter(Boolean).join(' · ');
   return (
     <View style={[styles.stop, { borderStartColor: tones[toneOf(card)].solid }]}>
       <View style={styles.stopHead}>

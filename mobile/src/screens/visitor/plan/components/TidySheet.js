@@ -1,15 +1,15 @@
 import { View } from 'react-native';
 import { Button } from '#components/Button';
 import { Notice } from '#components/Notice';
+import { formatLength } from '#components/plan/legLooks';
 import { itemWords } from '#components/plan/words';
 import { Sheet } from '#components/Sheet';
 import { Text } from '#components/Text';
 import { useText } from '#hooks/useText';
-import { formatKm } from '#i18n/format';
 import { layout } from '#styles/layout';
 import { Badge } from './Badge';
 
-export function TidySheet({ proposal: { stops, km, savedKm }, onAccept, onClose }) {
+export function TidySheet({ proposal: { stops, length, saved }, travel, onAccept, onClose }) {
   const t = useText();
   const located = stops.filter(({ place }) => place);
   const actions = (
@@ -17,13 +17,13 @@ export function TidySheet({ proposal: { stops, km, savedKm }, onAccept, onClose 
       <Button kind="text" onPress={onClose}>
         {t('common.cancel')}
       </Button>
-      <Button onPress={onAccept}>{t('plan.tidy.accept')}</Button>
+      <Button onPress={onAccept}>{t('days.tidy.accept')}</Button>
     </>
   );
   return (
-    <Sheet title={t('plan.tidy.action')} onClose={onClose} actions={actions}>
-      <Notice tone="success" title={t('plan.tidy.saves', { km: formatKm(savedKm) })}>
-        {t('plan.tidy.keeps', { km: formatKm(km), before: formatKm(km + savedKm) })}
+    <Sheet title={t('days.tidy.action')} onClose={onClose} actions={actions}>
+      <Notice tone="success" title={t('days.tidy.saves', { saved: formatLength(saved, travel) })}>
+        {t('days.tidy.keeps', { after: formatLength(length, travel), before: formatLength(length + saved, travel) })}
       </Notice>
       {stops.map((stop) => (
         <View key={stop.item.id} style={layout.row}>

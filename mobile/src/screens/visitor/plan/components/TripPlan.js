@@ -30,7 +30,7 @@ export function TripPlan({ trip, trips, items: allItems, wantedDay, today }) {
   const navigation = useNavigation();
   const day = isDate(wantedDay) && isTripDay(trip, wantedDay) ? wantedDay : openingDay(trip, today);
   const items = useMemo(() => itemsOf(allItems, trip.id), [allItems, trip.id]);
-  const { stops, rows } = useDay({ trip, items, day, today });
+  const { setting, stops, rows } = useDay({ trip, items, day });
   const actions = usePlanActions(trip.id);
   const [drop, hoveredDay] = useDayDrop();
   const [showMap, setShowMap] = useState(false);
@@ -65,7 +65,14 @@ export function TripPlan({ trip, trips, items: allItems, wantedDay, today }) {
       <RecordsScreen collection="trips" top={top} floating={add} scrollRef={scrollRef} onRefresh={refreshAll}>
         <UrgentAlerts />
         <OutsideTray trip={trip} items={items} actions={actions} onMenu={setMenuId} />
-        <DayHeader trip={trip} day={day} stops={stops} actions={actions} showMap={showMap} onShowMap={setShowMap} />
+        <DayHeader
+          trip={trip}
+          setting={setting}
+          stops={stops}
+          actions={actions}
+          showMap={showMap}
+          onShowMap={setShowMap}
+        />
         {showMap && <DayMap rows={rows} onPressStop={setMenuId} />}
         {rows.length ? (
           <Timeline

@@ -1,10 +1,12 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { itemsOn } from '@visitor-companion/rules/plan/days.js';
-import { legsOf, stopsOf } from '@visitor-companion/rules/plan/stops.js';
+import { settingOf } from '@visitor-companion/rules/plan/fixes.js';
+import { scheduleOf, stopsOf } from '@visitor-companion/rules/plan/stops.js';
 import { dayWarnings } from '@visitor-companion/rules/plan/warnings.js';
 import { useMemo, useState } from 'react';
 import { itemWords } from '#components/plan/words';
 import { usePlaces } from '#hooks/usePlaces';
+import { usePlanContext } from '#hooks/usePlanContext';
 
 /** Gives back the earlier object for whatever has not changed in a row, so that only the rest is drawn again. */
 function createRowMemory() {
@@ -15,31 +17,36 @@ function createRowMemory() {
   };
 }
 
-/** A day's `stops`, and a row for each. A row holds only what is drawn, so a sync that shows nothing redraws nothing. */
-export function useDay({ trip, items, day, today }) {
+/** A day's `setting` and `stops`, and a row for each. A row holds only what is drawn, so a sync redraws no other. */
+export function useDay({ trip, items, day }) {
   const { byId } = usePlaces();
+  const context = usePlanContext(trip);
   const [remembered] = useState(createRowMemory);
   return useMemo(() => {
-    const stops = stopsOf(itemsOn(items, trip.id, day), byId);
-    const legs = legsOf(stops);
-    const warnings = dayWarnings(stops, { trip, today });
+    const stopsOn = (date) => stopsOf(itemsOn(items, context.trip.id, date), byId);
+    const stops = stopsOn(day);
+    const setting = settingOf(day, context);
+    const schedule = scheduleOf(stops, setting);
+    const warnings = dayWarnings(stops, { ...context, stopsOn });
     let places = 0;
     const rows = stops.map(({ item, place }, index) => ({
       id: item.id,
       number: place && ++places,
-      leg: legs[index],
+      leg: schedule[index].leg,
+      mode: item.travel_mode ?? null,
       card: {
         id: item.id,
         day,
         ...itemWords(item, place),
         time: item.time ?? null,
         stay: item.stay_minutes ?? null,
+        fixed: Boolean(item.fixed),
         place,
         retired: Boolean(item.place_id) && !place,
         refused: item.refused,
         warnings: warnings[index],
       },
     }));
-    return { stops, rows: remembered(rows) };
-  }, [byId, day, items, remembered, today, trip]);
+    return { setting, stops, rows: remembered(rows) };
+  }, [byId, context, day, items, remembered]);
 }

@@ -4,7 +4,7 @@ import { idsByTime, idsWith } from '@visitor-companion/rules/plan/order.js';
 import { useMemo } from 'react';
 import { formatShift } from '#components/plan/words';
 import { t } from '#i18n';
-import { formatDay } from '#i18n/format';
+import { formatDay, formatMinutes } from '#i18n/format';
 import { currentRecords, saveChanges } from '#services/account';
 import { deletion } from '#services/account/changes';
 import { confirm, toast, toastFailure } from '#services/feedback';
@@ -19,6 +19,12 @@ const onItem =
     const item = currentItem(id);
     if (item) await act(item, ...rest);
   };
+
+function changeMessage({ day, time, stay_minutes: stay }) {
+  if (day) return t('plan.moved', { day: formatDay(day) });
+  if (time) return t('plan.retimed', { time });
+  return stay ? t('days.changed.stay', { stay: formatMinutes(stay) }) : t('days.changed.way');
+}
 
 function actionsFor(tripId, navigation) {
   /** `reverse` gives the changes that take these back, and is called only if the visitor asks. */
@@ -36,13 +42,14 @@ function actionsFor(tripId, navigation) {
     return undoably([dayOrder(tripId, day, ids)], message, () => [dayOrder(tripId, day, before)]);
   }
 
-  function change(item, field, value, message) {
+  function change(item, fields) {
     const index = indexOf(item);
-    const reverse = (now) => (now ? changing(now, { [field]: item[field] }, index) : []);
-    return undoably(changing(item, { [field]: value }), message, () => reverse(currentItem(item.id)));
+    const before = Object.fromEntries(Object.keys(fields).map((field) => [field, item[field] ?? null]));
+    const reverse = (now) => (now ? changing(now, before, index) : []);
+    return undoably(changing(item, fields), changeMessage(fields), () => reverse(currentItem(item.id)));
   }
 
-  const moveToDay = (item, day) => change(item, 'day', day, t('plan.moved', { day: formatDay(day) }));
+  const moveToDay = (item, day) => change(item, { day });
   const edit = (id) => navigation.navigate('PlanItemForm', { id, tripId });
 
   return {
@@ -61,10 +68,9 @@ function actionsFor(tripId, navigation) {
       return undoably([deletion('plan-items', item.id)], t('plan.deleted'), () => adding(contentsOf(item), index));
     }),
 
-    fix: onItem((item, fix) => {
-      if (fix.day) return moveToDay(item, fix.day);
-      if (fix.time) return change(item, 'time', fix.time, t('plan.retimed', { time: fix.time }));
-      return fix.sort ? orderUndoably(item.day, idsByTime(currentDay(item)), t('plan.sorted')) : edit(item.id);
+    fix: onItem((item, { id = item.id, sort, edit: opens, ...fields }) => {
+      if (sort) return orderUndoably(item.day, idsByTime(currentDay(item)), t('plan.sorted'));
+      return opens ? edit(id) : onItem(change)(id, fields);
     }),
 
     addPlaces(day, places) {

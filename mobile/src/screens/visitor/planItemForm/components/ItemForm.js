@@ -9,6 +9,7 @@ import { FailureNotice, Notice } from '#components/Notice';
 import { WarningNotice } from '#components/plan/WarningNotice';
 import { Screen } from '#components/Screen';
 import { usePlaces } from '#hooks/usePlaces';
+import { usePlanContext } from '#hooks/usePlanContext';
 import { useText } from '#hooks/useText';
 import { formatMinutes } from '#i18n/format';
 import { useItemForm } from '../hooks/useItemForm';
@@ -24,7 +25,8 @@ export function ItemForm({ opening, item, params, trips, today }) {
   const values = form.watch();
   const trip = trips.find(({ id }) => id === values.trip_id);
   const stop = stopOf({ ...values, time: isTime(values.time) ? values.time : null }, byId);
-  const warning = trip && hoursWarning(stop, { trip, today });
+  const context = usePlanContext(trip);
+  const warning = trip && hoursWarning(stop, context);
   const deletedElsewhere = Boolean(params.id) && !item;
   const stays = [...new Set([...STAYS, opening.stay_minutes].filter(Boolean))].sort((a, b) => a - b);
 
