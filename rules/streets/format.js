@@ -45,7 +45,7 @@ export const LABEL_KINDS = [
 ];
 
 /** Costs are whole ticks. `shift` finds the mode's two bits, forwards and backwards, in an edge's `open`. */
-export const MODES = { walk: { ticksPerSecond: 1, shift: 0 }, drive: { ticksPerSecond: 5, shift: 2 } };
+export const MODES = { walk: { ticksPerSecond: 1, shift: 0 }, drive: { ticksPerSecond: 2, shift: 2 } };
 export const WALK_KMH = 5;
 
 /** A line's `traits`. A journey seldom starts or ends on one that is APART, such as a motorway or a tunnel. */

@@ -1,6 +1,7 @@
 // The API in memory, for screen tests. The contract suite holds it to the same answers as the real one.
 import { openSession } from './handlers/auth.js';
 import { HANDLERS } from './handlers/index.js';
+import { setMap } from './handlers/map.js';
 import { createState, drop, put, Refusal, rowsOf } from './state.js';
 
 const copy = (value) => (value === undefined ? value : JSON.parse(JSON.stringify(value)));
@@ -66,6 +67,8 @@ export function createFakeApi() {
     delay: (what, ms, times) => addFault({ ms })(what, times),
     mend: () => (faults = []),
 
+    /** Serves these bytes as the street pack. */
+    setMap: (bytes) => setMap(api.state, bytes),
     signIn: (email) => openSession(api.state, email),
     rows: (collection) => rowsOf(api.state, collection),
     put: (collection, fields) => put(api.state, collection, fields),

@@ -1,4 +1,4 @@
-// Makes up extracts, in the form that `buildPack` takes.
+// Makes up extracts, in the form that `draftPack` takes.
 
 /** `way(tags, points)` and `node(tags, point)` give ids. Ways that have a `[lat, lng]` in common meet there. */
 export function createExtract() {

@@ -1,7 +1,7 @@
 // A made-up town where Doha is, so that the starter places lie on its streets. It is a grid with a street every
 // hundredth of a degree, about a kilometre, from 25.20 to 25.40 north and from 51.42 to 51.62 east. A bay cuts in from
 // the east between 25.29 and 25.32, as far as 51.52.
-import { buildPack } from '#backend/services/streets/build.js';
+import { draftPack } from '#backend/services/streets/build.js';
 import { loadStreets } from '#rules/streets/load.js';
 import { createExtract } from './extract.js';
 
@@ -57,6 +57,8 @@ export function townExtract() {
   return made;
 }
 
+export const packOf = ({ extract }) => draftPack(extract).finish();
+
 let pack;
-export const townPack = () => (pack ??= buildPack(townExtract().extract).bytes);
+export const townPack = () => (pack ??= packOf(townExtract()));
 export const townStreets = () => loadStreets(townPack());

@@ -20,21 +20,21 @@ const WORKER_MEGABYTES = 2048;
 const inTurn = pLimit(1);
 const progressByName = new Map();
 
+const collectionOf = (kind) => IMPORT_KINDS[kind].into ?? kind;
+
 const tooLarge = (kind, limit) =>
   new ApiError(413, IMPORT_KINDS[kind].codes.tooLarge, `The file is larger than the limit of ${limit}.`);
 
 async function readChanges(task, onProgress) {
-  const { reader, codes } = IMPORT_KINDS[task.kind];
+  const { reader, codes, memory = WORKER_MEGABYTES } = IMPORT_KINDS[task.kind];
   const worker = new Worker(new URL('./worker.js', import.meta.url), {
     workerData: { reader, task },
-    resourceLimits: { maxOldGenerationSizeMb: WORKER_MEGABYTES },
+    resourceLimits: { maxOldGenerationSizeMb: memory },
   });
   const { changes, refusal } = await new Promise((resolve, reject) => {
     worker.on('message', (message) => (message.progress ? onProgress(message.progress) : resolve(message)));
     worker.on('error', (error) =>
-      reject(
-        error.code === 'ERR_WORKER_OUT_OF_MEMORY' ? tooLarge(task.kind, `${WORKER_MEGABYTES} MB of memory`) : error,
-      ),
+      reject(error.code === 'ERR_WORKER_OUT_OF_MEMORY' ? tooLarge(task.kind, `${memory} MB of memory`) : error),
     );
     worker.on('exit', () => reject(new Error('A worker stopped without an answer.')));
   }).finally(() => worker.terminate());
@@ -46,16 +46,17 @@ async function readChanges(task, onProgress) {
 /** Applies all of `changes`. Where somebody has written to the collection since `tick`, it applies none and gives false. */
 export async function commitChanges({ kind, tick, changes, onProgress }) {
   const batch = randomUUID();
+  const into = collectionOf(kind);
   try {
     for (const [number, { lastId, items }] of changes.pages.entries()) {
       onProgress?.({ stage: 'saving', percent: 90 + Math.floor((10 * number) / changes.pages.length) });
       const text = Buffer.from(items).toString();
-      await query('INSERT INTO import_pages VALUES ($1, $2, $3, $4, $5)', [batch, number, kind, lastId, text]);
+      await query('INSERT INTO import_pages VALUES ($1, $2, $3, $4, $5)', [batch, number, into, lastId, text]);
       await nextTurn();
     }
-    return await inScope(kind, async () => {
-      if ((await newestTick(kind)) !== tick) return false;
-      await IMPORT_KINDS[kind].switchOn({ ...changes, kind, batch });
+    return await inScope(into, async () => {
+      if ((await newestTick(into)) !== tick) return false;
+      await IMPORT_KINDS[kind].switchOn({ ...changes, kind: into, batch });
       return true;
     });
   } finally {
@@ -67,13 +68,14 @@ async function runImport({ dryRun, previewed, ...task }, onProgress) {
   const { kind } = task;
   for (let tries = 0; tries < TRIES; tries += 1) {
     onProgress({ stage: 'reading', percent: 0 });
-    const tick = await newestTick(kind);
+    const tick = await newestTick(collectionOf(kind));
     const held = await IMPORT_KINDS[kind].held(task);
     const { report, ...changes } = await readChanges({ ...task, ...held, at: new Date() }, onProgress);
     if (previewed && previewed !== report.digest)
       throw conflict('preview_outdated', 'Nothing was imported, since the records changed after the preview.');
-    if (dryRun || changes.pages.length === 0 || (await commitChanges({ kind, tick, changes, onProgress }))) {
-      await moveAllPages(kind);
+    const same = changes.pages.length === 0 && !changes.pack;
+    if (dryRun || same || (await commitChanges({ kind, tick, changes, onProgress }))) {
+      await moveAllPages(collectionOf(kind));
       return { dry_run: dryRun, ...report };
     }
   }

@@ -21,19 +21,23 @@ function textOf(bytes, problems) {
   }
 }
 
-/**
- * What importing `bytes` would do to the `held` records: `{report, records, links}`, where `records` are the added and
- * changed ones, whole and in the order of their ids. Throws FileRefused.
- */
-export async function recordChanges({ collection, bytes, held, links = [], photos = [], at }) {
-  const problems = gatherProblems(PROBLEMS);
-  const notes = gatherNotes();
+async function entriesIn(bytes, context) {
+  const { collection, problems } = context;
   const text = textOf(bytes, problems);
   // UTF-16 with no byte-order mark can pass for UTF-8.
   if (text.slice(0, 100).includes('\0')) problems.fail('not_utf8');
   const format = /^\s*(\{|\[\s*[{\]])/.test(text) ? 'overpass' : 'csv';
   if (/^\s*<[?!a-z]/i.test(text) || (format === 'overpass' && collection !== 'places')) problems.fail('not_csv');
+  return { format, ...(await (format === 'csv' ? csvChanges : osmChanges)(text, context)) };
+}
 
+/**
+ * What importing `bytes` would do to the `held` records: `{report, records, links}`, where `records` are the added and
+ * changed ones, whole and in the order of their ids. Throws FileRefused. A file of another form brings its own `find`.
+ */
+export async function recordChanges({ collection, bytes, held, links = [], photos = [], at }, find = entriesIn) {
+  const problems = gatherProblems(PROBLEMS);
+  const notes = gatherNotes();
   const columns = columnsOf(collection);
   const blank = blankRecord(collection, at);
   const context = {
@@ -47,7 +51,7 @@ export async function recordChanges({ collection, bytes, held, links = [], photo
     problems,
     notes,
   };
-  const found = await (format === 'csv' ? csvChanges : osmChanges)(text, context);
+  const found = await find(bytes, context);
 
   const changesIn = ({ held: before, record }) =>
     Object.entries(columns)
@@ -73,7 +77,7 @@ export async function recordChanges({ collection, bytes, held, links = [], photo
   return {
     report: {
       section: collection,
-      format,
+      format: found.format,
       digest: digest.digest('base64url'),
       added: added.length,
       changed: changed.length,
@@ -94,17 +98,13 @@ const pagesOf = (items, lastIdOf) =>
     return { lastId: lastIdOf(page), items: JSON.stringify(page) };
   });
 
-/** The reader of a table's file. What is held arrives as pages of JSON text. A page of links has no `lastId`. */
-export async function readChanges({ kind, path, photos, at, ...task }) {
+/** `{report, pages}`. What is held arrives as pages of JSON text. A page of links has no `lastId`. */
+export async function stagedRecords(task, find) {
   const [held, heldLinks] = [task.held, task.links].map((pages = []) => pages.flatMap((page) => JSON.parse(page)));
-  const bytes = await fs.readFile(path);
-  const { report, records, links } = await recordChanges({
-    collection: kind,
-    bytes,
-    held,
-    links: heldLinks,
-    photos,
-    at,
-  });
+  const { report, records, links } = await recordChanges({ ...task, held, links: heldLinks }, find);
   return { report, pages: [...pagesOf(records, (page) => page.at(-1).id), ...pagesOf(links, () => null)] };
 }
+
+/** The reader of a table's file. */
+export const readChanges = async ({ kind, path, ...task }) =>
+  stagedRecords({ ...task, collection: kind, bytes: await fs.readFile(path) });

@@ -111,35 +111,6 @@ function drawnTables(extract) {
   return { tables: { ...tables, roads: network.roads, stops: network.stops }, restrictions };
 }
 
-/**
- * From `{nodes, ways, relations, locate}`, which are OpenStreetMap's elements and a node's `{lat, lng}` by its id, gives
- * `{bytes, counts}`, or null where there is no road. `onShare` hears what share of the work is done.
- */
-export function buildPack(extract, onShare = () => {}) {
-  const drawn = drawnTables(extract);
-  if (!drawn) return null;
-  const { tables, restrictions } = drawn;
-  // Costs come from the same code that reads the pack on a phone.
-  const streets = loadStreets(writePack(tables));
-  const modes = Object.keys(MODES);
-  const km = {};
-  modes.forEach((mode, index) => {
-    const graph = graphOf(streets, mode, mode === 'drive' ? restrictions : []);
-    const hierarchy = contract(graph, (share) => onShare((1 + 2 * (index + share)) / (1 + 2 * modes.length)));
-    tables[mode] = { ...hierarchy, ...graph.copies };
-    km[mode] = Math.round(openMetres(streets, mode) / 1000);
-  });
-  tables.stops.open = streets.stops.open;
-  const counts = {
-    drive_km: km.drive,
-    walk_km: km.walk,
-    street_names: new Set(tables.lines0.name.filter(Boolean)).size,
-    districts: tables.labels.kind.length,
-    turn_restrictions: restrictions.length,
-  };
-  return { bytes: writePack(tables), counts };
-}
-
 function openMetres(streets, mode) {
   const { open, point } = streets.stops;
   const isOpen = (bits) => (bits >> MODES[mode].shift) & 3;
@@ -147,4 +118,37 @@ function openMetres(streets, mode) {
     (sum, bits, edge) => (isOpen(bits) ? sum + metresAlong(streets, read(point, edge), read(point, edge + 1)) : sum),
     0,
   );
+}
+
+/**
+ * From `{nodes, ways, relations, locate}`, which are OpenStreetMap's elements and a node's `{lat, lng}` by its id, gives
+ * `{streets, counts, finish}`, or null where there is no road. These streets can be drawn and named. Routes take most of
+ * the work, which is left for `finish(onShare)`. That gives the pack's bytes.
+ */
+export function draftPack(extract) {
+  const drawn = drawnTables(extract);
+  return drawn && draftOf(drawn);
+}
+
+function draftOf({ tables, restrictions }) {
+  // Costs come from the same code that reads the pack on a phone.
+  const streets = loadStreets(writePack(tables));
+  const graphs = { walk: graphOf(streets, 'walk', []), drive: graphOf(streets, 'drive', restrictions) };
+  tables.stops.open = streets.stops.open;
+  const counts = {
+    drive_km: Math.round(openMetres(streets, 'drive') / 1000),
+    walk_km: Math.round(openMetres(streets, 'walk') / 1000),
+    street_names: new Set(tables.lines0.name.filter(Boolean)).size,
+    districts: tables.labels.kind.length,
+    turn_restrictions: restrictions.length,
+  };
+  function finish(onShare = () => {}) {
+    Object.keys(MODES).forEach((mode, index, modes) => {
+      const hierarchy = contract(graphs[mode], (share) => onShare((index + share) / modes.length));
+      tables[mode] = { ...hierarchy, ...graphs[mode].copies };
+      delete graphs[mode];
+    });
+    return writePack(tables);
+  }
+  return { streets, counts, finish };
 }

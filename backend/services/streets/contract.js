@@ -113,7 +113,7 @@ export function contract({ size, arcs, twoWay }, onShare) {
       removedHops += ways * link.hops;
     }
     for (const [from, to] of shortcuts) addedHops += from.hops + to.hops;
-    return removed ? depth[node] / 2 + (4 * shortcuts.length) / removed + addedHops / removedHops : 0;
+    return removed ? depth[node] / 2 + (6 * shortcuts.length) / removed + addedHops / removedHops : 0;
   }
 
   const queue = new FlatQueue();

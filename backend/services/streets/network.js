@@ -5,7 +5,9 @@ import { inPlaceOrder, lineKind } from './layers.js';
 
 /** A way is cut at a junction once it is this long, so that the index's boxes stay small. */
 const LINE_METRES = 500;
-const PATH_TOLERANCE = 3;
+/** Metres by which a path may stray from its mapped line, and one that is only drawn, such as a desert track. */
+const PATH_TOLERANCE = 4;
+const TRACK_TOLERANCE = 12;
 
 /** The nodes at which ways meet or end. A barrier closes the segment beside it, so both ends of that count too. */
 function junctionsOf(ways, barriers) {
@@ -31,9 +33,10 @@ function openBits(way, barriers, refs) {
 
 /** A way's lines, each with its `stops`: `{ref, point, open}`. */
 function linesOf(way, junctions, barriers) {
-  const tolerance = way.kind === lineKind('path') ? PATH_TOLERANCE : LEVELS[0].tolerance;
   const { refs, points } = way;
-  if (!way.walk && !way.drive) return [{ ...way, points: thinned(points, tolerance), stops: [] }];
+  const travelled = way.walk || way.drive;
+  const tolerance = way.kind !== lineKind('path') ? LEVELS[0].tolerance : travelled ? PATH_TOLERANCE : TRACK_TOLERANCE;
+  if (!travelled) return [{ ...way, points: thinned(points, tolerance), stops: [] }];
   const lines = [];
   let line = null;
   for (let start = 0, end = 1; end < refs.length; end += 1) {

@@ -86,10 +86,12 @@ export function lineOf(tags) {
   }
   const [kind, usual] = HIGHWAYS.get(tags.highway);
   const drives = usual && tags.service !== 'emergency_access' && admits(accessOf(tags, 'drive'));
+  // A track across the desert is no walk to suggest, unless it is signed for walkers.
+  const walks = !isMotorway(tags) && (tags.highway !== 'track' || tags.foot) && admits(accessOf(tags, 'walk'));
   const apart = isMotorway(tags) || (tags.tunnel && tags.tunnel !== 'no');
   return {
     kind,
-    walk: !isMotorway(tags) && admits(accessOf(tags, 'walk')) ? 3 : 0,
+    walk: walks ? 3 : 0,
     drive: drives ? drivingWays(tags) : 0,
     kmh: drives ? speedOf(tags, usual) : 0,
     traits:

@@ -1,4 +1,5 @@
 import { keepFresh } from '#services/refresh';
+import { keepStreets } from '#services/streets';
 import { followColourScheme } from './colourScheme';
 import { keepPermitCopies } from './permitCopies';
 import { followNotifications } from './notifications';
@@ -11,6 +12,7 @@ import { keepAppOffline } from './serviceWorker';
 export function startBackgroundWork() {
   const stops = [
     keepFresh,
+    keepStreets,
     followColourScheme,
     followOtherTabs,
     keepAppOffline,

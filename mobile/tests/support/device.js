@@ -21,6 +21,8 @@ const newDevice = () => ({
   reloads: 0,
   /** Each string that was drawn outside a Text. */
   bareText: new Set(),
+  /** 'wifi' or 'cellular'. */
+  connection: 'wifi',
   networkListeners: new Set(),
 });
 
@@ -57,6 +59,13 @@ class Entry {
 }
 
 class File extends Entry {
+  /** From the fake API, which stands behind the app's own client. */
+  static async downloadFileAsync(url, target) {
+    const { http } = require('../../src/services/api');
+    const { status, data } = await http.get(url.replace(http.defaults.baseURL, ''));
+    if (status !== 200) throw new Error(`UnableToDownload: ${status}`);
+    target.write(new Uint8Array(data));
+  }
   get exists() {
     return device.files.has(this.uri);
   }

@@ -20,6 +20,7 @@ jest.mock('expo-secure-store', () => ({
 
 jest.mock('@react-native-community/netinfo', () => ({
   configure() {},
+  fetch: async () => ({ type: mockDevice().device.connection }),
   addEventListener(listener) {
     const { networkListeners } = mockDevice().device;
     networkListeners.add(listener);

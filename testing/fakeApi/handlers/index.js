@@ -1,10 +1,11 @@
 import account from './account.js';
 import auth from './auth.js';
 import editor from './editor.js';
+import map from './map.js';
 import ownRecords from './ownRecords.js';
 import permit from './permit.js';
 import permitQueue from './permitQueue.js';
 import sync from './sync.js';
 
 /** Each file maps `'<access> <METHOD> <path>'` to a handler. */
-export const HANDLERS = [account, auth, editor, ownRecords, permit, permitQueue, sync];
+export const HANDLERS = [account, auth, editor, map, ownRecords, permit, permitQueue, sync];

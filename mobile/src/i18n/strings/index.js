@@ -11,6 +11,7 @@ import places from './places.js';
 import plan from './plan.js';
 import profile from './profile.js';
 import spending from './spending.js';
+import streets from './streets.js';
 import transit from './transit.js';
 import unsent from './unsent.js';
 import updates from './updates.js';
@@ -29,6 +30,7 @@ export const VISITOR_STRINGS = [
   plan,
   profile,
   spending,
+  streets,
   transit,
   unsent,
   updates,

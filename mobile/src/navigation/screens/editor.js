@@ -62,5 +62,6 @@ export default [
     parent: 'EditorTransit',
     page: 'FeedImport',
   },
+  { name: 'EditorMap', path: 'map', title: 'streetMap.title', menu: 'map-outline', page: 'StreetMap' },
   { name: 'EditorImports', path: 'import', title: 'imports.title', menu: 'swap-vertical', page: 'Imports' },
 ];

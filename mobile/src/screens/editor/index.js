@@ -5,15 +5,17 @@ import content from '#i18n/strings/editor/content';
 import fields from '#i18n/strings/editor/fields';
 import imports from '#i18n/strings/editor/imports';
 import permits from '#i18n/strings/editor/permits';
+import streetMap from '#i18n/strings/editor/streetMap';
 import transit from '#i18n/strings/editor/transit';
 import { ContentForm, ContentList } from './content';
 import FeedImport from './feedImport';
 import Feeds from './feeds';
 import Imports from './imports';
+import StreetMap from './imports/StreetMap';
 import Overview from './overview';
 import Queue from './permits';
 import Application from './permits/application';
 
-addStrings(frame, content, fields, imports, permits, transit);
+addStrings(frame, content, fields, imports, permits, streetMap, transit);
 
-export default { Application, ContentForm, ContentList, FeedImport, Feeds, Imports, Overview, Queue };
+export default { Application, ContentForm, ContentList, FeedImport, Feeds, Imports, Overview, Queue, StreetMap };

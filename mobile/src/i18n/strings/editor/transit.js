@@ -41,6 +41,8 @@ export default {
       waiting: ['Waiting to start', 'بانتظار البدء'],
       reading: ['Reading the file', 'جارٍ قراءة الملف'],
       packing: ['Building the timetable', 'جارٍ بناء المواعيد'],
+      drawing: ['Drawing the map', 'جارٍ رسم الخريطة'],
+      routing: ['Working out routes', 'جارٍ حساب المسارات'],
       saving: ['Saving', 'جارٍ الحفظ'],
     },
     effects: {

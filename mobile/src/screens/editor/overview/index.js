@@ -5,6 +5,7 @@ import { Screen } from '#components/Screen';
 import { SectionHeading } from '#components/Text';
 import { useEditorQuery } from '#hooks/useEditorQuery';
 import { useText } from '#hooks/useText';
+import { MissingMap } from './components/MissingMap';
 
 const COUNTS = [
   { name: 'permits_waiting', icon: 'passport', screen: 'EditorPermits', params: { state: 'waiting' } },
@@ -17,6 +18,7 @@ export default function Overview({ navigation }) {
   const query = useEditorQuery('/editor/overview');
   return (
     <Screen onRefresh={query.refetch}>
+      <MissingMap onImport={() => navigation.navigate('EditorMap')} />
       <SectionHeading>{t('editor.overview.heading')}</SectionHeading>
       <QueryState query={query}>
         {(counts) => (

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Columns } from '#components/Columns';
 import { FloatingButton } from '#components/FloatingButton';
+import { StreetsOffer } from '#components/map/StreetsOffer';
 import { Screen } from '#components/Screen';
 import { SectionHeading } from '#components/Text';
 import { UrgentAlerts } from '#components/UrgentAlerts';
@@ -38,6 +39,7 @@ export default function Home({ navigation }) {
               <>
                 <TripCard />
                 <PermitCard />
+                <StreetsOffer />
                 {wide && <LatestUpdates />}
               </>
             }

@@ -69,12 +69,14 @@ function Preview({ report }) {
   );
 }
 
-export function ImportReport({ report }) {
+/** `children` tell of what else the file changes, which counts as a change if it is `more`. */
+export function ImportReport({ report, more, children }) {
   const t = useText();
-  const outcome = !report.dry_run ? 'done' : report.added + report.changed > 0 ? 'previewed' : 'same';
+  const outcome = !report.dry_run ? 'done' : more || report.added + report.changed > 0 ? 'previewed' : 'same';
   return (
     <>
       <Notice tone={outcome === 'done' ? 'success' : 'info'}>{t(`imports.outcomes.${outcome}`)}</Notice>
+      {children}
       <StatCards>
         {Object.entries(COUNTS).map(([kind, look]) => (
           <StatCard key={kind} {...look} label={t(`imports.counts.${kind}`)} value={report[kind]} />
