@@ -1,9 +1,18 @@
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
+import { OWN_COLLECTIONS } from '#rules/sync/records.js';
+import { presentUser } from '../models/user.model.js';
+import { signInNeeded } from '../services/session.service.js';
+import { allChanges } from '../services/sync/allChanges.js';
 import { ownChangesSince } from '../services/sync/changes.js';
 import { publicAnswer } from '../services/sync/publicAnswers.js';
 
 const gunzip = promisify(zlib.gunzip);
+
+export async function everything({ user, body }) {
+  if (!user && OWN_COLLECTIONS.some((name) => name in body.cursors)) throw signInNeeded();
+  return { ...(await allChanges(user, body)), user: user && presentUser(user) };
+}
 
 export const ownPage =
   (collection) =>

@@ -12,7 +12,15 @@ function requireEditor(request, _response, next) {
   next();
 }
 
-export const GUARDS = { guest: [], visitor: [requireVisitor], editor: [requireVisitor, requireEditor] };
+const allowVisitor = (request, response, next) =>
+  request.get('Authorization') ? requireVisitor(request, response, next) : next();
+
+export const GUARDS = {
+  guest: [],
+  either: [allowVisitor],
+  visitor: [requireVisitor],
+  editor: [requireVisitor, requireEditor],
+};
 
 /** The app names its version on signed-in calls. Other programs name none, and are served. */
 export function refuseOldApps(request, _response, next) {

@@ -50,7 +50,7 @@ const operation = (route) => ({
   tags: [route.tag],
   summary: route.summary,
   description: `Access: ${route.access}.`,
-  security: route.access === 'guest' ? [] : [{ bearer: [] }],
+  security: route.access === 'guest' ? [] : [{ bearer: [] }, ...(route.access === 'either' ? [{}] : [])],
   parameters: [...parameters(route.params, 'path'), ...parameters(route.query, 'query')],
   requestBody: requestBody(route),
   responses: {

@@ -2,7 +2,7 @@
  * Each `routes/*.routes.js` exports a list of declarations, from which the router and the API reference are made:
  *
  *   method, path, summary
- *   access     'guest', 'visitor' or 'editor'
+ *   access     'guest', 'visitor' or 'editor'; or 'either', where a guest is served and a token counts
  *   params, query, body   schemas from rules/
  *   upload     {field, megabytes, toDisk}, for a multipart file; one on disk is removed when the handler ends
  *   status     of a success, where it is not 200; a handler that returns nothing answers 204

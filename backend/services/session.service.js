@@ -21,7 +21,7 @@ export async function startSession(userId) {
   return jwt.sign({ sub: userId, sid: id }, signingKey());
 }
 
-const signInNeeded = () => new ApiError(401, 'sign_in_needed', 'Sign in to continue.');
+export const signInNeeded = () => new ApiError(401, 'sign_in_needed', 'Sign in to continue.');
 
 function readToken(token) {
   try {

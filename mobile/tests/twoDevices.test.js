@@ -36,9 +36,11 @@ async function createDevice(api) {
     return answer.body;
   }
 
+  const fetchPage = (collection, since) => send('GET', `/sync/${collection}`, undefined, { params: { since } });
+
   phone.restart = async () => {
     await phone.engine?.close();
-    phone.engine = await openSyncEngine({ send, disk, onChange: (state) => (phone.state = state) });
+    phone.engine = await openSyncEngine({ send, fetchPage, disk, onChange: (state) => (phone.state = state) });
   };
   phone.records = (collection) =>
     withChanges(collection, phone.state.mirror[collection]?.items ?? [], phone.state.queue);

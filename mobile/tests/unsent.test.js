@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { anExpense, aPlanItem, aTrip } from '../../testing/samples.js';
 import { currentRecords } from '../src/services/account';
 import { changedFields, creation, deletion, update } from '../src/services/account/changes';
+import { openGuide } from '../src/services/guide';
 import { dayOrder } from '../src/services/planChanges';
 import { createFakeApi, goOffline, goOnline, launchApp, press, refresh, save, see, settle, type } from './support/app';
 
@@ -21,6 +22,23 @@ test('one saved change is one request, and its answer outlasts a restart', async
   await launchApp({ api });
   expect(currentRecords('expenses')).toEqual(api.rows('expenses'));
   expect([currentRecords('trips'), currentRecords('plan-items')]).toEqual([[], []]);
+});
+
+test('a refresh that finds nothing new is one request', async () => {
+  const { api } = await launchApp({ as: ANNA });
+  await refresh();
+  api.calls.length = 0;
+  await refresh();
+  expect(api.calls.map(({ method, path }) => `${method} ${path}`)).toEqual(['POST /sync']);
+});
+
+test('the guide is refreshed though the session has ended', async () => {
+  const { api } = await launchApp({ as: ANNA });
+  await refresh();
+  api.state.sessions = {};
+  const note = api.put('notes', { ...api.rows('notes')[0], text_en: 'Changed' });
+  await refresh();
+  expect(await openGuide('notes')).toContainEqual(expect.objectContaining({ id: note.id, text_en: 'Changed' }));
 });
 
 test('a deletion that a restored server has lost is made again', async () => {

@@ -10,13 +10,17 @@ import { COLLECTIONS } from './collections.js';
 const AFTER_ALL_IDS = '\u{10ffff}';
 const START = { tick: '0', id: AFTER_ALL_IDS };
 
-/** The newest tick of a scope, as text. */
-export async function newestTick(scope) {
-  const [{ tick }] = await prepared('SELECT coalesce(max(tick), 0)::text AS tick FROM sync_ticks WHERE scope = $1', [
-    scope,
-  ]);
-  return tick;
+/** A Map from each scope to its newest tick, as text. */
+export async function newestTicks(scopes) {
+  const rows = await prepared(
+    `SELECT wanted, coalesce((SELECT max(tick) FROM sync_ticks WHERE scope = wanted), 0)::text AS tick
+     FROM unnest($1::text[]) AS wanted`,
+    [scopes],
+  );
+  return new Map(rows.map(({ wanted, tick }) => [wanted, tick]));
 }
+
+export const newestTick = async (scope) => (await newestTicks([scope])).get(scope);
 
 /** Where a cursor points, or null for one that this database never issued. */
 async function locate(scope, since) {

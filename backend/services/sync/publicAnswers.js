@@ -5,7 +5,7 @@ import { promisify } from 'node:util';
 import zlib from 'node:zlib';
 import { LRUCache } from 'lru-cache';
 import { batched } from '#backend/utils/batched.js';
-import { changesSince, newestTick } from './changes.js';
+import { changesSince, newestTicks } from './changes.js';
 
 const gzip = promisify(zlib.gzip);
 
@@ -19,9 +19,8 @@ const answers = new LRUCache({
   },
 });
 
-const sharedNewestTick = batched(
-  async (scopes) => new Map(await Promise.all(scopes.map(async (scope) => [scope, await newestTick(scope)]))),
-);
+/** `newestTick`, in one read for all the requests that arrive together. */
+export const sharedNewestTick = batched(newestTicks);
 
 /** `{gzipped, etag}` of the page after `since`. */
 export async function publicAnswer(collection, since) {

@@ -6,6 +6,7 @@ import { anyone, ownerOnly, ownRecordAccess, signedIn } from '../support/access.
 const savedTrip = async (owner) => (await owner.post('/trips', aTrip())).body;
 
 export default {
+  'POST /sync': [signedIn(), () => ({ body: { cursors: { places: null, trips: null } } })],
   ...Object.fromEntries(PUBLIC_COLLECTIONS.map((collection) => [`GET /sync/${collection}`, [anyone()]])),
   ...Object.fromEntries(OWN_COLLECTIONS.map((collection) => [`GET /sync/${collection}`, [signedIn()]])),
   ...ownRecordAccess('/permit/drafts', () => aDraft(), { surname: 'Ng' }),

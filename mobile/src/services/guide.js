@@ -6,18 +6,15 @@ import { STARTER } from '@visitor-companion/rules/starter/index.js';
 import { PUBLIC_COLLECTIONS } from '@visitor-companion/rules/sync/collections.js';
 import { store } from '#store';
 import { contentRefreshed } from '#store/connectionSlice';
-import { api } from './api';
 import { queryClient } from './queryClient';
 import { files } from './storage/files';
 import { FORMAT, storedRecord } from './storage/records';
 import { mergePages, readPages } from './syncPages';
+import { fetchPage } from './syncRequests';
 import { sharedTurns } from './turns';
 
 export const guideKey = (collection) => ['guide', collection];
 queryClient.setQueryDefaults(['guide'], { structuralSharing: false });
-
-// A page of these can be 400 kB, which a weak signal does not bring in the usual 15 seconds.
-const PATIENCE = { places: { timeout: 120_000 }, transit: { timeout: 120_000 } };
 
 const refreshedAt = storedRecord('guide/refreshed-at');
 
@@ -37,12 +34,9 @@ function createCollection(collection) {
   });
   // A copy of the file's cursor, so that a refresh that finds nothing new never reads the file.
   const lastCursor = storedRecord(`guide/cursor/${collection}`);
-  const read = (since) =>
-    readPages(
-      (cursor) =>
-        api.get(`/sync/${collection}`, { params: { since: cursor }, as: null, quiet: true, ...PATIENCE[collection] }),
-      since,
-    );
+  let cursorOnDisk;
+  const loadCursor = () => (cursorOnDisk ??= lastCursor.read());
+  const read = (since) => readPages((...page) => fetchPage(collection, ...page), since);
 
   async function restore() {
     await persistQueryClientRestore(persistence()).catch(() => {});
@@ -58,7 +52,7 @@ function createCollection(collection) {
   }
 
   const refresh = sharedTurns(async () => {
-    const since = held() ? held().cursor : await lastCursor.read();
+    const since = held() ? held().cursor : await loadCursor();
     let found = await read(since);
     if (found.cursor === since && !found.reset) return;
     await open();
@@ -72,7 +66,7 @@ function createCollection(collection) {
     await lastCursor.write(found.cursor);
   });
 
-  return { open, refresh };
+  return { open, refresh, loadCursor };
 }
 
 const collections = Object.fromEntries(
@@ -84,6 +78,10 @@ export async function openGuide(collection) {
   await collections[collection].open();
   return queryClient.getQueryData(guideKey(collection)).items;
 }
+
+/** Once these are read, a refresh asks about every collection in the same moment, and so in one request. */
+export const loadGuideCursors = () =>
+  Promise.allSettled(Object.values(collections).map(({ loadCursor }) => loadCursor()));
 
 /** Fetches what changed in some collections, or in all. A failure leaves what is held as it was. */
 export async function refreshGuide(names = PUBLIC_COLLECTIONS) {

@@ -5,15 +5,17 @@ import { store } from '#store';
 import { offlineChanged } from '#store/connectionSlice';
 import { syncAccount } from './account';
 import { onForeground } from './foreground';
-import { refreshGuide } from './guide';
+import { loadGuideCursors, refreshGuide } from './guide';
 import { erasePurgedLeftovers, refreshUser, revokeOldTokens } from './session';
 
 const BEAT_MS = 20_000;
 const BEATS_BETWEEN = { updates: 3, everything: 15 };
 
 /** Never rejects: what could not be fetched stays as it was, under the offline banner. */
-export const refreshAll = () =>
-  Promise.allSettled([refreshGuide(), syncAccount(), refreshUser(), revokeOldTokens(), erasePurgedLeftovers()]);
+export async function refreshAll() {
+  await loadGuideCursors();
+  await Promise.allSettled([refreshGuide(), syncAccount(), refreshUser(), revokeOldTokens(), erasePurgedLeftovers()]);
+}
 
 /** Refreshes now, on return to the foreground, on reconnect and every few minutes. Returns a function that stops it. */
 export function keepFresh() {

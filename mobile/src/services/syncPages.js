@@ -1,11 +1,13 @@
 /**
- * Reads every page of a collection after `since`. Returns `{changed, deleted, cursor, reset}`, where `reset`
+ * Reads every page of a collection after `since`, by `getPage(cursor, followsAnother)`.
+ * Returns `{changed, deleted, cursor, reset}`, where `reset`
  * means that the server did not know the cursor and `changed` is all that it has.
  */
 export async function readPages(getPage, since) {
   const found = { changed: new Map(), deleted: new Set(), cursor: since, reset: false };
-  for (let more = true; more;) {
-    const page = await getPage(found.cursor);
+  let more = false;
+  do {
+    const page = await getPage(found.cursor, more);
     if (page.reset) Object.assign(found, { changed: new Map(), deleted: new Set(), reset: true });
     for (const item of page.items) {
       found.changed.set(item.id, item);
@@ -17,7 +19,7 @@ export async function readPages(getPage, since) {
     }
     found.cursor = page.cursor;
     more = page.more;
-  }
+  } while (more);
   return found;
 }
 

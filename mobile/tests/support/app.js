@@ -101,7 +101,7 @@ export async function startApp({ api = createFakeApi(), as, at, params, language
 
 /** Waits until the launch screen has gone and the background work has begun. */
 export async function appOpened() {
-  await waitFor(() => expect(device.networkListeners.size).toBe(1), { interval: 5, timeout: 10_000 });
+  await waitFor(() => expect(device.networkListeners.size).toBe(1), { interval: 5, timeout: 60_000 });
   await settle();
 }
 

@@ -1,5 +1,7 @@
 import { PAGE_SIZES, PUBLIC_COLLECTIONS } from '#rules/sync/collections.js';
 import { OWN_COLLECTIONS } from '#rules/sync/records.js';
+import { Refusal } from '../state.js';
+import { presentUser } from './auth.js';
 
 const page =
   (collection) =>
@@ -23,7 +25,20 @@ const page =
     };
   };
 
+function everything({ state, user, body }) {
+  const answer = { sections: {}, cursors: {}, user: user && presentUser(user) };
+  for (const [collection, since] of Object.entries(body.cursors)) {
+    const isOwn = OWN_COLLECTIONS.includes(collection);
+    if (isOwn && !user) throw new Refusal(401, 'sign_in_needed');
+    const found = page(collection)({ state, user: isOwn ? user : undefined, query: { since } });
+    if (!since || found.items.length || found.deleted.length || found.reset) answer.sections[collection] = found;
+    else if (found.cursor !== since) answer.cursors[collection] = found.cursor;
+  }
+  return answer;
+}
+
 export default Object.fromEntries([
+  ['either POST /sync', everything],
   ...PUBLIC_COLLECTIONS.map((collection) => [`guest GET /sync/${collection}`, page(collection)]),
   ...OWN_COLLECTIONS.map((collection) => [`visitor GET /sync/${collection}`, page(collection)]),
 ]);

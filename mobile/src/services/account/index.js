@@ -6,6 +6,7 @@ import { syncEnded } from '#store/connectionSlice';
 import { queueChanged } from '#store/queueSlice';
 import { request } from '../api';
 import { queryClient } from '../queryClient';
+import { fetchPage } from '../syncRequests';
 import { withChanges } from './changes';
 import { accountDisk } from './disk';
 import { openSyncEngine } from './syncEngine';
@@ -49,7 +50,7 @@ export async function openAccount(user) {
     publish(state);
     sweepFiles(state);
   }
-  const opened = await openSyncEngine({ send, disk: accountDisk(user), onChange });
+  const opened = await openSyncEngine({ send, fetchPage, disk: accountDisk(user), onChange });
   engine = opened;
 }
 

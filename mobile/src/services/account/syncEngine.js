@@ -37,10 +37,11 @@ const withAccepted = (mirror, accepted) =>
   );
 
 /**
- * `send(method, path, body, {key, params, withFile})` rejects with a `status`. `disk` has `load`, `saveMirror`, `put` and
+ * `send(method, path, body, {key, withFile})` and `fetchPage(collection, cursor, follows)` reject with a `status`.
+ * `disk` has `load`, `saveMirror`, `put` and
  * `remove`. `onChange({mirror, queue})` is given the server's records, as far as is known, and the unsent changes.
  */
-export async function openSyncEngine({ send, disk, onChange }) {
+export async function openSyncEngine({ send, fetchPage, disk, onChange }) {
   let { mirror, queue } = await disk.load();
   let shown = withAccepted(mirror, queue.filter(isAccepted));
   let closed = false;
@@ -70,8 +71,7 @@ export async function openSyncEngine({ send, disk, onChange }) {
   const discard = (change) => onDisk(() => editQueue({ remove: [...followersOf(change), change] }));
 
   async function readCollections(names) {
-    const read = (name) =>
-      readPages((since) => call('GET', `/sync/${name}`, undefined, { params: { since } }), mirror[name]?.cursor);
+    const read = (name) => readPages((...page) => whileOpen(() => fetchPage(name, ...page)), mirror[name]?.cursor);
     const results = await Promise.all(names.map(async (name) => ({ name, found: await read(name) })));
     const partialReset = results.some(({ found }) => found.reset) && names.length < OWN_COLLECTIONS.length;
     return partialReset ? readCollections(OWN_COLLECTIONS) : results;

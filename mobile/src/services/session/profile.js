@@ -1,5 +1,6 @@
 import { api } from '../api';
 import { chosenLanguage } from '../preferences';
+import { fetchUser } from '../syncRequests';
 import { currentUser, rememberUser } from './current';
 
 export const updateUser = async (changes) => rememberUser(await api.put('/me', changes));
@@ -7,6 +8,6 @@ export const updateUser = async (changes) => rememberUser(await api.put('/me', c
 /** Also tells the server of a language chosen on this device, so that mail follows it. */
 export async function refreshUser() {
   if (!currentUser()) return;
-  const user = await api.get('/me', { quiet: true });
+  const user = await fetchUser();
   await (user.language === chosenLanguage() ? rememberUser(user) : updateUser({ language: chosenLanguage() }));
 }
