@@ -45,7 +45,7 @@ export const LABEL_KINDS = [
 ];
 
 /** Costs are whole ticks. `shift` finds the mode's two bits, forwards and backwards, in an edge's `open`. */
-export const MODES = { walk: { ticksPerSecond: 1, shift: 0 }, drive: { ticksPerSecond: 2, shift: 2 } };
+export const MODES = { walk: { ticksPerSecond: 0.5, shift: 0 }, drive: { ticksPerSecond: 2, shift: 2 } };
 export const WALK_KMH = 5;
 
 /** A line's `traits`. A journey seldom starts or ends on one that is APART, such as a motorway or a tunnel. */
@@ -56,7 +56,8 @@ export const SENSE = { UP: 1, DOWN: 2, SHORTCUT: 4, BACKWARDS: 8 };
 export const WIDE = 'wide';
 const LAYER = { index: 'bytes', first: WIDE, x: WIDE, y: WIDE, kind: 'bytes', name: WIDE };
 const HIERARCHY = {
-  // Each node's arcs to more important nodes. `head` and `via`, a node or an edge, count from the node's own number.
+  // Each node's arcs to more important nodes. `head` counts from the node's own number, and so does a shortcut's `via`,
+  // the node that it skips. Any other's `via` is its edge, counted from the greater of its two nodes.
   ...{ first: WIDE, head: WIDE, cost: WIDE, via: WIDE, sense: 'bytes' },
   // The copies that a move leads to, and those from which it may start, in order of move.
   ...{ afterMove: WIDE, afterNode: WIDE, beforeMove: WIDE, beforeNode: WIDE },

@@ -82,7 +82,7 @@ function columnsOf(links) {
     function add(to, cost, via, sense) {
       columns.head.push(to - node);
       columns.cost.push(cost);
-      columns.via.push((via < 0 ? ~via >> 1 : via) - node);
+      columns.via.push(via < 0 ? (~via >> 1) - Math.max(node, to) : via - node);
       columns.sense.push(sense | (via >= 0 ? SENSE.SHORTCUT : ~via & 1 ? SENSE.BACKWARDS : 0));
     }
     for (const link of around?.sort((a, b) => a.to - b.to) ?? []) {
@@ -113,7 +113,7 @@ export function contract({ size, arcs, twoWay }, onShare) {
       removedHops += ways * link.hops;
     }
     for (const [from, to] of shortcuts) addedHops += from.hops + to.hops;
-    return removed ? depth[node] / 2 + (6 * shortcuts.length) / removed + addedHops / removedHops : 0;
+    return removed ? depth[node] / 2 + (4 * shortcuts.length) / removed + addedHops / removedHops : 0;
   }
 
   const queue = new FlatQueue();

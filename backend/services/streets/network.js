@@ -5,8 +5,8 @@ import { inPlaceOrder, lineKind } from './layers.js';
 
 /** A way is cut at a junction once it is this long, so that the index's boxes stay small. */
 const LINE_METRES = 500;
-/** Metres by which a path may stray from its mapped line, and one that is only drawn, such as a desert track. */
-const PATH_TOLERANCE = 4;
+/** Metres by which lesser ways may stray from their mapped lines, and a path that is only drawn, such as a desert track. */
+const TOLERANCES = { [lineKind('path')]: 4, [lineKind('service')]: 3, [lineKind('minor')]: 2.5 };
 const TRACK_TOLERANCE = 12;
 
 /** The nodes at which ways meet or end. A barrier closes the segment beside it, so both ends of that count too. */
@@ -35,7 +35,8 @@ function openBits(way, barriers, refs) {
 function linesOf(way, junctions, barriers) {
   const { refs, points } = way;
   const travelled = way.walk || way.drive;
-  const tolerance = way.kind !== lineKind('path') ? LEVELS[0].tolerance : travelled ? PATH_TOLERANCE : TRACK_TOLERANCE;
+  const isTrack = !travelled && way.kind === lineKind('path');
+  const tolerance = isTrack ? TRACK_TOLERANCE : (TOLERANCES[way.kind] ?? LEVELS[0].tolerance);
   if (!travelled) return [{ ...way, points: thinned(points, tolerance), stops: [] }];
   const lines = [];
   let line = null;
