@@ -175,8 +175,8 @@ describe('OpenStreetMap', () => {
         { tourism: 'hotel', name: 'Sheraton Grand Doha Resort', phone: '40000000' },
         near('Sheraton Grand Doha', 0.002),
       ),
-      way(2, { shop: 'mall', name: 'Mall of Qatar' }, near('Mall of Qatar', 0.01)),
-      node(3, { shop: 'mall', name: 'Mall of Qatar' }, near('Mall of Qatar', 0.011)),
+      way(2, { historic: 'fort', name: 'Barzan Towers' }, near('Barzan Towers', 0.01)),
+      node(3, { historic: 'fort', name: 'Barzan Towers' }, near('Barzan Towers', 0.011)),
       node(4, { amenity: 'pharmacy', name: 'Boots' }, near('Boots, Villaggio Mall', 0.001)),
       node(5, { amenity: 'pharmacy', name: 'Other Pharmacy' }, near('Boots, Villaggio Mall', 0)),
     );
@@ -189,7 +189,7 @@ describe('OpenStreetMap', () => {
     expect(first.report.preview.added).toMatchObject([{ name: 'Other Pharmacy' }]);
     expect(Object.fromEntries(changes)).toEqual({
       'Capital Police Station': ['phone'],
-      'Mall of Qatar': ['lat', 'approximate'],
+      'Barzan Towers': ['lat', 'approximate'],
     });
     expect(counts(first)).toMatchObject({ deleted_before: 1, mapped_twice: 1 });
 

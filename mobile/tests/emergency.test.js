@@ -68,7 +68,7 @@ test('the position can be read out, shared and texted, beside the stay and the e
     'Accurate to 10 m, found just now',
     'Mandarin Oriental Doha',
     'Children only',
-    'Boots, Villaggio Mall',
+    'Al Rahma Modern Pharmacy',
     /No 24\/7 pharmacy is listed/,
     '+97444962000',
   ])
@@ -160,8 +160,8 @@ test('the embassy guide says what is unknown, unconfirmed or missing', async () 
   await launchApp({ at: 'Embassy', params: { country: 'al' } });
   await see('Position unconfirmed');
   expect(screen.getAllByText('Not known')).toHaveLength(5);
-  await open('Embassy', { country: 'PK' });
-  await see('Pakistan is not in the guide yet');
+  await open('Embassy', { country: 'IS' });
+  await see('Iceland is not in the guide yet');
   await press(/^Call: Government contact centre/);
   await open('Embassy', { country: 'GB' });
   await press('Write an email');

@@ -21,7 +21,7 @@ describe('public content', () => {
     api.fail();
     await launchApp({ api });
     expect(screen.getByText('Offline – showing the built-in guide')).toBeVisible();
-    expect((await guide('embassies')).length).toBe(70);
+    expect((await guide('embassies')).length).toBe(74);
   });
 
   test("20,000 places fit Android's limits, and outlast 40 days and a hotel's Wi-Fi page", async () => {

@@ -111,11 +111,11 @@ test('a ride with no destination lets one be picked, to copy for a provider with
   await launchApp({ at: 'Ride' });
   await press(/Choose a destination/);
   expect(screen.queryByText('Copy destination')).toBeNull();
-  await type('Search places', 'vendome');
-  await press(/^Place Vendôme/);
+  await type('Search places', 'barzan towers');
+  await press(/^Barzan Towers/);
   expect(screen.getByText(/Check the pin/)).toBeTruthy();
   await press('Copy destination');
-  expect(device.clipboard).toBe('Place Vendôme');
+  expect(device.clipboard).toBe('Barzan Towers');
   await press(/^Karwa/);
   expect(device.opened).toEqual([expect.stringMatching(/1050410517|karwataxi/)]);
 });

@@ -11,6 +11,8 @@ const FEW_MATCHES = 250;
 
 const isActive = (place) => place.active !== false;
 const isWellKnown = (place) => place.well_known;
+/** As an ATM called "ATM" is, which must not come before a nearer one with a name. */
+const isNamedForKind = (place) => ` ${KIND_WORDS[place.subcategory]} `.includes(` ${place.name_en?.toLowerCase()} `);
 const matchKinds = createMatcher(
   Object.values(KIND_WORDS),
   () => [],
@@ -32,8 +34,8 @@ function placeMatcher(places) {
     const isKind = text.trim() && matchKinds(text)[RANK.words].length > 0;
     const groups = isKind
       ? [
-          [RANK.exact, exact],
-          [RANK.start, respelt.concat(start, words, guess)],
+          [RANK.exact, exact.filter((place) => !isNamedForKind(place))],
+          [RANK.start, exact.filter(isNamedForKind).concat(respelt, start, words, guess)],
         ]
       : [
           [RANK.exact, exact],

@@ -16,6 +16,7 @@ export const KIND_WORDS = {
   play_zone: 'play zone playground kids children منطقة ألعاب أطفال',
   souq: 'souq market bazaar shopping سوق أسواق تسوق',
   supermarket: 'supermarket hypermarket grocery سوبرماركت هايبرماركت بقالة',
+  mobile_phone: 'mobile phone shop sim card محل هواتف جوال شريحة اتصالات',
   atm: 'atm cash machine cashpoint money صراف آلي',
   bank: 'bank بنك بنوك مصرف مصارف',
   exchange: 'currency exchange money changer bureau de change forex صرافة صرف عملات',

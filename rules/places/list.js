@@ -10,6 +10,12 @@ export function listOrigin(catalogue, section, position) {
   return catalogue.nearest(position, { section, limit: 1, maxKm: LIST_RADIUS_KM }).length ? position : CENTRAL_DOHA;
 }
 
+/** How far a list reaches. A kind with nothing in range, such as desert trips, has its nearest however far. */
+export function listReach(catalogue, { section, subcategory, origin }) {
+  const inRange = () => catalogue.nearest(origin, { section, subcategory, limit: 1, maxKm: LIST_RADIUS_KM }).length > 0;
+  return origin && subcategory && !inRange() ? Infinity : LIST_RADIUS_KM;
+}
+
 function firstByName(catalogue, candidates, { section, language, filter }) {
   const among = new Set(candidates);
   const rows = [];
@@ -28,7 +34,7 @@ export function listPlaces(
   { section, origin, query = '', language = 'en', subcategory, alwaysOpen, openAt },
 ) {
   const isOpen = openAt && openTest(openAt);
-  const [limit, maxKm] = [LIST_LIMIT, LIST_RADIUS_KM];
+  const [limit, maxKm] = [LIST_LIMIT, listReach(catalogue, { section, subcategory, origin })];
   if (origin && !query)
     return catalogue.nearest(origin, { section, subcategory, alwaysOpen, filter: isOpen, limit, maxKm });
 
@@ -42,12 +48,13 @@ export function listPlaces(
   return [exact, [].concat(...others)].flatMap((places) => (places.length ? inOrder(places) : [])).slice(0, limit);
 }
 
-/** How many places of each subcategory are in range of `origin`. One that has places only further away counts 0. */
+/** How many places of each subcategory are within its list's reach of `origin`. */
 export function countInRange(catalogue, section, origin) {
-  const counts = {};
+  const [all, near] = [{}, {}];
   for (const place of catalogue.listed(section)) {
-    const inRange = !origin || distanceKm(origin, place) <= LIST_RADIUS_KM;
-    counts[place.subcategory] = (counts[place.subcategory] ?? 0) + Number(inRange);
+    const kind = place.subcategory;
+    all[kind] = (all[kind] ?? 0) + 1;
+    if (origin && distanceKm(origin, place) <= LIST_RADIUS_KM) near[kind] = (near[kind] ?? 0) + 1;
   }
-  return counts;
+  return { ...all, ...near };
 }

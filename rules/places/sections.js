@@ -2,7 +2,7 @@
 export const SUBCATEGORIES = {
   stay: ['luxury', 'hotel', 'apartment', 'hostel', 'airport'],
   health: ['hospital', 'pharmacy', 'health_centre', 'ambulance_station', 'police_station', 'fire_station'],
-  shop: ['mall', 'brand', 'play_zone', 'souq', 'supermarket'],
+  shop: ['mall', 'brand', 'play_zone', 'souq', 'supermarket', 'mobile_phone'],
   transact: ['atm', 'bank', 'exchange'],
   relax: ['spa', 'beach', 'resort'],
   eat: ['restaurant', 'cafe', 'fast_food'],

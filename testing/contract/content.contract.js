@@ -95,7 +95,7 @@ export default function contentContract(api) {
     const found = async (q, collection = 'places') => (await listed(collection, `q=${encodeURIComponent(q)}`)).items;
     expect(await found('zephyr')).toEqual([]);
     await editor.post('/editor/places', place);
-    for (const q of ['chem ZEPH', 'انسام صيدليه', 'الأنس']) expect(await found(q)).toMatchObject([place]);
+    for (const q of ['chem ZEPH', 'انسام صيدليه', 'صيدلية الأنس']) expect(await found(q)).toMatchObject([place]);
     await editor.delete(`/editor/places/${place.id}`);
     expect(await found('zephyr')).toEqual([]);
     for (const q of ['germany', 'ألمانيا']) expect(await found(q, 'embassies')).toMatchObject([{ country: 'DE' }]);

@@ -118,5 +118,7 @@ export default {
     listPage: [fixed('places'), many(entry, 40), shaped({ q: oneOf('', 'al', 'م'), filter: oneOf(null, 'eat') }), day],
   },
   'content/schemas.js': { blankRecord: [collection, instant] },
+  'starter/places.js': { starterPlaces: (places) => pick(places()) },
+  'starter/small.js': { SMALL_STARTER: (starter) => pick(starter.notes()) },
   'starter/index.js': { STARTER: (starter) => Object.values(starter).map((items) => pick(items())) },
 };

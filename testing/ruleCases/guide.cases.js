@@ -77,6 +77,7 @@ export default {
   'places/list.js': {
     listOrigin: [catalogue, section, sometimes(point)],
     listPlaces: [catalogue, shaped({ section, query, language, origin: sometimes(point), openAt: sometimes(instant) })],
+    listReach: [catalogue, shaped({ section, origin: sometimes(point), subcategory: sometimes(fixed('desert')) })],
     countInRange: [catalogue, section, sometimes(point)],
   },
   'places/nearest.js': { indexPositions: (index) => index(PLACES)(point(), { limit: 5 }) },

@@ -2,7 +2,7 @@
 // A collection that was never synced, or whose file is damaged, is the starter content built into the app.
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { persistQueryClientRestore, persistQueryClientSave } from '@tanstack/react-query-persist-client';
-import { STARTER } from '@visitor-companion/rules/starter/index.js';
+import { SMALL_STARTER } from '@visitor-companion/rules/starter/small.js';
 import { PUBLIC_COLLECTIONS } from '@visitor-companion/rules/sync/collections.js';
 import { store } from '#store';
 import { contentRefreshed } from '#store/connectionSlice';
@@ -17,6 +17,15 @@ export const guideKey = (collection) => ['guide', collection];
 queryClient.setQueryDefaults(['guide'], { structuralSharing: false });
 
 const refreshedAt = storedRecord('guide/refreshed-at');
+
+// A browser that cannot fetch the places' chunk has none until a refresh succeeds.
+const builtIn = (collection) =>
+  collection === 'places'
+    ? import('@visitor-companion/rules/starter/places.js').then(
+        ({ starterPlaces }) => starterPlaces(),
+        () => [],
+      )
+    : (SMALL_STARTER[collection]?.() ?? []);
 
 function createCollection(collection) {
   const queryKey = guideKey(collection);
@@ -38,25 +47,32 @@ function createCollection(collection) {
   const loadCursor = () => (cursorOnDisk ??= lastCursor.read());
   const read = (since) => readPages((...page) => fetchPage(collection, ...page), since);
 
-  async function restore() {
+  async function readFile() {
     await persistQueryClientRestore(persistence()).catch(() => {});
-    if (!held()?.items?.every?.((item) => item?.id))
-      queryClient.setQueryData(queryKey, { items: STARTER[collection]?.() ?? [] });
-    if (held().cursor !== (await lastCursor.read())) refresh().catch(() => {});
+    const query = queryClient.getQueryCache().find({ queryKey });
+    if (held() && !held().items?.every?.((item) => item?.id)) query.setState({ data: undefined });
   }
 
   let restoring;
-  function open() {
-    if (!held()) restoring ??= restore().finally(() => (restoring = undefined));
+  function restore() {
+    if (!held()) restoring ??= readFile().finally(() => (restoring = undefined));
     return restoring;
+  }
+
+  async function open() {
+    if (held()) return;
+    await restore();
+    const items = held() ? undefined : await builtIn(collection);
+    if (!held()) queryClient.setQueryData(queryKey, { items });
+    if (held().cursor !== (await lastCursor.read())) refresh().catch(() => {});
   }
 
   const refresh = sharedTurns(async () => {
     const since = held() ? held().cursor : await loadCursor();
     let found = await read(since);
     if (found.cursor === since && !found.reset) return;
-    await open();
-    const { items, cursor } = held();
+    await restore();
+    const { items, cursor } = held() ?? {};
     if (cursor !== since) found = await read(cursor);
     queryClient.setQueryData(queryKey, {
       items: mergePages(cursor && !found.reset ? items : [], found),

@@ -17,6 +17,8 @@ export function PlaceChips({ place, at }) {
     <View style={layout.wrap}>
       <OpenChip place={place} at={at} />
       {place.emergency_care ? <StatusChip tone="info">{t(`places.care.${place.emergency_care}`)}</StatusChip> : null}
+      {place.urgent_care ? <StatusChip tone="info">{t(`places.urgent.${place.urgent_care}`)}</StatusChip> : null}
+      {place.no_road ? <StatusChip tone="warning">{t('places.noRoad')}</StatusChip> : null}
       {place.approximate ? <StatusChip tone="warning">{t('places.approximate')}</StatusChip> : null}
     </View>
   );

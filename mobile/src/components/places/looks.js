@@ -23,6 +23,7 @@ const ICONS = {
   cinema: 'movie-open',
   desert: 'weather-sunny',
   watersports: 'sail-boat',
+  mobile_phone: 'cellphone',
   airport: 'airplane',
   mosque: 'mosque',
   indoor: 'bowling',

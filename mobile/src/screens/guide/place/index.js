@@ -12,7 +12,7 @@ import { useLocation } from '#hooks/useLocation';
 import { useNow } from '#hooks/useNow';
 import { usePlaces } from '#hooks/usePlaces';
 import { useText } from '#hooks/useText';
-import { formatDate, formatKm, localised } from '#i18n/format';
+import { formatDate, formatKm, formatMinutes, localised } from '#i18n/format';
 import { layout } from '#styles/layout';
 import { BookButton, Contacts } from './components/Contacts';
 import { Photos } from './components/Photos';
@@ -62,6 +62,9 @@ function Details({ place, navigation }) {
         </View>
         {retired ? <Notice tone="warning">{t('places.retired')}</Notice> : <PlaceChips place={place} at={now} />}
         {description ? <Text>{description}</Text> : null}
+        {place.visit_minutes ? (
+          <Text soft>{t('places.usualVisit', { length: formatMinutes(place.visit_minutes) })}</Text>
+        ) : null}
         {!retired && (
           <>
             <BookButton place={place} />

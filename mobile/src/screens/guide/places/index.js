@@ -25,7 +25,7 @@ function SectionList({ section, navigation }) {
   const t = useText();
   const [filters, setFilters] = useState(NO_FILTERS);
   const [onMap, setOnMap] = useState(false);
-  const { rows, counts, now, location, origin, fromDoha, loading } = usePlaceList(section, filters);
+  const { rows, counts, further, now, location, origin, fromDoha, loading } = usePlaceList(section, filters);
   useLayoutEffect(() => navigation.setOptions({ title: t(`sections.${section}`) }), [navigation, section, t]);
 
   const change = (some) => setFilters({ ...filters, ...some });
@@ -58,7 +58,12 @@ function SectionList({ section, navigation }) {
     );
 
   const end = (
-    <ListEnd count={rows.length} measured={Boolean(origin)} filters={filters} onClear={() => setFilters(NO_FILTERS)} />
+    <ListEnd
+      count={rows.length}
+      measured={Boolean(origin) && !further}
+      filters={filters}
+      onClear={() => setFilters(NO_FILTERS)}
+    />
   );
   return (
     <Screen
@@ -85,6 +90,7 @@ function SectionList({ section, navigation }) {
           />
         </Card>
       )}
+      {further && <Notice icon="map-marker-distance">{t('places.furtherAway', { km: LIST_RADIUS_KM })}</Notice>}
       {fromDoha ? (
         <Notice icon="map-marker-distance">{t('places.fromDoha', { km: LIST_RADIUS_KM })}</Notice>
       ) : (

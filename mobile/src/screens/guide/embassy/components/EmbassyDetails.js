@@ -13,7 +13,7 @@ import { Detail } from '#components/Rows';
 import { SectionHeading, Text } from '#components/Text';
 import { useText } from '#hooks/useText';
 import { countryName } from '#i18n/countries';
-import { formatDate, leftToRight } from '#i18n/format';
+import { formatDate, leftToRight, localised } from '#i18n/format';
 import { callNumber, openWebsite, writeEmail } from '#services/links';
 import { layout } from '#styles/layout';
 import { size, tones } from '#styles/theme';
@@ -23,7 +23,7 @@ const MAP_HEIGHT = size.button * 4;
 export function EmbassyDetails({ embassy }) {
   const t = useText();
   const navigation = useNavigation();
-  const { id, lat, lng, address, phone, emergency_phone: emergencyPhone, email, url, hours, source } = embassy;
+  const { id, lat, lng, phone, emergency_phone: emergencyPhone, email, url, hours, source } = embassy;
   const name = t('embassy.of', { country: countryName(embassy.country) });
   const located = hasPosition(embassy);
   const unknown = t('common.notKnown');
@@ -67,7 +67,7 @@ export function EmbassyDetails({ embassy }) {
         </View>
       )}
       <Card tone="info">
-        <Detail label={t('embassy.address')}>{address ?? unknown}</Detail>
+        <Detail label={t('embassy.address')}>{localised(embassy, 'address') || unknown}</Detail>
         <PhoneRow label={t('embassy.phone')} number={phone} />
         <PhoneRow label={t('embassy.emergencyLine')} number={emergencyPhone} />
         {link(t('embassy.email'), email, 'email-outline', t('embassy.write'), writeEmail)}

@@ -38,6 +38,7 @@ export function Contacts({ place }) {
       <LinkRow
         icon="map-outline"
         title={t('places.showOnMap')}
+        hint={localised(place, 'address')}
         onPress={() => navigation.navigate('Map', { lat, lng, name: localised(place, 'name') })}
       />
       {!phone && <IconRow icon="phone-off-outline">{t('places.noPhone')}</IconRow>}

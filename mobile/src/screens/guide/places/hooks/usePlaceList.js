@@ -1,5 +1,5 @@
 import { CENTRAL_DOHA } from '@visitor-companion/rules/common/geo.js';
-import { countInRange, listOrigin, listPlaces } from '@visitor-companion/rules/places/list.js';
+import { countInRange, listOrigin, listPlaces, listReach } from '@visitor-companion/rules/places/list.js';
 import { useMemo } from 'react';
 import { useLocation } from '#hooks/useLocation';
 import { useNow } from '#hooks/useNow';
@@ -20,5 +20,16 @@ export function usePlaceList(section, { query, subcategory, openNow, alwaysOpen 
     [catalogue, section, origin, query, language, subcategory, alwaysOpen, openAt],
   );
 
-  return { rows, counts, now, location, origin, fromDoha: origin === CENTRAL_DOHA, loading: catalogue.loading };
+  const further = listReach(catalogue, { section, subcategory, origin }) === Infinity;
+
+  return {
+    rows,
+    counts,
+    further,
+    now,
+    location,
+    origin,
+    fromDoha: origin === CENTRAL_DOHA,
+    loading: catalogue.loading,
+  };
 }
