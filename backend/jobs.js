@@ -1,6 +1,7 @@
 // What runs on a timer. `run` is given an AbortSignal, which fires when the server stops.
 import { removeUnusedPhotos } from './services/content/photos.js';
 import { tidyDatabase } from './services/housekeeping.service.js';
+import { forgetOldKeys } from './services/idempotency.service.js';
 import { finishImports } from './services/imports/index.js';
 import { checkReceipts } from './services/messages/pushReceipts.js';
 import { remindEditors } from './services/permitMessages.js';
@@ -9,6 +10,7 @@ import { releaseDueUpdates } from './services/updates.service.js';
 
 export const JOBS = {
   housekeeping: { everySeconds: 15 * 60, run: tidyDatabase },
+  idempotencyKeys: { everySeconds: 24 * 60 * 60, run: forgetOldKeys },
   imports: { everySeconds: 60, run: finishImports },
   purge: { everySeconds: 24 * 60 * 60, run: purgeDueAccounts },
   receipts: { everySeconds: 5 * 60, run: checkReceipts },

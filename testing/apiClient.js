@@ -25,9 +25,10 @@ export function apiClient(send, codeFor) {
   }
   const guest = as();
 
-  async function signIn(email = anEmail()) {
-    await guest.post('/auth/code', { email });
-    const { status, body } = await guest.post('/auth/verify', { email, code: await codeFor(email) });
+  /** `more` is the rest of the body, such as a `device` or a `second_factor`. */
+  async function signIn(email = anEmail(), more = {}) {
+    await guest.post('/auth/code', { email, ...more });
+    const { status, body } = await guest.post('/auth/verify', { email, code: await codeFor(email), ...more });
     if (status !== 200) throw new Error(`Could not sign in: ${status} ${JSON.stringify(body)}`);
     return as(body);
   }

@@ -1,12 +1,10 @@
 import { presentUser } from '../models/user.model.js';
 import { registerDevice, updateProfile } from '../services/account.service.js';
-import { setPassword } from '../services/auth.service.js';
 import { cancelDeletion, requestDeletion } from '../services/deletion.service.js';
 import { exportPersonalData } from '../services/personalData.service.js';
 
 export const show = ({ user }) => presentUser(user);
 export const update = ({ user, body }) => updateProfile(user.id, body);
-export const changePassword = ({ user, body }) => setPassword(user, body.password);
 export const exportData = ({ user }) => exportPersonalData(user);
 export const askForDeletion = ({ user }) => requestDeletion(user.id);
 export const keepAccount = ({ user }) => cancelDeletion(user.id);

@@ -1,6 +1,6 @@
 import { OLDEST_APP } from '#rules/sync/collections.js';
 import { userOfToken } from '../services/session.service.js';
-import { ApiError } from '../utils/errors.js';
+import { ApiError, editorsOnly } from '../utils/errors.js';
 
 async function requireVisitor(request, _response, next) {
   request.user = await userOfToken(/^Bearer (\S+)$/i.exec(request.get('Authorization'))?.[1]);
@@ -8,7 +8,9 @@ async function requireVisitor(request, _response, next) {
 }
 
 function requireEditor(request, _response, next) {
-  if (request.user.role !== 'editor') throw new ApiError(403, 'editors_only', 'This is for editors only.');
+  if (request.user.withheld_role)
+    throw new ApiError(403, 'enrolment_needed', 'Set up an authenticator app first, under Profile.');
+  if (request.user.role !== 'editor') throw editorsOnly();
   next();
 }
 

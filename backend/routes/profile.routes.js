@@ -1,4 +1,4 @@
-import { newPasswordSchema, profileSchema } from '#rules/account/schemas.js';
+import { profileSchema } from '#rules/account/schemas.js';
 import { version } from '#rules/common/fields.js';
 import * as account from '../controllers/account.controller.js';
 
@@ -11,14 +11,5 @@ export default [
     summary: 'Change name, nationality or language',
     body: profileSchema.shape({ version: version() }),
     handle: account.update,
-  },
-  {
-    method: 'put',
-    path: '/me/password',
-    access: 'visitor',
-    summary: 'Set a password, and sign other devices out',
-    status: 204,
-    body: newPasswordSchema,
-    handle: account.changePassword,
   },
 ];

@@ -5,9 +5,10 @@ import { ApiError } from '../utils/errors.js';
 
 /**
  * At most `points` uses for each key in `minutes`, counted in the database across all processes.
- * Call it outside any transaction: it takes a connection of its own.
+ * Call it outside any transaction: it takes a connection of its own. `explanation` is the `{code, message}` of a
+ * refusal that has a remedy other than waiting.
  */
-export function defineLimit(name, points, minutes) {
+export function defineLimit(name, points, minutes, explanation) {
   const limiter = () =>
     new RateLimiterPostgres({
       storeClient: sequelize,
@@ -27,11 +28,12 @@ export function defineLimit(name, points, minutes) {
       } catch (refusal) {
         if (!(refusal instanceof RateLimiterRes)) throw refusal;
         const retryAfter = Math.ceil(refusal.msBeforeNext / 1000);
-        throw Object.assign(new ApiError(429, 'too_many_requests', `Too many tries. Wait ${retryAfter} seconds.`), {
-          retryAfter,
-        });
+        const { code = 'too_many_requests', message = `Too many tries. Wait ${retryAfter} seconds.` } =
+          explanation ?? {};
+        throw Object.assign(new ApiError(429, code, message), { retryAfter });
       }
     },
+    refund: (key) => limiter().reward(keyedHash(key)),
     clear: (key) => limiter().delete(keyedHash(key)),
   };
 }

@@ -23,7 +23,8 @@ async function recordsOf(user, collection) {
 
 /** An editor's export lists their decisions without the applicants' details, which are other people's data. */
 const OTHER_LISTS = {
-  sessions: 'SELECT expires_at FROM sessions WHERE user_id = $1',
+  sessions: 'SELECT device_name, created_at, expires_at FROM sessions WHERE user_id = $1',
+  known_devices: 'SELECT signed_in_at FROM known_devices WHERE user_id = $1',
   devices: `SELECT token, language, registered_at FROM push_tokens JOIN sessions ON sessions.id = session_id WHERE user_id = $1`,
   queued_mail: 'SELECT subject, text, queued_at FROM queued_mail WHERE user_id = $1 ORDER BY id',
   notifications: 'SELECT wording FROM push_messages WHERE user_id = $1 ORDER BY id',

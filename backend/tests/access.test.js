@@ -21,7 +21,7 @@ test('the table has every route', async () => {
 /** The table needs hundreds of people, so they skip the emailed code. */
 async function aNew(role) {
   const user = await User.create({ email: anEmail(), role });
-  return backend.as({ token: await startSession(user.id), user: presentUser(user) });
+  return backend.as({ token: await startSession(user.id, { byCode: true }), user: presentUser(user) });
 }
 
 const CALLERS = [() => backend.guest, (owner) => owner, () => aNew('visitor'), () => aNew('editor')];

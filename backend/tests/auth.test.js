@@ -1,5 +1,7 @@
+import { RESEND_DAYS } from '#rules/sync/collections.js';
 import { anEmail } from '#testing/samples.js';
 import { query } from '../database/queries.js';
+import { JOBS } from '../jobs.js';
 import { useBackend } from './support/useBackend.js';
 
 const backend = useBackend();
@@ -62,4 +64,38 @@ test('EDITOR_EMAILS gives and takes the role at start', async () => {
   const [editor, visitor] = [await backend.signInEditor(), await backend.signIn()];
   await backend.restart({ EDITOR_EMAILS: ` ${visitor.user.email.toUpperCase()}, ` });
   expect([(await editor.get('/me')).body.role, (await visitor.get('/me')).body.role]).toEqual(['visitor', 'editor']);
+});
+
+test('common passwords are refused however they are typed', async () => {
+  const visitor = await backend.signIn();
+  for (const password of ['Password123', '١٢٣٤٥٦٧٨', '87654321', 'aaaaaaaa', ' '.repeat(8), visitor.user.email])
+    expect((await visitor.put('/me/password', { password })).body.error.fields).toEqual({
+      password: 'password_too_common',
+    });
+});
+
+test('a session older than a code needs a new one to set a first password', async () => {
+  const visitor = await backend.signIn();
+  await query("UPDATE sessions SET code_used_at = now() - interval '11 minutes' WHERE user_id = $1", [visitor.user.id]);
+  const { body } = await visitor.put('/me/password', { password: 'a long password' }, { key: 'any' });
+  expect(body.error.fields).toEqual({ code: 'proof_needed' });
+});
+
+test('a browser is named from its header', async () => {
+  const { email, code } = await askForCode();
+  const agent = 'Mozilla/5.0 (Windows NT 10.0; Win64; x64; rv:133.0) Gecko/20100101 Firefox/133.0';
+  const { body } = await backend.guest.post('/auth/verify', { email, code }).set('User-Agent', agent);
+  expect((await backend.as(body).get('/me/sessions')).body.items).toMatchObject([{ device_name: 'Firefox, Windows' }]);
+});
+
+test('an idempotency key is forgotten only after the app has stopped resending', async () => {
+  const visitor = await backend.signIn();
+  for (const days of [RESEND_DAYS + 29, RESEND_DAYS + 31]) {
+    await visitor.put('/me', { display_name: 'Anna' }, { key: `${days}` });
+    await query('UPDATE idempotency_keys SET created_at = now() - make_interval(days => $1) WHERE key = $1::text', [
+      days,
+    ]);
+  }
+  await JOBS.idempotencyKeys.run();
+  expect(await query('SELECT key FROM idempotency_keys')).toEqual([{ key: `${RESEND_DAYS + 29}` }]);
 });

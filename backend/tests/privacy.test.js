@@ -35,7 +35,7 @@ const tablesOf = (rows) => [...new Set(rows.map((row) => row.split(' ')[0]))];
 
 /** Someone who has used everything. `traces` are the values by which a row could be known as theirs. */
 async function aFullLife(editor, passport_number, email = anEmail()) {
-  const visitor = await backend.signIn(email);
+  const visitor = await backend.signIn(email, { device: randomUUID() });
   const { id: userId } = visitor.user;
   const [draft, trip, expense, dropped, device] = [
     aDraft({ passport_number }),
@@ -130,6 +130,7 @@ test('the export has every table that names the person, and their PDF, and no se
   const exportedAs = {
     users: body.user,
     sessions: body.sessions[0],
+    known_devices: body.known_devices[0],
     permit_applications: body.permits[0],
     trips: body.trips[0],
     plan_items: body.plan_items[0],

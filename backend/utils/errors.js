@@ -8,6 +8,7 @@ export class ApiError extends Error {
 
 export const notFound = (what = 'record') => new ApiError(404, 'not_found', `There is no such ${what}.`);
 export const unavailable = () => new ApiError(503, 'unavailable', 'The database does not answer. Try again shortly.');
+export const editorsOnly = () => new ApiError(403, 'editors_only', 'This is for editors only.');
 export const conflict = (code, message) => new ApiError(409, code, message);
 
 export function invalid(fields) {

@@ -17,3 +17,6 @@ export const PAGE_SIZES = { usual: 5000, transit: 50 };
 
 /** The oldest app whose writes the server understands. An older one is told to update, and keeps its queue. */
 export const OLDEST_APP = '1.0.0';
+
+/** For how long the app sends a queued change by itself. After that the server may have forgotten its key. */
+export const RESEND_DAYS = 365;

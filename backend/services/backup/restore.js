@@ -4,6 +4,7 @@ import { inScope, query } from '#backend/database/queries.js';
 import { migrate } from '#backend/database/migrate.js';
 import { OperatorError } from '#backend/utils/errors.js';
 import { eraseUsers } from '../purge.service.js';
+import { holdSecondFactors } from '../secondFactor.service.js';
 import { prepareDataKey, rewrapDataKey } from '../vault.service.js';
 import { BACKUP_FORMAT } from './dump.js';
 import { keyOfBackup, readLines, unzipped } from './file.js';
@@ -48,22 +49,26 @@ async function loadRows(lines) {
 }
 
 // What people have decided about their accounts since the backup is not undone by it: purges, deletion requests,
-// passwords, roles and sign-outs.
-const DECISIONS = ['purged_accounts', 'users', 'sessions'];
+// passwords, second factors, roles and sign-outs.
+const DECISIONS = ['purged_accounts', 'users', 'sessions', 'known_devices'];
 
 async function setDecisionsAside() {
   for (const table of DECISIONS)
     await query(`CREATE TEMPORARY TABLE present_${table} ON COMMIT DROP AS TABLE ${table}`);
 }
 
-async function reapplyDecisions() {
+async function reapplyDecisions(storeSecondFactors) {
   await query('INSERT INTO purged_accounts TABLE present_purged_accounts ON CONFLICT DO NOTHING');
   await query("UPDATE users SET role = 'visitor' WHERE role = 'editor'");
-  await query(`UPDATE users SET (role, password_hash, deletion_requested_at) = (p.role, p.password_hash, p.deletion_requested_at)
-    FROM present_users p WHERE p.id = users.id`);
+  await query(`UPDATE users SET (role, password_hash, deletion_requested_at, second_factor) =
+    (p.role, p.password_hash, p.deletion_requested_at, NULL) FROM present_users p WHERE p.id = users.id`);
+  await storeSecondFactors();
+  await query(`DELETE FROM known_devices
+    WHERE (user_id, device_hash) NOT IN (SELECT user_id, device_hash FROM present_known_devices)`);
   await query('DELETE FROM sessions WHERE NOT EXISTS (SELECT FROM present_sessions p WHERE p.id = sessions.id)');
   await query(`INSERT INTO sessions SELECT p.* FROM present_sessions p JOIN users ON users.id = p.user_id
     ON CONFLICT (id) DO UPDATE SET expires_at = excluded.expires_at`);
+  await query('UPDATE sessions SET pending_factor = NULL WHERE pending_factor IS NOT NULL');
   const purged = await query(
     "SELECT id, email FROM users JOIN purged_accounts ON id_hash = encode(sha256(convert_to(id::text, 'UTF8')), 'hex')",
   );
@@ -79,6 +84,7 @@ async function replaceData(lines, { replace, key, refuseFile }) {
     if (inUse && !replace)
       throw new OperatorError('This database holds data, which a restore would replace. Add --replace to go ahead.');
     await setDecisionsAside();
+    const storeSecondFactors = await holdSecondFactors();
     await dropEverything();
     await migrate(migrations);
     await loadRows(lines).catch(refuseFile);
@@ -86,7 +92,7 @@ async function replaceData(lines, { replace, key, refuseFile }) {
     await migrate();
     await prepareDataKey();
     await query('DELETE FROM sign_in_codes');
-    return { takenAt: taken_at, leftOut: inUse ? await reapplyDecisions() : 0 };
+    return { takenAt: taken_at, leftOut: inUse ? await reapplyDecisions(storeSecondFactors) : 0 };
   });
 }
 

@@ -1,5 +1,5 @@
 import { anEmail } from '#testing/samples.js';
-import { anyone, signedIn } from '../support/access.js';
+import { anyone, editorsOnly, ownerOnly, signedIn } from '../support/access.js';
 
 const password = 'a long password';
 
@@ -25,4 +25,11 @@ export default {
   'GET /me': [signedIn()],
   'PUT /me': [signedIn(), () => ({ body: { language: 'en' } })],
   'PUT /me/password': [signedIn(204), () => ({ body: { password } })],
+  'GET /me/sessions': [signedIn()],
+  'DELETE /me/sessions/:id': [
+    ownerOnly(204),
+    async (owner) => ({ path: `/me/sessions/${(await owner.get('/me/sessions')).body.items[0].id}` }),
+  ],
+  'POST /me/second-factor': [editorsOnly(), () => ({ body: {} })],
+  'PUT /me/second-factor': [signedIn(409), () => ({ body: { code: '123456' } })],
 };

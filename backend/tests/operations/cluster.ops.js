@@ -6,6 +6,7 @@ import path from 'node:path';
 import pg from 'pg';
 import { httpClient } from '#testing/apiClient.js';
 import { freePort } from '#testing/postgresCluster.js';
+import { enrol } from '#testing/secondFactor.js';
 import { anEmail, aTrip } from '#testing/samples.js';
 import { makeVisit } from '#testing/visit.js';
 import { eventually } from '../support/eventually.js';
@@ -60,11 +61,13 @@ async function startTwoBehindNginx() {
   const servers = await Promise.all([deployment.serve(production), deployment.serve(production)]);
   expect(await fs.readdir(dataDir)).toEqual([]);
   const front = await startNginx(dataDir, servers);
+  const editor = await front.signIn(editorEmail);
+  await enrol(editor);
   return {
     env,
     servers,
     front,
-    editor: await front.signIn(editorEmail),
+    editor,
     processes: servers.map(({ url }) => clientOf(url)),
   };
 }

@@ -5,7 +5,8 @@ import map from './map.js';
 import ownRecords from './ownRecords.js';
 import permit from './permit.js';
 import permitQueue from './permitQueue.js';
+import security from './security.js';
 import sync from './sync.js';
 
 /** Each file maps `'<access> <METHOD> <path>'` to a handler. */
-export const HANDLERS = [account, auth, editor, map, ownRecords, permit, permitQueue, sync];
+export const HANDLERS = [account, auth, editor, map, ownRecords, permit, permitQueue, security, sync];
