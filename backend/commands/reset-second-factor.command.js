@@ -1,4 +1,4 @@
-import { tidy } from '#rules/common/tidy.js';
+import { tidy } from '#rules/common/text.js';
 import { resetSecondFactor } from '../services/secondFactor.service.js';
 import { runCommand } from './runCommand.js';
 

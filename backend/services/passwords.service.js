@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import bcrypt from 'bcrypt';
-import { tidy } from '#rules/common/tidy.js';
+import { tidy } from '#rules/common/text.js';
 import { defineLimit } from './limits.service.js';
 
 const BCRYPT_COST = 11;
@@ -31,7 +31,7 @@ const REPEAT = /^(.{1,4})\1+$/u;
 
 export async function isCommonPassword(password, email) {
   const { dictionary } = await import('@zxcvbn-ts/language-common');
-  const plain = tidy(password, { letters: 'lower' }) ?? '';
+  const plain = tidy(password, { letters: 'lower' });
   return (
     [email, email.split('@')[0]].includes(plain) ||
     REPEAT.test(plain) ||

@@ -10,7 +10,10 @@ import { defineLimit } from './limits.service.js';
 import { mailSignInCode } from './signInMail.js';
 
 // The period is a code's life, so whenever a request is refused the inbox holds a long code that still works.
-const mails = defineLimit('codes', 10, CODE_MINUTES);
+const mails = defineLimit('codes', 10, CODE_MINUTES, {
+  code: 'too_many_codes',
+  message: 'Too many codes have been sent to this address. Use the long code from the newest email.',
+});
 // A year of guessing at this rate has one chance in a hundred.
 const guesses = defineLimit('code-guesses', 30, 24 * 60, {
   code: 'long_code_needed',

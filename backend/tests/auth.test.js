@@ -92,8 +92,9 @@ test('an idempotency key is forgotten only after the app has stopped resending',
   const visitor = await backend.signIn();
   for (const days of [RESEND_DAYS + 29, RESEND_DAYS + 31]) {
     await visitor.put('/me', { display_name: 'Anna' }, { key: `${days}` });
-    await query('UPDATE idempotency_keys SET created_at = now() - make_interval(days => $1) WHERE key = $1::text', [
+    await query('UPDATE idempotency_keys SET created_at = now() - make_interval(days => $1) WHERE key = $2', [
       days,
+      `${days}`,
     ]);
   }
   await JOBS.idempotencyKeys.run();

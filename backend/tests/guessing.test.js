@@ -48,7 +48,7 @@ test('with every limit used up, a known device gets in as usual and a new one by
 
   await outcomeOf('code', { email, device: newPhone });
   const [code, longCode] = [await backend.codeFor(email), await longCodeFor(email)];
-  expect(await outcomeOf('code', { email, device: newPhone })).toBe('too_many_requests');
+  expect(await outcomeOf('code', { email, device: newPhone })).toBe('too_many_codes');
   expect(await outcomeOf('login', { email, password, device: newPhone })).toBe('use_a_code');
   expect(await outcomeOf('verify', { email, code, device: newPhone })).toBe('long_code_needed');
 

@@ -10,7 +10,7 @@ const TYPING_PAUSE_MS = 250;
 
 /** A refusal may mean that the role is gone, and the console closes once the session knows. */
 function noticeLostRole(failure) {
-  if (failure.code === 'editors_only') refreshUser().catch(() => {});
+  if (['editors_only', 'enrolment_needed'].includes(failure.code)) refreshUser().catch(() => {});
   throw failure;
 }
 

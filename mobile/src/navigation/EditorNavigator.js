@@ -23,6 +23,11 @@ export default function EditorNavigator({ navigation: root }) {
     return <EmptyState icon="lock-outline" title={errorText('editors_only')} action={action} />;
   }
 
+  if (user.second_factor === 'needed') {
+    const action = { label: t('factor.setUp'), onPress: () => root.replace('SecondFactor') };
+    return <EmptyState icon="two-factor-authentication" title={errorText('enrolment_needed')} action={action} />;
+  }
+
   /** A menu item replaces the stack, with the first page under it for the phone's back gesture. */
   const menuAt = (name, navigation) => ({
     items: MENU,

@@ -1,5 +1,5 @@
 import { codeRequestSchema, codeSignInSchema, passwordSignInSchema, profileSchema } from '#rules/account/schemas.js';
-import { TOTP } from 'otpauth';
+import { codeOf } from '../../secondFactor.js';
 import { newId, Refusal, valid } from '../state.js';
 
 export const FAKE_CODE = '012345';
@@ -11,7 +11,7 @@ export const presentUser = ({ password, factor, ...user }) => ({
   ...(user.role === 'editor' && { second_factor: factor ? 'on' : (user.second_factor ?? 'off') }),
 });
 
-export const fitsSecret = (token, secret) => new TOTP({ secret }).validate({ token }) !== null;
+export const fitsSecret = (token, secret) => [-1, 0, 1].some((steps) => codeOf(secret, steps) === token);
 
 export function requireSecondFactor(user, code) {
   if (!user?.factor) return;

@@ -10,6 +10,7 @@ import permit from './permit.js';
 import places from './places.js';
 import plan from './plan.js';
 import profile from './profile.js';
+import security from './security.js';
 import spending from './spending.js';
 import streets from './streets.js';
 import transit from './transit.js';
@@ -29,6 +30,7 @@ export const VISITOR_STRINGS = [
   places,
   plan,
   profile,
+  security,
   spending,
   streets,
   transit,

@@ -97,8 +97,8 @@ export default {
       account: {
         title: ['Your email and profile', 'بريدك وبيانات حسابك'],
         text: [
-          'Your email signs you in and brings permit news, in your language. Name and nationality are optional. A guest gives none of these.',
-          'بريدك لتسجيل الدخول ولتصلك أخبار التصريح بلغتك. الاسم والجنسية اختياريان. ولا يقدّم الضيف شيئًا من ذلك.',
+          'Your email signs you in and brings permit news, in your language. Name and nationality are optional. We keep the kind of each device that signs in, so that you can spot a stranger. A guest gives none of these.',
+          'بريدك لتسجيل الدخول ولتصلك أخبار التصريح بلغتك. الاسم والجنسية اختياريان. ونحتفظ بنوع كل جهاز يسجّل الدخول لتتعرف على أي غريب. ولا يقدّم الضيف شيئًا من ذلك.',
         ],
       },
       permit: {

@@ -3,6 +3,7 @@
 // A change is on disk before `save` resolves. Once sent it is `accepted`, with the server's answer, and is shown as
 // part of the mirror. It leaves the disk when a later fetch shows that the server still has it. So a crash, or a
 // server restored from a backup, leads at worst to sending it again, which its idempotency key makes harmless.
+import { RESEND_DAYS } from '@visitor-companion/rules/sync/collections.js';
 import { OWN_COLLECTIONS } from '@visitor-companion/rules/sync/records.js';
 import pLimit from 'p-limit';
 import { v4 as uuid } from 'uuid';
@@ -13,10 +14,13 @@ import { lacks, recover } from './recovery';
 
 const REFUSALS = [400, 403, 404, 409, 413, 422];
 const NONE = [];
+const TOO_OLD = { status: 409, code: 'waited_too_long' };
 
 const sameRecord = (a, b) => a.id === b.id && a.collection === b.collection && a.day === b.day;
 const unsent = ({ refused: _, accepted: __, ...change }) => change;
 const isAccepted = (change) => change.accepted;
+/** The server may have forgotten its key, so sending it again could undo a later edit. The visitor decides. */
+const isTooOld = (change) => Date.now() - change.queuedAt > RESEND_DAYS * 86_400_000;
 
 /** Gives changes their keys and places. A follower is told the key of its `leader`. */
 function numbered(changes, first) {
@@ -24,7 +28,7 @@ function numbered(changes, first) {
   return changes.map(({ follows, ...change }, index) => {
     const key = uuid();
     if (!follows) leader = key;
-    return { ...change, ...(follows && { leader }), key, n: first + index };
+    return { ...change, ...(follows && { leader }), key, n: first + index, queuedAt: Date.now() };
   });
 }
 
@@ -138,6 +142,8 @@ export async function openSyncEngine({ send, fetchPage, disk, onChange }) {
   async function deliver(change) {
     const refused = queue.find((other) => other.refused && other.n < change.n && sameRecord(other, change));
     if (refused) return takeOver(refused, change);
+    if (isTooOld(change))
+      return onDisk(() => isQueued(change) && editQueue({ put: [{ ...change, refused: TOO_OLD }] }));
     let answer;
     try {
       answer = await call(...requestFor(change), { key: change.key, ...(carriesFile(change) && { withFile: true }) });
@@ -170,7 +176,8 @@ export async function openSyncEngine({ send, fetchPage, disk, onChange }) {
       return run();
     },
 
-    retry: (change) => onDisk(() => isQueued(change) && editQueue({ put: [unsent(change)] })),
+    retry: (change) =>
+      onDisk(() => isQueued(change) && editQueue({ put: [{ ...unsent(change), queuedAt: Date.now() }] })),
     discard,
 
     /** Resolves once nothing more will be sent or written. */

@@ -16,8 +16,10 @@ import { OwnData } from './components/OwnData';
 export { Credits } from './pages/Credits';
 export { DeleteAccount } from './pages/DeleteAccount';
 export { Details } from './pages/Details';
+export { Devices } from './pages/Devices';
 export { Password } from './pages/Password';
 export { Privacy } from './pages/Privacy';
+export { SecondFactor } from './pages/SecondFactor';
 
 export default function Profile({ navigation }) {
   const t = useText();

@@ -16,5 +16,6 @@ export const styles = StyleSheet.create({
   setting: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.md, minHeight: size.button },
   // Wide enough that on a small phone, or with large text, the button drops below instead of crushing the words.
   settingWords: { flexGrow: 1, flexShrink: 1, flexBasis: size.button * 2 },
+  qr: { alignSelf: 'center', width: size.touch * 5 },
   topic: { flexDirection: 'row', gap: space.md },
 });

@@ -7,6 +7,7 @@ import {
 import { useEffect, useState } from 'react';
 import { Button } from '#components/Button';
 import { Card } from '#components/Card';
+import { CodeField, SecondFactorField } from '#components/form/CodeField';
 import { TextField } from '#components/form/TextField';
 import { FailureNotice } from '#components/Notice';
 import { Text } from '#components/Text';
@@ -18,6 +19,8 @@ import { requestCode, signInWithCode, signInWithPassword } from '#services/sessi
 import { storedRecord } from '#services/storage/records';
 
 const SCHEMAS = { email: codeRequestSchema, code: codeSignInSchema, password: passwordSignInSchema };
+const LONG_CODE_REFUSALS = ['long_code_needed', 'too_many_codes'];
+const BLANK = { code: '', password: '', second_factor: '' };
 const PLAIN = { leftToRight: true, autoCapitalize: 'none', autoCorrect: false };
 
 /** `{email, at}` of a code that has been sent. A phone may end the app while its owner looks for the mail. */
@@ -31,7 +34,9 @@ async function sendCode(email) {
 export function SignInCard({ knownEmail = '', onSignedIn }) {
   const t = useText();
   const [step, setStep] = useState('email');
-  const form = useSchemaForm(SCHEMAS[step], { defaultValues: { email: knownEmail, code: '', password: '' } });
+  const [long, setLong] = useState(false);
+  const [needsFactor, setNeedsFactor] = useState(false);
+  const form = useSchemaForm(SCHEMAS[step], { defaultValues: { email: knownEmail, ...BLANK } });
 
   const { setValue } = form;
   useEffect(() => {
@@ -44,39 +49,66 @@ export function SignInCard({ knownEmail = '', onSignedIn }) {
   }, [setValue]);
 
   function goTo(next) {
-    if (step === 'code') awaitedCode.remove();
-    form.reset({ email: form.getValues('email'), code: '', password: '' });
+    if (next !== 'code') awaitedCode.remove();
+    form.reset({ email: form.getValues('email'), ...BLANK });
+    setLong(false);
+    setNeedsFactor(false);
     setStep(next);
   }
 
-  const submit = form.submit(async ({ email, code, password }) => {
+  /** Where the server names another way in, the card asks for that. */
+  function followRefusal(failure) {
+    if (failure.code === 'second_factor_needed' && !needsFactor) return setNeedsFactor(true);
+    if (['wrong_code', 'wrong_password'].includes(failure.code)) setNeedsFactor(false);
+    if (!LONG_CODE_REFUSALS.includes(failure.code)) throw failure;
+    goTo('code');
+    return setLong(true);
+  }
+
+  async function proceed({ email, code, password, second_factor }) {
     if (step === 'email') {
       await sendCode(email);
       return goTo('code');
     }
-    await (step === 'code' ? signInWithCode(email, code) : signInWithPassword(email, password));
+    await (step === 'code'
+      ? signInWithCode(email, code, second_factor)
+      : signInWithPassword(email, password, second_factor));
     onSignedIn?.();
     await awaitedCode.remove();
-  });
+  }
 
-  async function resend() {
-    await sendCode(form.getValues('email'));
-    toast(t('auth.resent'));
+  const submit = form.submit((values) => proceed(values).catch(followRefusal));
+  const resend = () => sendCode(form.getValues('email')).then(() => toast(t('auth.resent')), followRefusal);
+
+  if (needsFactor) {
+    return (
+      <Card>
+        <Text>{t('auth.factorWhy')}</Text>
+        <SecondFactorField form={form} autoFocus onSubmitEditing={submit} />
+        <FailureNotice error={form.failure} />
+        <Button onPress={submit}>{t('auth.signIn')}</Button>
+        <Button kind="text" small onPress={() => goTo('email')}>
+          {t('auth.startAgain')}
+        </Button>
+      </Card>
+    );
   }
 
   if (step === 'code') {
     return (
       <Card>
-        <Text>{t('auth.codeSent', { email: leftToRight(form.getValues('email')), minutes: CODE_MINUTES })}</Text>
-        <TextField
-          key="code"
+        <Text>
+          {t(long ? 'auth.longCodeWhy' : 'auth.codeSent', {
+            email: leftToRight(form.getValues('email')),
+            minutes: CODE_MINUTES,
+          })}
+        </Text>
+        <CodeField
           form={form}
           name="code"
-          label={t('auth.code')}
-          {...PLAIN}
+          label={t(long ? 'auth.longCode' : 'auth.code')}
+          long={long}
           autoFocus
-          inputMode="numeric"
-          autoComplete="one-time-code"
           onSubmitEditing={submit}
         />
         <FailureNotice error={form.failure} />

@@ -62,6 +62,14 @@ export function AccountCard({ user }) {
         t('auth.password'),
         t(user.has_password ? 'profile.passwordSet' : 'profile.noPassword'),
       )}
+      {user.role === 'editor' &&
+        row(
+          'two-factor-authentication',
+          'SecondFactor',
+          t('factor.title'),
+          t(`factor.state.${user.second_factor ?? 'off'}`),
+        )}
+      {row('devices', 'Devices', t('devices.title'))}
       {user.role === 'editor' && row('view-dashboard-outline', 'Editor', t('profile.console'))}
     </Card>
   );

@@ -6,23 +6,25 @@ import { Text } from '#components/Text';
 import { useSchemaForm } from '#hooks/useSchemaForm';
 import { useSession } from '#hooks/useSession';
 import { useText } from '#hooks/useText';
-import { api } from '#services/api';
 import { rememberUser } from '#services/session';
 import { FormPage } from '../components/FormPage';
+import { NO_PROOF, useOwnerProof } from '../components/OwnerProof';
 
 export function Password() {
   const t = useText();
   const { user } = useSession();
   const [shown, setShown] = useState(false);
-  const form = useSchemaForm(newPasswordSchema, { defaultValues: { password: '' } });
+  const form = useSchemaForm(newPasswordSchema, { defaultValues: { password: '', ...NO_PROOF } });
+  const proof = useOwnerProof(form);
   const save = form.submit(async (values) => {
-    await api.put('/me/password', values);
+    await proof.send('PUT', '/me/password', values);
     await rememberUser({ ...user, has_password: true });
   });
 
   return (
     <FormPage form={form} onSave={save} done={t('profile.passwordSaved')}>
       <Text soft>{t('profile.passwordWhy')}</Text>
+      {proof.fields}
       <TextField
         form={form}
         name="password"
