@@ -85,7 +85,7 @@ test('acceptance 4: an approval shows by itself, and View permit opens the PDF',
 
 const WORDS = {
   start: ['Start application', 'ابدأ الطلب'],
-  fromPassport: ['Fill from passport', 'املأ من جواز السفر'],
+  fromPassport: ['Type its two lines', 'اكتب سطريه'],
   lines: ['Passport lines', 'سطرا الجواز'],
   fill: ['Fill in', 'املأ'],
   next: ['Continue', 'متابعة'],

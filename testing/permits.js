@@ -132,12 +132,13 @@ export function passportLines({
   number = 'L898902C3',
   born = '1974-08-12',
   expiry = inDays(900),
+  personal = '',
 } = {}) {
   const short = (date) => withCheckDigit(date.slice(2).replaceAll('-', ''));
   const [document, birth, end] = [
     withCheckDigit(number.padEnd(9, '<')),
     short(born),
-    `${short(expiry)}${'<'.repeat(14)}0`,
+    short(expiry) + withCheckDigit(personal.padEnd(14, '<')),
   ];
   const code = country.padEnd(3, '<');
   const overall = withCheckDigit(document + birth + end).at(-1);

@@ -62,9 +62,9 @@ export function aVisit({ page, backend, language, look }) {
     async apply() {
       await follow(t('permit.intro.heading'));
       await press('permit.start');
-      await press('permit.lines.title');
-      await page.getByRole('textbox', { name: t('permit.lines.label') }).fill(passportLines());
-      await press('permit.lines.fill');
+      await press('passport.type');
+      await page.getByRole('textbox', { name: t('passport.label') }).fill(passportLines());
+      await press('passport.fill');
       await press('permit.wizard.continue');
       await expect(field('permit.fields.passport_number')).toHaveValue('L898902C3');
       await press('permit.wizard.continue');

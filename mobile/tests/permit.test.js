@@ -72,7 +72,7 @@ describe('applying', () => {
   test('typing survives Previous, a lost signal, a restart and a change of language', async () => {
     await open('PermitWizard');
     await goOffline(api);
-    await press('Fill from passport');
+    await press('Type its two lines');
     await type('Passport lines', passportLines({ names: 'SURYANI' }).replace('L898', 'L897'));
     await press('Fill in');
     await see('A character is wrong or missing in: Passport number.');

@@ -5,6 +5,9 @@ import { STATELESS } from '../common/countries.js';
 import { isDate } from '../common/dates.js';
 import { tidy } from '../common/text.js';
 
+/** The largest picture that the server reads. A 50-megapixel phone's own pictures are within both. */
+export const PASSPORT_PHOTO = { megabytes: 20, megapixels: 52 };
+
 const WIDTH = 44;
 /** The second line up to the expiry's check digit. What follows is not asked for, so a slip there does no harm. */
 const NEEDED = 28;
@@ -67,18 +70,23 @@ function readBirth(digits, today) {
 export function readPassportLines(text, today) {
   const [first, second] = findLines(text);
   if (!second || second.length < NEEDED) return { error: 'not_passport_lines' };
+  return readLinePair(first, second, today);
+}
+
+/** The same from the lines themselves. With no `first`, the names are unread. */
+export function readLinePair(first, second, today) {
   const { fields, details } = parse(
-    [first.slice(0, WIDTH), second.slice(0, NEEDED)].map((line) => line.padEnd(WIDTH, '<')),
+    [first?.slice(0, WIDTH) ?? 'P', second.slice(0, NEEDED)].map((line) => line.padEnd(WIDTH, '<')),
     { autocorrect: true },
   );
   const raw = (name) => details.find(({ field }) => field === name).ranges[0].raw;
   const names = raw('lastName');
   const slips = Object.keys(CHECKED).filter((answer) => CHECKED[answer].some((part) => !fields[part]));
-  if (!/^<*[A-Z][A-Z<]*$/.test(names)) slips.unshift('surname');
+  if (first && !/^<*[A-Z][A-Z<]*$/.test(names)) slips.unshift('surname');
   if (slips.length) return { slips };
 
   const read = {
-    ...readNames(names),
+    ...(first ? readNames(names) : { surname: undefined, given_names: undefined }),
     date_of_birth: readBirth(fields.birthDate, today),
     nationality: readNationality(words(raw('nationality'))),
     passport_number: fields.documentNumber.replace(/ /g, ''),

@@ -4,6 +4,7 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import request from 'supertest';
 import { ROOT } from '../../../scripts/run.js';
+import { SPECIMEN_HOLDER, specimenPage } from '#testing/passports/specimen.js';
 import { makeVisit } from '#testing/visit.js';
 import { useDeployment } from './useDeployment.js';
 
@@ -24,6 +25,9 @@ test('the package, installed in an empty folder, runs the whole product without 
 
   const server = await deployment.serve(env, path.join(folder, 'node_modules/.bin/visitor-companion'));
   await makeVisit({ visitor: await server.signIn(), editor: await server.signInEditor() });
+  const reader = await server.signIn();
+  const { body } = await reader.post('/permit/read-passport', undefined, { form: { photo: specimenPage() } });
+  expect(body).toMatchObject(SPECIMEN_HOLDER);
   const page = await request(server.url)
     .get('/emergency')
     .expect(200)

@@ -1,6 +1,6 @@
 import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 import { Platform } from 'react-native';
-import { shrinkPicture } from './shrinkPicture';
+import { discardPicture, shrinkPicture } from './shrinkPicture';
 
 /** Enough to read a passport that fills a third of the frame, in well under 2 MB. */
 const SIZE = { side: 2000, quality: 0.85 };
@@ -29,5 +29,6 @@ export async function pickPicture(source) {
   const { assets } = await launch({ mediaTypes: ['images'] }).catch((cause) => {
     throw failure(camera && Platform.OS !== 'web' ? 'camera_missing' : 'picture_unreadable', cause);
   });
-  return assets?.length ? asSmallJpeg(assets[0]) : null;
+  // What the picker hands over is a full-size copy in the app's cache.
+  return assets?.length ? asSmallJpeg(assets[0]).finally(() => discardPicture(assets[0])) : null;
 }

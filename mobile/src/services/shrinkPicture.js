@@ -12,3 +12,9 @@ export async function shrinkPicture(picture, name, { side, quality }) {
   new Set([context, whole, small]).forEach((held) => held.release());
   return { uri, size: new File(uri).size, part: { uri, name, type: 'image/jpeg' } };
 }
+
+/** Deletes the app's own copy of a picture, which may be of a passport, from its cache. */
+export function discardPicture({ uri }) {
+  const file = new File(uri);
+  if (file.exists) file.delete();
+}

@@ -10,3 +10,5 @@ export async function shrinkPicture({ file }, name, { side, quality }) {
   const part = new File([await canvas.convertToBlob({ type: 'image/jpeg', quality })], name, { type: 'image/jpeg' });
   return { uri: URL.createObjectURL(part), size: part.size, part };
 }
+
+export const discardPicture = ({ uri }) => URL.revokeObjectURL(uri);

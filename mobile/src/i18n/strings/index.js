@@ -6,6 +6,7 @@ import embassy from './embassy.js';
 import emergency from './emergency.js';
 import entry from './entry.js';
 import home from './home.js';
+import passport from './passport.js';
 import permit from './permit.js';
 import places from './places.js';
 import plan from './plan.js';
@@ -26,6 +27,7 @@ export const VISITOR_STRINGS = [
   embassy,
   emergency,
   entry,
+  passport,
   permit,
   places,
   plan,

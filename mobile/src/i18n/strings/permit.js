@@ -133,25 +133,6 @@ export default {
       ],
     },
     dateParts: { day: ['Day', 'اليوم'], month: ['Month', 'الشهر'], year: ['Year', 'السنة'] },
-    lines: {
-      title: ['Fill from passport', 'املأ من جواز السفر'],
-      label: ['Passport lines', 'سطرا الجواز'],
-      how: [
-        'Paste or type the two lines at the foot of the photo page, or use your keyboard’s text scan. They are read on this device.',
-        'الصق أو اكتب السطرين في أسفل صفحة الصورة، أو استخدم مسح النص في لوحة المفاتيح. يُقرآن على هذا الجهاز.',
-      ],
-      fill: ['Fill in', 'املأ'],
-      slips: ['A character is wrong or missing in: {{fields}}.', 'يوجد حرف خاطئ أو ناقص في: {{fields}}.'],
-      filled: [
-        'Filled from your passport. Check your name and nationality: the lines cannot confirm them.',
-        'مُلئت البيانات من جوازك. تحقق من اسمك وجنسيتك، فالسطران لا يؤكدانهما.',
-      ],
-      nameCut: [
-        'Your name fills the whole line and may be cut short. Complete it from the photo page.',
-        'يملأ اسمك السطر كله وقد يكون ناقصًا. أكمله من صفحة الصورة.',
-      ],
-      unread: ['Enter this yourself: {{fields}}.', 'أدخل هذا بنفسك: {{fields}}.'],
-    },
     choice: {
       title: ['You have two applications', 'لديك طلبان'],
       body: [

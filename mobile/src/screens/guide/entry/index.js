@@ -1,5 +1,6 @@
 import { check } from '@visitor-companion/rules/common/check.js';
 import { NATIONALITIES } from '@visitor-companion/rules/common/countries.js';
+import { daysBetween } from '@visitor-companion/rules/common/dates.js';
 import { integer, record } from '@visitor-companion/rules/common/fields.js';
 import { entryRule, MAX_STAY_DAYS } from '@visitor-companion/rules/entry/rule.js';
 import { useMemo, useState } from 'react';
@@ -11,6 +12,7 @@ import { TextInput } from '#components/form/TextField';
 import { Notice } from '#components/Notice';
 import { Screen } from '#components/Screen';
 import { EmptyState } from '#components/StateViews';
+import { useGuestVisit } from '#hooks/useGuestVisit';
 import { useGuide, useNote } from '#hooks/useGuide';
 import { useNationality } from '#hooks/useNationality';
 import { useText } from '#hooks/useText';
@@ -27,7 +29,9 @@ export default function EntryRule({ navigation }) {
   const { items, loading } = useGuide('entry-rules');
   const portal = useNote('official_portal');
   const own = useNationality();
-  const [{ nationality = own, days, gccResident, stopover }, setAsked] = useState({});
+  const { start_date, end_date } = useGuestVisit();
+  const planned = start_date && end_date ? daysBetween(start_date, end_date) + 1 : undefined;
+  const [{ nationality = own, days = planned, gccResident, stopover }, setAsked] = useState({});
   const ask = (name) => (value) => setAsked((asked) => ({ ...asked, [name]: value }));
   const options = useMemo(() => countryOptions(VISITORS), []);
 

@@ -1,70 +1,65 @@
-import { readPassportLines } from '@visitor-companion/rules/permit/passportLines.js';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { Button } from '#components/Button';
-import { TextInput } from '#components/form/TextField';
 import { Notice } from '#components/Notice';
-import { Sheet } from '#components/Sheet';
 import { Text } from '#components/Text';
 import { useText } from '#hooks/useText';
-import { errorText } from '#i18n';
-import { PassportPicture } from './PassportPicture';
+import { layout } from '#styles/layout';
+import { usePassportPhoto } from '../hooks/usePassportPhoto';
+import { PassportPhotoSheet } from './PassportPhotoSheet';
+import { namedFields, TypedLinesSheet } from './TypedLinesSheet';
 
-/** The lines hold more than is asked for, so they are neither stored nor sent. */
+/** Fills the traveller whom the wizard shows: from a picture of their passport, or from its two lines as text. */
 export function FillFromPassport({ wizard }) {
   const t = useText();
-  const [open, setOpen] = useState(false);
+  const photo = usePassportPhoto();
+  const [typing, setTyping] = useState(false);
   const [text, setText] = useState('');
-  const [{ error, slips, answers, unread, nameCut }, setResult] = useState({});
-  const named = (fields) => ({ fields: fields.map((field) => t(`permit.fields.${field}`)).join(' · ') });
+  const [filled, setFilled] = useState();
 
-  function fill() {
-    const result = readPassportLines(text, wizard.today);
-    setResult(result);
-    if (!result.answers) return;
-    wizard.type({ ...result.answers, one_name: !result.answers.given_names && !result.nameCut });
-    setOpen(false);
+  function fill(result, picture) {
+    const { answers, nameCut } = result;
+    wizard.type({ ...answers, ...(answers.surname && { one_name: !answers.given_names && !nameCut }) });
+    setFilled(result);
+    setTyping(false);
+    return picture && wizard.attach('passport_page', picture);
   }
 
   const cautions = [
-    nameCut && t('permit.lines.nameCut'),
-    unread?.length && t('permit.lines.unread', named(unread)),
+    filled?.nameCut && t('passport.nameCut'),
+    filled?.unread.length && t('passport.unread', namedFields(filled.unread)),
   ].filter(Boolean);
   return (
     <>
-      <Button kind="tonal" icon="line-scan" onPress={() => setOpen(true)}>
-        {t('permit.lines.title')}
+      <Button kind="tonal" icon="camera-outline" onPress={() => photo.take('camera')}>
+        {t('passport.photograph')}
       </Button>
-      {answers && (
+      <View style={layout.row}>
+        <Button small kind="secondary" style={layout.fill} onPress={() => photo.take('library')}>
+          {t('passport.choose')}
+        </Button>
+        <Button small kind="secondary" style={layout.fill} onPress={() => setTyping(true)}>
+          {t('passport.type')}
+        </Button>
+      </View>
+      {filled ? (
         <Notice tone={cautions.length ? 'warning' : 'success'}>
-          {[t('permit.lines.filled'), ...cautions].join('\n')}
+          {[t('passport.filled'), ...(filled.confirmed ? [] : [t('passport.unconfirmed')]), ...cautions].join('\n')}
         </Notice>
+      ) : (
+        <Text variant="caption" soft>
+          {t('passport.privacy')}
+        </Text>
       )}
-      {open && (
-        <Sheet
-          title={t('permit.lines.title')}
-          onClose={() => setOpen(false)}
-          actions={<Button onPress={fill}>{t('permit.lines.fill')}</Button>}
-        >
-          <PassportPicture />
-          <Text variant="small" soft>
-            {t('permit.lines.how')}
-          </Text>
-          <TextInput
-            label={t('permit.lines.label')}
-            value={text}
-            onChange={setText}
-            error={slips ? t('permit.lines.slips', named(slips)) : error && errorText(error)}
-            multiline
-            numberOfLines={4}
-            maxLength={2000}
-            leftToRight
-            keyboardType="ascii-capable"
-            autoCapitalize="characters"
-            autoComplete="off"
-            autoCorrect={false}
-            spellCheck={false}
-          />
-        </Sheet>
+      {photo.attempt && <PassportPhotoSheet photo={photo} onFill={fill} />}
+      {typing && (
+        <TypedLinesSheet
+          today={wizard.today}
+          text={text}
+          onType={setText}
+          onFill={fill}
+          onClose={() => setTyping(false)}
+        />
       )}
     </>
   );

@@ -1,0 +1,4 @@
+import { specimenPage } from '#testing/passports/specimen.js';
+import { signedIn } from '../support/access.js';
+
+export default { 'POST /permit/read-passport': [signedIn(), () => ({ form: { photo: specimenPage() } })] };
