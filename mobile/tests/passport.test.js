@@ -81,7 +81,7 @@ test('a guest with no signal learns what applies, and a stay past the waiver is 
   await press(/^Do I need one\?/);
   await press(/^Nationality/);
   await type('Search', 'British');
-  await press('United Kingdom', 'radio');
+  await press('United Kingdom');
   await see('No permit needed in advance');
   await see('Up to 30 days, extendable by 30 days');
   await see(/^Source: Visit Qatar/);

@@ -93,7 +93,7 @@ function Reading({ reading, onChange }) {
 export function PassportPhotoSheet({ photo, onFill }) {
   const t = useText();
   const [corrections, setCorrections] = useState({});
-  const { failure } = photo.attempt;
+  const { picked, failure } = photo.attempt;
   const reading = photo.attempt.reading && { ...photo.attempt.reading, ...corrections };
 
   function fill(picture) {
@@ -114,16 +114,17 @@ export function PassportPhotoSheet({ photo, onFill }) {
       <Button onPress={() => fill(photo.handOver())}>{t('passport.fillAndAttach')}</Button>
     </>
   );
-  const afterFailure = failure?.fields ? (
-    <>
-      <Button kind="secondary" onPress={() => photo.take('library')}>
-        {t('passport.choose')}
-      </Button>
-      <Button onPress={() => photo.take('camera')}>{t('passport.retake')}</Button>
-    </>
-  ) : (
-    <Button onPress={photo.resend}>{t('passport.tryAgain')}</Button>
-  );
+  const afterFailure =
+    failure?.fields || !picked ? (
+      <>
+        <Button kind="secondary" onPress={() => photo.take('library')}>
+          {t('passport.choose')}
+        </Button>
+        <Button onPress={() => photo.take('camera')}>{t('passport.retake')}</Button>
+      </>
+    ) : (
+      <Button onPress={photo.resend}>{t('passport.tryAgain')}</Button>
+    );
 
   return (
     <Sheet title={t('passport.title')} onClose={photo.close} actions={reading ? afterReading : failure && afterFailure}>

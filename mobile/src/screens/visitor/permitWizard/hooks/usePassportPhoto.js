@@ -41,7 +41,7 @@ export function usePassportPhoto() {
     close,
     resend: () => void send(attempt.picked),
     async take(source) {
-      const picked = await pickPicture(source);
+      const picked = await pickPicture(source).catch((failure) => setAttempt({ failure }));
       if (picked) void send(picked);
     },
     handOver() {
