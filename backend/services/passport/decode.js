@@ -94,8 +94,6 @@ export function decodeNumbers(cells) {
   const best = settled.map(likeliest);
   const needed = FIELDS.slice(0, 3).flatMap(([first, check]) => best.slice(first, check + 1));
   const certainty = Math.min(...needed.map(({ odds }) => odds));
-  if (process.env.DBG)
-    console.log('   ', best.map(({ symbol }) => SYMBOLS[symbol]).join(''), agreement.toFixed(4), certainty.toFixed(4));
   if (!(agreement >= LEAST_AGREEMENT && certainty >= LEAST_CERTAINTY && holds(best.map(({ symbol }) => symbol))))
     return undefined;
   const unsure = NATIONALITY.some((at) => best[at].odds < 0.6);

@@ -80,11 +80,13 @@ function lookClosely(strip, left) {
 
 /**
  * `fit` is near 0 for a clear line of this layout, and about -2 for other print. `cells()` gives each place's odds, and
- * `ends` the line's first and last place along the track.
+ * `ends` the line's first and last place along the track. A track's `stretch` is how much taller than usual its print is.
  */
 export function readLine(picture, track, allowed) {
+  const { stretch = 1 } = track;
+  const pointAt = (along, across) => track.pointAt(along, across * stretch);
   const half = (WINDOW.height / 2 + SPARE) / PITCH;
-  const strip = straighten(picture, track, -half, half);
+  const strip = straighten(picture, { ...track, pointAt }, -half, half);
   const leftOf = (stop) => 1 + stop * STRIDE;
   const stops = Array.from({ length: (strip.width - WINDOW.width - 2) / STRIDE }, (_, stop) =>
     oddsAt(strip, leftOf(stop), SPARE),

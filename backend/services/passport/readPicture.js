@@ -18,6 +18,7 @@ const SEARCHES = [
   { side: 2400, strictness: 0.8 },
 ];
 const ROWS_A_SEARCH = 4;
+const STRETCHES = [0.85, 1.2];
 /** No search starts after this long, so that no picture holds a worker. */
 const PATIENCE_MS = 8000;
 /** Print that fits a layout worse than this is no machine-readable line. */
@@ -61,6 +62,14 @@ async function search(picture, { side, strictness }) {
 
 const bestFit = (lines) => lines.reduce((best, line) => (line.fit > best.fit ? line : best), { fit: -Infinity });
 
+/** A page that is seen at a slant has taller or flatter print, which is tried where the usual shape leaves doubt. */
+function readNumbers(picture, line) {
+  const numbers = decodeNumbers(line.cells());
+  if (numbers) return { ...line, numbers };
+  const other = bestFit(STRETCHES.map((stretch) => readLine(picture, { ...line.track, stretch }, LAYOUTS.numbers)));
+  return { ...other, numbers: other.fit > LEAST_FIT ? decodeNumbers(other.cells()) : undefined };
+}
+
 /** The line above `numbers`: a row that was found there, or else whatever lies at the usual distances. */
 function readNames(picture, numbers, rows) {
   const { track, ends } = numbers;
@@ -71,7 +80,10 @@ function readNames(picture, numbers, rows) {
     .map(({ points, height }) => {
       const forwards = track.place(points[0]).along < track.place(points.at(-1)).along;
       const own = trackOf(picture, { points: forwards ? points : points.toReversed(), height });
-      return { ...readLine(picture, own, LAYOUTS.names), gap: Math.max(above(points[0]), above(points.at(-1))) };
+      return {
+        ...readLine(picture, { ...own, stretch: track.stretch }, LAYOUTS.names),
+        gap: Math.max(above(points[0]), above(points.at(-1))),
+      };
     });
   if (bestFit(found).fit > LEAST_FIT / 2) return bestFit(found);
   const guessed = [1.5, 1.7, 1.9, 2.1, 2.3, 2.5, 2.7, 2.9].map((gap) => {
@@ -116,22 +128,13 @@ export default async function readPicture(bytes) {
     for (const row of rows.slice(0, ROWS_A_SEARCH)) {
       const track = trackOf(picture, row);
       const line = bestFit([track, turnedOver(track)].map((each) => readLine(picture, each, LAYOUTS.numbers)));
-      if (process.env.DBG)
-        console.log(
-          '  ',
-          settings.side,
-          row.points.length,
-          row.height.toFixed(1),
-          track.pitch.toFixed(1),
-          line.fit.toFixed(2),
-        );
       if (line.fit < LEAST_FIT) continue;
       seen.push(line);
-      const numbers = decodeNumbers(line.cells());
+      const { numbers, ...clearest } = readNumbers(picture, line);
       if (!numbers) continue;
-      const first = readNames(picture, line, rows);
+      const first = readNames(picture, clearest, rows);
       const names = first.fit > LEAST_FIT ? decodeNames(first.cells()) : undefined;
-      return { names, numbers, crop: await crop(picture, line, names ? first.gap : 2.5) };
+      return { names, numbers, crop: await crop(picture, clearest, names ? first.gap : 2.5) };
     }
   }
   return { refusal: seen.length ? adviceFor(picture, bestFit(seen)) : 'no_passport_found' };
