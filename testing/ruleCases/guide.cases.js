@@ -44,6 +44,7 @@ const provider = oneOf(...STARTER.rides());
 const rideEnd = () => ({ ...point(), name: sometimes(words)() });
 
 export default {
+  'starter/entryRules.data.js': { entryRules: (rules) => rules().slice(-3) },
   'entry/rule.js': {
     entryRule: [
       fixed(STARTER['entry-rules']()),

@@ -128,7 +128,10 @@ export default {
     pdfFileName: [application],
     pdfFault: [() => bytesOf(pick(['%PDF-', 'PK']) + ' '.repeat(below(20_000)) + pick(['%%EOF', '']))],
   },
-  'permit/passportLines.js': { readPassportLines: [typed('passport'), day] },
+  'permit/passportLines.js': {
+    readPassportLines: [typed('passport'), day],
+    readLinePair: (read) => read(undefined, 'L898902C36SWE7408122F1204159', day()),
+  },
   'permit/queue.js': {
     usualOrder: [filter],
     joinCursor: [timestamp, id],
