@@ -19,7 +19,8 @@ const SEARCHES = [
 ];
 const ROWS_A_SEARCH = 4;
 const STRETCHES = [0.85, 1.2];
-/** No search starts after this long, so that no picture holds a worker. */
+/** No search starts once a line has been in doubt this often, or after this long, so that no picture holds a worker. */
+const MOST_LOOKS = 3;
 const PATIENCE_MS = 8000;
 /** Print that fits a layout worse than this is no machine-readable line. */
 const LEAST_FIT = -1.2;
@@ -123,7 +124,7 @@ export default async function readPicture(bytes) {
   const seen = [];
   const deadline = performance.now() + PATIENCE_MS;
   for (const settings of SEARCHES) {
-    if (performance.now() > deadline) break;
+    if (seen.length >= MOST_LOOKS || performance.now() > deadline) break;
     const rows = await search(picture, settings);
     for (const row of rows.slice(0, ROWS_A_SEARCH)) {
       const track = trackOf(picture, row);
