@@ -1,16 +1,16 @@
-import { byDayAndPosition, wordsOf } from './days.js';
-import { stopOf } from './stops.js';
+import { entriesOf } from './entries.js';
 
-/** A plan as a message. `words` is `{language, heading, untitled, day(date), stay(minutes)}`. */
-export function planAsText(tripItems, placesById, words) {
+/**
+ * A plan as a message. `plan` is `{trip, items, flights, stays}`, and `words` is `{language, heading, untitled,
+ * day(date), stay(minutes), flight(flight, lands), checkIn(stay), checkOut(stay)}`. Booking references are left out.
+ */
+export function planAsText(plan, placesById, words) {
   const lines = [words.heading];
-  let day;
-  for (const item of [...tripItems].sort(byDayAndPosition)) {
-    if (item.day !== day) lines.push('', words.day(item.day));
-    day = item.day;
-    const { title, detail } = wordsOf(item, stopOf(item, placesById).place, words.language);
-    const stay = item.stay_minutes && `(${words.stay(item.stay_minutes)})`;
-    lines.push(['•', item.time, title || words.untitled, stay].filter(Boolean).join(' '));
+  let last;
+  for (const { day, time, title, detail, minutes } of entriesOf(plan, placesById, words)) {
+    if (day !== last) lines.push('', words.day(day));
+    last = day;
+    lines.push(['•', time, title, minutes && `(${words.stay(minutes)})`].filter(Boolean).join(' '));
     if (detail) lines.push(detail.replace(/^/gm, '  '));
   }
   return lines.join('\n');

@@ -56,6 +56,39 @@ export const staySchema = record({
 export const landsInQatar = (flight) => flight.to_airport === AIRPORT.id;
 export const leavesQatar = (flight) => flight.from_airport === AIRPORT.id;
 
+/** The date of a flight's landing in Qatar or its take-off from there, if that is known. */
+export const dayInQatar = (flight) =>
+  (landsInQatar(flight) ? flight.arrives_on : leavesQatar(flight) ? flight.departs_on : null) ?? undefined;
+
+const whenFlown = (flight) =>
+  `${flight.departs_on ?? flight.arrives_on} ${flight.departs_on ? flight.departs_time : flight.arrives_time}`;
+export const byTakeOff = (a, b) => compareText(whenFlown(a), whenFlown(b)) || compareText(a.id, b.id);
+
+/** True while the plan cannot use a flight for want of its time in Qatar. */
+export const lacksTime = (flight) =>
+  (landsInQatar(flight) && !(flight.arrives_on && flight.arrives_time)) ||
+  (leavesQatar(flight) && !(flight.departs_on && flight.departs_time));
+
+/** The first and last days in Qatar that the bookings show, or undefined. */
+export function datesOf({ flights = [], stays = [] }) {
+  const days = [...flights.map(dayInQatar), ...stays.flatMap((stay) => [stay.check_in, stay.check_out])];
+  const sorted = days.filter(Boolean).sort();
+  return sorted.length ? { start_date: sorted[0], end_date: sorted[sorted.length - 1] } : undefined;
+}
+
+export const isHotel = (place) => place.section === 'stay' && place.subcategory !== 'airport';
+
+/** What a stay takes from a place of the guide. */
+export const stayFields = (place) => ({
+  place_id: place.id,
+  name: place.name_en,
+  name_ar: place.name_ar ?? null,
+  lat: place.lat,
+  lng: place.lng,
+  address: place.address ?? null,
+  phone: place.phone ?? null,
+});
+
 export const byCheckIn = (a, b) => compareText(a.check_in, b.check_in) || compareText(a.id, b.id);
 
 /** Where the night that begins on `day` is spent. Of two that overlap, the one entered later. */

@@ -1,6 +1,6 @@
 // Where and when a day starts and must end. Times are minutes from that day's midnight, and may lie outside the day.
 import { addDays, daysBetween, MINUTES_PER_DAY, toMinutes } from '../common/dates.js';
-import { AIRPORT, landsInQatar, leavesQatar, placeOfStay, stayOnNight } from './bookings.js';
+import { AIRPORT, dayInQatar, landsInQatar, leavesQatar, placeOfStay, stayOnNight } from './bookings.js';
 import { legBetween } from './legs.js';
 
 /** From touching down to the kerb: the border and the bags. */
@@ -66,4 +66,26 @@ export function dayFrame({ flights = [], stays = [] }, day, minutesBetween = est
         ? { place: AIRPORT, by, flight: visit.takeOff.flight }
         : { place: placeOfStay(tonight ?? morning) },
   };
+}
+
+/**
+ * A visit of at most a day between two flights: `{day, minutes, from, to}`. `from` and `to` bound the time that can be
+ * spent outside the airport, in minutes from the midnight before landing. Undefined for any other trip.
+ */
+export function stopoverOf(flights) {
+  const day = flights.filter(landsInQatar).map(dayInQatar).filter(Boolean).sort()[0];
+  const [{ landing, takeOff }] = visitsOf(day ? movementsOf(flights, day) : []);
+  const minutes = takeOff?.at - landing?.at;
+  if (!(minutes <= MINUTES_PER_DAY)) return undefined;
+  return { day, minutes, from: landing.at + AFTER_LANDING, to: takeOff.at - BEFORE_TAKE_OFF };
+}
+
+/**
+ * When to set out for the airport: `{from, at}`, from the last of a day's `stops` that has a place, or else from where
+ * the day starts. It is rounded down to five minutes. Undefined on a day that ends elsewhere.
+ */
+export function leavingFor({ start, end }, stops, minutesBetween = estimate) {
+  const from = stops.filter(({ place }) => place).pop()?.place ?? start.place;
+  if (!end.flight || !from || from === AIRPORT) return undefined;
+  return { from, at: Math.floor((end.by - minutesBetween(from, AIRPORT)) / 5) * 5 };
 }

@@ -30,6 +30,12 @@ export function slotFor(dayItems, time) {
   return later < 0 ? dayItems.length : later;
 }
 
+/** Where an item belongs among the `others` of its day once its time changes: where it is, if that is in order. */
+export function slotAfterRetiming(others, index, time) {
+  const inOrder = others.every((other, at) => !other.time || (at < index ? other.time <= time : other.time >= time));
+  return !time || inOrder ? index : slotFor(others, time);
+}
+
 /** The ids with the timed items in the order of their times. The others stay where they are. */
 export function idsByTime(dayItems) {
   const timed = dayItems.filter((item) => item.time).sort((a, b) => compareText(a.time, b.time) || byPosition(a, b));

@@ -159,11 +159,11 @@ describe('sharing', () => {
   const NOW = new Date('2027-03-01T08:00:00Z');
   const eventsIn = (file) =>
     new ICAL.Component(ICAL.parse(file)).getAllSubcomponents('vevent').map((event) => new ICAL.Event(event));
-  const readBack = (items, now = NOW) => eventsIn(planAsCalendar(items, byId, words, now));
+  const readBack = (items, now = NOW) => eventsIn(planAsCalendar({ trip, items }, byId, words, now));
 
   test('the text lists each day in order', () => {
     const items = [note({ day: FRI, note: 'Pack\nPassports' }), at(museum, { time: '10:00', stay_minutes: 90 })];
-    expect(planAsText(items, byId, words)).toBe(
+    expect(planAsText({ trip, items }, byId, words)).toBe(
       `Qatar\n\n${THU}\n• 10:00 Museum of Islamic Art (90 min)\n\n${FRI}\n• Pack\n  Passports`,
     );
   });
@@ -183,7 +183,12 @@ describe('sharing', () => {
 
   test('no line is over 75 bytes, and no letter is cut in two', () => {
     const text = 'عشاء مع العائلة 👨‍👩‍👧 夕食'.repeat(9);
-    const file = planAsCalendar([at(museum, { note: text })], byId, { language: 'ar', heading: text }, NOW);
+    const file = planAsCalendar(
+      { trip, items: [at(museum, { note: text })] },
+      byId,
+      { language: 'ar', heading: text },
+      NOW,
+    );
     expect(Math.max(...file.split('\r\n').map((line) => Buffer.byteLength(line)))).toBe(75);
     expect(eventsIn(Buffer.from(file).toString())[0].description).toBe(text);
   });
@@ -211,7 +216,7 @@ describe('sharing', () => {
   test.each(['Asia/Qatar', 'America/Los_Angeles', 'Pacific/Auckland'])('case 8: 01:00 stays 01:00 in %s', (TZ) => {
     const script = `
       import { planAsCalendar } from '${new URL('asCalendar.js', import.meta.url)}';
-      console.log(planAsCalendar([${JSON.stringify(note({ time: '01:00' }))}], new Map(), { heading: 'Qatar' }, new Date()));`;
+      console.log(planAsCalendar(${JSON.stringify({ trip, items: [note({ time: '01:00' })] })}, new Map(), { heading: 'Qatar' }, new Date()));`;
     const file = execFileSync(process.execPath, ['--input-type=module', '-e', script], {
       env: { TZ },
       encoding: 'utf8',

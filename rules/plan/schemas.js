@@ -1,4 +1,4 @@
-import { daysBetween, isDate, MINUTES_PER_DAY } from '../common/dates.js';
+import { daysBetween, isDate, isTime, MINUTES_PER_DAY, toMinutes } from '../common/dates.js';
 import { choice, date, flag, id, integer, line, list, number, record, rule, text, time } from '../common/fields.js';
 
 export const MAX_TRIP_DAYS = 365;
@@ -66,3 +66,16 @@ export const planItemFormSchema = planItemSchema.omit(['position']).shape({
 });
 
 export const dayOrderSchema = record({ ids: list(id().required(), 1000).required() });
+
+const minutesBetween = ({ arrives_on, arrives_time, departs_on, departs_time }) =>
+  isDate(arrives_on) && isDate(departs_on) && isTime(arrives_time) && isTime(departs_time)
+    ? daysBetween(arrives_on, departs_on) * MINUTES_PER_DAY + toMinutes(departs_time) - toMinutes(arrives_time)
+    : Infinity;
+
+/** The landing and the next take-off, which is all that a stopover needs. */
+export const stopoverSchema = record({
+  arrives_on: date().required(),
+  arrives_time: time().required(),
+  departs_on: date().required(),
+  departs_time: rule(time().required(), 'leaves_before_landing', (_, { parent }) => minutesBetween(parent) > 0),
+});

@@ -81,7 +81,6 @@ const stops = () => randomDay(below(1e6), { free: 2 + below(5), timed: below(3),
 const problem = () => problemOf(stops());
 const clock = shaped({ free: minutes, ready: minutes });
 const context = shaped({ trip, today: day });
-const wording = () => ({ language: language(), heading: words(), untitled: 'Stop', day: String, stay: String });
 const withOrder = (rule, given = problem()) =>
   rule(
     given,
@@ -196,8 +195,6 @@ export default {
     pastedDate: [anyDate],
     machineSpelling: [words],
   },
-  'plan/asCalendar.js': { planAsCalendar: [many(item, 3), placesById, wording, instant] },
-  'plan/asText.js': { planAsText: [items, placesById, wording] },
   'plan/days.js': {
     byDayAndPosition: [item, item],
     itemsOf: [items, tripId],
@@ -218,6 +215,7 @@ export default {
     reorder: withIds,
     idsWith: [items, id, upTo(5)],
     slotFor: [items, time],
+    slotAfterRetiming: [items, upTo(3), time],
     idsByTime: [items],
   },
   'plan/stops.js': {
