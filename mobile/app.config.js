@@ -97,6 +97,7 @@ module.exports = {
       'expo-image-picker',
       { photosPermission: WORDING.en.photos, cameraPermission: WORDING.en.camera, microphonePermission: false },
     ],
+    ['expo-camera', { cameraPermission: WORDING.en.camera, microphonePermission: false, recordAudioAndroid: false }],
     // Its backup rules also keep the app's files out of Android's phone-to-phone transfer, which ignores allowBackup.
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: true }],
     ['expo-notifications', { icon: './assets/notification.png', color: colours.primary }],

@@ -77,7 +77,7 @@ test("Add to plan with no trip offers the permit's dates, then warns and mends t
 
 test('cases 6, 7 and 9: new dates move nothing, unless the whole plan is moved', async () => {
   const { api } = await launchWith([{ day: THU }, { day: '2027-03-14', note: 'Flight' }]);
-  await press('Change dates');
+  await press('Edit the trip');
   await pick('First day', '2027-03-09');
   await pick('Last day', '2027-03-12');
   screen.getByText(/^1 stop falls outside/);
@@ -92,7 +92,7 @@ test('cases 6, 7 and 9: new dates move nothing, unless the whole plan is moved',
   expect(screen.queryByText('Outside your trip dates')).toBeNull();
   await waitFor(() => expect(storedNotes(api)).toEqual(['09 Dinner', '12 Flight']));
 
-  await press('Change dates');
+  await press('Edit the trip');
   await pick('First day', '2027-03-16');
   await press('Save');
   screen.getByText('The last day cannot be before the first.');
@@ -108,7 +108,7 @@ test('the whole plan moves as far as the dates did, also in two steps and with a
     ['2027-03-16', '2027-03-18'],
     ['2027-03-20', '2027-03-22'],
   ]) {
-    await press('Change dates');
+    await press('Edit the trip');
     await pick('Last day', last);
     await pick('First day', first);
     await press('Save');
@@ -253,13 +253,13 @@ test('an item refused because its trip was deleted is repaired into another trip
 test('dates that two devices crossed are shown, refused and repaired', async () => {
   const { api, trip } = await launchWith([]);
   await goOffline(api);
-  await press('Change dates');
+  await press('Edit the trip');
   await pick('Last day', '2027-03-11');
   await press('Save');
   api.put('trips', { id: trip.id, start_date: '2027-03-13' });
   await goOnline(api);
   await screen.findByText(/was not accepted/);
-  await press('Change dates');
+  await press('Edit the trip');
   await pick('Last day', '2027-03-15');
   await press('Save');
   await waitFor(() => expect(api.rows('trips')).toMatchObject([{ start_date: '2027-03-13', end_date: '2027-03-15' }]));
@@ -269,7 +269,7 @@ test('dates that two devices crossed are shown, refused and repaired', async () 
 test('dates that are refused move no stop, and are not shown', async () => {
   const { api, trip } = await launchWith([{ day: WED }]);
   await goOffline(api);
-  await press('Change dates');
+  await press('Edit the trip');
   await pick('First day', '2027-03-14');
   await press('Move the whole plan', 'checkbox');
   await press('Save');
@@ -304,7 +304,7 @@ test("during the trip Home shows today's next item and opens today; the plan is 
   await press(/^Export/);
   expect(device.files.get(device.shared[0].uri)).toContain('DTSTART:20270311T163000Z');
 
-  await press('Change dates');
+  await press('Edit the trip');
   await press('Delete trip');
   await press('Delete');
   await screen.findByText('Plan your days in Qatar');

@@ -1,3 +1,5 @@
+import { tidy } from './text.js';
+
 const EARTH_RADIUS_KM = 6371;
 export const RADIANS = Math.PI / 180;
 /** A little under the true figure, so that a box drawn with it always holds its circle. */
@@ -16,6 +18,14 @@ export function distanceKm(a, b) {
 
 /** Five decimals are about a metre. */
 export const coordinatesOf = ({ lat, lng }) => `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+
+/** The point in `25.2867, 51.5333`, alone or inside a map's address. Undefined if there is none. */
+export function readCoordinates(text) {
+  const pair = /(?:^|[^\d.])(-?\d{1,2}\.\d{1,20})°? ?N?[,، ] ?(-?\d{1,3}\.\d{1,20})/.exec(
+    tidy(text).replace(/٫/g, '.'),
+  );
+  return pair ? { lat: Number(pair[1]), lng: Number(pair[2]) } : undefined;
+}
 
 /**
  * Corners as [lat, lng]: the Saudi border from Salwa to Khor Al Udeid, a few hundred metres on its far side so that the

@@ -19,6 +19,11 @@ export const toPlane = ({ lat, lng }) => ({
   y: (CENTRAL_DOHA.lat - lat) * KM_PER_DEGREE,
 });
 
+export const fromPlane = ({ x, y }) => ({
+  lat: CENTRAL_DOHA.lat - y / KM_PER_DEGREE,
+  lng: CENTRAL_DOHA.lng + x / KM_PER_DEGREE_EAST,
+});
+
 /** Pixels from the middle of the frame. */
 export const toFrame = (view, { x, y }) => ({ x: (x - view.x) * view.scale, y: (y - view.y) * view.scale });
 

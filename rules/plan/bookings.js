@@ -107,3 +107,18 @@ export const placeOfStay = (stay) =>
   typeof stay?.lat === 'number'
     ? { id: stay.place_id ?? stay.id, name_en: stay.name, name_ar: stay.name_ar, lat: stay.lat, lng: stay.lng }
     : undefined;
+
+const PLATE_WORDS = {
+  en: { zone: 'Zone', street: 'Street', building: 'Building', comma: ', ' },
+  ar: { zone: 'منطقة', street: 'شارع', building: 'مبنى', comma: '، ' },
+};
+
+/** Zone 61, Street 850, Building 12, of whichever are known. */
+export function plateOf(stay, language = 'en') {
+  const words = PLATE_WORDS[language];
+  const known = ['zone', 'street', 'building'].filter((field) => stay[field]);
+  return known.map((field) => `${words[field]} ${stay[field]}`).join(words.comma);
+}
+
+/** A stay on one line, in English, for a permit or a dispatcher. */
+export const addressOf = (stay) => [stay.name, plateOf(stay), stay.address].filter(Boolean).join(', ');

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { BOARDING_PASS, CALENDAR, calendarOf } from '#testing/bookingFiles.js';
-import { aFlight, aPlanItem, aStay, aTrip } from '#testing/samples.js';
+import { BOARDING_PASS, CALENDAR, calendarOf } from '../../testing/bookingFiles.js';
+import { aFlight, aPlanItem, aStay, aTrip } from '../../testing/samples.js';
 import { check } from '../common/check.js';
 import { addDays, toTime } from '../common/dates.js';
 import { additionsTo } from './additions.js';

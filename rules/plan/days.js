@@ -29,9 +29,13 @@ export const plannedFrom = (trip, tripItems) =>
 /**
  * The days by which to move the whole plan, or 0 where that would bring nothing back in. Each item keeps its day of
  * the trip, so an empty first day stays empty. Failing that, a plan exactly as long as the trip fits in only one way.
+ * Fixed items stay where they are, so they do not count.
  */
 export function shiftToFit(trip, tripItems) {
-  const days = tripItems.map(({ day }) => day).sort();
+  const days = tripItems
+    .filter((item) => !item.fixed)
+    .map(({ day }) => day)
+    .sort();
   const outsideAfter = (shift) => days.filter((day) => !isTripDay(trip, addDays(day, shift))).length;
   if (!outsideAfter(0)) return 0;
   const moved = daysBetween(plannedFrom(trip, tripItems), trip.start_date);

@@ -60,6 +60,7 @@ export const planItemSchema = record({
  * because another had cleared the place.
  */
 export const planItemFormSchema = planItemSchema.omit(['position']).shape({
+  place_name_en: line().test('named', 'required', (name, { parent }) => Boolean(name) || !Number.isFinite(parent.lat)),
   note: text().test('place_or_note', 'place_or_note', (note, { parent }) =>
     Boolean(note || parent.place_id || parent.place_name_en),
   ),

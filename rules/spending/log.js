@@ -1,3 +1,4 @@
+import { daysBetween } from '../common/dates.js';
 import { compareText } from '../common/text.js';
 import { QAR } from './currencies.js';
 
@@ -16,3 +17,6 @@ export const currenciesUsed = (expenses) => [...new Set(latestEntered(expenses).
 /** The rate to offer for a currency: 1 for QAR, or else the one last entered for it, if any. */
 export const lastRate = (expenses, currency) =>
   currency === QAR ? '1' : (latestEntered(expenses).find((other) => other.currency === currency)?.rate_to_qar ?? '');
+
+/** Hotels are paid for up to a year ahead. Further off than that, a slip in the year is the likelier cause. */
+export const isFarDate = (date, today) => Math.abs(daysBetween(today, date)) >= 365;

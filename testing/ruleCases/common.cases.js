@@ -70,6 +70,7 @@ export default {
   'common/geo.js': {
     distanceKm: [point, point],
     coordinatesOf: [point],
+    readCoordinates: [oneOf('25.2867, 51.5333', '@25.1,51.2,17z', '25')],
     isInQatar: [shaped({ lat: oneOf(24, 25.3, 26), lng: oneOf(50.8, 51.5) })],
   },
   'common/text.js': {

@@ -109,6 +109,7 @@ export default {
   'map/view.js': {
     hasPosition: [sometimes(point)],
     toPlane: [point],
+    fromPlane: [() => ({ x: below(99), y: below(99) })],
     toFrame: [view, spot],
     boundsOf: [shaped({ markers: many(point), lines: many(shaped({ points: many(point) })), you: sometimes(fix) })],
     fitView: [() => ({ south: 25.1, west: 51.3, north: point().lat, east: point().lng }), frame],

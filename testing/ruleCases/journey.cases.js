@@ -84,6 +84,8 @@ export default {
     stayOnNight: [stays, day],
     currentStay: [stays, day],
     placeOfStay: [stay],
+    plateOf: [fixed({ zone: '61', building: '12' }), language],
+    addressOf: [stay],
   },
   'plan/frame.js': {
     movementsOf: [flights, day],

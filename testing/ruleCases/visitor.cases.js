@@ -16,7 +16,6 @@ import {
   day,
   fixed,
   id,
-  instant,
   language,
   many,
   minutes,
@@ -285,7 +284,12 @@ export default {
     fitsCurrency: [amount, currency],
     withCurrencyDecimals: [amount, currency],
   },
-  'spending/log.js': { newestFirst: [expenses], currenciesUsed: [expenses], lastRate: [expenses, currency] },
+  'spending/log.js': {
+    newestFirst: [expenses],
+    isFarDate: [anyDate, day],
+    currenciesUsed: [expenses],
+    lastRate: [expenses, currency],
+  },
   'spending/schemas.js': {
     readingsOf: [
       shaped({ amount: oneOf('1,250', '1.250', '9'), currency, rate_to_qar: typed('amount') }),

@@ -18,6 +18,8 @@ export function FeedbackHost() {
     [],
   );
 
+  useEffect(() => toast?.action?.onGone, [toast]);
+
   function answer(yes) {
     ask(undefined);
     question.resolve(yes);

@@ -11,7 +11,7 @@ export const Toast = ({ text, action, onDismiss }) => (
     theme={paperTheme}
     duration={action ? 8000 : 4000}
     onDismiss={onDismiss}
-    action={action && { ...action, contentStyle: styles.action }}
+    action={action && { label: action.label, onPress: action.onPress, contentStyle: styles.action }}
     wrapperStyle={styles.place}
     style={styles.toast}
   >

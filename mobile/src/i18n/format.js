@@ -54,5 +54,9 @@ export function formatMinutes(total) {
 export const formatDays = (count) => t('format.days', { count });
 export const formatKm = (km) => t('format.km', { km: km < 100 ? km.toFixed(1) : Math.round(km) });
 
-/** 364.00 QAR, from decimal text. */
-export const formatQar = (amount) => t('format.qar', { amount });
+/** 12,500.00, from decimal text. */
+export const formatAmount = (amount) =>
+  String(amount).replace(/\d+/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ','));
+
+/** 1,364.00 QAR, from decimal text. */
+export const formatQar = (amount) => t('format.qar', { amount: formatAmount(amount) });

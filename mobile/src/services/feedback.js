@@ -8,7 +8,7 @@ export function attachFeedbackHost(next) {
   return () => (host = undefined);
 }
 
-/** `action` is `{label, onPress}`, such as Undo. */
+/** `action` is `{label, onPress, onGone}`, such as Undo. `onGone` is called once it is no longer on offer. */
 export const toast = (text, action) => host?.showToast({ text, action });
 export const dismissToast = () => host?.showToast(undefined);
 export const toastFailure = (failure) => toast(errorText(failure));

@@ -1,7 +1,7 @@
 // The changes to queue for what a visitor does to a plan. Each reads the plan as it is at that moment.
 import { addDays } from '@visitor-companion/rules/common/dates.js';
 import { itemsOf, itemsOn } from '@visitor-companion/rules/plan/days.js';
-import { idsWith, nextPosition, slotFor } from '@visitor-companion/rules/plan/order.js';
+import { idsWith, nextPosition, slotAfterRetiming, slotFor } from '@visitor-companion/rules/plan/order.js';
 import { planItemFormSchema } from '@visitor-companion/rules/plan/schemas.js';
 import { currentRecords } from './account';
 import { command, creation, update } from './account/changes';
@@ -9,7 +9,7 @@ import { command, creation, update } from './account/changes';
 export const dayOrder = (tripId, day, ids) => command('plan-items', 'order', { id: tripId, day, body: { ids } });
 
 export const currentItem = (id) => currentRecords('plan-items').find((item) => item.id === id);
-export const currentDay = ({ trip_id, day }) => itemsOn(currentRecords('plan-items'), trip_id, day);
+export const currentDay = ({ trip_id, day }) => itemsOn(currentRecords('plan-items'), trip_id, day ?? null);
 
 /** What an item holds, without its id or its place in the order. */
 export const contentsOf = (item) =>
@@ -17,7 +17,7 @@ export const contentsOf = (item) =>
 
 /** An item arrives last on its day, so only another place takes a new order. */
 const placing = ({ trip_id, day, time }, id, others, index = slotFor(others, time)) =>
-  index < others.length ? [dayOrder(trip_id, day, idsWith(others, id, index))] : [];
+  day && index < others.length ? [dayOrder(trip_id, day, idsWith(others, id, index))] : [];
 
 /** A new item, at `index` of its day or else where its time puts it. */
 export function adding(contents, index) {
@@ -25,10 +25,19 @@ export function adding(contents, index) {
   return [change, ...placing(contents, change.id, currentDay(contents), index)];
 }
 
-/** New `fields` for an item. On another day it goes to `index`, or else where its time puts it. */
+function retiming(item, index) {
+  const day = currentDay(item);
+  const others = day.filter(({ id }) => id !== item.id);
+  const from = day.findIndex(({ id }) => id === item.id);
+  const to = index ?? slotAfterRetiming(others, from, item.time);
+  return item.day && to !== from ? [dayOrder(item.trip_id, item.day, idsWith(others, item.id, to))] : [];
+}
+
+/** New `fields` for an item. With a new day or time it goes to `index`, or else where its time puts it. */
 export function changing(item, fields, index) {
   const after = { ...item, ...fields };
-  if (after.day === item.day && after.trip_id === item.trip_id) return [update('plan-items', item.id, fields)];
+  if ((after.day ?? null) === (item.day ?? null) && after.trip_id === item.trip_id)
+    return [update('plan-items', item.id, fields), ...('time' in fields ? retiming(after, index) : [])];
   const others = currentDay(after);
   return [
     update('plan-items', item.id, { ...fields, position: nextPosition(others) }),
@@ -36,9 +45,9 @@ export function changing(item, fields, index) {
   ];
 }
 
-/** New `fields` for a trip, and every item `days` later. If the fields are refused, no item moves. */
+/** New `fields` for a trip, and every item that is not fixed `days` later. If the fields are refused, no item moves. */
 export function shifting(tripId, fields, days) {
-  const items = days ? itemsOf(currentRecords('plan-items'), tripId) : [];
+  const items = days ? itemsOf(currentRecords('plan-items'), tripId).filter((item) => !item.fixed) : [];
   const moves = items.map(({ id, day }) => ({
     ...update('plan-items', id, { day: addDays(day, days) }),
     follows: true,

@@ -18,7 +18,9 @@ const SERVER_FIELDS = {
 };
 
 const rowsLike = (state, collection, fields) =>
-  rowsOf(state, collection).filter((row) => Object.entries(fields).every(([field, value]) => row[field] === value));
+  rowsOf(state, collection).filter((row) =>
+    Object.entries(fields).every(([field, value]) => (row[field] ?? null) === (value ?? null)),
+  );
 
 /** Keeps the file as it came, where the real server draws a picture afresh. */
 function keepFile(state, recordId, { bytes } = {}) {

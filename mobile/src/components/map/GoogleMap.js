@@ -8,7 +8,7 @@ const ROOM_AROUND = 1.3;
 const MIDDLE = { x: 0.5, y: 0.5 };
 const coordinate = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
 
-export default function GoogleMap({ markers, lines, you, bounds, onPressMarker, onLoad }) {
+export default function GoogleMap({ markers, lines, you, bounds, onPressMarker, onCentre, onLoad }) {
   const map = useRef();
   const { south, north, west, east } = bounds;
   const region = useMemo(
@@ -28,6 +28,7 @@ export default function GoogleMap({ markers, lines, you, bounds, onPressMarker, 
       initialRegion={region}
       showsUserLocation={Boolean(you)}
       toolbarEnabled={false}
+      onRegionChangeComplete={({ latitude, longitude }) => onCentre?.({ lat: latitude, lng: longitude })}
       onMapLoaded={onLoad}
       style={StyleSheet.absoluteFill}
     >

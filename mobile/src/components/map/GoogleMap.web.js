@@ -20,7 +20,7 @@ function KeepInView({ south, north, west, east }) {
   return null;
 }
 
-export default function GoogleMap({ markers, lines, you, bounds, inPage, onPressMarker, onLoad, onFail }) {
+export default function GoogleMap({ markers, lines, you, bounds, inPage, onPressMarker, onCentre, onLoad, onFail }) {
   const t = useText();
   useEffect(() => {
     // Google reports a refused key through this global alone.
@@ -36,6 +36,7 @@ export default function GoogleMap({ markers, lines, you, bounds, inPage, onPress
         scaleControl
         clickableIcons={false}
         gestureHandling={inPage ? 'cooperative' : 'greedy'}
+        onCenterChanged={({ detail }) => onCentre?.(detail.center)}
         onTilesLoaded={onLoad}
       >
         <KeepInView {...bounds} />

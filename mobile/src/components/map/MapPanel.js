@@ -46,13 +46,15 @@ function GoogleOverSketch({ Google, ...props }) {
  *   lines           `{points, colour}`
  *   you             a fix from `useLocation`
  *   onPressMarker   is given the marker
+ *   around          a point to open on, where there are no markers
+ *   onCentre        is given the point in the middle, as the map moves
  *   height          for a map inside a page that scrolls. Without it the map fills its parent
  */
-export function MapPanel({ markers: given = NONE, lines = NONE, you, onPressMarker, height }) {
+export function MapPanel({ markers: given = NONE, lines = NONE, you, around, onPressMarker, onCentre, height }) {
   const offline = useOffline();
   const markers = useMemo(() => given.filter(hasPosition), [given]);
-  const bounds = boundsOf({ markers, lines, you });
-  const props = { markers, lines, you, bounds, onPressMarker, inPage: Boolean(height) };
+  const bounds = boundsOf({ markers: around ? [around] : markers, lines, you });
+  const props = { markers, lines, you, bounds, onPressMarker, onCentre, inPage: Boolean(height) };
   const Google = offline ? undefined : googleMap();
 
   return (

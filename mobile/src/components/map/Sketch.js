@@ -1,5 +1,5 @@
-import { scaleBar, toPlane } from '@visitor-companion/rules/map/view.js';
-import { useState } from 'react';
+import { fromPlane, scaleBar, toPlane } from '@visitor-companion/rules/map/view.js';
+import { useEffect, useState } from 'react';
 import { Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useText } from '#hooks/useText';
 import { leftToRight } from '#i18n/format';
@@ -26,7 +26,7 @@ const boxAt = ({ x, y }, width, height = width) => [
 const nameOf = ({ label, title }) => (label ? `${label}. ${title}` : title);
 
 /** The map that needs no key and no network. */
-export function Sketch({ markers, lines, you, bounds, inPage, onPressMarker }) {
+export function Sketch({ markers, lines, you, bounds, inPage, onPressMarker, onCentre }) {
   const t = useText();
   const [frame, setFrame] = useState(UNMEASURED);
   const [listed, setListed] = useState();
@@ -34,6 +34,7 @@ export function Sketch({ markers, lines, you, bounds, inPage, onPressMarker }) {
   const { handlers, ...steering } = useSketchView({ bounds, frame, inPage, subject });
   const { view, move } = steering;
   const { pins, labels, dots, here } = useSketchLayout({ markers, you, view, frame, covered: controlBoxes(frame) });
+  useEffect(() => void onCentre?.(fromPlane({ x: view.x, y: view.y })), [onCentre, view.x, view.y]);
   const bar = scaleBar(view, LONGEST_BAR);
 
   function choose(marker) {

@@ -17,7 +17,7 @@ import { placeLook } from './looks';
 /**
  * A sheet to choose a place in, of any section unless one is given; `bySection` adds chips to change it. With `near`,
  * rows show their distance from that point. Enter picks the top row. Children are further choices, shown above
- * the places until something is typed; `withStations` offers stations and stops too.
+ * the places until something is typed; `withStations` offers stations and stops too, and `only` tests each place.
  */
 export function PlacePicker({
   title,
@@ -25,6 +25,7 @@ export function PlacePicker({
   section: firstSection,
   bySection,
   withStations = false,
+  only,
   onPick,
   onClose,
   children,
@@ -33,7 +34,8 @@ export function PlacePicker({
   const [query, setQuery] = useState('');
   const [section, setSection] = useState(firstSection);
   const sections = PLACE_SECTIONS.map((value) => ({ value, label: t(`sections.${value}`) }));
-  const { rows, loading } = useDestinations(query, { section, near, withStations });
+  const { rows: found, loading } = useDestinations(query, { section, near, withStations });
+  const rows = only ? found.filter(({ place }) => only(place)) : found;
   const choiceOf = ({ place, stop }) => place ?? stop;
 
   function row({ item }) {

@@ -21,4 +21,7 @@ export const formatFullDay = (day) => `${formatWeekday(weekdayOf(day))} ${format
 export const formatStops = (count) => (count ? t('plan.stops', { count }) : t('plan.noStops'));
 
 export const formatShift = (days) =>
-  t(days > 0 ? 'plan.shift.later' : 'plan.shift.earlier', { days: formatDays(Math.abs(days)) });
+  `${t(days > 0 ? 'plan.shift.later' : 'plan.shift.earlier', { days: formatDays(Math.abs(days)) })} ${t('plan.shift.fixedStay')}`;
+
+/** A trip's name, or else its dates. */
+export const tripTitle = (trip) => trip.name || formatTrip(trip);

@@ -1,4 +1,5 @@
 import auth from './auth.js';
+import bookings from './bookings.js';
 import common from './common.js';
 import connect from './connect.js';
 import days from './days.js';
@@ -22,6 +23,7 @@ export const VISITOR_STRINGS = [
   common,
   auth,
   home,
+  bookings,
   connect,
   days,
   embassy,

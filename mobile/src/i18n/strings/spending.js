@@ -26,6 +26,10 @@ export default {
     ],
     note: ['Note (optional)', 'ملاحظة (اختياري)'],
     inQar: ['In riyals: {{price}}', 'بالريال: {{price}}'],
+    farDate: ['Is {{date}} the right date?', 'هل التاريخ {{date}} صحيح؟'],
+    farDateBody: ['It is a year or more from today.', 'بينه وبين اليوم سنة أو أكثر.'],
+    keepDate: ['Keep this date', 'اعتمد هذا التاريخ'],
+    checkDate: ['Check the date', 'راجع التاريخ'],
     deleteTitle: ['Delete this expense?', 'هل تريد حذف هذا المصروف؟'],
   },
   errors: {

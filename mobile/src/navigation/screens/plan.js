@@ -1,3 +1,11 @@
+const booking = (name, path, title) => ({
+  name,
+  path: `plan/${path}`,
+  title: `bookings.${title}`,
+  load: () => import('#screens/visitor/plan/bookings').then((screens) => ({ default: screens[name] })),
+  signedIn: true,
+});
+
 export default [
   {
     name: 'Plan',
@@ -21,4 +29,9 @@ export default [
     load: () => import('#screens/visitor/planItemForm'),
     signedIn: true,
   },
+  booking('Bookings', 'bookings', 'title'),
+  booking('FlightForm', 'flight', 'flight.untitled'),
+  booking('StayForm', 'stay', 'stay.title'),
+  booking('BookingImport', 'read-booking', 'import.title'),
+  booking('Stopover', 'stopover', 'stopover.title'),
 ];

@@ -12,13 +12,15 @@ import { contentsOf } from '#services/planChanges';
 import { ItemForm } from './components/ItemForm';
 
 /** What the form starts with, or undefined while there is no trip to put the item in. */
-function openingValues({ item, params: { tripId, placeId, note, day }, trips, today, placesById }) {
+function openingValues({ item, params: { tripId, placeId, note, day }, trips, today, placesById, known }) {
   const named = trips.find(({ id }) => id === (item?.trip_id ?? tripId));
   if (item && named) return contentsOf(item);
 
   const wanted = item?.day ?? day;
   const holdsDay = (trip) => isDate(wanted) && isTripDay(trip, wanted);
-  const trip = named ?? trips.find(holdsDay) ?? currentTrip(trips, today);
+  // A trip made for this item takes it, even one whose dates have passed.
+  const isJustMade = (trip) => known && !known.includes(trip.id);
+  const trip = named ?? trips.find(holdsDay) ?? currentTrip(trips, today) ?? trips.find(isJustMade);
   if (!trip) return undefined;
   return contentsOf({
     ...(item ?? { ...placeFields(placesById.get(placeId)), note }),
@@ -43,12 +45,17 @@ export default function PlanItemForm({ navigation, route: { params = {} } }) {
   // Once open, the form outlives whatever a sync takes away, so that nothing typed is lost.
   const key = JSON.stringify(params);
   const [opened, setOpened] = useState();
+  const [known, setKnown] = useState();
   if (opened?.key === key)
     return <ItemForm key={key} opening={opened.values} item={item} params={params} trips={trips} today={today} />;
-  const values = !loading && !missing && openingValues({ item, params, trips, today, placesById: places.byId });
+  const values = !loading && !missing && openingValues({ item, params, trips, today, placesById: places.byId, known });
   if (values) setOpened({ key, values });
 
-  const action = { label: t('plan.empty.action'), onPress: () => navigation.navigate('TripForm', { forItem: 'yes' }) };
+  function createTrip() {
+    setKnown(trips.map(({ id }) => id));
+    navigation.navigate('TripForm', { forItem: 'yes' });
+  }
+  const action = { label: t('plan.empty.action'), onPress: createTrip };
   return (
     <RecordsScreen collection="trips" loading={loading}>
       {missing ? (

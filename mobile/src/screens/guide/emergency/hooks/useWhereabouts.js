@@ -1,5 +1,7 @@
 import { landmarkFor } from '@visitor-companion/rules/emergency/position.js';
+import { addressOf } from '@visitor-companion/rules/plan/bookings.js';
 import { useMemo } from 'react';
+import { useCurrentStay } from '#hooks/useBookings';
 import { useGuide } from '#hooks/useGuide';
 import { useLiveLocation } from '#hooks/useLocation';
 import { usePermit } from '#hooks/usePermit';
@@ -10,6 +12,7 @@ export function useWhereabouts() {
   const { fix } = location;
   const places = useGuide('places').items;
   const { permit } = usePermit();
+  const stay = useCurrentStay();
   const landmark = useMemo(() => (fix ? landmarkFor(places, fix) : undefined), [places, fix]);
-  return { ...location, landmark, stay: permit?.stay_address };
+  return { ...location, landmark, stay: stay ? addressOf(stay) : permit?.stay_address };
 }

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { daysBetween, qatarMinutes } from '@visitor-companion/rules/common/dates.js';
+import { landsInQatar } from '@visitor-companion/rules/plan/bookings.js';
 import { itemsOn, nextItem } from '@visitor-companion/rules/plan/days.js';
 import { openingDay, tripLength } from '@visitor-companion/rules/plan/trips.js';
 import { View } from 'react-native';
@@ -8,6 +9,7 @@ import { Icon, IconCircle } from '#components/Icon';
 import { showPlan } from '#components/plan/showPlan';
 import { formatTrip, itemWords } from '#components/plan/words';
 import { Text } from '#components/Text';
+import { useBookings } from '#hooks/useBookings';
 import { useNow } from '#hooks/useNow';
 import { useRecords } from '#hooks/useRecords';
 import { useText } from '#hooks/useText';
@@ -19,13 +21,18 @@ function useSummary(trip, today) {
   const t = useText();
   const minutes = qatarMinutes(useNow());
   const { items } = useRecords('plan-items');
+  const landing = useBookings(trip.id).flights.find(
+    (flight) => landsInQatar(flight) && flight.arrives_on === trip.start_date && flight.arrives_time,
+  );
   const daysLeft = daysBetween(today, trip.start_date);
   if (daysLeft > 0)
     return {
       icon: 'airplane-landing',
-      above: t('plan.home.nextTrip'),
+      above: trip.name || t('plan.home.nextTrip'),
       title: t('plan.home.daysLeft', { count: daysLeft }),
-      below: formatTrip(trip),
+      below: [formatTrip(trip), landing && t('bookings.day.land', { time: landing.arrives_time })]
+        .filter(Boolean)
+        .join('\n'),
     };
 
   const todays = itemsOn(items, trip.id, today);

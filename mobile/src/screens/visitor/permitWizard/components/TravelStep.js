@@ -5,6 +5,7 @@ import { DateField } from '#components/form/DateField';
 import { TextField } from '#components/form/TextField';
 import { Notice } from '#components/Notice';
 import { PlacePicker } from '#components/places/PlacePicker';
+import { StayOffer } from '#components/plan/StayOffer';
 import { useText } from '#hooks/useText';
 import { errorText } from '#i18n';
 import { localised } from '#i18n/format';
@@ -43,6 +44,11 @@ export function TravelStep({ wizard }) {
       />
       {/* Autofill would offer the visitor's home address. */}
       <TextField {...field('stay_address')} hint={t('permit.wizard.addressHint')} multiline autoComplete="off" />
+      <StayOffer
+        from={isDate(answers.arrival_date) ? answers.arrival_date : today}
+        value={answers.stay_address}
+        onTake={(stay_address) => wizard.type({ stay_address })}
+      />
       <Button kind="tonal" icon="bed-outline" onPress={() => setPicking(true)}>
         {t('permit.wizard.pickHotel')}
       </Button>

@@ -1,14 +1,15 @@
-import { planAsCalendar } from '@visitor-companion/rules/plan/asCalendar.js';
 import { planAsText } from '@visitor-companion/rules/plan/asText.js';
 import { itemsOf } from '@visitor-companion/rules/plan/days.js';
+import { formatFlight } from '#components/plan/bookingWords';
 import { formatFullDay, formatTrip } from '#components/plan/words';
 import { LinkRow } from '#components/Rows';
 import { Sheet } from '#components/Sheet';
+import { useBookings } from '#hooks/useBookings';
 import { usePlaces } from '#hooks/usePlaces';
 import { useRecords } from '#hooks/useRecords';
 import { useText } from '#hooks/useText';
 import { i18n } from '#i18n';
-import { formatMinutes } from '#i18n/format';
+import { formatMinutes, localised } from '#i18n/format';
 import { toastFailure } from '#services/feedback';
 import { shareText } from '#services/links';
 import { shareFile } from '#services/shareFile';
@@ -17,18 +18,25 @@ export function ShareSheet({ trip, onClose }) {
   const t = useText();
   const { byId } = usePlaces();
   const items = itemsOf(useRecords('plan-items').items, trip.id);
+  const plan = { trip, items, ...useBookings(trip.id) };
+  const named = (key) => (stay) => t(key, { name: localised(stay, 'name') });
   const words = {
     language: i18n.language,
-    heading: t('plan.share.heading', { dates: formatTrip(trip) }),
+    heading: trip.name ? `${trip.name}: ${formatTrip(trip)}` : t('plan.share.heading', { dates: formatTrip(trip) }),
     untitled: t('plan.untitled'),
     day: formatFullDay,
     stay: formatMinutes,
+    flight: (flight, lands) => t(`bookings.share.${lands ? 'lands' : 'flight'}`, { flight: formatFlight(flight) }),
+    stayAt: named('bookings.share.stayAt'),
+    checkIn: named('bookings.share.checkIn'),
+    checkOut: named('bookings.share.checkOut'),
   };
 
-  const asText = async () => shareText(planAsText(items, byId, words));
+  const asText = async () => shareText(planAsText(plan, byId, words));
 
   async function asCalendar() {
-    const content = planAsCalendar(items, byId, words, new Date());
+    const { planAsCalendar } = await import('../bookings');
+    const content = planAsCalendar(plan, byId, words, new Date());
     await shareFile({ name: `qatar-${trip.start_date}.ics`, mimeType: 'text/calendar', content });
   }
 

@@ -73,10 +73,15 @@ export function StopMenu({ item, trip, items, actions, onClose }) {
         {otherDays.length > 0 &&
           choice('calendar-arrow-right', 'plan.menu.moveToDay', undefined, { onPress: () => setMoving(true) })}
         {choice('content-copy', 'plan.menu.duplicate', () => actions.duplicate(id))}
+        {item.day &&
+          place &&
+          !item.fixed &&
+          choice('bookmark-outline', 'plan.menu.later', () => actions.saveForLater(id))}
       </View>
       {place && (
         <View style={layout.wrap}>
-          {choice('information-outline', 'plan.menu.place', () => navigation.navigate('Place', { id: place.id }))}
+          {!place.own &&
+            choice('information-outline', 'plan.menu.place', () => navigation.navigate('Place', { id: place.id }))}
           {choice('directions', 'common.directions', () =>
             navigation.navigate('Route', { lat: place.lat, lng: place.lng, name: title }),
           )}

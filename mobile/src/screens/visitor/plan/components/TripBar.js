@@ -5,10 +5,11 @@ import { Pressable, View } from 'react-native';
 import { Button } from '#components/Button';
 import { Icon } from '#components/Icon';
 import { IconButton } from '#components/IconButton';
-import { formatTrip } from '#components/plan/words';
+import { formatTrip, tripTitle } from '#components/plan/words';
 import { LinkRow } from '#components/Rows';
 import { Sheet } from '#components/Sheet';
 import { Text } from '#components/Text';
+import { useBookings } from '#hooks/useBookings';
 import { useText } from '#hooks/useText';
 import { formatDays } from '#i18n/format';
 import { layout } from '#styles/layout';
@@ -34,8 +35,8 @@ function TripsSheet({ shown, trips, onClose }) {
           key={trip.id}
           icon={trip === shown ? 'check' : 'calendar-range'}
           tone={trip === shown ? 'info' : 'neutral'}
-          title={formatTrip(trip)}
-          hint={formatDays(tripLength(trip))}
+          title={tripTitle(trip)}
+          hint={[trip.name && formatTrip(trip), formatDays(tripLength(trip))].filter(Boolean).join(' · ')}
           onPress={closeAnd(() => navigation.setParams({ tripId: trip.id, day: undefined }))}
         />
       ))}
@@ -46,21 +47,34 @@ function TripsSheet({ shown, trips, onClose }) {
 export const TripBar = memo(function TripBar({ trip, trips, hasItems }) {
   const t = useText();
   const navigation = useNavigation();
+  const { flights, stays } = useBookings(trip.id);
   const [sheet, setSheet] = useState();
   const close = () => setSheet(undefined);
   return (
     <View style={[layout.between, styles.tripBar]}>
       <Pressable
         role="button"
-        aria-label={`${t('plan.trip.yours')}: ${formatTrip(trip)}`}
+        aria-label={`${t('plan.trip.yours')}: ${tripTitle(trip)}`}
         onPress={() => setSheet('trips')}
         style={({ pressed }) => [layout.row, layout.fill, styles.tripButton, pressed && layout.pressed]}
       >
-        <Text variant="strong" style={layout.shrink}>
-          {formatTrip(trip)}
-        </Text>
+        <View style={layout.shrink}>
+          <Text variant="strong" numberOfLines={2}>
+            {tripTitle(trip)}
+          </Text>
+          {trip.name ? (
+            <Text variant="caption" soft>
+              {formatTrip(trip)}
+            </Text>
+          ) : null}
+        </View>
         <Icon name="chevron-down" />
       </Pressable>
+      <IconButton
+        icon="airplane"
+        label={t('bookings.title')}
+        onPress={() => navigation.navigate('Bookings', { tripId: trip.id })}
+      />
       <IconButton
         icon="calendar-edit"
         label={t('plan.trip.change')}
@@ -69,7 +83,7 @@ export const TripBar = memo(function TripBar({ trip, trips, hasItems }) {
       <IconButton
         icon="share-variant"
         label={t('plan.share.title')}
-        disabled={!hasItems}
+        disabled={!hasItems && !flights.length && !stays.length}
         onPress={() => setSheet('share')}
       />
       {sheet === 'trips' && <TripsSheet shown={trip} trips={trips} onClose={close} />}

@@ -16,6 +16,7 @@ import { useDay } from '../hooks/useDay';
 import { useDayDrop } from '../hooks/useDayDrop';
 import { usePlanActions } from '../hooks/usePlanActions';
 import { styles } from '../index.styles';
+import { DayEnd, DayStart } from './DayEnds';
 import { DayHeader } from './DayHeader';
 import { DayMap } from './DayMap';
 import { DayStrip } from './DayStrip';
@@ -74,6 +75,7 @@ export function TripPlan({ trip, trips, items: allItems, wantedDay, today }) {
           onShowMap={setShowMap}
         />
         {showMap && <DayMap rows={rows} onPressStop={setMenuId} />}
+        <DayStart trip={trip} day={day} />
         {rows.length ? (
           <Timeline
             key={day}
@@ -87,6 +89,7 @@ export function TripPlan({ trip, trips, items: allItems, wantedDay, today }) {
         ) : (
           <EmptyDay day={day} items={items} onAdd={(places) => actions.addPlaces(day, places)} />
         )}
+        <DayEnd trip={trip} day={day} stops={stops} />
       </RecordsScreen>
       {menuItem && <StopMenu item={menuItem} trip={trip} items={items} actions={actions} onClose={() => setMenuId()} />}
     </GestureHandlerRootView>

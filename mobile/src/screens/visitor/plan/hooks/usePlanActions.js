@@ -21,17 +21,19 @@ const onItem =
   };
 
 function changeMessage({ day, time, stay_minutes: stay }) {
+  if (day === null) return t('plan.savedForLater');
   if (day) return t('plan.moved', { day: formatDay(day) });
   if (time) return t('plan.retimed', { time });
   return stay ? t('days.changed.stay', { stay: formatMinutes(stay) }) : t('days.changed.way');
 }
 
 function actionsFor(tripId, navigation) {
+  const tripExists = () => currentRecords('trips').some(({ id }) => id === tripId);
+
   /** `reverse` gives the changes that take these back, and is called only if the visitor asks. */
   async function undoably(changes, message, reverse) {
     await saveChanges(...changes);
-    const undo = () =>
-      currentRecords('trips').some(({ id }) => id === tripId) && saveChanges(...reverse()).catch(toastFailure);
+    const undo = () => tripExists() && saveChanges(...reverse()).catch(toastFailure);
     toast(message, { label: t('plan.undo'), onPress: undo });
   }
 
@@ -50,6 +52,29 @@ function actionsFor(tripId, navigation) {
   }
 
   const moveToDay = (item, day) => change(item, { day });
+
+  /** The stops that the Undo on show would bring back, the latest first. */
+  let deleted = [];
+
+  // A deleted id never comes back, so Undo adds the same contents under a new one.
+  async function restore(stops) {
+    if (!tripExists()) return;
+    for (const { contents, index } of stops) await saveChanges(...adding(contents, index));
+  }
+
+  async function remove(item) {
+    const stops = [{ contents: contentsOf(item), index: indexOf(item) }, ...deleted];
+    await saveChanges(deletion('plan-items', item.id));
+    deleted = stops;
+    toast(t('plan.deleted', { count: stops.length }), {
+      label: t('plan.undo'),
+      onPress: () => restore(stops).catch(toastFailure),
+      onGone() {
+        if (deleted === stops) deleted = [];
+      },
+    });
+  }
+
   const edit = (id) => navigation.navigate('PlanItemForm', { id, tripId });
 
   return {
@@ -60,13 +85,10 @@ function actionsFor(tripId, navigation) {
     moveBy: onItem((item, steps) =>
       order(item.day, idsWith(currentDay(item), item.id, Math.max(0, indexOf(item) + steps))),
     ),
-    duplicate: onItem((item) => saveChanges(...adding(contentsOf(item), indexOf(item) + 1))),
+    duplicate: onItem((item) => saveChanges(...adding({ ...contentsOf(item), done: null }, indexOf(item) + 1))),
 
-    // A deleted id never comes back, so Undo adds the same contents under a new one.
-    remove: onItem((item) => {
-      const index = indexOf(item);
-      return undoably([deletion('plan-items', item.id)], t('plan.deleted'), () => adding(contentsOf(item), index));
-    }),
+    remove: onItem(remove),
+    saveForLater: onItem((item) => change(item, { day: null, time: null })),
 
     fix: onItem((item, { id = item.id, sort, edit: opens, ...fields }) => {
       if (sort) return orderUndoably(item.day, idsByTime(currentDay(item)), t('plan.sorted'));

@@ -4,7 +4,7 @@ import { Button } from '#components/Button';
 import { ChoiceField, ChoiceInput } from '#components/form/ChoiceField';
 import { SelectField } from '#components/form/SelectField';
 import { Notice } from '#components/Notice';
-import { formatTrip } from '#components/plan/words';
+import { tripTitle } from '#components/plan/words';
 import { useText } from '#hooks/useText';
 import { formatDay } from '#i18n/format';
 
@@ -14,15 +14,17 @@ const MOST_CHIPS = 9;
 export function DayFields({ form, trip, trips, today, opening, onChange }) {
   const t = useText();
   const navigation = useNavigation();
-  const choices = trips.filter((other) => other.id === opening.trip_id || other.end_date >= today);
-  const keepsOutsideDay = trip?.id === opening.trip_id && !isTripDay(trip, opening.day);
+  const choices = trips.filter(
+    (other) => !trip || other === trip || other.id === opening.trip_id || other.end_date >= today,
+  );
+  const keepsOutsideDay = opening.day && trip?.id === opening.trip_id && !isTripDay(trip, opening.day);
   const days = trip ? [...tripDays(trip), ...(keepsOutsideDay ? [opening.day] : [])].sort() : [];
   const Days = days.length > MOST_CHIPS ? SelectField : ChoiceField;
 
   function chooseTrip(id) {
     const chosen = trips.find((other) => other.id === id);
     const day = form.getValues('day');
-    onChange({ trip_id: id, day: isTripDay(chosen, day) ? day : openingDay(chosen, today) });
+    onChange({ trip_id: id, day: !day || isTripDay(chosen, day) ? day : openingDay(chosen, today) });
   }
 
   const newTrip = (
@@ -40,7 +42,7 @@ export function DayFields({ form, trip, trips, today, opening, onChange }) {
       {choices.some((other) => other !== trip) && (
         <ChoiceInput
           label={t('plan.form.trip')}
-          options={choices.map((other) => ({ value: other.id, label: formatTrip(other) }))}
+          options={choices.map((other) => ({ value: other.id, label: tripTitle(other) }))}
           value={trip?.id}
           onChange={chooseTrip}
         />
@@ -50,7 +52,10 @@ export function DayFields({ form, trip, trips, today, opening, onChange }) {
           form={form}
           name="day"
           label={t('plan.form.day')}
-          options={days.map((day) => ({ value: day, label: formatDay(day) }))}
+          options={[
+            ...days.map((day) => ({ value: day, label: formatDay(day) })),
+            { value: null, label: t('plan.form.noDay') },
+          ]}
         />
       )}
     </>

@@ -2,7 +2,7 @@ import { isTime } from '@visitor-companion/rules/common/dates.js';
 import { stopOf } from '@visitor-companion/rules/plan/stops.js';
 import { hoursWarning } from '@visitor-companion/rules/plan/warnings.js';
 import { Button } from '#components/Button';
-import { ChoiceField } from '#components/form/ChoiceField';
+import { CheckField, ChoiceField } from '#components/form/ChoiceField';
 import { DateField } from '#components/form/DateField';
 import { TextField } from '#components/form/TextField';
 import { FailureNotice, Notice } from '#components/Notice';
@@ -26,7 +26,7 @@ export function ItemForm({ opening, item, params, trips, today }) {
   const trip = trips.find(({ id }) => id === values.trip_id);
   const stop = stopOf({ ...values, time: isTime(values.time) ? values.time : null }, byId);
   const context = usePlanContext(trip);
-  const warning = trip && hoursWarning(stop, context);
+  const warning = trip && values.day && hoursWarning(stop, context);
   const deletedElsewhere = Boolean(params.id) && !item;
   const stays = [...new Set([...STAYS, opening.stay_minutes].filter(Boolean))].sort((a, b) => a - b);
 
@@ -39,6 +39,7 @@ export function ItemForm({ opening, item, params, trips, today }) {
     <Screen footer={footer}>
       {deletedElsewhere && <Notice tone="warning">{t('plan.form.deletedElsewhere')}</Notice>}
       <PlaceField stop={stop} itemId={item?.id} onChange={set} />
+      {stop.place?.own && <TextField form={form} name="place_name_en" label={t('bookings.pin.name')} />}
       <TextField form={form} name="note" label={t('plan.form.note')} multiline />
       <DayFields form={form} trip={trip} trips={trips} today={today} opening={opening} onChange={set} />
       <DateField form={form} name="time" mode="time" clearable label={t('plan.form.time')} />
@@ -52,6 +53,7 @@ export function ItemForm({ opening, item, params, trips, today }) {
           ...stays.map((value) => ({ value, label: formatMinutes(value) })),
         ]}
       />
+      <CheckField form={form} name="fixed" label={t('plan.fixed')} hint={t('plan.form.fixedHint')} />
       <FailureNotice error={form.failure} />
     </Screen>
   );

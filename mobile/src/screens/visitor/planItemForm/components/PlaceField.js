@@ -1,3 +1,4 @@
+import { coordinatesOf } from '@visitor-companion/rules/common/geo.js';
 import { placeFields } from '@visitor-companion/rules/plan/days.js';
 import { slotFor } from '@visitor-companion/rules/plan/order.js';
 import { stopsOf } from '@visitor-companion/rules/plan/stops.js';
@@ -6,10 +7,13 @@ import { View } from 'react-native';
 import { FieldFrame } from '#components/form/Field';
 import { PressableBox } from '#components/form/PressableBox';
 import { IconButton } from '#components/IconButton';
+import { PinPicker } from '#components/map/PinPicker';
 import { PlacePicker } from '#components/places/PlacePicker';
 import { itemWords } from '#components/plan/words';
+import { LinkRow } from '#components/Rows';
 import { usePlaces } from '#hooks/usePlaces';
 import { useText } from '#hooks/useText';
+import { leftToRight } from '#i18n/format';
 import { currentDay } from '#services/planChanges';
 import { layout } from '#styles/layout';
 
@@ -23,10 +27,11 @@ function previousPlace(values, itemId, placesById) {
 export function PlaceField({ stop: { item: values, place }, itemId, onChange }) {
   const t = useText();
   const { byId } = usePlaces();
-  const [picking, setPicking] = useState(false);
+  const [picking, setPicking] = useState();
+  const own = place?.own ? place : undefined;
   const label = t('plan.form.place');
   function pick(picked) {
-    setPicking(false);
+    setPicking(undefined);
     onChange(placeFields(picked));
   }
 
@@ -35,19 +40,36 @@ export function PlaceField({ stop: { item: values, place }, itemId, onChange }) 
       <View style={layout.row}>
         <PressableBox
           label={label}
-          shown={values.place_id && itemWords(values, place).title}
-          icon="magnify"
-          onPress={() => setPicking(true)}
+          shown={own ? leftToRight(coordinatesOf(own)) : values.place_id && itemWords(values, place).title}
+          icon={own ? 'map-marker-outline' : 'magnify'}
+          onPress={() => setPicking(own ? 'pin' : 'place')}
         />
-        {values.place_id && <IconButton icon="close" label={t('plan.form.removePlace')} onPress={() => pick()} />}
+        {(values.place_id || own) && (
+          <IconButton icon="close" label={t('plan.form.removePlace')} onPress={() => pick()} />
+        )}
       </View>
-      {picking && (
+      {picking === 'place' && (
         <PlacePicker
           bySection
           title={t('plan.form.choosePlace')}
           near={previousPlace(values, itemId, byId)}
           onPick={pick}
-          onClose={() => setPicking(false)}
+          onClose={() => setPicking(undefined)}
+        >
+          <LinkRow
+            icon="map-marker-plus-outline"
+            title={t('bookings.pin.own')}
+            hint={t('bookings.pin.ownHint')}
+            onPress={() => setPicking('pin')}
+          />
+        </PlacePicker>
+      )}
+      {picking === 'pin' && (
+        <PinPicker
+          title={t('bookings.pin.own')}
+          near={place ?? previousPlace(values, itemId, byId)}
+          onPick={(point) => pick({ ...own, ...point, own: true })}
+          onClose={() => setPicking(undefined)}
         />
       )}
     </FieldFrame>

@@ -31,10 +31,11 @@ export function useItemForm({ opening, item, params }) {
 
   const save = form.submit(async (values) => {
     await saveChanges(...changesFor(item, opening, values));
-    const view = () => showPlan(navigationRef, { tripId: values.trip_id, day: values.day });
+    const view = () => showPlan(navigationRef, { tripId: values.trip_id, day: values.day ?? undefined });
     if (params.tripId) return view();
     navigation.goBack();
-    toast(t('plan.form.saved', { day: formatDay(values.day) }), { label: t('plan.form.view'), onPress: view });
+    const saved = values.day ? t('plan.form.saved', { day: formatDay(values.day) }) : t('plan.form.savedLater');
+    toast(saved, { label: t('plan.form.view'), onPress: view });
   });
 
   return { form, set, save };

@@ -1,12 +1,14 @@
+import { qatarDate } from '@visitor-companion/rules/common/dates.js';
 import { QAR, withCurrencyDecimals } from '@visitor-companion/rules/spending/currencies.js';
+import { isFarDate } from '@visitor-companion/rules/spending/log.js';
 import { expenseInQar } from '@visitor-companion/rules/spending/totals.js';
 import { View } from 'react-native';
 import { Card } from '#components/Card';
 import { IconCircle } from '#components/Icon';
-import { SyncMark } from '#components/StatusChip';
+import { StatusChip, SyncMark } from '#components/StatusChip';
 import { Text } from '#components/Text';
 import { useText } from '#hooks/useText';
-import { formatDay, formatQar, leftToRight } from '#i18n/format';
+import { formatAmount, formatDate, formatDay, formatQar, leftToRight } from '#i18n/format';
 import { size } from '#styles/theme';
 import { CATEGORY_ICONS, styles } from '../index.styles';
 
@@ -14,6 +16,8 @@ export function ExpenseRow({ expense, onPress }) {
   const t = useText();
   const { amount, currency, rate_to_qar, category, spent_on, note } = expense;
   const categoryName = t(`spending.categories.${category}`);
+  const today = qatarDate(new Date());
+  const date = spent_on.slice(0, 4) === today.slice(0, 4) ? formatDay(spent_on) : formatDate(spent_on);
   return (
     <Card testID="expense" onPress={onPress}>
       <View style={styles.expense}>
@@ -27,14 +31,19 @@ export function ExpenseRow({ expense, onPress }) {
           </View>
           <View style={styles.line}>
             <Text variant="small" soft style={styles.lead}>
-              {note ? `${formatDay(spent_on)} · ${categoryName}` : formatDay(spent_on)}
+              {note ? `${date} · ${categoryName}` : date}
             </Text>
             {currency !== QAR && (
               <Text variant="small" soft>
-                {leftToRight(`${withCurrencyDecimals(amount, currency)} ${currency} × ${rate_to_qar}`)}
+                {leftToRight(`${formatAmount(withCurrencyDecimals(amount, currency))} ${currency} × ${rate_to_qar}`)}
               </Text>
             )}
           </View>
+          {spent_on > today && isFarDate(spent_on, today) && (
+            <StatusChip tone="warning" icon="calendar-alert">
+              {t('spending.checkDate')}
+            </StatusChip>
+          )}
           <SyncMark record={expense} />
         </View>
       </View>

@@ -3,12 +3,13 @@ import { isDate, qatarDate } from '@visitor-companion/rules/common/dates.js';
 import { priceWithSim, withOwnedSims } from '@visitor-companion/rules/sim/offers.js';
 import { ownedSims, termsOf } from '@visitor-companion/rules/sim/purchases.js';
 import { QAR, withCurrencyDecimals } from '@visitor-companion/rules/spending/currencies.js';
-import { currenciesUsed, lastRate } from '@visitor-companion/rules/spending/log.js';
+import { currenciesUsed, isFarDate, lastRate } from '@visitor-companion/rules/spending/log.js';
 import { typedExpenseSchema } from '@visitor-companion/rules/spending/schemas.js';
 import { useEffect, useState } from 'react';
 import { useLeaveGuard } from '#hooks/useLeaveGuard';
 import { useSchemaForm } from '#hooks/useSchemaForm';
 import { t } from '#i18n';
+import { formatDate } from '#i18n/format';
 import { fullOfferName } from '#i18n/simOffers';
 import { saveChanges } from '#services/account';
 import { changedFields, creation, deletion, update } from '#services/account/changes';
@@ -42,6 +43,14 @@ function changeFor(expense, opened, values) {
   return Object.keys(changed).length ? update('expenses', expense.id, changed) : null;
 }
 
+const isMeant = (date) =>
+  !isFarDate(date, qatarDate(new Date())) ||
+  confirm({
+    title: t('spending.farDate', { date: formatDate(date) }),
+    body: t('spending.farDateBody'),
+    action: t('spending.keepDate'),
+  });
+
 /** The form for `expense`, for the purchase of `offer`, or else for a new expense. It closes once saved or deleted. */
 export function useExpenseForm(start) {
   const { expense } = start;
@@ -59,6 +68,7 @@ export function useExpenseForm(start) {
 
   const save = form.submit(async (values) => {
     const change = changeFor(expense, opened, values);
+    if (change?.body.spent_on && !(await isMeant(values.spent_on))) return;
     if (change) await saveChanges(change);
     setDone(true);
   });
