@@ -48,7 +48,9 @@ test('a scanned pass becomes a flight, whose 02:30 lands on the next day and sta
   await screen.findByText('Flight time 6 h 40 min');
   await press('Save');
   await waitFor(() =>
-    expect(api.rows('flights')).toMatchObject([{ departs_on: WED, arrives_on: THU, seat: '32A', booking_reference: 'X7K2PQ' }]),
+    expect(api.rows('flights')).toMatchObject([
+      { departs_on: WED, arrives_on: THU, seat: '32A', booking_reference: 'X7K2PQ' },
+    ]),
   );
   await screen.findByText('Land in Doha at 02:30', { includeHiddenElements: true });
 });
@@ -66,7 +68,7 @@ test("a stay fills Emergency, the permit's address and the driver's card", async
   await screen.findByText(address);
   navigationRef.navigate('PermitWizard');
   await press('Use my stay: Corniche Hotel');
-  await press('Next');
+  await press('Continue');
   await waitFor(() => expect(api.rows('permits')[0].stay_address).toBe(address));
 });
 
@@ -75,7 +77,7 @@ test('a new time moves a stop into order, and one Undo brings back several delet
     'plan-items': notes({ note: 'A', time: '09:00' }, { note: 'B', time: '12:00' }, { note: 'C' }),
   });
   await press(/^12:00/);
-  await pick('Time in Qatar (optional)', '08:00');
+  await pick('Time in Qatar', '08:00');
   await press('Save');
   await waitFor(() => expect(titles()).toEqual(['B', 'A', 'C']));
   for (const title of ['B', 'C']) {
@@ -88,7 +90,10 @@ test('a new time moves a stop into order, and one Undo brings back several delet
 });
 
 test('moving the whole plan leaves flights and fixed stops where they are', async () => {
-  const api = await launchWith({ 'plan-items': notes({ note: 'Match', fixed: true }, { note: 'Walk' }), flights: [aFlight(trip)] });
+  const api = await launchWith({
+    'plan-items': notes({ note: 'Match', fixed: true }, { note: 'Walk' }),
+    flights: [aFlight(trip)],
+  });
   await press('Edit the trip');
   await pick('First day', WED);
   await press('Move the whole plan', 'checkbox');

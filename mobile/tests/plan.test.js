@@ -83,7 +83,7 @@ test('cases 6, 7 and 9: new dates move nothing, unless the whole plan is moved',
   screen.getByText(/^1 stop falls outside/);
   await press('Save');
   await screen.findByText('Outside your trip dates');
-  screen.getByRole('button', { name: /^Flight/ });
+  screen.getByRole('button', { name: /^Flight(?!s)/ });
   expect(dayTabs()).toHaveLength(4);
   expect(storedNotes(api)).toEqual(['11 Dinner', '14 Flight']);
 

@@ -45,7 +45,7 @@ test('numbers are read as typed, and 1,250 is a question', async () => {
   expect(api.rows('expenses')).toHaveLength(1);
   await press('1250.00');
   await press('Save');
-  await expectFood('5050.00');
+  await expectFood('5,050.00');
 });
 
 test('a rate of 0 is refused, and a corrected rate changes only its expense, offline too', async () => {

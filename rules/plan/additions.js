@@ -57,7 +57,9 @@ function datesFor({ flights, stays }, today) {
   const dates = datesOf({ flights: visit });
   const belongs = (stay) =>
     dates ? stay.check_in <= dates.end_date && stay.check_out >= dates.start_date : stay.check_out >= today;
-  return datesOf({ flights: visit, stays: stays.filter(belongs).slice(0, dates ? undefined : 1) });
+  const all = datesOf({ flights: visit, stays: stays.filter(belongs).slice(0, dates ? undefined : 1) });
+  // A room held from the night before landing adds no day to the trip.
+  return visit.some(landsInQatar) ? { ...all, start_date: dates.start_date } : all;
 }
 
 /**

@@ -145,7 +145,7 @@ describe('a calendar file', () => {
 
   test("gives a trip: flights in their airports' times, the hotel, and a booked event that is fixed", () => {
     const { dates, additions, elsewhen } = additionsTo(context, readCalendar(CALENDAR));
-    expect([dates, elsewhen]).toEqual([{ start_date: WED, end_date: MON }, 1]);
+    expect([dates, elsewhen]).toEqual([{ start_date: THU, end_date: MON }, 1]);
     expect(additions.map(({ values }) => values)).toMatchObject([
       { number: 'QR16', departs_time: '16:50', arrives_on: THU, arrives_time: '02:30', booking_reference: 'X7K2PQ' },
       { number: 'QR905', to_airport: 'SYD', departs_time: '20:15', arrives_time: '18:25' },

@@ -104,7 +104,7 @@ export default {
       leave: ['Leave for the airport by {{time}}', 'انطلق إلى المطار قبل {{time}}'],
       leaveFrom: ['From {{name}}', 'من {{name}}'],
       beThere: ['Be at the airport by {{time}}', 'كن في المطار قبل {{time}}'],
-      takeOff: ['{{flight}} takes off at {{time}}', '{{flight}} تقلع الساعة {{time}}'],
+      takeOff: ['{{flight}} takes off at {{time}}', 'الإقلاع الساعة {{time}} · {{flight}}'],
       ride: ['Ride to the airport', 'سيارة إلى المطار'],
       add: ['Add your flights and hotel', 'أضف رحلاتك الجوية وفندقك'],
       addHint: ['Each day then knows where it starts and ends', 'ليعرف كل يوم أين يبدأ وأين ينتهي'],

@@ -127,7 +127,8 @@ function Leaving({ trip, day, end, leaving }) {
       icon="airplane-takeoff"
       title={leaving ? t('bookings.day.leave', { time: formatClock(day, leaving.at) }) : beThere}
       lines={[
-        leaving && `${t('bookings.day.leaveFrom', { name: localised(leaving.from, 'name') })} · ${beThere}`,
+        leaving && t('bookings.day.leaveFrom', { name: localised(leaving.from, 'name') }),
+        leaving && beThere,
         t('bookings.day.takeOff', { flight: formatFlight(flight), time: flight.departs_time }),
       ]}
       actions={ride}
