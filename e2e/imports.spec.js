@@ -33,7 +33,7 @@ test('an editor exports places, mends a refused file, previews it and imports it
   await expect(page.getByRole('row', { name: /2 lat 51,5 Latitude and longitude are swapped/ })).toBeVisible();
   await expectAccessible(page);
 
-  await choose(page, 'Choose a file', `${exported.replace('W Doha', 'W Hotel')},,pharmacy,Night Owl,,,,25.3,51.5`);
+  await choose(page, 'Choose a file', `${exported.replace('W Doha', 'W Hotel')},,pharmacy,Night Owl,,,,,,25.3,51.5`);
   await expect(shown(page, 'name_en: W Doha → W Hotel')).toBeVisible();
   await expectAccessible(page);
   expect(await owls()).toBe(0);

@@ -1,7 +1,7 @@
 import { qatarDate } from '#rules/common/dates.js';
+import { EXPORT_TYPES } from '#rules/content/imports.js';
 import { importFile, importProgress } from '../services/imports/index.js';
 import { exportContent } from '../services/imports/records.js';
-import { CSV_TYPE } from '../utils/csv.js';
 import { invalid } from '../utils/errors.js';
 
 export { IMPORT_KINDS } from '../services/imports/kinds.js';
@@ -15,10 +15,13 @@ export const importInto =
 
 export const progress = ({ params, query }) => importProgress({ ...params, ...query });
 
-export const exportFrom = (table) => async (_input, response) => {
-  const bytes = await exportContent(table);
-  response
-    .attachment(`${table}-${qatarDate(new Date())}.csv`)
-    .type(CSV_TYPE)
-    .end(bytes);
-};
+export const exportFrom =
+  (table) =>
+  async ({ query }, response) => {
+    const format = query.format ?? 'csv';
+    const bytes = await exportContent(table, format);
+    response
+      .attachment(`${table}-${qatarDate(new Date())}.${format}`)
+      .type(EXPORT_TYPES[format])
+      .end(bytes);
+  };

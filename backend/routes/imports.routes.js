@@ -1,5 +1,5 @@
 import { choice, line, record, verbatim } from '#rules/common/fields.js';
-import { IMPORT_TABLES } from '#rules/content/imports.js';
+import { EXPORT_TYPES, IMPORT_TABLES } from '#rules/content/imports.js';
 import { exportFrom, IMPORT_KINDS, importInto, progress } from '../controllers/imports.controller.js';
 
 const importRoute = ([kind, { from, megabytes, options }]) => ({
@@ -16,7 +16,8 @@ const importRoute = ([kind, { from, megabytes, options }]) => ({
 const exportRoute = (table) => ({
   method: 'get',
   path: `/editor/export/${table}`,
-  summary: `All ${table}, as CSV that can be imported again`,
+  summary: `All ${table}, as CSV or an Excel workbook that can be imported again`,
+  query: record({ format: choice(Object.keys(EXPORT_TYPES)) }),
   produces: 'text/csv',
   handle: exportFrom(table),
 });

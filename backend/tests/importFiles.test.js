@@ -167,6 +167,29 @@ describe('OpenStreetMap', () => {
     expect(counts(found)).toEqual({ unknown_hours: 1, dropped_values: 1, unnamed: 1, other_kind: 1, no_position: 1 });
   });
 
+  test('private homes are left out, whatever they are tagged as', async () => {
+    const homes = [
+      { tourism: 'guest_house', name: 'Salem', phone: '40000000' },
+      { tourism: 'attraction', amenity: 'pharmacy', name: 'My House' },
+      { tourism: 'hotel', name: 'Salem room' },
+      { tourism: 'artwork', name: 'بيت سالم' },
+      { historic: 'castle', name: 'Salem family' },
+    ];
+    const open = [
+      { tourism: 'guest_house', name: 'Dunes', website: 'dunes.test' },
+      { tourism: 'hostel', name: 'Dunes Hostel' },
+      { amenity: 'restaurant', name: 'Home Cooking' },
+      { historic: 'castle', name: 'Old Fort' },
+      { amenity: 'place_of_worship', religion: 'muslim', name: 'Small Mosque' },
+    ];
+    const found = await changesOf(
+      'places',
+      extract(...[...homes, ...open].map((tags, index) => node(index + 1, tags))),
+    );
+    expect(found.report.preview.added.map(({ name }) => name)).toEqual(open.map(({ name }) => name));
+    expect(counts(found)).toEqual({ private_home: homes.length });
+  });
+
   test('starter places are not doubled: gaps are filled, and a deleted one stays deleted', async () => {
     const file = extract(
       way(485014418, { amenity: 'police', name: 'Another name', phone: '40000000' }, near('Capital Police Station', 0)),
@@ -221,7 +244,8 @@ describe('OpenStreetMap', () => {
       node(1, { tourism: 'museum', name: 'Mushayrib Museum' }, near('Msheireb Museums', 0)),
       node(2, { historic: 'fort', name: 'Al Zubara Fort' }, near('Al Zubarah Fort', 0)),
       node(3, { amenity: 'fast_food', name: 'Saravana Bhavan' }, near('Saravanaa Bhavan', 0)),
-      node(4, { tourism: 'museum', name: 'Company House' }, near('Msheireb Museums', 0)),
+      node(4, { tourism: 'museum', name: 'Company House' }, near('Msheireb Museums', 0.0002)),
+      node(5, { historic: 'fort', name: 'Kalet Al Rakay' }, near('Al Rekayat Fort', 0)),
     );
     expect((await changesOf('places', file, { held })).report.preview.added).toMatchObject([{ name: 'Company House' }]);
   });

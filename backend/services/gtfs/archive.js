@@ -9,7 +9,7 @@ import { Row } from './row.js';
 
 const MOST_FILES = 1000;
 
-function listEntries(zip) {
+export function listEntries(zip) {
   return new Promise((resolve, reject) => {
     const entries = [];
     zip.on('entry', (entry) => {

@@ -22,7 +22,7 @@ import { switchOnRecords } from './staging.js';
 import { describeFeed, heldFeed, switchOnFeed } from './timetable.js';
 
 const table = (name) => ({
-  from: name === 'places' ? 'CSV or Overpass JSON' : 'CSV',
+  from: name === 'places' ? 'CSV, .xlsx or Overpass JSON' : 'CSV or .xlsx',
   megabytes: IMPORT_MEGABYTES,
   options: record({}),
   codes: { refused: 'bad_import', tooLarge: 'import_too_large' },

@@ -3,10 +3,12 @@ import { CSV_MESSAGES } from '#backend/utils/readCsv.js';
 /** What each problem means. The console has the same in both languages, under the same codes. */
 export const PROBLEMS = {
   ...CSV_MESSAGES,
-  not_utf8: 'The file is not UTF-8 text. In a spreadsheet, save it as "CSV UTF-8".',
+  not_utf8: 'The file is not UTF-8 text. In a spreadsheet, save it as .xlsx or "CSV UTF-8".',
   no_header: 'No header names the columns of this section. An export shows them.',
   no_rows: 'The file has no records.',
   not_csv: 'This is not CSV. Only places can come from OpenStreetMap, and only as JSON.',
+  bad_workbook: 'This is not an Excel workbook, or it is damaged. Save it again as .xlsx.',
+  bad_formula: 'This cell holds an error, or a formula that was never worked out.',
   bad_json: 'The JSON is damaged or cut short. Download it again.',
   not_overpass: 'This is not the JSON that Overpass gives: it has no list of elements.',
   incomplete_extract: 'Overpass stopped before it had finished. Run the query again.',
@@ -53,6 +55,7 @@ export const PROBLEMS = {
 
 const NOTES = {
   unknown_columns: 'Columns that were not read',
+  other_sheets: 'Sheets that were not read',
   repeated_rows: 'Repeated rows, read once',
   rows_in_cell: 'Rows with a cell that seems to hold further rows, as after a stray quotation mark',
   hours_kept: 'Places that keep their hours despite yes under open_24_7 (clear the hours to make one 24/7)',
@@ -62,6 +65,7 @@ const NOTES = {
   edits_kept: 'Places where the guide differs from OpenStreetMap, and was kept',
   deleted_before: 'Places that an editor deleted, left out',
   mapped_twice: 'Places that are mapped twice, read once',
+  private_home: 'Elements that seem to be private homes, left out',
   other_kind: 'Elements of other kinds, left out',
   unnamed: 'Elements with no usable name, left out',
   no_position: 'Elements with no position in Qatar, left out',

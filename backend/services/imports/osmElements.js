@@ -4,6 +4,7 @@ import { parseHours } from '#rules/content/hoursText.js';
 import { IMPORT_ROWS } from '#rules/content/imports.js';
 import { overLimit } from '#backend/utils/fileProblems.js';
 import { fieldChecker, sectionOf } from './columns.js';
+import { isPrivateHome } from './osmHomes.js';
 import { PLAIN_NAMES, subcategoryOf } from './osmKinds.js';
 
 const UNKNOWN_HOURS = { open_24_7: false, hours: null };
@@ -95,6 +96,7 @@ export function readElements(text, { problems, notes }) {
     const subcategory = subcategoryOf(tags);
     if (!subcategory || ['private', 'no'].includes(tags.access) || tags.disused === 'yes')
       return void notes.add('other_kind');
+    if (isPrivateHome(tags)) return void notes.add('private_home');
     const position = positionOf(element);
     if (!position) return void notes.add('no_position');
     const { opening_hours: mapped = '' } = tags;

@@ -35,6 +35,7 @@ export const OSM_KINDS = {
     arts_centre: 'art',
     dive_centre: 'watersports',
     spa: 'spa',
+    place_of_worship: 'mosque',
   },
   healthcare: { hospital: 'hospital', pharmacy: 'pharmacy', clinic: 'health_centre' },
   emergency: { ambulance_station: 'ambulance_station' },
@@ -60,6 +61,7 @@ export const OSM_KINDS = {
     jewelry: 'brand',
     perfumery: 'brand',
     electronics: 'brand',
+    mobile_phone: 'mobile_phone',
   },
   natural: { beach: 'beach', dune: 'desert' },
   historic: {
@@ -75,6 +77,7 @@ export function subcategoryOf(tags) {
   const valueOf = (name) => tags[name]?.split(';')[0].trim().toLowerCase();
   const key = Object.keys(OSM_KINDS).find((name) => Object.hasOwn(OSM_KINDS[name], valueOf(name)));
   const subcategory = OSM_KINDS[key]?.[valueOf(key)];
+  if (subcategory === 'mosque' && valueOf('religion') !== 'muslim') return undefined;
   return subcategory === 'hotel' && /^[5-7]/.test(tags.stars) ? 'luxury' : subcategory;
 }
 

@@ -1,5 +1,6 @@
 // Which place an element is: the one that an earlier import linked to it; or else the one whose source names it; or
-// else one of the same kind, close by, with a like name. Deleted places take part, so that they are not added again.
+// else the starter place on its very spot; or else one of the same kind, close by, with a like name.
+// Deleted places take part, so that they are not added again.
 import { searchWords } from '#rules/common/text.js';
 import { indexNearby } from './nearby.js';
 
@@ -7,6 +8,8 @@ const NEAR_KM = 0.1;
 // A starter place may have its mall's position, or an approximate one.
 const STARTER_KM = 0.5;
 const APPROXIMATE_KM = 2;
+// Starter positions are rounded to about a metre.
+const SAME_SPOT_KM = 0.002;
 
 const FILLER = new Set(searchWords('the al el and of by at doha qatar hotel restaurant cafe الدوحة قطر فندق مطعم'));
 const FAMILIES = { resort: 'stay', health_centre: 'hospital', souq: 'mall', outdoor: 'discover', play_zone: 'enjoy' };
@@ -68,6 +71,17 @@ function likelyPairs(found, starters, others) {
 
 const closestFirst = (a, b) => a.apart - b.apart || a.km - b.km;
 
+/** The elements that starter places were taken from, whose names the guide has tidied. */
+function sameSpotPairs(found, starters) {
+  const mapped = starters.filter(({ source }) => source?.startsWith('OpenStreetMap'));
+  const search = indexNearby(mapped, () => '', SAME_SPOT_KM);
+  const isAlike = (place, said) => familyOf(place) === familyOf(said) || place.name_en === said.name_en;
+  return found
+    .flatMap((item) => search('', item.said).map((near) => ({ item, ...near })))
+    .filter(({ item, place }) => isAlike(place, item.said))
+    .sort((a, b) => a.km - b.km);
+}
+
 /** Sets on each of `found` the `id` of its place, or `twice` where another element stands for it. Others are new. */
 export function matchElements(found, { held, links, starters }) {
   const ids = new Map();
@@ -89,6 +103,9 @@ export function matchElements(found, { held, links, starters }) {
     const id = ids.get(item.element);
     if (id && !taken.has(id)) take(item, id);
   }
+
+  for (const { item, place } of sameSpotPairs(found, starters))
+    if (!item.id && !taken.has(place.id) && !linked.has(place.id)) take(item, place.id);
 
   const unmatched = found.filter(({ id }) => !id);
   if (unmatched.length === 0) return;

@@ -10,6 +10,7 @@ import { columnsOf, nameOf } from './columns.js';
 import { csvChanges } from './csvChanges.js';
 import { gatherNotes, PROBLEMS } from './messages.js';
 import { osmChanges } from './osmChanges.js';
+import { isZip, workbookAsCsv } from './workbook.js';
 
 const MOST_PREVIEWED = 50;
 
@@ -23,7 +24,7 @@ function textOf(bytes, problems) {
 
 async function entriesIn(bytes, context) {
   const { collection, problems } = context;
-  const text = textOf(bytes, problems);
+  const text = isZip(bytes) ? await workbookAsCsv(bytes, context) : textOf(bytes, problems);
   // UTF-16 with no byte-order mark can pass for UTF-8.
   if (text.slice(0, 100).includes('\0')) problems.fail('not_utf8');
   const format = /^\s*(\{|\[\s*[{\]])/.test(text) ? 'overpass' : 'csv';

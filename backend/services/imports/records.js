@@ -7,6 +7,7 @@ import { toCsv } from '#backend/utils/csv.js';
 import { COLLECTIONS } from '../sync/collections.js';
 import { columnsOf, nameOf } from './columns.js';
 import { moveAllPages } from './staging.js';
+import { toWorkbook } from './workbook.js';
 
 const ROWS_PER_READ = 500;
 
@@ -46,8 +47,8 @@ export function describeRecords({ section: name, dry_run, preview, added, change
   return [...(dry_run ? listed : []), `${name}: ${added} added, ${changed} changed, ${unchanged} unchanged`];
 }
 
-/** The collection as the bytes of a CSV file, in the order of its kinds and names. */
-export async function exportContent(collection) {
+/** The collection as the bytes of a CSV or Excel file, in the order of its kinds and names. */
+export async function exportContent(collection, format) {
   const columns = columnsOf(collection);
   const names = Object.keys(columns);
   const rows = [];
@@ -59,6 +60,12 @@ export async function exportContent(collection) {
     await nextTurn();
   }
   rows.sort((a, b) => compareText(a.order, b.order));
+  if (format === 'xlsx')
+    return toWorkbook(
+      collection,
+      names,
+      rows.map(({ cells }) => cells),
+    );
 
   const parts = [Buffer.from(toCsv(names, []))];
   for (let first = 0; first < rows.length; first += ROWS_PER_READ) {

@@ -173,6 +173,7 @@ export default {
       addPeriod: ['Add a period', 'إضافة فترة'],
       removePeriod: ['Remove {{name}}', 'إزالة {{name}}'],
     },
+    setOnMap: ['Set on the map', 'تحديد على الخريطة'],
     linkPlace: ['Link a place', 'ربط مكان'],
     removePlace: ['Unlink {{name}}', 'إلغاء ربط {{name}}'],
     deletedPlace: ['A deleted place', 'مكان محذوف'],

@@ -2,15 +2,16 @@ export default {
   imports: {
     title: ['Import and export', 'الاستيراد والتصدير'],
     hint: [
-      'A CSV file of up to {{megabytes}} MB. Start from an export, which has every column. You see a preview before anything changes.',
-      'ملف CSV حتى {{megabytes}} ميغابايت. ابدأ من ملف مصدَّر ففيه كل الأعمدة. تظهر لك معاينة قبل أي تغيير.',
+      'An Excel (.xlsx) or CSV file of up to {{megabytes}} MB. Start from an export, which has every column. You see a preview before anything changes.',
+      'ملف Excel أو CSV حتى {{megabytes}} ميغابايت. ابدأ من ملف مصدَّر ففيه كل الأعمدة. تظهر لك معاينة قبل أي تغيير.',
     ],
     placesHint: [
-      'A CSV file or an OpenStreetMap extract (Overpass JSON) of up to {{megabytes}} MB. An export has every column. You see a preview before anything changes.',
-      'ملف CSV أو مستخرج من OpenStreetMap بصيغة Overpass JSON حتى {{megabytes}} ميغابايت. في الملف المصدَّر كل الأعمدة. تظهر لك معاينة قبل أي تغيير.',
+      'An Excel (.xlsx) or CSV file or an OpenStreetMap extract (Overpass JSON) of up to {{megabytes}} MB. An export has every column. You see a preview before anything changes.',
+      'ملف Excel أو CSV أو مستخرج من OpenStreetMap بصيغة Overpass JSON حتى {{megabytes}} ميغابايت. في الملف المصدَّر كل الأعمدة. تظهر لك معاينة قبل أي تغيير.',
     ],
     choose: ['Choose a file', 'اختيار ملف'],
     export: ['Export as CSV', 'تصدير بصيغة CSV'],
+    exportWorkbook: ['Export for Excel', 'تصدير إلى Excel'],
     checkAgain: ['Check the file again', 'فحص الملف من جديد'],
     confirm: {
       both: ['Add {{added}} and change {{changed}}', 'إضافة {{added}} وتعديل {{changed}}'],
@@ -30,6 +31,11 @@ export default {
     empty: ['(empty)', '(فارغ)'],
     notes: {
       unknown_columns: ['Columns that were not read: {{value}}', 'أعمدة لم تُقرأ: {{value}}'],
+      other_sheets: ['Sheets that were not read: {{value}}', 'أوراق لم تُقرأ: {{value}}'],
+      private_home: [
+        'Elements that seem to be private homes, left out: {{value}}',
+        'عناصر تبدو منازل خاصة فاستُبعدت: {{value}}',
+      ],
       repeated_rows: ['Repeated rows, read once: {{value}}', 'صفوف مكررة قُرئت مرة واحدة: {{value}}'],
       rows_in_cell: [
         'Rows with a cell that seems to hold further rows, as after a stray quotation mark: {{value}}',
@@ -78,6 +84,14 @@ export default {
         'لا يوجد صف عناوين يسمّي أعمدة هذا القسم. تجدها في الملف المصدَّر.',
       ],
       no_rows: ['The file has no records.', 'لا سجلات في الملف.'],
+      bad_workbook: [
+        'This is not an Excel workbook, or it is damaged. Save it again as .xlsx.',
+        'هذا ليس مصنف Excel أو أنه تالف. احفظه من جديد بصيغة xlsx.',
+      ],
+      bad_formula: [
+        'This cell holds an error, or a formula that was never worked out.',
+        'في هذه الخلية خطأ أو معادلة لم تُحسب.',
+      ],
       not_csv: [
         'This is not CSV. Only places can come from OpenStreetMap, and only as JSON.',
         'هذا ليس ملف CSV. لا يُستورد من OpenStreetMap إلا الأماكن، وبصيغة JSON فقط.',

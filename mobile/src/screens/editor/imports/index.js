@@ -1,5 +1,10 @@
 import { qatarDate } from '@visitor-companion/rules/common/dates.js';
-import { IMPORT_MEGABYTES, IMPORT_ROWS, IMPORT_TABLES } from '@visitor-companion/rules/content/imports.js';
+import {
+  EXPORT_TYPES,
+  IMPORT_MEGABYTES,
+  IMPORT_ROWS,
+  IMPORT_TABLES,
+} from '@visitor-companion/rules/content/imports.js';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '#components/Button';
@@ -25,9 +30,15 @@ const LIMITS = { megabytes: IMPORT_MEGABYTES, rows: IMPORT_ROWS };
 const confirmationOf = ({ added, changed }) =>
   `imports.confirm.${added && changed ? 'both' : added ? 'added' : 'changed'}`;
 
-async function exportTable(table) {
-  const content = await api.get(`/editor/export/${table}`, { expects: 'text/csv', timeout: EXPORT_MS, quiet: true });
-  await shareFile({ name: `${table}-${qatarDate(new Date())}.csv`, mimeType: 'text/csv', content });
+async function exportTable(table, format) {
+  const mimeType = EXPORT_TYPES[format];
+  const content = await api.get(`/editor/export/${table}`, {
+    params: { format },
+    expects: mimeType,
+    timeout: EXPORT_MS,
+    quiet: true,
+  });
+  await shareFile({ name: `${table}-${qatarDate(new Date())}.${format}`, mimeType, content });
 }
 
 function TableImport({ table, onTable }) {
@@ -91,7 +102,10 @@ function TableImport({ table, onTable }) {
           >
             {t('imports.choose')}
           </Button>
-          <Button kind="tonal" icon="download" onPress={() => exportTable(table)}>
+          <Button kind="tonal" icon="download" onPress={() => exportTable(table, 'xlsx')}>
+            {t('imports.exportWorkbook')}
+          </Button>
+          <Button kind="tonal" icon="download" onPress={() => exportTable(table, 'csv')}>
             {t('imports.export')}
           </Button>
         </View>

@@ -5,6 +5,7 @@ import { Text } from '#components/Text';
 import { useText } from '#hooks/useText';
 import { styles } from '../index.styles';
 import { CONTENT_VIEWS } from '../collections';
+import { PointButton } from './PointButton';
 import { SchemaField } from './SchemaField';
 
 /** Every field of a collection's schema, in the cards and rows that the collection lays out. */
@@ -24,6 +25,7 @@ export function FieldGroups({ collection, schema, form, onUploading }) {
         {t(`editor.groups.${group}`)}
       </Text>
       <View style={styles.fields}>
+        {rows.flat().includes('lat') && <PointButton form={form} />}
         {rows
           .filter((row) => row.some(isShown))
           .map((row) => (
