@@ -6,6 +6,7 @@ import { checkStreets } from '#rules/streets/load.js';
 import { aPlace } from '#testing/contentSamples.js';
 import { createExtract } from '#testing/streets/extract.js';
 import { asPbf, pbfBlocks } from '#testing/streets/pbf.js';
+import { hasPublicExtracts, MONACO } from '#testing/streets/publicExtracts.js';
 import { TOWN, townExtract } from '#testing/streets/town.js';
 import { perform } from '../commands/import.command.js';
 import { useBackend } from './support/useBackend.js';
@@ -103,3 +104,11 @@ test('the command replaces the pack with one of a country that has none of our p
   expect(said).toContain('streets: 2 km to drive, 2 km to walk, 1 names, 0 districts, 0 turn restrictions');
   expect(whereAmI(await streetsIn(await getMap()), { lat: -23.55, lng: -46.63 }).street_en).toBe('Rua Longa');
 });
+
+(hasPublicExtracts ? test : test.skip)(
+  'a real extract of Monaco imports (where ../shared/osm is present)',
+  async () => {
+    expect((await send(await fs.readFile(MONACO))).body).toMatchObject({ dry_run: false, added: 0 });
+    expect(whereAmI(await streetsIn(await getMap()), { lat: 43.7392, lng: 7.4275 }).street_en).toMatch(/Casino/);
+  },
+);

@@ -61,6 +61,18 @@ test('a point snaps past a road that leads nowhere', () => {
     expect(streetRoute(streets, point(start), point(at(20, 0)), 'drive').steps).toMatchObject([{ name_en: 'Main' }]);
 });
 
+test('a pavement takes the name of its street in steps, though not on the map, and a path that leads away does not', () => {
+  const made = createExtract();
+  made.way({ ...ROAD, name: 'Main', foot: 'no' }, [at(0, 0), at(2, 0)]);
+  made.way({ highway: 'footway' }, [at(0, 0.05), at(2, 0.05)]);
+  made.way({ highway: 'footway' }, [at(2, 0.05), at(2, 2)]);
+  const streets = loadStreets(packOf(made));
+  const { steps } = streetRoute(streets, point(at(0, 0.05)), point(at(2, 2)), 'walk');
+  expect(steps.map(({ turn, name_en }) => `${turn} ${name_en}`)).toEqual(['start Main', 'right null']);
+  const { lines } = mapFeatures(streets, { south: 24, west: 50, north: 26, east: 52 }, 1);
+  expect(lines.map(({ name_en }) => name_en)).toEqual([null, null, 'Main']);
+});
+
 describe('turn restrictions', () => {
   const SIZE = 5;
 

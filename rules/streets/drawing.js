@@ -1,4 +1,4 @@
-import { AREA_KINDS, LABEL_KINDS, LEVELS, LINE_KINDS, read, UNITS_PER_DEGREE } from './format.js';
+import { AREA_KINDS, LABEL_KINDS, LEVELS, LINE_KINDS, read, TRAIT, UNITS_PER_DEGREE } from './format.js';
 import { eachShape, nameOf, pointAt, unitsOf } from './shapes.js';
 
 /** A shape's `[lng, lat, lng, lat, …]`, or null where it lies to one side of the box. */
@@ -35,7 +35,7 @@ export function mapFeatures(streets, { south, west, north, east }, metresPerPixe
     eachShape(layer, ...box, (shape) => {
       const kind = layer.kind[shape];
       const points = shown[kind] && pointsOf(streets, layer, shape, box);
-      if (points) byKind[kind].push(describe(`${key}.${shape}`, kind, points, read(layer.name, shape)));
+      if (points) byKind[kind].push(describe(`${key}.${shape}`, kind, points, shape));
     });
     return [].concat(...byKind);
   }
@@ -45,8 +45,9 @@ export function mapFeatures(streets, { south, west, north, east }, metresPerPixe
     rings: [ring],
   }));
   const shownLines = LINE_KINDS.map(([, coarsest]) => metresPerPixel <= coarsest);
-  const lines = shapesOf(`lines${level}`, shownLines, (id, kind, points, name) => {
-    const { name_en, name_ar } = nameOf(streets, name);
+  const lines = shapesOf(`lines${level}`, shownLines, (id, kind, points, shape) => {
+    const borrowed = level === 0 && streets.roads.traits[shape] & TRAIT.BESIDE;
+    const { name_en, name_ar } = nameOf(streets, borrowed ? 0 : read(streets[`lines${level}`].name, shape));
     return { id, kind: LINE_KINDS[kind][0], name_en, name_ar, points };
   });
 
@@ -58,4 +59,11 @@ export function mapFeatures(streets, { south, west, north, east }, metresPerPixe
       labels.push({ kind, ...nameOf(streets, read(streets.labels.name, label)), ...pointAt(streets, x, y) });
   });
   return { areas, lines, labels };
+}
+
+/** The box beyond which the pack knows neither land nor sea. */
+export function mapBounds(streets) {
+  const { minX, minY, maxX, maxY } = streets.areas0.index ?? streets.lines0.index;
+  const [low, high] = [pointAt(streets, minX, minY), pointAt(streets, maxX, maxY)];
+  return { south: low.lat, west: low.lng, north: high.lat, east: high.lng };
 }

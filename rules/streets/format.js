@@ -48,8 +48,11 @@ export const LABEL_KINDS = [
 export const MODES = { walk: { ticksPerSecond: 0.5, shift: 0 }, drive: { ticksPerSecond: 2, shift: 2 } };
 export const WALK_KMH = 5;
 
-/** A line's `traits`. A journey seldom starts or ends on one that is APART, such as a motorway or a tunnel. */
-export const TRAIT = { APART: 1, ROUNDABOUT: 2, STAIRS: 4 };
+/**
+ * A line's `traits`. A journey seldom starts or ends on one that is APART, such as a motorway or a tunnel. A path that is
+ * BESIDE a street has that street's name.
+ */
+export const TRAIT = { APART: 1, ROUNDABOUT: 2, STAIRS: 4, BESIDE: 8 };
 /** An arc's `sense`: whether it leads up from its node, or down to it; and what its `via` is. */
 export const SENSE = { UP: 1, DOWN: 2, SHORTCUT: 4, BACKWARDS: 8 };
 
@@ -98,9 +101,12 @@ export function countUpTo({ low, high }, value) {
   return start;
 }
 
-/** Of a pack's 32-bit words. */
+/** Of a pack's 32-bit words. It is Fletcher's, which needs only additions and so suits a phone's interpreter. */
 export function checksumOf(words) {
-  let sum = 0;
-  for (let at = HEAD_WORDS; at < words.length; at += 1) sum = Math.imul(sum ^ (sum >>> 15), 0x01000193) ^ words[at];
-  return sum;
+  let [sum, sumOfSums] = [0, 0];
+  for (let at = HEAD_WORDS, end = words.length; at < end; at += 1) {
+    sum = (sum + words[at]) | 0;
+    sumOfSums = (sumOfSums + sum) | 0;
+  }
+  return sum ^ (sumOfSums << 16) ^ (sumOfSums >>> 16);
 }

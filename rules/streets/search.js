@@ -9,6 +9,7 @@ const { UP, DOWN, SHORTCUT, BACKWARDS } = SENSE;
 const FAR = 2 ** 30 - 1;
 /** Checking for a shorter way down to a node costs more than it saves until a search is this large. */
 const SMALL_SEARCH = 100;
+const LEAST_STRIDE = 60;
 
 /** A search along the arcs of one sense. Its arrays are made once, and serve both modes. */
 function createClimb(streets, sense) {
@@ -50,10 +51,6 @@ function createClimb(streets, sense) {
       if (here > until) return here;
       const node = queue.pop();
       if (here !== mine[node]) continue;
-      if (other && other[node] && here + other[node] - 2 < bound) {
-        best.cost = bound = here + other[node] - 2;
-        best.node = node;
-      }
       const begin = lowFirst[node] + (highFirst[node] << 8);
       const end = lowFirst[node + 1] + (highFirst[node + 1] << 8);
       let arc = touched.length < SMALL_SEARCH ? end : begin;
@@ -73,6 +70,10 @@ function createClimb(streets, sense) {
         mine[next] = there;
         cameFrom[next] = node;
         queue.push(next, there);
+        if (other && other[next] && there + other[next] - 2 < bound) {
+          best.cost = bound = there + other[next] - 2;
+          best.node = next;
+        }
       }
     }
     return FAR;
@@ -106,15 +107,21 @@ function createUnpacker({ first, head, via, sense: senses }, moves) {
   };
 }
 
+const further = (cost) => cost + (cost >> 2) + LEAST_STRIDE;
+
 /** The quickest way from any `{node, cost}` of `starts` to any of `ends` that is under `limit`: `{cost, start, moves, end}`. */
 export function quickestWay(streets, mode, starts, ends, limit = Infinity) {
   const out = climb(streets, UP, starts);
   const back = climb(streets, DOWN, ends);
   const best = { cost: Math.min(limit, FAR - 1), node: -1 };
-  // The two take turns, each going a quarter further than the other has.
+  for (const { node } of starts) {
+    const cost = out.reached[node] + back.reached[node] - 2;
+    if (back.reached[node] && cost < best.cost) Object.assign(best, { cost, node });
+  }
+  // The two take turns, each going somewhat further than the other has.
   for (let outNext = 0, backNext = 0; outNext < FAR || backNext < FAR;) {
-    if (outNext <= backNext) outNext = out.advance(streets[mode], backNext + (backNext >> 2), best, back.reached);
-    else backNext = back.advance(streets[mode], outNext + (outNext >> 2), best, out.reached);
+    if (outNext <= backNext) outNext = out.advance(streets[mode], further(backNext), best, back.reached);
+    else backNext = back.advance(streets[mode], further(outNext), best, out.reached);
   }
   const { cost, node: top } = best;
   if (top < 0) return null;

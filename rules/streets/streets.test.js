@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { TOWN, townPack, townStreets } from '../../testing/streets/town.js';
 import { distanceKm } from '../common/geo.js';
 import { loadStreets, streetRoute, streetTimes, whereAmI } from '../index.js';
-import { mapFeatures } from './drawing.js';
+import { mapBounds, mapFeatures } from './drawing.js';
 import { checkStreets } from './load.js';
 
 const streets = townStreets();
@@ -82,6 +82,7 @@ test('mapFeatures gives what lies in a box, and less from further away', () => {
     Object.values(mapFeatures(streets, box, scale)).flatMap((list) => [...new Set(list.map(({ kind }) => kind))]);
   expect(kinds(all, 5).join()).toBe('land,park,water,secondary,primary,motorway,metro,city,district');
   expect(kinds(all, 900).join()).toBe('land,park,water,primary,motorway,city');
+  expect(mapBounds(streets)).toEqual({ south: 25.19, west: 51.42, north: 25.41, east: 51.625 });
   const { lines } = mapFeatures(streets, { south: 25.279, west: 51.524, north: 25.281, east: 51.526 }, 1);
   expect(lines).toMatchObject([{ name_en: 'Street 8', name_ar: 'شارع 8', points: [51.52, 25.28, 51.53, 25.28] }]);
 });

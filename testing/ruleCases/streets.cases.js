@@ -13,7 +13,7 @@ const stretch = (start) => ({ name: below(3), start, metres: below(60), seconds:
 const onFoot = { metres: 10, seconds: 7 };
 
 export default {
-  'streets/drawing.js': { mapFeatures: [streets, box, oneOf(2, 30, 100, 900)] },
+  'streets/drawing.js': { mapFeatures: [streets, box, oneOf(2, 30, 100, 900)], mapBounds: [streets] },
   'streets/ends.js': {
     nodeOf: [streets, upTo(99)],
     walkingSeconds: [upTo(999)],

@@ -8,6 +8,7 @@ import { graphOf } from './graph.js';
 import { landRings } from './land.js';
 import { areasAt, coarseLines, inPlaceOrder, ISLET, layerOf, lineKind } from './layers.js';
 import { networkOf, runsOf } from './network.js';
+import { namePavements } from './pavements.js';
 import { areaOf, barredAt, lineOf, namesOf, restrictionOf, settlementOf } from './tags.js';
 import { writePack } from './write.js';
 
@@ -135,6 +136,7 @@ function draftOf({ tables, restrictions }) {
   const streets = loadStreets(writePack(tables));
   const graphs = { walk: graphOf(streets, 'walk', []), drive: graphOf(streets, 'drive', restrictions) };
   tables.stops.open = streets.stops.open;
+  namePavements(streets, tables);
   const counts = {
     drive_km: Math.round(openMetres(streets, 'drive') / 1000),
     walk_km: Math.round(openMetres(streets, 'walk') / 1000),
