@@ -91,3 +91,19 @@ test('a guest with no signal learns what applies, and a stay past the waiver is 
   await type('Days in Qatar', '2 weeks');
   await see('Enter a whole number from 1 to 999.');
 });
+
+test('an editor’s new rule reaches the visitor, and a GCC resident also sees their own', async () => {
+  const { api } = await launchApp({ at: 'EntryRule' });
+  const { id } = api.rows('entry-rules').find(({ country }) => country === 'PK');
+  await press(/^Nationality/);
+  await type('Search', 'Pakistan');
+  await press('Pakistan');
+  await see('Sources disagree about this nationality.');
+  api.put('entry-rules', { id, kind: 'permit', max_days: 14, fee_qar: '250.00', note: null });
+  await refresh();
+  await see('Up to 14 days');
+  await see('250.00 QAR');
+  await press('GCC resident', 'checkbox');
+  await see('Residents of a GCC country');
+  await see('100.00 QAR');
+});

@@ -6,7 +6,7 @@ export default {
     days: ['Days in Qatar', 'عدد الأيام في قطر'],
     daysHint: ['Count the day you arrive and the day you leave.', 'احسب يوم الوصول ويوم المغادرة.'],
     badDays: ['Enter a whole number from 1 to {{most}}.', 'أدخل عددًا صحيحًا من 1 إلى {{most}}.'],
-    gccResident: ['I live in a GCC country', 'أقيم في دولة خليجية'],
+    gccResident: ['GCC resident', 'أقيم في دولة خليجية'],
     stopover: ['Only a stopover', 'توقف مؤقت فقط'],
     choose: ['Choose your nationality', 'اختر جنسيتك'],
     chooseHint: ['As on the passport that you will travel with.', 'كما في جواز السفر الذي ستسافر به.'],
@@ -41,6 +41,7 @@ export default {
     bring: ['What to bring', 'ما تحضره معك'],
     source: ['Source: {{source}}', 'المصدر: {{source}}'],
     dated: ['Published {{date}}.', 'نُشر في {{date}}.'],
+    undated: ['Its exact date is not known.', 'تاريخه الدقيق غير معروف.'],
     read: ['Read on {{date}}.', 'قُرئ في {{date}}.'],
     openSource: ['Open the source', 'افتح المصدر'],
     changes: [

@@ -53,7 +53,7 @@ export function Answer({ subject, answer }) {
   const doubt = stayDoubt(answer);
   const note = rule ? localised(rule, 'note') : t('entry.silent');
   const dates = [
-    rule?.source_date && t('entry.dated', { date: formatDate(rule.source_date) }),
+    rule?.source_date ? t('entry.dated', { date: formatDate(rule.source_date) }) : t('entry.undated'),
     rule?.checked_on && t('entry.read', { date: formatDate(rule.checked_on) }),
   ];
   const openSource = rule?.url && (

@@ -34,7 +34,6 @@ export function Introduction({ headed }) {
           </Text>
         </View>
       )}
-      {portal && <Notice actions={openPortal}>{localised(portal, 'text')}</Notice>}
       <Card>
         <SectionHeading>{t('permit.intro.need')}</SectionHeading>
         <IconRow icon="passport">{t('permit.intro.passport', { months: PASSPORT_VALID_MONTHS })}</IconRow>
@@ -53,6 +52,7 @@ export function Introduction({ headed }) {
           </>
         )}
       </Card>
+      {portal && <Notice actions={openPortal}>{localised(portal, 'text')}</Notice>}
     </>
   );
 }
