@@ -37,8 +37,12 @@ export async function openDatabase({ databaseUrl, dataDir }) {
 
 const filesTurn = pLimit(1);
 
+const currentLogFile = async () =>
+  (await sequelize.query('SELECT pg_walfile_name(pg_current_wal_insert_lsn()) AS name', { plain: true })).name;
+
 /** Copies the open embedded database into another data folder, while requests go on. */
-export const copyEmbedded = (dataDir) => filesTurn(() => copyCluster(embedded.folder, clusterFolder(dataDir)));
+export const copyEmbedded = (dataDir) =>
+  filesTurn(() => copyCluster(embedded.folder, clusterFolder(dataDir), currentLogFile));
 
 /** The only way to checkpoint the embedded database, since a copy under way needs the log. Call it outside any transaction. */
 export const checkpointEmbedded = () => filesTurn(() => sequelize.query('CHECKPOINT'));

@@ -2,9 +2,9 @@
 import fs from 'node:fs';
 import { compose, Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
-import { pipeline } from 'node:stream/promises';
 import { constants, createGunzip, createGzip } from 'node:zlib';
 import { OperatorError } from '#backend/utils/errors.js';
+import { writeSteadily } from '#backend/utils/writeSteadily.js';
 
 const AGE_SIGNATURE = 'age-encryption.org/';
 // age's default suits a short passphrase, and takes 256 MB. A key has at least 32 characters.
@@ -23,7 +23,7 @@ async function encrypted(stream, key) {
 export async function writeLines(file, lines, key) {
   // Most of a large backup is pictures and PDFs, which a higher level takes longer over and shrinks no further.
   const zipped = compose(Readable.from(lines, { objectMode: false }), createGzip({ level: constants.Z_BEST_SPEED }));
-  await pipeline(key ? await encrypted(zipped, key) : zipped, fs.createWriteStream(file, { mode: 0o600, flush: true }));
+  await writeSteadily(file, key ? await encrypted(zipped, key) : zipped);
 }
 
 async function* decrypted(file, key) {
