@@ -36,9 +36,16 @@ function Details({ place, navigation }) {
       <Button icon="directions" style={layout.half} onPress={() => navigation.navigate('Route', destination)}>
         {t('common.directions')}
       </Button>
-      <Button kind="secondary" icon="taxi" style={layout.half} onPress={() => navigation.navigate('Ride', destination)}>
-        {t('sections.ride')}
-      </Button>
+      {!place.no_road && (
+        <Button
+          kind="secondary"
+          icon="taxi"
+          style={layout.half}
+          onPress={() => navigation.navigate('Ride', destination)}
+        >
+          {t('sections.ride')}
+        </Button>
+      )}
     </View>
   );
 
