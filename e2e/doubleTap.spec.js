@@ -1,3 +1,4 @@
+import { SIM_OFFERS } from '#rules/starter/simOffers.data.js';
 import { button, openApp, shown } from './support/app.js';
 import { expect, test } from './support/fixtures.js';
 
@@ -34,4 +35,16 @@ test('a double tap on Create trip makes one trip, and stops at its plan', async 
   await doubleTap(page, 'Create trip');
   await expect.poll(async () => (await visitor.get('/sync/trips')).body.items).toHaveLength(1);
   await expect(page).toHaveURL(/\/plan(\?|$)/);
+});
+
+test('a double tap on I bought this opens one form, and on its Save records one purchase', async ({ page, backend }) => {
+  const visitor = await backend.signIn();
+  await openApp(page, `/connect/offers/${SIM_OFFERS[1].id}`, { as: visitor });
+  await doubleTap(page, 'I bought this');
+  await expect(button(page, 'Save')).toBeInViewport();
+  expect((await visitor.get('/sync/expenses')).body.items).toEqual([]);
+  await doubleTap(page, 'Save');
+  await expect(shown(page, '7 days left')).toBeInViewport();
+  await expect(page).toHaveURL(/connect\/offers\//);
+  await expect.poll(async () => (await visitor.get('/sync/expenses')).body.items).toMatchObject([{ amount: '75.00' }]);
 });

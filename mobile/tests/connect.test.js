@@ -49,7 +49,8 @@ test('400 days is an error and 1,000 GB a question, and neither gets advice', as
 
   await type('Days', '30');
   for (const gb of ['1', '1,0', '1,000']) await type('Data in GB', gb);
-  screen.getByText(/Which do you mean/);
+  const inOrder = screen.getAllByText(/Which do you mean|^1000$/).map(({ props }) => props.children);
+  expect(inOrder).toEqual([expect.stringMatching(/Which do you mean/), '1000']);
   expect(screen.queryByTestId('sim-bundle')).toBeNull();
   await press('1000');
   best().getByText(/enough for your 30 days and 1000 GB/);

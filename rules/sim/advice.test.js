@@ -66,6 +66,8 @@ test('fractions of a GB and of a riyal add up exactly, and a tie goes to fewer p
   expect(summariseBundle(cheapestSimPlans(offers, { days: 1, gb: 0.3 })[0])).toEqual({
     days: 3,
     gb: 0.3,
+    local_minutes: 0,
+    international_minutes: 0,
     lines: [{ offer: offers[0], count: 3, qar: '0.30' }],
   });
 });

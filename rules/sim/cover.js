@@ -1,14 +1,13 @@
 // The cheapest way to cover two needs at once: a covering knapsack, solved exactly, one item at a time.
-// Everything is a whole number. An item is `{cost, days, data, once}`, with a cost above 0.
+// Everything is a whole number. An item is `{cost, days, data, gives: [days, data], once}`, with a cost above 0.
 // A mix is `{cost, days, data, item, before}`: what is paid, what is still needed, its last item and the mix before.
 import { lowerBound, tariffsFrom, tightestTariff } from './lowerBound.js';
 
 /** Leaves out each item that a repeatable one matches in everything, at no more cost. `items` is cheapest first. */
-function undominated(items) {
+export function undominated(items) {
   const kept = [];
-  for (const item of items) {
-    if (!kept.some((other) => !other.once && other.days >= item.days && other.data >= item.data)) kept.push(item);
-  }
+  const matches = (other, item) => !other.once && item.gives.every((amount, at) => other.gives[at] >= amount);
+  for (const item of items) if (!kept.some((other) => matches(other, item))) kept.push(item);
   return kept;
 }
 

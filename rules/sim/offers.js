@@ -5,6 +5,8 @@ import { compareText } from '../common/text.js';
 
 export const MAX_COMPARED = 3;
 export const STALE_DAYS = 90;
+/** The call minutes that an offer gives, and that a need may ask for. Unknown minutes count as none. */
+export const MINUTES = ['local_minutes', 'international_minutes'];
 
 export const toDirhams = (qar) => Math.round(Number(qar ?? 0) * 100);
 export const toQar = (dirhams) => `${Math.floor(dirhams / 100)}.${String(dirhams % 100).padStart(2, '0')}`;
@@ -31,9 +33,12 @@ export const pricePerDay = (offer) => toQar(Math.round(dirhamsWithSim(offer) / o
 /** Null where the data is unlimited, or there is none. */
 export const pricePerGb = (offer) => (offer.data_gb ? toQar(Math.round(dirhamsWithSim(offer) / offer.data_gb)) : null);
 
-/** Whether this one pack is enough for `{days, gb, arrived}`. */
-export const coversTrip = (offer, { days, gb, arrived }) =>
-  offer.validity_days >= days && dataOf(offer) >= gb && !(arrived && offer.abroad_only);
+/** Whether this one pack is enough for a need. */
+export const coversTrip = (offer, need) =>
+  offer.validity_days >= need.days &&
+  dataOf(offer) >= need.gb &&
+  MINUTES.every((field) => (offer[field] ?? 0) >= (need[field] ?? 0)) &&
+  !(need.arrived && offer.abroad_only);
 
 /** Each gives a number that is lowest for the offer to show first. */
 const RANKS = {

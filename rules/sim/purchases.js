@@ -1,9 +1,19 @@
 // A purchase is an expense with `sim_terms`, so days left and reminders need no record of their own.
 import { addDays, daysBetween, qatarInstant } from '../common/dates.js';
+import { choice, date, integer, line, number, record } from '../common/fields.js';
 import { compareText } from '../common/text.js';
 import { groupBySim } from './offers.js';
 
 const REMINDER_MINUTES = 10 * 60;
+
+/** A pack that is recorded with no expense. A blank `data_gb` is unlimited. */
+export const packSchema = record({
+  operator: line(100).required(),
+  kind: choice(['sim', 'esim']).required(),
+  data_gb: number().min(0).max(10_000),
+  validity_days: integer(1, 730).required(),
+  starts_on: date().required(),
+});
 
 /** What a purchase keeps of its offer, which an editor may later change or delete. */
 export const termsOf = ({ operator, kind, name = null, data_gb = null, validity_days }) => ({

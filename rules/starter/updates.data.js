@@ -20,4 +20,4 @@ export const UPDATES = [
     body_ar:
       'جُمعت الأماكن والأسعار والمواعيد الأولى من مصادر عامة ولم تُراجع ميدانيًا. تأكد من ساعات العمل قبل أي مشوار طويل. هذا التطبيق لا تديره حكومة قطر.',
   },
-].map((update) => ({ ...update, released: true }));
+].map((update) => ({ ...update, urgent: false, withdrawn: false, released: true }));

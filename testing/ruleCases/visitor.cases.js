@@ -92,7 +92,16 @@ const offers = fixed(OFFERS);
 const offer = oneOf(...OFFERS);
 const need = shaped({ days: upTo(90), gb: () => below(400) / 10, arrived: yesOrNo, steady: yesOrNo });
 const packs = () =>
-  many(() => ({ cost: 1 + below(999), days: 1 + below(30), data: 1 + below(50) }))().sort((a, b) => a.cost - b.cost);
+  many(() => ({ cost: 1 + below(999), days: 1 + below(30), data: 1 + below(50) }))()
+    .map((pack) => ({ ...pack, gives: [pack.days, pack.data] }))
+    .sort((a, b) => a.cost - b.cost);
+const amounts = () => [1 + below(60), below(99)];
+const caller = shaped({ gb: upTo(20), local_minutes: upTo(99), owned: many(oneOf('Alpha', 'Beta'), 2) });
+const bundle = shaped({
+  total_qar: oneOf('100.00', '125.00'),
+  sim_fee_qar: oneOf('0.00', '25.00'),
+  packs: () => [offer()],
+});
 const wanted = shaped({ days: upTo(60), data: upTo(99) });
 
 const currency = oneOf('QAR', 'USD', 'JPY', 'KWD');
@@ -250,8 +259,39 @@ export default {
     timingFaults: [many(stop)],
     dayWarnings: [many(stop), context],
   },
-  'sim/advice.js': { cheapestSimPlans: [offers, need], summariseBundle: [shaped({ packs: many(offer) })] },
-  'sim/cover.js': { cheapestCover: [packs, wanted] },
+  'sim/advice.js': {
+    cheapestSimPlans: [offers, need],
+    cheapestBundle: [offers, need],
+    summariseBundle: [shaped({ packs: many(offer) })],
+  },
+  'sim/activationCode.js': {
+    readActivationCode: [oneOf('Yours: LPA:1$rsp.example.test$AB-12.', '1$a.test$$1.2$1', 'LPA:')],
+  },
+  'sim/cover.js': { cheapestCover: [packs, wanted], undominated: [packs] },
+  'sim/coverMany.js': { cheapestCoverOfMany: [packs, amounts] },
+  'sim/group.js': { groupAdvice: [offers, shaped({ days: upTo(30), people: () => [caller(), caller()] })] },
+  'sim/reasons.js': {
+    gapBetween: [amount, amount],
+    whyItWins: [() => [bundle(), bundle()]],
+    nextOneUp: [offers, need, bundle],
+    ownPriceInQar: [shaped({ amount, rate_to_qar: amount, per: oneOf('day', 'trip') }), shaped({ days: upTo(30) })],
+  },
+  'sim/setUp.js': { whatPhoneTakes: [shaped({ eid: oneOf('yes', 'no', null), locked: oneOf('yes', 'no', null) })] },
+  'sim/shops.js': {
+    shopsFor: [shaped({ operator: fixed('Alpha'), place_ids: () => [place().id] }), fixed(PLACES), place],
+  },
+  'sim/tariff.js': { worth: [amounts, amounts], tightestTariff: [packs, amounts] },
+  'sim/topUp.js': {
+    dataOutlook: [
+      offers,
+      shaped({
+        run: shaped({ firstDay: fixed(TODAY), lastDay: day, offers: () => [offer()] }),
+        reading: shaped({ gb: upTo(9), on: day }),
+        lastDay: day,
+        mbPerDay: upTo(2000),
+      }),
+    ],
+  },
   'sim/lowerBound.js': {
     tightestTariff: [packs, wanted],
     tariffsFrom: [packs],

@@ -19,17 +19,19 @@ const remindersFor = (expenses) =>
       data: { screen: 'Connect' },
     }));
 
-/** Keeps the phone's reminders in step with the expenses, so they go when an expense does, and at sign-out. */
+/** Keeps the phone's reminders in step with the purchases. An expense's goes when it does, and at sign-out. */
 export function keepSimReminders() {
   let seen = [];
   let scheduled;
 
   function follow() {
-    const inputs = [queryClient.getQueryData(accountKey('expenses'))?.items, store.getState().queue, i18n.language];
+    const { queue, preferences } = store.getState();
+    const { simPacks } = preferences;
+    const inputs = [queryClient.getQueryData(accountKey('expenses'))?.items, queue, simPacks, i18n.language];
     if (inputs.every((input, index) => input === seen[index])) return;
     seen = inputs;
 
-    const reminders = remindersFor(currentRecords('expenses'));
+    const reminders = remindersFor([...currentRecords('expenses'), ...(simPacks ?? [])]);
     if (JSON.stringify(reminders) === scheduled) return;
     scheduled = JSON.stringify(reminders);
     setReminders('sim', reminders);

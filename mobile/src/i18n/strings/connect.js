@@ -25,7 +25,11 @@ export default {
       title: ['Best SIM for my trip', 'أفضل شريحة لرحلتي'],
       days: ['Days', 'الأيام'],
       data: ['Data in GB', 'البيانات بالغيغابايت'],
-      from: { trip: ['From your trip', 'من رحلتك'], permit: ['From your permit', 'من تصريحك'] },
+      from: {
+        trip: ['From your trip', 'من رحلتك'],
+        permit: ['From your permit', 'من تصريحك'],
+        visit: ['From your dates', 'من تواريخك'],
+      },
       less: ['{{label}}: less', '{{label}}: إنقاص'],
       more: ['{{label}}: more', '{{label}}: زيادة'],
       range: ['Enter {{min}} to {{max}}.', 'أدخل رقمًا من {{min}} إلى {{max}}.'],
@@ -149,16 +153,25 @@ export default {
       setUp: ['Setting it up', 'خطوات التشغيل'],
       steps: {
         sim: {
+          unlock: [
+            'If your phone is locked, ask your own network to unlock it. That can take days.',
+            'إن كان هاتفك مقفلًا فاطلب من شبكتك فتحه. قد يستغرق ذلك أيامًا.',
+          ],
+          pin: ['Pack a pin that opens the SIM tray.', 'خذ معك دبوسًا لفتح درج الشريحة.'],
           buy: ['Buy the SIM and register it with your passport.', 'اشترِ الشريحة وسجّلها بجواز سفرك.'],
           install: ['Put it in, and keep your own SIM somewhere safe.', 'ركّبها واحفظ شريحتك في مكان آمن.'],
           choose: ['In Settings, choose it for mobile data.', 'اخترها لبيانات الجوال من الإعدادات.'],
           check: ['Turn Wi-Fi off and open a page before you leave.', 'أوقف الواي فاي وافتح صفحة قبل أن تغادر.'],
         },
         esim: {
+          keep: [
+            'Keep its code in this app, where it shows with no signal.',
+            'احفظ رمزها في هذا التطبيق ليظهر دون اتصال.',
+          ],
           buy: ['Buy it from the operator, who gives you a QR code.', 'اشترِها من المشغّل، وسيعطيك رمز QR.'],
           install: [
-            'On Wi-Fi, choose Add eSIM in Settings and scan the code.',
-            'اتصل بالواي فاي، ثم اختر إضافة شريحة إلكترونية من الإعدادات وامسح الرمز.',
+            'On Wi-Fi, choose Add eSIM in Settings and scan the code. Ask the seller whether its days start then.',
+            'اتصل بالواي فاي، ثم اختر إضافة شريحة إلكترونية من الإعدادات وامسح الرمز. اسأل البائع إن كانت مدتها تبدأ حينها.',
           ],
           choose: [
             'In Qatar, choose it for mobile data, and turn roaming off on your own line.',
@@ -170,11 +183,6 @@ export default {
           ],
         },
       },
-      takesEsim: ['Does my phone take an eSIM?', 'هل يدعم هاتفي الشريحة الإلكترونية؟'],
-      esimCheck: [
-        'Dial {{code}}. If it shows an EID number, it does. You can also look for Add eSIM in your mobile network settings.',
-        'اطلب {{code}}. إن ظهر رقم EID فهاتفك يدعمها. أو ابحث عن إضافة شريحة إلكترونية في إعدادات شبكة الجوال.',
-      ],
     },
     bought: {
       record: ['I bought this', 'اشتريتها'],

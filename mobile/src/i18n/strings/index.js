@@ -13,6 +13,8 @@ import places from './places.js';
 import plan from './plan.js';
 import profile from './profile.js';
 import security from './security.js';
+import sim from './sim.js';
+import simSetUp from './simSetUp.js';
 import spending from './spending.js';
 import streets from './streets.js';
 import transit from './transit.js';
@@ -35,6 +37,8 @@ export const VISITOR_STRINGS = [
   plan,
   profile,
   security,
+  sim,
+  simSetUp,
   spending,
   streets,
   transit,

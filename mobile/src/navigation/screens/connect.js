@@ -2,6 +2,8 @@ const isTrue = (text) => text === 'true';
 const NEED = {
   days: Number,
   gb: Number,
+  local_minutes: Number,
+  international_minutes: Number,
   arrived: isTrue,
   steady: isTrue,
   owned: (text) => text.split(',').filter(Boolean),
@@ -29,6 +31,24 @@ export default [
     parse: NEED,
     title: 'connect.compare.title',
     load: () => import('#screens/guide/connect/compare'),
+  },
+  {
+    name: 'SimSetUp',
+    path: 'connect/set-up',
+    title: 'sim.setUp.title',
+    load: () => import('#screens/guide/connect/setUp'),
+  },
+  {
+    name: 'SimCodes',
+    path: 'connect/codes',
+    title: 'sim.codes.title',
+    load: () => import('#screens/guide/connect/codes'),
+  },
+  {
+    name: 'SimPack',
+    path: 'connect/pack',
+    title: 'sim.pack.title',
+    load: () => import('#screens/guide/connect/pack'),
   },
   {
     name: 'ShareMoment',

@@ -77,6 +77,7 @@ export default {
       ],
     },
     notes: {
+      network_settings: ['Network settings', 'إعدادات الشبكة'],
       official_portal: ['Official portal', 'البوابة الرسمية'],
       permit_processing_time: ['Permit processing time', 'مدة معالجة التصريح'],
       support_contact: ['Support contact', 'التواصل مع الدعم'],

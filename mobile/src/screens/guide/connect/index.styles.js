@@ -5,7 +5,7 @@ const rule = { borderColor: colours.line, borderTopWidth: StyleSheet.hairlineWid
 
 export const styles = StyleSheet.create({
   steppers: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
-  stepperFrame: { flexGrow: 1, flexBasis: size.touch * 3 + space.md },
+  stepperFrame: { flexGrow: 1, flexBasis: size.touch * 3 + space.md, gap: space.xs },
   stepper: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -27,6 +27,7 @@ export const styles = StyleSheet.create({
   pricedWords: { flexGrow: 1, flexBasis: size.touch * 3, gap: space.xs },
   price: { alignItems: 'flex-end' },
   receipt: { ...rule, borderBottomWidth: StyleSheet.hairlineWidth, paddingVertical: space.sm, gap: space.xs },
+  part: { ...rule, paddingTop: space.sm, gap: space.sm },
   stats: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   stat: { padding: space.md, borderRadius: radius.control, backgroundColor: tones.info.tint },
   columns: { flexDirection: 'row', gap: space.md },

@@ -1,34 +1,33 @@
 import { useNavigation } from '@react-navigation/native';
 import { summariseBundle } from '@visitor-companion/rules/sim/advice.js';
-import { hasSimFee, toDirhams, toQar } from '@visitor-companion/rules/sim/offers.js';
+import { hasSimFee, MINUTES } from '@visitor-companion/rules/sim/offers.js';
+import { gapBetween } from '@visitor-companion/rules/sim/reasons.js';
 import { View } from 'react-native';
 import { Button } from '#components/Button';
 import { Card } from '#components/Card';
 import { LinkRow } from '#components/Rows';
-import { StatusChip } from '#components/StatusChip';
 import { Text } from '#components/Text';
 import { useText } from '#hooks/useText';
 import { formatDays, formatQar } from '#i18n/format';
-import { formatGb, offerName, simName } from '#i18n/simOffers';
+import { formatGb, simName } from '#i18n/simOffers';
 import { layout } from '#styles/layout';
 import { useAddToPlan } from '../hooks/useAddToPlan';
 import { styles } from '../index.styles';
-import { OfferMarks } from './OfferMarks';
-
-const lineName = ({ offer, count }) => (count > 1 ? `${offerName(offer)} × ${count}` : offerName(offer));
+import { bundleData, bundleName, lineName } from '../words';
+import { OfferMarks, PriceSources } from './OfferMarks';
+import { Priced } from './Priced';
 
 /** One operator's answer: the total, the packs and the reason. `cheapest` is the first bundle. */
-export function BundleCard({ bundle, cheapest, need, today }) {
+export function BundleCard({ bundle, cheapest, need, today, children }) {
   const t = useText();
   const navigation = useNavigation();
   const addToPlan = useAddToPlan();
-  const { days, gb, lines } = summariseBundle(bundle);
-  const extra = toDirhams(bundle.total_qar) - toDirhams(cheapest.total_qar);
-  const what = `${simName(bundle)}: ${lines.map(lineName).join(' + ')}`;
+  const { days, gb, lines, local_minutes, international_minutes } = summariseBundle(bundle);
+  const extra = bundle.total_qar !== cheapest.total_qar && gapBetween(bundle.total_qar, cheapest.total_qar);
 
   const reason = t(bundle.packs.length > 1 ? 'connect.advice.severalPacks' : 'connect.advice.onePack', {
     days: formatDays(days),
-    data: gb === null ? t('connect.advice.unlimitedData') : formatGb(gb),
+    data: bundleData(gb),
     neededDays: formatDays(need.days),
     neededData: formatGb(need.gb),
   });
@@ -42,25 +41,13 @@ export function BundleCard({ bundle, cheapest, need, today }) {
           small
           kind={bundle === cheapest ? 'primary' : 'secondary'}
           icon="calendar-plus"
-          onPress={() => addToPlan({ what, qar: bundle.total_qar })}
+          onPress={() => addToPlan({ what: bundleName(bundle), qar: bundle.total_qar, offer: bundle.packs[0] })}
         >
           {t('connect.addToPlan')}
         </Button>
       }
     >
-      <View style={styles.priced}>
-        <View style={styles.pricedWords}>
-          <Text variant="heading" level={3}>
-            {simName(bundle)}
-          </Text>
-          <StatusChip tone={extra ? 'neutral' : 'success'} icon={extra ? undefined : 'check-circle-outline'}>
-            {extra ? t('connect.advice.dearer', { price: formatQar(toQar(extra)) }) : t('connect.advice.cheapest')}
-          </StatusChip>
-        </View>
-        <Text variant="title" tone="info">
-          {formatQar(bundle.total_qar)}
-        </Text>
-      </View>
+      <Priced title={simName(bundle)} total={bundle.total_qar} extra={extra} unproven={bundle.unproven} />
       <View style={styles.receipt}>
         {lines.map((line) => (
           <LinkRow
@@ -82,6 +69,13 @@ export function BundleCard({ bundle, cheapest, need, today }) {
       <Text variant="small" soft>
         {reason}
       </Text>
+      {MINUTES.some((field) => need[field]) && (
+        <Text variant="small" soft>
+          {t('connect.minutes', { local: local_minutes, abroad: international_minutes })}
+        </Text>
+      )}
+      {children}
+      <PriceSources offers={bundle.packs} />
       <OfferMarks offers={bundle.packs} today={today} />
     </Card>
   );

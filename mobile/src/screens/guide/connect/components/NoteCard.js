@@ -9,6 +9,7 @@ import { localised } from '#i18n/format';
 import { openWebsite } from '#services/links';
 import { layout } from '#styles/layout';
 import { colours } from '#styles/theme';
+import { SourceLine } from './SourceLine';
 
 /** A note that editors keep, if there is one under `noteKey`. */
 export function NoteCard({ noteKey, icon, title }) {
@@ -29,6 +30,7 @@ export function NoteCard({ noteKey, icon, title }) {
       <Text variant="small" soft>
         {localised(note, 'text')}
       </Text>
+      {note.source ? <SourceLine {...note} /> : null}
     </Card>
   );
 }

@@ -1,7 +1,9 @@
 import { isStale, STALE_DAYS } from '@visitor-companion/rules/sim/offers.js';
 import { View } from 'react-native';
 import { StatusChip } from '#components/StatusChip';
+import { Text } from '#components/Text';
 import { useText } from '#hooks/useText';
+import { formatDate } from '#i18n/format';
 import { layout } from '#styles/layout';
 
 /** What to know before relying on any of `offers`. */
@@ -24,4 +26,20 @@ export function OfferMarks({ offers, today }) {
       )}
     </View>
   );
+}
+
+/** Where the prices of `offers` come from, and when. */
+export function PriceSources({ offers }) {
+  const t = useText();
+  const lines = offers.map(({ checked_on, source }) =>
+    t('connect.offer.checked', {
+      date: checked_on ? formatDate(checked_on) : t('common.notKnown'),
+      source: source || t('common.notKnown'),
+    }),
+  );
+  return [...new Set(lines)].map((line) => (
+    <Text key={line} variant="caption" soft>
+      {line}
+    </Text>
+  ));
 }

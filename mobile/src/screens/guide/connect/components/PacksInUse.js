@@ -6,20 +6,30 @@ import { Card } from '#components/Card';
 import { MeterBar } from '#components/MeterBar';
 import { NotificationPrompt } from '#components/NotificationPrompt';
 import { Text } from '#components/Text';
-import { useRecords } from '#hooks/useRecords';
 import { useText } from '#hooks/useText';
 import { formatDay } from '#i18n/format';
 import { offerName, simName } from '#i18n/simOffers';
+import { useDevicePacks, usePurchases } from '../hooks/useKept';
 import { styles } from '../index.styles';
+import { DataLeft } from './DataLeft';
 
 const LAST_DAYS = 2;
 
-function Run({ run: { expenseId, offers, firstDay, lastDay, days, daysLeft, remindAt }, today }) {
+function Run({ run, today }) {
+  const { expenseId, offers, firstDay, lastDay, days, daysLeft, remindAt } = run;
+  const [packs] = useDevicePacks();
+  const form = packs.some(({ id }) => id === expenseId) ? 'SimPack' : 'ExpenseForm';
+  // Where another pack carries on, that one's data says whether the stay is covered.
+  const metered = firstDay <= today && remindAt && offers.every(({ data_gb }) => data_gb !== null);
   const t = useText();
   const navigation = useNavigation();
   const tone = remindAt && daysLeft <= LAST_DAYS ? 'warning' : 'success';
   return (
-    <Card tone={tone} onPress={() => navigation.navigate('ExpenseForm', { id: expenseId })}>
+    <Card
+      tone={tone}
+      onPress={() => navigation.navigate(form, { id: expenseId })}
+      actions={metered ? <DataLeft run={run} today={today} /> : undefined}
+    >
       <View style={styles.priced}>
         <View style={styles.pricedWords}>
           <Text variant="caption" soft>
@@ -44,7 +54,7 @@ function Run({ run: { expenseId, offers, firstDay, lastDay, days, daysLeft, remi
 /** The days left on what the visitor bought, or with `offerId` on that offer. */
 export function PacksInUse({ offerId, today }) {
   const t = useText();
-  const expenses = useRecords('expenses').items;
+  const expenses = usePurchases();
   const all = useMemo(() => packsInUse(expenses, today), [expenses, today]);
   const runs = all.filter((run) => !offerId || run.offers.some(({ id }) => id === offerId));
   if (!runs.length) return null;

@@ -64,23 +64,25 @@ export function Stepper({ label, hint, value, min, max, step = 1, whole, onChang
     : t(whole ? 'connect.need.wholeRange' : 'connect.need.range', { min, max });
 
   return (
-    <FieldFrame label={label} hint={hint} error={wrong && error} style={styles.stepperFrame}>
-      <View style={styles.stepper}>
-        {stepButton(-1, 'minus', t('connect.need.less', { label }))}
-        <TextInput
-          aria-label={label}
-          aria-invalid={wrong}
-          inputMode={whole ? 'numeric' : 'decimal'}
-          maxLength={12}
-          selectTextOnFocus
-          value={showsTyped ? typed : String(Number.isNaN(value) ? '' : value)}
-          onChangeText={type}
-          onBlur={() => wrong || setTyped(null)}
-          style={styles.stepperInput}
-        />
-        {stepButton(1, 'plus', t('connect.need.more', { label }))}
-      </View>
+    <View style={styles.stepperFrame}>
+      <FieldFrame label={label} hint={hint} error={wrong && error}>
+        <View style={styles.stepper}>
+          {stepButton(-1, 'minus', t('connect.need.less', { label }))}
+          <TextInput
+            aria-label={label}
+            aria-invalid={wrong}
+            inputMode={whole ? 'numeric' : 'decimal'}
+            maxLength={12}
+            selectTextOnFocus
+            value={showsTyped ? typed : String(Number.isNaN(value) ? '' : value)}
+            onChangeText={type}
+            onBlur={() => wrong || setTyped(null)}
+            style={styles.stepperInput}
+          />
+          {stepButton(1, 'plus', t('connect.need.more', { label }))}
+        </View>
+      </FieldFrame>
       <Readings readings={readings} onChoose={type} />
-    </FieldFrame>
+    </View>
   );
 }

@@ -1,32 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
-import { distanceKm } from '@visitor-companion/rules/common/geo.js';
+import { priceWithSim } from '@visitor-companion/rules/sim/offers.js';
 import { Button } from '#components/Button';
 import { Card } from '#components/Card';
 import { LocationPrompt } from '#components/LocationPrompt';
 import { PlaceRow } from '#components/places/PlaceRow';
 import { SectionHeading, Text } from '#components/Text';
-import { useLocation } from '#hooks/useLocation';
 import { useNow } from '#hooks/useNow';
-import { usePlaces } from '#hooks/usePlaces';
 import { useText } from '#hooks/useText';
 import { localised } from '#i18n/format';
+import { fullOfferName } from '#i18n/simOffers';
 import { openWebsite } from '#services/links';
+import { useAddToPlan } from '../hooks/useAddToPlan';
+import { useShops } from '../hooks/useShops';
+import { SourceLine } from './SourceLine';
 
-/** Nearest first; with no position, in the editor's order. */
-function Shops({ placeIds, onAddToPlan }) {
+const MOST_SHOPS = 5;
+
+function Shop({ shop: { place, km }, onPlan }) {
   const t = useText();
   const navigation = useNavigation();
-  const { byId } = usePlaces();
-  const location = useLocation();
   const now = useNow();
-  const shops = placeIds
-    .map((id) => byId.get(id))
-    .filter((place) => place && place.active !== false)
-    .map((place) => ({ place, km: location.fix ? distanceKm(location.fix, place) : undefined }))
-    .sort((a, b) => (a.km ?? 0) - (b.km ?? 0));
-  if (!shops.length) return null;
-
-  const actionsFor = (place) => (
+  const actions = (
     <>
       <Button
         small
@@ -36,22 +30,53 @@ function Shops({ placeIds, onAddToPlan }) {
       >
         {t('common.directions')}
       </Button>
-      <Button small kind="text" onPress={() => onAddToPlan(place.id)}>
-        {t('connect.offer.buyHere')}
-      </Button>
+      {onPlan && (
+        <Button small kind="text" onPress={() => onPlan(place.id)}>
+          {t('connect.offer.buyHere')}
+        </Button>
+      )}
     </>
   );
   return (
+    <PlaceRow place={place} km={km} at={now} actions={actions}>
+      <SourceLine {...place} />
+    </PlaceRow>
+  );
+}
+
+/** The one shop to go to for the advised `offer`, if any is known. */
+export function NearestShop({ offer }) {
+  const t = useText();
+  const { shopsOf, from } = useShops();
+  const [shop] = shopsOf(offer);
+  if (!shop) return null;
+  return (
+    <>
+      <SectionHeading>{t(`sim.shops.${from}`)}</SectionHeading>
+      <Shop shop={shop} />
+    </>
+  );
+}
+
+function Shops({ offer }) {
+  const t = useText();
+  const { shopsOf, from, location } = useShops();
+  const addToPlan = useAddToPlan();
+  const shops = shopsOf(offer).slice(0, MOST_SHOPS);
+  if (!shops.length) return null;
+  const plan = (placeId) => addToPlan({ what: fullOfferName(offer), qar: priceWithSim(offer), placeId });
+  return (
     <>
       <LocationPrompt location={location} />
-      {shops.map(({ place, km }) => (
-        <PlaceRow key={place.id} place={place} km={km} at={now} actions={actionsFor(place)} />
+      <Text variant="label">{t(`sim.shops.${from}`)}</Text>
+      {shops.map((shop) => (
+        <Shop key={shop.place.id} shop={shop} onPlan={plan} />
       ))}
     </>
   );
 }
 
-export function WhereToBuy({ offer, onAddToPlan }) {
+export function WhereToBuy({ offer }) {
   const t = useText();
   const site = offer.url ? (
     <Button small kind="secondary" icon="open-in-new" onPress={() => openWebsite(offer.url)}>
@@ -67,7 +92,7 @@ export function WhereToBuy({ offer, onAddToPlan }) {
           {t('connect.sellsNothing')}
         </Text>
       </Card>
-      {offer.place_ids?.length > 0 && <Shops placeIds={offer.place_ids} onAddToPlan={onAddToPlan} />}
+      <Shops offer={offer} />
     </>
   );
 }

@@ -3,16 +3,16 @@ import { View } from 'react-native';
 import { Button } from '#components/Button';
 import { Card } from '#components/Card';
 import { Notice } from '#components/Notice';
-import { IconRow } from '#components/Rows';
+import { LinkRow } from '#components/Rows';
 import { Screen } from '#components/Screen';
 import { EmptyState } from '#components/StateViews';
+import { useSession } from '#hooks/useSession';
 import { useText } from '#hooks/useText';
-import { formatDate } from '#i18n/format';
 import { fullOfferName } from '#i18n/simOffers';
 import { layout } from '#styles/layout';
+import { PriceSources } from '../components/OfferMarks';
 import { OfferSummary } from '../components/OfferSummary';
 import { PacksInUse } from '../components/PacksInUse';
-import { SetUpGuide } from '../components/SetUpGuide';
 import { WhereToBuy } from '../components/WhereToBuy';
 import { useAddToPlan } from '../hooks/useAddToPlan';
 import { useNeed, useOffersFor, useStay } from '../hooks/useNeed';
@@ -22,6 +22,7 @@ export default function SimOffer({ navigation, route }) {
   const { owned } = useNeed(route.params);
   const { items, loading } = useOffersFor({ owned });
   const { today, firstDay = today } = useStay();
+  const { user } = useSession();
   const addToPlan = useAddToPlan();
   const offer = items.find(({ id }) => id === route.params.id);
 
@@ -36,19 +37,15 @@ export default function SimOffer({ navigation, route }) {
       </Screen>
     );
 
-  const plan = (placeId) => addToPlan({ what: fullOfferName(offer), qar: priceWithSim(offer), placeId });
+  const price = priceWithSim(offer);
+  const recordPack = () => navigation.navigate('SimPack', { offerId: offer.id });
+  const recordExpense = () => navigation.navigate('ExpenseForm', { simOfferId: offer.id, day: firstDay, price });
   const footer = isOnSale(offer) && (
     <View style={layout.wrap}>
-      <Button style={layout.half} onPress={() => plan()}>
+      <Button style={layout.half} onPress={() => addToPlan({ what: fullOfferName(offer), qar: price, offer })}>
         {t('connect.addToPlan')}
       </Button>
-      <Button
-        kind="secondary"
-        style={layout.half}
-        onPress={() =>
-          navigation.navigate('ExpenseForm', { simOfferId: offer.id, day: firstDay, price: priceWithSim(offer) })
-        }
-      >
+      <Button kind="secondary" style={layout.half} onPress={user && price > 0 ? recordExpense : recordPack}>
         {t('connect.bought.record')}
       </Button>
     </View>
@@ -60,15 +57,18 @@ export default function SimOffer({ navigation, route }) {
       <PacksInUse offerId={offer.id} today={today} />
       <Card>
         <OfferSummary offer={offer} today={today} />
-        <IconRow icon="calendar-check-outline">
-          {t('connect.offer.checked', {
-            date: offer.checked_on ? formatDate(offer.checked_on) : t('common.notKnown'),
-            source: offer.source || t('common.notKnown'),
-          })}
-        </IconRow>
+        <PriceSources offers={[offer]} />
       </Card>
-      {isOnSale(offer) && <WhereToBuy offer={offer} onAddToPlan={plan} />}
-      <SetUpGuide kind={offer.kind} />
+      {isOnSale(offer) && <WhereToBuy offer={offer} />}
+      <Card>
+        <LinkRow
+          icon="cellphone-check"
+          title={t('connect.offer.setUp')}
+          hint={t('sim.setUp.hint')}
+          onPress={() => navigation.navigate('SimSetUp', { kind: offer.kind })}
+        />
+        <LinkRow icon="gift-outline" title={t('sim.pack.free')} hint={t('sim.pack.freeHint')} onPress={recordPack} />
+      </Card>
     </Screen>
   );
 }

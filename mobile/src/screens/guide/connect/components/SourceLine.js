@@ -1,0 +1,13 @@
+import { Text } from '#components/Text';
+import { useText } from '#hooks/useText';
+import { formatDate } from '#i18n/format';
+
+export function SourceLine({ source, checked_on }) {
+  const t = useText();
+  const unknown = t('common.notKnown');
+  return (
+    <Text variant="caption" soft>
+      {t('sim.source', { source: source || unknown, date: checked_on ? formatDate(checked_on) : unknown })}
+    </Text>
+  );
+}
