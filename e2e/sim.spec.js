@@ -97,8 +97,8 @@ test('an activation code reaches no request, log or export', async ({ page, back
 
   await page.goto('/profile');
   const download = page.waitForEvent('download');
-  await button(page, /EXPORTLABEL/).click();
+  await button(page, 'Download my data').click();
   const exported = await fs.readFile(await (await download).path(), 'utf8');
   expect(exported).toContain(visitor.user.email);
-  expect(JSON.stringify([seen, exported, backend.OUTPUT])).not.toMatch(/SECRET-4711|rsp\.example/);
+  expect(JSON.stringify([seen, exported, backend.output()])).not.toMatch(/SECRET-4711|rsp\.example/);
 });
