@@ -67,7 +67,11 @@ async function closeApp() {
   await closeAccount();
   setCredentials(null);
   queryClient.clear();
-  [sessionClosed(), offlineChanged(false), preferencesChanged({ welcomed: false })].forEach(store.dispatch);
+  const { language: _, ...remembered } = store.getState().preferences;
+  const forgotten = Object.fromEntries(Object.keys(remembered).map((name) => [name, undefined]));
+  [sessionClosed(), offlineChanged(false), preferencesChanged({ ...forgotten, welcomed: false })].forEach(
+    store.dispatch,
+  );
 }
 globalThis.closeTestApp = closeApp;
 
