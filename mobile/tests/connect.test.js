@@ -122,7 +122,7 @@ test("an offer's shops come nearest first, with directions, and an old price is 
   const [far, near] = PLACES;
   const api = createFakeApi();
   api.put('sim-offers', { ...plus, place_ids: [far.id, near.id], checked_on: inDays(-91) });
-  device.location = { permission: 'granted', position: near };
+  Object.assign(device.location, { permission: 'granted', position: near });
   await launchApp({ api, at: 'SimOffer', params: { id: plus.id } });
   await screen.findByText('0.0 km');
   within(screen.getAllByTestId('place-row')[0]).getByText(near.name_en);
