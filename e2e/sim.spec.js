@@ -33,7 +33,7 @@ for (const language of ['en', 'ar']) {
 
     await page.reload();
     await expect(page.getByTestId('sim-way')).toHaveText([/150\.00.*Visitor SIM Pro/, /300\.00.*Visitor SIM Plus/]);
-    await expect(shown(page, /1105\.95/)).toBeVisible();
+    await expect(shown(page, /1,105\.95/)).toBeVisible();
     await expect(shown(page, /955\.95/)).toBeVisible();
     await expectAccessible(page);
   });
