@@ -37,7 +37,10 @@ test('a double tap on Create trip makes one trip, and stops at its plan', async 
   await expect(page).toHaveURL(/\/plan(\?|$)/);
 });
 
-test('a double tap on I bought this opens one form, and on its Save records one purchase', async ({ page, backend }) => {
+test('a double tap on I bought this opens one form, and on its Save records one purchase', async ({
+  page,
+  backend,
+}) => {
   const visitor = await backend.signIn();
   await openApp(page, `/connect/offers/${SIM_OFFERS[1].id}`, { as: visitor });
   await doubleTap(page, 'I bought this');

@@ -74,7 +74,10 @@ function useRememberedAnswers(stay) {
   function answer(changes) {
     const next = { ...answers, ...changes, basis };
     setUnfinished(hasWrongNumber(next) ? next : undefined);
-    keep({ ...FIRST_ANSWERS, ...Object.fromEntries(Object.entries(next).filter(([, value]) => !hasWrongNumber(value))) });
+    keep({
+      ...FIRST_ANSWERS,
+      ...Object.fromEntries(Object.entries(next).filter(([, value]) => !hasWrongNumber(value))),
+    });
   }
   return [answers, answer];
 }
@@ -88,7 +91,10 @@ export function useNeedAnswers() {
   const [answers, answer] = useRememberedAnswers(stay);
   const { use, hours, calls, days = stay.days } = answers;
   const mbPerDay = use === 'hours' ? mbPerDayOf(hours) : MB_PER_DAY[use];
-  const data = use === 'total' ? { gb: answers.gb ?? gbFor(days, MB_PER_DAY.regular) } : { gb: gbFor(days, mbPerDay), steady: true };
+  const data =
+    use === 'total'
+      ? { gb: answers.gb ?? gbFor(days, MB_PER_DAY.regular) }
+      : { gb: gbFor(days, mbPerDay), steady: true };
   const minutesIf = (wanted) => minutesOf((field) => (calls && wanted ? answers[field] : 0));
   const need = { ...useNeed(answers), days, ...data, ...minutesIf(true) };
 
