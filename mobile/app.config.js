@@ -100,7 +100,10 @@ module.exports = {
     ['expo-camera', { cameraPermission: WORDING.en.camera, microphonePermission: false, recordAudioAndroid: false }],
     // Its backup rules also keep the app's files out of Android's phone-to-phone transfer, which ignores allowBackup.
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: true }],
-    ['expo-notifications', { icon: './assets/notification.png', color: colours.primary }],
+    [
+      'expo-notifications',
+      { icon: './assets/notification.png', color: colours.primary, enableBackgroundRemoteNotifications: true },
+    ],
     [
       'react-native-maps',
       {

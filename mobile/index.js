@@ -1,4 +1,5 @@
 import './src/config/polyfills';
+import './src/background/permitPush';
 import { registerRootComponent } from 'expo';
 import App from './App';
 

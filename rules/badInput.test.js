@@ -39,7 +39,7 @@ const PARSERS = {
   date: (text) => [
     checking(date(), time(), instant())(text),
     splitTyping({ date_of_birth: text }),
-    faultsOf({ arrival_date: text, passport_expiry: text }, TODAY),
+    faultsOf([{ arrival_date: text, passport_expiry: text }], TODAY),
   ],
   hours: (text) => [parseHours(text)].filter(Boolean).map(printHours),
   passport: (text) => readPassportLines(text, TODAY),

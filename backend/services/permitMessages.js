@@ -48,6 +48,8 @@ const NEWS = {
   },
 };
 
+const BRING_PDFS = ['approved', 'partly_approved', 'replaced'];
+
 const WAITING = {
   en: (count) => [`Permit applications waiting: ${count}`, 'Open the editor console to take them under review.'],
   ar: (count) => [`طلبات تصاريح بانتظار المراجعة: ${count}`, 'افتح لوحة المحرر لبدء مراجعتها.'],
@@ -70,6 +72,8 @@ export async function tellApplicant({ user_id: userId, reference }, change) {
   await mail(user, [`${title} (${reference})`, body], '/permit');
   const wording = Object.entries(NEWS[change]).map(([language, [title, body]]) => [language, { title, body }]);
   await queuePush({ userId, wording: Object.fromEntries(wording), data: { screen: 'Permit' } });
+  // Only a push with no words wakes a closed app, which then fetches the PDFs.
+  if (BRING_PDFS.includes(change)) await queuePush({ userId, wording: {} });
 }
 
 async function mailEditors(words, subject) {

@@ -49,3 +49,5 @@ export const getLastNotificationResponse = () => centre.lastResponse;
 export const clearLastNotificationResponse = () => (centre.lastResponse = null);
 export const addNotificationReceivedListener = (listener) => listen(centre.arrivalListeners, listener);
 export const addNotificationResponseReceivedListener = (listener) => listen(centre.tapListeners, listener);
+export const BackgroundNotificationTaskResult = { NewData: 0, Failed: 2 };
+export const registerTaskAsync = async (name) => void (centre.backgroundTask = name);

@@ -31,7 +31,7 @@ export function openQuestions(application) {
 
 /** The queue's mark: 'corrected' until an editor next acts, and otherwise 'asked' while a question waits. */
 export function attentionOf(application) {
-  if (application.events.at(-1)?.kind === 'correction') return 'corrected';
+  if (application.events[application.events.length - 1]?.kind === 'correction') return 'corrected';
   return openQuestions(application).length ? 'asked' : null;
 }
 

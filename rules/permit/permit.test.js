@@ -3,23 +3,16 @@ import { passportLines } from '../../testing/permits.js';
 import { aDraft } from '../../testing/samples.js';
 import { check } from '../common/check.js';
 import { answersToReuse } from './answers.js';
+import { faultList } from './familyWizard.js';
 import { readPassportLines } from './passportLines.js';
 import { applicationSchema } from './schemas.js';
 import { standingApplication } from './standing.js';
-import {
-  faultsOf,
-  firstUnfinished,
-  machineSpelling,
-  newerTyping,
-  pastedDate,
-  shownAnswers,
-  splitTyping,
-} from './wizard.js';
+import { faultsOf, machineSpelling, newerTyping, pastedDate, shownAnswers, splitTyping } from './wizard.js';
 
 const TODAY = '2027-03-10';
 const SEEDED = { seed: 4, numRuns: 200 };
 const DRAFT = aDraft({ arrival_date: '2027-08-31', departure_date: '2027-09-05', passport_expiry: '2030-01-01' });
-const faults = (typing) => faultsOf(shownAnswers(DRAFT, typing), TODAY);
+const faults = (typing) => faultsOf([shownAnswers(DRAFT, typing)], TODAY);
 
 describe('answers', () => {
   test.each([
@@ -46,7 +39,7 @@ describe('answers', () => {
   test('case 4: six months end with the month, and a fault leads to the passport step', () => {
     expect(faults({ passport_expiry: '2028-02-29' })).toEqual({});
     expect(faults({ passport_expiry: '2028-2-28' })).toEqual({ passport_expiry: 'expiry_too_soon' });
-    expect(firstUnfinished(faults({ passport_expiry: '2028-02-28' }))).toBe('passport');
+    expect(faultList(faults({ passport_expiry: '2028-02-28' }), [DRAFT])).toMatchObject([{ step: 'passport' }]);
   });
 
   test('case 5: what was typed is tidied for the draft, and half a date stays behind', () => {
@@ -78,7 +71,7 @@ describe('answers', () => {
     const typings = fc.record({ one_name: fc.boolean(), given_names: name, surname: name, date_of_birth: born });
     fc.assert(
       fc.property(typings, (typing) => {
-        fc.pre(firstUnfinished(faults(typing)) === 'review');
+        fc.pre(!Object.keys(faults(typing)).length);
         const { values, rest } = splitTyping(typing);
         const saved = { ...DRAFT, ...values };
         expect([check(applicationSchema, saved, { today: TODAY }).value, rest]).toMatchObject([values, {}]);

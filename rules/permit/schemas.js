@@ -73,7 +73,7 @@ export const applicationSchema = record({
 /** The error code of each answer that could not be submitted today, by path. Every traveller is checked by `schema`. */
 export function travellerFaults(travellers, today, schema = applicationSchema) {
   const faults = {};
-  const numbers = travellers.map((one) => one.passport_number && person.passport_number.cast(one.passport_number));
+  const numbers = travellers.map((one) => person.passport_number.cast(one.passport_number, { assert: false }));
   travellers.forEach((traveller, index) => {
     for (const [field, code] of Object.entries(check(schema, traveller, { today }).fields ?? {}))
       faults[pathOf(index, field)] = code;

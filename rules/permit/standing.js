@@ -1,5 +1,6 @@
 import { compareText } from '../common/text.js';
 import { isOpen } from './states.js';
+import { travellersWith } from './travellers.js';
 
 const newestFirst = (a, b) =>
   Number(isOpen(b.state)) - Number(isOpen(a.state)) ||
@@ -20,3 +21,9 @@ export function inOrder(applications, today) {
 /** The application that the visitor means to travel on. */
 export const standingApplication = (applications, today) =>
   inOrder(applications, today).find((each) => isOpen(each.state) || stageOf(each, today) === 'approved');
+
+/** The travellers whom the newest decision refused. An application withdrawn since then does not hide it. */
+export function lastRefused(applications) {
+  const decided = [...applications].sort(newestFirst).find(({ state }) => ['approved', 'rejected'].includes(state));
+  return decided ? travellersWith(decided, 'rejected') : [];
+}

@@ -4,7 +4,7 @@ import { isDate } from '../common/dates.js';
 import { flag, line, record, rule } from '../common/fields.js';
 import { tidy } from '../common/text.js';
 import { ANSWER_FIELDS, answersOf, differingFields, STEP_FIELDS } from './answers.js';
-import { applicationSchema, draftSchema } from './schemas.js';
+import { applicationSchema, draftSchema, travellerFaults } from './schemas.js';
 
 const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
 
@@ -47,11 +47,18 @@ const typedApplication = asTyped(applicationSchema).shape({
 
 const pick = (...fields) => record(Object.fromEntries(fields.map((field) => [field, typedApplication.fields[field]])));
 
-/** What Continue checks, with the context `{today}`. */
+/** What Continue checks of one traveller, with the context `{today, passports}`: the numbers of those listed before. */
 export const STEP_SCHEMAS = {
   personal: pick('one_name', ...STEP_FIELDS.personal),
   // The expiry is checked against the arrival, whose own faults are for its own step.
-  passport: pick(...STEP_FIELDS.passport).shape({ arrival_date: line(40) }),
+  passport: pick(...STEP_FIELDS.passport).shape({
+    arrival_date: line(40),
+    passport_number: rule(
+      applicationSchema.fields.passport_number,
+      'passport_repeated',
+      (number, { options }) => !options.context.passports?.includes(number),
+    ),
+  }),
   travel: pick(...STEP_FIELDS.travel),
 };
 
@@ -83,12 +90,8 @@ export function newerTyping({ typing = {}, typedAt = {}, seen = {} }, draft = {}
   return Object.fromEntries(Object.entries(typing).filter(([field]) => !overtaken.includes(field)));
 }
 
-/** The error code of each answer that could not be submitted today. */
-export const faultsOf = (answers, today) => check(typedApplication, answers, { today }).fields ?? {};
-
-/** The first step with a fault, or else the review. */
-export const firstUnfinished = (faults) =>
-  Object.keys(STEP_FIELDS).find((step) => STEP_FIELDS[step].some((field) => faults[field])) ?? 'review';
+/** The error code of each answer that could not be submitted today, by path. `travellers` are as they are shown. */
+export const faultsOf = (travellers, today) => travellerFaults(travellers, today, typedApplication);
 
 /** Parts `typing` into the tidied `values` that a draft can hold, and the `rest`, such as half a date. */
 export function splitTyping({ one_name: oneName, ...typing }) {

@@ -175,6 +175,17 @@ export default {
       shaped({ documents, today: day }),
     ],
   },
+  'permit/familyWizard.js': {
+    shownTravellers: [application, shaped({ typing: answers })],
+    newerFamilyTyping: [shaped({ typing: answers, seen: application }), application],
+    splitFamilyTyping: [application, shaped({ typing: answers })],
+    faultList: [() => ({ [path()]: 'required' }), many(answers)],
+    knownTravellers: [many(() => ({ ...application(), submitted_at: timestamp() })), many(answers)],
+  },
+  'permit/trip.js': {
+    tripOfPermit: [() => ({ ...application(), companions: [], permit_number: 'P1', date_of_birth: day() })],
+    stayOfPermit: [shaped({ stay_address: () => place().name_en }), fixed(PLACES)],
+  },
   'permit/merge.js': {
     mergeEdit: [application, shaped({ surname: words, was: answers, age_ms: upTo(9000) }), upTo(99_000)],
   },
@@ -182,6 +193,7 @@ export default {
     ['fileType', 'fileFault'].map((name) => [name, [() => bytesOf(pick(['%PDF-', '\xff\xd8\xff', 'PK']))]]),
   ),
   'permit/standing.js': {
+    lastRefused: [many(application)],
     stageOf: [application, day],
     inOrder: [many(application), day],
     standingApplication: [many(application), day],
@@ -195,8 +207,7 @@ export default {
   },
   'permit/wizard.js': {
     shownAnswers: [application, shaped({ surname: words })],
-    faultsOf: [answers, day],
-    firstUnfinished: [() => ({ [pick(ANSWER_FIELDS)]: 'required' })],
+    faultsOf: [many(answers), day],
     splitTyping: [answers],
     newerTyping: [shaped({ typing: answers, seen: answers }), application],
     withOneName: [answers, oneOf(true, false)],

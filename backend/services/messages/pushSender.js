@@ -59,11 +59,13 @@ const asAlert = ({ ends_at, urgent_channel }) => ({
   expiration: Math.ceil(ends_at / 1000),
 });
 
+// A push with no words shows nothing, and lets the app work in the background.
+const SILENT = { _contentAvailable: true, priority: 'normal' };
 const toMessage = (delivery) => ({
   to: delivery.token,
   ...delivery.words,
   data: delivery.data,
-  ...DELIVERY,
+  ...(delivery.words ? DELIVERY : SILENT),
   ...(delivery.urgent && asAlert(delivery)),
 });
 

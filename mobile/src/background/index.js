@@ -2,6 +2,7 @@ import { keepFresh } from '#services/refresh';
 import { keepStreets } from '#services/streets';
 import { followColourScheme } from './colourScheme';
 import { keepPermitCopies } from './permitCopies';
+import { listenForPermitPush } from './permitPush';
 import { followNotifications } from './notifications';
 import { followOtherTabs } from './otherTabs';
 import { clearSharedCopies } from './sharedCopies';
@@ -17,6 +18,7 @@ export function startBackgroundWork() {
     followOtherTabs,
     keepAppOffline,
     keepPermitCopies,
+    listenForPermitPush,
     followNotifications,
     keepSimReminders,
     clearSharedCopies,

@@ -1,5 +1,4 @@
-import { currentRecords } from '#services/account';
-import { copyQuery } from '#services/permit/copies';
+import { everyCopyQuery } from '#services/permit/copies';
 import { queryClient } from '#services/queryClient';
 import { store } from '#store';
 
@@ -8,17 +7,17 @@ const RETRY_MS = 60_000;
 function wantedCopies() {
   const { session, connection } = store.getState();
   if (!session.user || session.expired || connection.offline) return [];
-  return currentRecords('permits').filter((application) => application.permit_pdf_sha256);
+  return everyCopyQuery();
 }
 
 /** Fetches each approved permit unasked, and again when an editor replaces it. */
 export function keepPermitCopies() {
-  const fetchAll = () => wantedCopies().forEach((application) => queryClient.prefetchQuery(copyQuery(application)));
+  const fetchAll = () => wantedCopies().forEach((copy) => queryClient.prefetchQuery(copy));
   let wanted;
   function fetchIfChanged() {
     const before = wanted;
     wanted = wantedCopies()
-      .map((application) => application.id + application.permit_pdf_sha256)
+      .map(({ queryKey }) => queryKey)
       .join();
     if (wanted !== before) fetchAll();
   }

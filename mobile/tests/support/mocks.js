@@ -46,3 +46,11 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: (options) => (mockDevice().device.androidPicker = options) },
 }));
+
+jest.mock('expo-task-manager', () => ({ defineTask: (name, run) => ((globalThis.definedTasks ??= {})[name] = run) }));
+jest.mock('expo-keep-awake', () => ({ activateKeepAwakeAsync() {}, deactivateKeepAwake() {} }));
+jest.mock('expo-brightness', () => ({
+  getBrightnessAsync: async () => mockDevice().device.brightness,
+  setBrightnessAsync: async (level) => void (mockDevice().device.brightness = level),
+  restoreSystemBrightnessAsync: async () => void (mockDevice().device.brightness = 0.4),
+}));

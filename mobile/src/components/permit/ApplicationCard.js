@@ -1,13 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
+import { openQuestions } from '@visitor-companion/rules/permit/corrections.js';
+import { travellersOf, travellersWith } from '@visitor-companion/rules/permit/travellers.js';
 import { View } from 'react-native';
 import { useStage } from '#hooks/useApplications';
 import { useText } from '#hooks/useText';
 import { layout } from '#styles/layout';
 import { Button } from '../Button';
 import { Card } from '../Card';
+import { IconRow } from '../Rows';
 import { Text } from '../Text';
 import { Facts } from './Facts';
 import { STATE_LOOKS, StateChip } from './StateChip';
+import { namesOf } from './words';
 
 /** An application in brief. An approved one's permit is a single tap away. */
 export function ApplicationCard({ application, title, onPress }) {
@@ -15,6 +19,9 @@ export function ApplicationCard({ application, title, onPress }) {
   const navigation = useNavigation();
   const { id } = application;
   const state = useStage(application);
+  const travellers = travellersOf(application);
+  const holders = travellersWith(application, 'approved');
+  const named = application.state === 'approved' ? holders : travellers;
   const view = state === 'approved' && (
     <Button
       small
@@ -33,6 +40,19 @@ export function ApplicationCard({ application, title, onPress }) {
         </Text>
         <StateChip state={state} />
       </View>
+      {named.some((one) => one.surname) && (
+        <IconRow icon={named.length > 1 ? 'account-multiple-outline' : 'account-outline'}>{namesOf(named)}</IconRow>
+      )}
+      {named.length < travellers.length && (
+        <IconRow icon="alert-outline" tone="warning">
+          {t('family.approvedFor', { granted: named.length, total: travellers.length })}
+        </IconRow>
+      )}
+      {openQuestions(application).length > 0 && (
+        <IconRow icon="help-circle-outline" tone="warning">
+          {t('family.question')}
+        </IconRow>
+      )}
       {state === 'draft' && <Text soft>{t('permit.headlines.draft')}</Text>}
       <Facts application={application} />
     </Card>

@@ -1,16 +1,28 @@
+import { ANSWER_FIELDS } from '@visitor-companion/rules/permit/answers.js';
+import { eventKind } from '@visitor-companion/rules/permit/corrections.js';
+import { splitPath, travellersOf } from '@visitor-companion/rules/permit/travellers.js';
 import { StyleSheet, View } from 'react-native';
 import { useText } from '#hooks/useText';
 import { formatInstant } from '#i18n/format';
 import { colours, size, space } from '#styles/theme';
 import { IconCircle } from '../Icon';
 import { Text } from '../Text';
+import { answerText } from './Answers';
 import { STATE_LOOKS } from './StateChip';
+import { eventTitle, pathLabel } from './words';
 
-const REPLACED = { tone: 'success', icon: 'file-replace-outline' };
+const LOOKS = {
+  ...STATE_LOOKS,
+  granted: STATE_LOOKS.approved,
+  refused: STATE_LOOKS.rejected,
+  replaced: { tone: 'success', icon: 'file-replace-outline' },
+  question: { tone: 'warning', icon: 'help-circle-outline' },
+  correction: { tone: 'info', icon: 'pencil-outline' },
+};
 const TO_COME = { tone: 'neutral', icon: 'dots-horizontal' };
 const STILL_AHEAD = { submitted: ['review', 'decision'], under_review: ['decision'] };
 
-function Entry({ look, title, note, last }) {
+function Entry({ look, title, note, lines = [], last }) {
   return (
     <View role="listitem" style={styles.entry}>
       <View style={styles.rail}>
@@ -24,19 +36,40 @@ function Entry({ look, title, note, last }) {
         <Text variant="small" soft>
           {note}
         </Text>
+        {lines.map((line, index) => (
+          <Text key={index} variant="small" selectable>
+            {line}
+          </Text>
+        ))}
       </View>
     </View>
   );
 }
 
 /** An application's events, oldest first, and then the stages still ahead. An editor's copy names who acted. */
-export function Timeline({ application: { state, events = [] } }) {
+export function Timeline({ application }) {
   const t = useText();
-  const past = events.map(({ id, from_state: from, to_state: to, at, editor_email: editor }) => ({
-    key: id,
-    look: from === to ? REPLACED : STATE_LOOKS[to],
-    title: t(`permit.events.${from === to ? 'replaced' : to}`),
-    note: [formatInstant(at), editor].filter(Boolean).join(' · '),
+  const { state, events = [] } = application;
+  const travellers = travellersOf(application);
+
+  function changeText({ field: path, from, to }) {
+    const { field } = splitPath(path);
+    const [was, now] = [from, to].map((value) => answerText({ [field]: value }, field));
+    const change = ANSWER_FIELDS.includes(field)
+      ? t('family.changed', { was, now })
+      : t(from ? 'attach.replaced' : 'attach.done');
+    return `${pathLabel(travellers, path)}: ${change}`;
+  }
+  const past = events.map((event) => ({
+    key: event.id,
+    look: LOOKS[eventKind(event)],
+    title: eventTitle(application, event),
+    note: [formatInstant(event.at), event.editor_email].filter(Boolean).join(' · '),
+    lines: [
+      event.fields?.map((path) => pathLabel(travellers, path)).join(t('family.comma')),
+      ...(event.changes?.map(changeText) ?? []),
+      event.text ?? event.note,
+    ].filter(Boolean),
   }));
   const ahead = (STILL_AHEAD[state] ?? []).map((stage) => ({
     key: stage,

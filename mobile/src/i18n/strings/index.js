@@ -6,6 +6,7 @@ import days from './days.js';
 import embassy from './embassy.js';
 import emergency from './emergency.js';
 import entry from './entry.js';
+import family from './family.js';
 import home from './home.js';
 import passport from './passport.js';
 import permit from './permit.js';
@@ -24,6 +25,7 @@ import updates from './updates.js';
 export const VISITOR_STRINGS = [
   common,
   auth,
+  family,
   home,
   bookings,
   connect,

@@ -15,6 +15,13 @@ export default [
     signedIn: true,
   },
   {
+    name: 'PermitCorrection',
+    path: 'permit/correct/:id',
+    title: 'family.correction',
+    load: () => import('#screens/visitor/permitWizard/correction'),
+    signedIn: true,
+  },
+  {
     name: 'EarlierPermit',
     path: 'permit/earlier/:id',
     title: 'permit.application',

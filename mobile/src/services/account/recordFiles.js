@@ -10,16 +10,16 @@ import { creation } from './changes';
 import { FILE_TIMEOUT_MS, storedFile } from './uploads';
 
 /**
- * Keeps the `picked` file, as `pickFile` or `pickPicture` gave it, and queues a record of `values` with it, after any
- * changes that must go `before`. Resolves to the record's id. Rejects at once for a file that would be refused.
+ * Keeps the `picked` file, as `pickFile` or `pickPicture` gave it, and queues a record of `values` with it. `{stored}`
+ * makes a copy of another record's. Resolves to the record's id. Rejects at once for a file that would be refused.
  */
-export async function saveWithFile(collection, values, picked, ...before) {
-  const bytes = await files.readPicked(picked);
+export async function saveWithFile(collection, values, picked) {
+  const bytes = await (picked.stored ? files.getBytes(picked.stored) : files.readPicked(picked));
   const fault = fileFault(bytes);
   if (fault) throw new ApiFailure(422, { code: fault });
   const change = creation(collection, { ...values, file_type: fileType(bytes) });
   await files.setItem(storedFile(currentUser(), { ...change.body, id: change.id }), bytes);
-  await saveChanges(...before, change);
+  await saveChanges(change);
   return change.id;
 }
 

@@ -41,13 +41,33 @@ export default {
     replace: ['Replace the PDF', 'استبدال ملف التصريح'],
     sharePdf: ['It covers both people: use it', 'الملف يشمل الشخصين: استخدمه'],
     hide: ['Hide permit', 'إخفاء التصريح'],
+    withOthers: ['{{name}} +{{number}}', '{{name}} و{{number}} معه'],
+    outcomeOf: ['Outcome for {{name}}', 'القرار بشأن {{name}}'],
+    documents: ['Documents', 'المستندات'],
+    noDocuments: ['None is attached. You can ask for one.', 'لا توجد مرفقات. يمكنك طلب مستند.'],
+    earlier: ['earlier', 'السابق'],
+    attention: { asked: ['Awaiting answer', 'بانتظار الإجابة'], corrected: ['Corrected', 'صُحّح'] },
+    ask: {
+      title: ['Ask a question', 'اطرح سؤالًا'],
+      about: ['What is it about?', 'عمّ تسأل؟'],
+      text: ['Question', 'السؤال'],
+    },
     confirm: {
+      question: ['Send question', 'أرسل السؤال'],
       under_review: ['Mark as under review', 'ابدأ المراجعة'],
       approved: ['Confirm approval', 'تأكيد الموافقة'],
       rejected: ['Confirm rejection', 'تأكيد الرفض'],
       replaced: ['Confirm replacement', 'تأكيد الاستبدال'],
     },
     effects: {
+      question: [
+        'The applicant is told, and can correct just these. The status stays as it is.',
+        'يُبلَّغ مقدّم الطلب ويمكنه تصحيح هذه البنود فقط. تبقى الحالة كما هي.',
+      ],
+      outcome: [
+        'This cannot be undone. The applicant sees it at once, and is mailed when every traveller has an outcome.',
+        'لا يمكن التراجع عن هذا. يراه مقدّم الطلب فورًا، وتصله رسالة حين يصدر قرار لكل مسافر.',
+      ],
       under_review: [
         'The applicant is told, and can no longer withdraw. You can then approve or reject.',
         'يُبلَّغ مقدّم الطلب ولا يعود بإمكانه سحبه. بعدها يمكنك الموافقة أو الرفض.',

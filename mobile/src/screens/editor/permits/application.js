@@ -1,10 +1,13 @@
 import { qatarDate } from '@visitor-companion/rules/common/dates.js';
 import { fullName } from '@visitor-companion/rules/permit/answers.js';
+import { outcomeOf, travellersOf } from '@visitor-companion/rules/permit/travellers.js';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { Card } from '#components/Card';
 import { QueryState } from '#components/console/QueryState';
 import { STATE_LOOKS, StateChip } from '#components/permit/StateChip';
 import { Timeline } from '#components/permit/Timeline';
+import { TravellerChips } from '#components/permit/TravellerChips';
 import { Screen } from '#components/Screen';
 import { SectionHeading, Text } from '#components/Text';
 import { useEditorQuery } from '#hooks/useEditorQuery';
@@ -14,14 +17,26 @@ import { useWide } from '#hooks/useWide';
 import { formatAge } from '#i18n/format';
 import { layout } from '#styles/layout';
 import { ArrivalMark } from './components/ArrivalMark';
+import { AttentionMark } from './components/AttentionMark';
 import { CopyableAnswers } from './components/CopyableAnswers';
 import { Decision } from './components/Decision';
+import { Documents } from './components/Documents';
 import { styles } from './index.styles';
 
 function Details({ application }) {
   const t = useText();
   const now = useNow();
   const wide = useWide();
+  const [picked, setPicked] = useState();
+  const chosen = (version) =>
+    picked ??
+    Math.max(
+      0,
+      travellersOf(version).findIndex((one) => !outcomeOf(one)),
+    );
+  const travellers = travellersOf(application);
+  const index = chosen(application);
+  const iconOf = (one) => STATE_LOOKS[outcomeOf(one)]?.icon ?? 'account-outline';
   return (
     <>
       <Card tone={STATE_LOOKS[application.state].tone}>
@@ -30,18 +45,21 @@ function Details({ application }) {
         </Text>
         <View style={layout.wrap}>
           <StateChip state={application.state} />
+          <AttentionMark application={application} />
           <ArrivalMark application={application} today={qatarDate(now)} />
           <Text variant="small" soft>
             {t('permit.sentAgo', { age: formatAge(application.submitted_at, now) })}
           </Text>
         </View>
+        <TravellerChips travellers={travellers} index={index} iconOf={iconOf} onChange={setPicked} />
       </Card>
       <View style={wide ? styles.columns : layout.stack}>
-        <View style={wide && styles.narrow}>
-          <CopyableAnswers application={application} />
+        <View style={wide ? styles.narrow : layout.stack}>
+          <CopyableAnswers application={application} traveller={travellers[index]} />
+          <Documents key={index} application={application} index={index} />
         </View>
         <View style={wide ? styles.broad : layout.stack}>
-          <Decision key={application.id} application={application} />
+          <Decision application={application} chosen={chosen} onDecided={() => setPicked(undefined)} />
           <Card>
             <SectionHeading>{t('permit.timeline')}</SectionHeading>
             <Timeline application={application} />
@@ -56,7 +74,9 @@ export default function Application({ route }) {
   const query = useEditorQuery(`/permit/${encodeURIComponent(route.params?.id)}`);
   return (
     <Screen onRefresh={query.refetch}>
-      <QueryState query={query}>{(application) => <Details application={application} />}</QueryState>
+      <QueryState query={query}>
+        {(application) => <Details key={application.id} application={application} />}
+      </QueryState>
     </Screen>
   );
 }

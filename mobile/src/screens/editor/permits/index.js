@@ -17,6 +17,7 @@ import { formatAge, leftToRight } from '#i18n/format';
 import { layout } from '#styles/layout';
 import { size } from '#styles/theme';
 import { ArrivalMark } from './components/ArrivalMark';
+import { AttentionMark } from './components/AttentionMark';
 import { styles } from './index.styles';
 import { exportList } from './permitsApi';
 
@@ -47,6 +48,16 @@ export default function Queue({ navigation, route: { params = {} } }) {
       <ArrivalMark application={item} today={today} />
     </View>
   );
+  const applicant = (item) =>
+    item.companions.length
+      ? t('queue.withOthers', { name: fullName(item), number: item.companions.length })
+      : fullName(item);
+  const standing = (item) => (
+    <View style={styles.arrival}>
+      <StateChip state={item.state} />
+      <AttentionMark application={item} />
+    </View>
+  );
 
   return (
     <PagedList
@@ -68,13 +79,13 @@ export default function Queue({ navigation, route: { params = {} } }) {
       }
       emptyHint={t('queue.empty')}
       columns={[
-        { title: t('queue.applicant'), value: fullName, flex: 1.6 },
+        { title: t('queue.applicant'), value: applicant, flex: 1.6 },
         (roomy || !wide) && { title: t('permit.reference'), value: (item) => leftToRight(item.reference) },
         { ...answer('passport_number'), flex: 1.2 },
         roomy && answer('nationality'),
         { title: t('queue.sent'), value: (item) => formatAge(item.submitted_at, now), flex: 0.9 },
         { ...answer('arrival_date'), value: arrival, flex: 1.4 },
-        { title: t('queue.state'), value: (item) => <StateChip state={item.state} />, flex: 1.2 },
+        { title: t('queue.state'), value: standing, flex: 1.2 },
       ].filter(Boolean)}
       onOpen={({ id }) => navigation.navigate('EditorPermit', { id })}
       toneOf={(item) => (imminentDays(item, today) === undefined ? STATE_LOOKS[item.state].tone : 'danger')}

@@ -1,6 +1,8 @@
+import { travellersWith } from '@visitor-companion/rules/permit/travellers.js';
 import { Button } from '#components/Button';
 import { ApplicationCard } from '#components/permit/ApplicationCard';
 import { DraftChoice } from '#components/permit/DraftChoice';
+import { namesOf } from '#components/permit/words';
 import { RecordsScreen } from '#components/RecordsScreen';
 import { SectionHeading } from '#components/Text';
 import { useApplications, useStage } from '#hooks/useApplications';
@@ -28,12 +30,19 @@ export default function Permit({ navigation }) {
   const main = {
     none: { label: t('permit.start'), onPress: openWizard },
     draft: { label: t('permit.resume'), onPress: openWizard },
+    under_review: current && travellersWith(current, 'approved').length > 0 && view,
     approved: view,
     past: another,
     rejected: again,
     withdrawn: again,
   }[stage ?? 'none'];
   const second = { approved: another, past: view }[stage];
+  const refused = stage === 'approved' ? travellersWith(current, 'rejected') : [];
+  const forRefused = refused.length > 0 && (
+    <Button small kind="secondary" onPress={() => applyAgain(current, refused).then(openWizard)}>
+      {t('family.againFor', { names: namesOf(refused) })}
+    </Button>
+  );
 
   return (
     <RecordsScreen
@@ -44,7 +53,7 @@ export default function Permit({ navigation }) {
       footer={main && <Button onPress={main.onPress}>{main.label}</Button>}
     >
       {!current && <NeedOneCard />}
-      {current && <Status application={current} />}
+      {current && <Status application={current} actions={forRefused} />}
       {second && (
         <Button kind="secondary" onPress={second.onPress}>
           {second.label}

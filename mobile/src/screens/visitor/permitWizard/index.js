@@ -1,4 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
+import { fullName } from '@visitor-companion/rules/permit/answers.js';
+import { lastRefused } from '@visitor-companion/rules/permit/standing.js';
 import { isOpen } from '@visitor-companion/rules/permit/states.js';
 import { useEffect, useState } from 'react';
 import { Notice } from '#components/Notice';
@@ -15,16 +17,18 @@ import { useWizard } from './hooks/useWizard';
 
 const PAGES = { personal: PersonalStep, passport: PassportStep, travel: TravelStep, review: Review };
 
-function Steps({ draft, saved, previous }) {
+function Steps({ draft, saved, earlier }) {
   const t = useText();
   const wizard = useWizard(draft, saved);
   const Page = PAGES[wizard.step];
-  const reminder = previous?.reason_rejected && (
+  const refused = lastRefused(earlier);
+  const named = refused.length > 1 || wizard.travellers.length > 1;
+  const reminder = refused.length > 0 && (
     <Notice tone="warning" title={t('permit.lastReason')}>
-      {previous.reason_rejected}
+      {refused.map((one) => (named ? `${fullName(one)}: ` : '') + one.reason_rejected).join('\n')}
     </Notice>
   );
-  return <Page wizard={{ ...wizard, reminder }} />;
+  return <Page key={wizard.index && wizard.answers.id} wizard={{ ...wizard, earlier, reminder }} />;
 }
 
 /** Loads the saved progress. A choice between two drafts can rewrite it, so this is mounted afresh after one. */
@@ -53,5 +57,5 @@ export default function PermitWizard({ navigation }) {
 
   if (loading || sent) return <Screen loading />;
   if (rival) return <DraftChoice rival={rival} current={current} />;
-  return <Resumed draft={draft} previous={draft ? earlier[0] : current} />;
+  return <Resumed draft={draft} earlier={draft || !current ? earlier : [current, ...earlier]} />;
 }

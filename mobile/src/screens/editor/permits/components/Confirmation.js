@@ -7,7 +7,7 @@ import { errorText } from '#i18n';
 import { leftToRight } from '#i18n/format';
 
 /** The foot of a form: what `change` will do and its button. A `conflict` takes their place, where the editor looks. */
-export function Confirmation({ form, change, conflict, onConfirm }) {
+export function Confirmation({ form, change, effect = change, conflict, onConfirm }) {
   const t = useText();
   // The reference of the other application, where a refusal names one.
   const [holder, setHolder] = useState('');
@@ -34,7 +34,7 @@ export function Confirmation({ form, change, conflict, onConfirm }) {
         </Notice>
       )}
       <Text variant="small" soft>
-        {t(`queue.effects.${change}`)}
+        {t(`queue.effects.${effect}`)}
       </Text>
       <Button kind={change === 'rejected' ? 'danger' : 'primary'} onPress={send()}>
         {t(`queue.confirm.${change}`)}

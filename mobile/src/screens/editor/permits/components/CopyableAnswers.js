@@ -19,20 +19,20 @@ export const CopyableCode = ({ label, value }) => (
 );
 
 /** A value is copied as it is stored, with no direction marks, except that a nationality is copied by name. */
-export function CopyableAnswers({ application }) {
+export function CopyableAnswers({ application, traveller }) {
   const t = useText();
   const actionFor = (field) =>
-    application[field] && (
+    traveller[field] && (
       <CopyButton
         label={t(`permit.fields.${field}`)}
-        value={field === 'nationality' ? answerText(application, field) : application[field]}
+        value={field === 'nationality' ? answerText(traveller, field) : traveller[field]}
       />
     );
   return (
     <Card>
       <SectionHeading>{t('queue.answers')}</SectionHeading>
       <CopyableCode label={t('permit.reference')} value={application.reference} />
-      <Answers application={application} actionFor={actionFor} />
+      <Answers application={traveller} actionFor={actionFor} />
       <CopyableCode label={t('queue.email')} value={application.email} />
     </Card>
   );

@@ -1,34 +1,33 @@
 import { PDF_TYPE, pdfFileName } from '@visitor-companion/rules/permit/document.js';
 import { replacementForm } from '@visitor-companion/rules/permit/queue.js';
 import { useState } from 'react';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '#components/Button';
 import { SectionHeading } from '#components/Text';
 import { useLeaveGuard } from '#hooks/useLeaveGuard';
 import { useSchemaForm } from '#hooks/useSchemaForm';
 import { useText } from '#hooks/useText';
-import { shareFile } from '#services/shareFile';
 import { layout } from '#styles/layout';
-import { readPdf, replacePdf } from '../permitsApi';
+import { openFile, replacePdf } from '../permitsApi';
 import { Confirmation } from './Confirmation';
 import { CopyableCode } from './CopyableAnswers';
 import { NamedPreview, PermitFields } from './PermitFields';
 
-function ReplacementForm({ application, conflict, onSaved, onCancel }) {
+function ReplacementForm({ traveller, conflict, write, onCancel }) {
   const t = useText();
   const form = useSchemaForm(replacementForm, {
-    defaultValues: { permit_number: application.permit_number, pdf: null },
+    defaultValues: { permit_number: traveller.permit_number, pdf: null },
   });
   useLeaveGuard(form);
   return (
     <>
       <SectionHeading>{t('queue.replace')}</SectionHeading>
-      <PermitFields form={form} application={application} />
+      <PermitFields form={form} traveller={traveller} />
       <Confirmation
         form={form}
         change="replaced"
         conflict={conflict}
-        onConfirm={async (values) => onSaved(await replacePdf(application, values))}
+        onConfirm={(values) => write(replacePdf, { ...values, traveller_id: traveller.id })}
       />
       <Button kind="text" small onPress={onCancel}>
         {t('common.cancel')}
@@ -37,26 +36,22 @@ function ReplacementForm({ application, conflict, onSaved, onCancel }) {
   );
 }
 
-/** An approved application's number and file, which can be looked at and replaced. */
+/** An approved traveller's number and file, which can be looked at and replaced. */
 export function IssuedPermit(props) {
-  const { application, conflict } = props;
+  const { application, traveller, conflict } = props;
   const t = useText();
   const [replacing, setReplacing] = useState(false);
   const [file, setFile] = useState();
   if (replacing) return <ReplacementForm {...props} onCancel={() => setReplacing(false)} />;
 
-  // Only a browser can draw a PDF that is held in memory.
-  async function view() {
-    const content = await readPdf(application);
-    if (Platform.OS === 'web') setFile({ part: content });
-    else await shareFile({ name: pdfFileName(application), mimeType: PDF_TYPE, content });
-  }
+  const view = () =>
+    openFile(traveller.permit_pdf_path, PDF_TYPE, pdfFileName(application, traveller.id)).then(setFile);
 
   return (
     <>
       <SectionHeading>{t('permit.title')}</SectionHeading>
       {conflict}
-      <CopyableCode label={t('permit.number')} value={application.permit_number} />
+      <CopyableCode label={t('permit.number')} value={traveller.permit_number} />
       <View style={layout.wrap}>
         <Button kind="tonal" small icon="file-pdf-box" onPress={file ? () => setFile() : view}>
           {t(file ? 'queue.hide' : 'permit.view')}
@@ -65,7 +60,7 @@ export function IssuedPermit(props) {
           {t('queue.replace')}
         </Button>
       </View>
-      {file && <NamedPreview file={file} application={application} />}
+      {file && <NamedPreview file={file} traveller={traveller} />}
     </>
   );
 }

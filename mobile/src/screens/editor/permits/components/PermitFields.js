@@ -16,7 +16,7 @@ import { styles } from '../index.styles';
 const LIMIT = { megabytes: PDF_MEGABYTES };
 
 /** A PDF with the name and passport of the person whom it must be for, last so that they are beside the button. */
-export function NamedPreview({ file, application }) {
+export function NamedPreview({ file, traveller }) {
   const t = useText();
   return (
     <View style={styles.document}>
@@ -28,11 +28,11 @@ export function NamedPreview({ file, application }) {
           {t('queue.checkName')}
         </Text>
         <Text variant="heading" tone="info">
-          {fullName(application)}
+          {fullName(traveller)}
         </Text>
         {['passport_number', 'date_of_birth'].map((field) => (
           <Text key={field} variant="small" tone="info">
-            {`${t(`permit.fields.${field}`)}: ${answerText(application, field)}`}
+            {`${t(`permit.fields.${field}`)}: ${answerText(traveller, field)}`}
           </Text>
         ))}
       </View>
@@ -40,7 +40,7 @@ export function NamedPreview({ file, application }) {
   );
 }
 
-const PdfField = asField(function PdfInput({ value, onChange, error, application }) {
+const PdfField = asField(function PdfInput({ value, onChange, error, traveller }) {
   const t = useText();
   // Not awaited: a browser does not always say that its picker was closed, and the button would stay busy.
   const choose = () => void pickFile(PDF_TYPE).then((file) => file && onChange(file), toastFailure);
@@ -54,12 +54,12 @@ const PdfField = asField(function PdfInput({ value, onChange, error, application
           {value?.name}
         </Text>
       </View>
-      {value && <NamedPreview file={value} application={application} />}
+      {value && <NamedPreview file={value} traveller={traveller} />}
     </FieldFrame>
   );
 });
 
-export function PermitFields({ form, application }) {
+export function PermitFields({ form, traveller }) {
   const t = useText();
   return (
     <>
@@ -72,7 +72,7 @@ export function PermitFields({ form, application }) {
         autoCorrect={false}
         leftToRight
       />
-      <PdfField form={form} name="pdf" application={application} errorValues={LIMIT} />
+      <PdfField form={form} name="pdf" traveller={traveller} errorValues={LIMIT} />
     </>
   );
 }

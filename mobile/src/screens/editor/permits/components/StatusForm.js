@@ -1,3 +1,4 @@
+import { fullName } from '@visitor-companion/rules/permit/answers.js';
 import { decisionForm } from '@visitor-companion/rules/permit/queue.js';
 import { nextStates } from '@visitor-companion/rules/permit/states.js';
 import { useEffect } from 'react';
@@ -13,7 +14,7 @@ import { setStatus } from '../permitsApi';
 import { Confirmation } from './Confirmation';
 import { PermitFields } from './PermitFields';
 
-export function StatusForm({ application, conflict, onSaved }) {
+export function StatusForm({ application, traveller, conflict, write, onDecided }) {
   const t = useText();
   const states = nextStates(application.state, 'editor');
   const defaultValues = {
@@ -28,12 +29,20 @@ export function StatusForm({ application, conflict, onSaved }) {
   const { clearErrors } = form;
   useEffect(() => clearErrors(), [state, clearErrors]);
   const options = states.map((value) => ({ value, icon: STATE_LOOKS[value].icon, label: t(`permit.states.${value}`) }));
+  const ofOne = states.length > 1 && application.companions.length > 0;
+
+  async function confirm(values) {
+    await write(setStatus, { ...values, ...(ofOne && { traveller_id: traveller.id }) });
+    onDecided();
+  }
 
   return (
     <>
-      <SectionHeading>{t('queue.setStatus')}</SectionHeading>
+      <SectionHeading>
+        {ofOne ? t('queue.outcomeOf', { name: fullName(traveller) }) : t('queue.setStatus')}
+      </SectionHeading>
       {states.length > 1 && <ChoiceField form={form} name="state" label={t('queue.decision')} options={options} />}
-      {state === 'approved' && <PermitFields form={form} application={application} />}
+      {state === 'approved' && <PermitFields form={form} traveller={traveller} />}
       {state === 'rejected' && (
         <TextField
           form={form}
@@ -46,8 +55,9 @@ export function StatusForm({ application, conflict, onSaved }) {
       <Confirmation
         form={form}
         change={state}
+        effect={ofOne ? 'outcome' : state}
         conflict={conflict}
-        onConfirm={async (values) => onSaved(await setStatus(application, values))}
+        onConfirm={confirm}
       />
     </>
   );

@@ -1,4 +1,5 @@
 import { fullName } from '@visitor-companion/rules/permit/answers.js';
+import { travellersWith } from '@visitor-companion/rules/permit/travellers.js';
 import { View } from 'react-native';
 import { Icon } from '#components/Icon';
 import { answerText } from '#components/permit/Answers';
@@ -9,10 +10,10 @@ import { layout } from '#styles/layout';
 import { colours, size } from '#styles/theme';
 import { styles } from '../index.styles';
 
-function Line({ label, variant = 'strong', style, children }) {
+function Line({ label, labelVariant = 'caption', variant = 'strong', style, children }) {
   return (
     <View style={style}>
-      <Text variant="caption" colour={colours.onPrimary}>
+      <Text variant={labelVariant} colour={colours.onPrimary}>
         {label}
       </Text>
       <Text variant={variant} colour={colours.onPrimary} selectable>
@@ -25,15 +26,25 @@ function Line({ label, variant = 'strong', style, children }) {
 /** What a check-in desk asks for, large enough to hold up. */
 export function Pass({ application }) {
   const t = useText();
+  const holders = travellersWith(application, 'approved');
   return (
     <View style={styles.pass}>
-      <View style={layout.between}>
-        <Line label={t('permit.number')} variant="title" style={layout.fill}>
-          {leftToRight(application.permit_number)}
-        </Line>
-        <Icon name="check-decagram" size={size.iconLarge} colour={colours.onPrimary} />
-      </View>
-      <Line label={t('permit.holder')}>{fullName(application)}</Line>
+      <Text variant="caption" colour={colours.onPrimary}>
+        {t(holders.length > 1 ? 'family.permitNumbers' : 'permit.number')}
+      </Text>
+      {holders.map((holder, index) => (
+        <View key={holder.id} style={layout.between}>
+          <Line
+            label={fullName(holder)}
+            labelVariant="strong"
+            variant={holders.length > 1 ? 'heading' : 'title'}
+            style={layout.fill}
+          >
+            {leftToRight(holder.permit_number)}
+          </Line>
+          {index === 0 && <Icon name="check-decagram" size={size.iconLarge} colour={colours.onPrimary} />}
+        </View>
+      ))}
       <View style={styles.passDates}>
         {['arrival_date', 'departure_date'].map((field) => (
           <Line key={field} label={t(`permit.fields.${field}`)} style={styles.passDate}>

@@ -1,9 +1,11 @@
+import { openQuestions } from '@visitor-companion/rules/permit/corrections.js';
 import { canMove } from '@visitor-companion/rules/permit/states.js';
-import { useState } from 'react';
+import { travellersWith } from '@visitor-companion/rules/permit/travellers.js';
+import { View } from 'react-native';
 import { Button } from '#components/Button';
 import { Card } from '#components/Card';
 import { NotificationPrompt } from '#components/NotificationPrompt';
-import { Answers } from '#components/permit/Answers';
+import { FamilyAnswers } from '#components/permit/FamilyAnswers';
 import { Timeline } from '#components/permit/Timeline';
 import { WhoDecides } from '#components/permit/WhoDecides';
 import { SectionHeading, Text } from '#components/Text';
@@ -13,9 +15,12 @@ import { useText } from '#hooks/useText';
 import { localised } from '#i18n/format';
 import { confirm } from '#services/feedback';
 import { withdrawApplication } from '#services/permit/actions';
+import { layout } from '#styles/layout';
 import { Pass } from './Pass';
-import { ReportSheet } from './ReportSheet';
+import { Questions } from './Questions';
+import { ReportMistake } from './ReportMistake';
 import { Summary } from './Summary';
+import { TripOffer } from './TripOffer';
 
 function NextStep({ state }) {
   const t = useText();
@@ -37,10 +42,9 @@ function NextStep({ state }) {
   );
 }
 
-/** All that there is to say about one application. */
-export function Status({ application }) {
+/** All that there is to say about one application. `actions` go with its summary. */
+export function Status({ application, actions }) {
   const t = useText();
-  const [reporting, setReporting] = useState(false);
   const { reference, events } = application;
   const state = useStage(application);
 
@@ -55,30 +59,26 @@ export function Status({ application }) {
   );
   if (state === 'draft') return <Summary application={application} actions={withdrawal} />;
 
-  const actions = reference && (
-    <>
-      <Button small kind="secondary" onPress={() => setReporting(true)}>
-        {t('permit.report.title')}
-      </Button>
-      {withdrawal}
-    </>
-  );
+  const waiting = ['submitted', 'under_review'].includes(state);
   return (
     <>
-      {state === 'approved' && <Pass application={application} />}
-      <Summary application={application} />
-      {['submitted', 'under_review'].includes(state) && <NextStep state={state} />}
+      <Questions application={application} />
+      {state !== 'past' && travellersWith(application, 'approved').length > 0 && <Pass application={application} />}
+      <Summary application={application} actions={actions} />
+      {state === 'approved' && <TripOffer application={application} />}
+      {waiting && !openQuestions(application).length && <NextStep state={state} />}
       {events?.length > 0 && (
         <Card>
           <SectionHeading>{t('permit.timeline')}</SectionHeading>
           <Timeline application={application} />
         </Card>
       )}
-      <Card actions={actions}>
-        <SectionHeading>{t('permit.answers')}</SectionHeading>
-        <Answers application={application} />
-      </Card>
-      {reporting && <ReportSheet application={application} onClose={() => setReporting(false)} />}
+      <SectionHeading>{t('permit.answers')}</SectionHeading>
+      <View style={layout.wrap}>
+        {reference && <ReportMistake application={application} />}
+        {withdrawal}
+      </View>
+      <FamilyAnswers application={application} />
     </>
   );
 }

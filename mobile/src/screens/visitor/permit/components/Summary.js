@@ -1,7 +1,7 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQueries } from '@tanstack/react-query';
+import { travellersOf, travellersWith } from '@visitor-companion/rules/permit/travellers.js';
 import { View } from 'react-native';
 import { Card } from '#components/Card';
-import { Notice } from '#components/Notice';
 import { CopyState } from '#components/permit/CopyState';
 import { Facts } from '#components/permit/Facts';
 import { STATE_LOOKS, StateChip } from '#components/permit/StateChip';
@@ -9,17 +9,23 @@ import { SyncMark } from '#components/StatusChip';
 import { Text } from '#components/Text';
 import { useStage } from '#hooks/useApplications';
 import { useText } from '#hooks/useText';
-import { copyQuery } from '#services/permit/copies';
+import { copyQueries } from '#services/permit/copies';
 import { layout } from '#styles/layout';
+import { Outcomes } from './Outcomes';
 import { Reference } from './Reference';
 
-const KeptCopy = ({ application }) => <CopyState copy={useQuery(copyQuery(application))} />;
+/** Speaks of the copy that is furthest from being kept. */
+function KeptCopies({ application }) {
+  const copies = useQueries({ queries: copyQueries(application) });
+  return <CopyState copy={copies.find(({ data }) => !data) ?? copies.find(({ data }) => data.outdated) ?? copies[0]} />;
+}
 
 /** Where an application stands. Just after submitting, this is the receipt. */
 export function Summary({ application, actions }) {
   const t = useText();
-  const { reference, reason_rejected: reason } = application;
+  const { reference } = application;
   const state = useStage(application);
+  const counts = { granted: travellersWith(application, 'approved').length, total: travellersOf(application).length };
   return (
     <Card tone={STATE_LOOKS[state].tone} actions={actions}>
       <View style={layout.wrap}>
@@ -27,14 +33,10 @@ export function Summary({ application, actions }) {
         <SyncMark record={application} />
       </View>
       <Text variant="section" level={2} aria-live="polite">
-        {t(`permit.headlines.${state}`)}
+        {state === 'approved' && counts.total > 1 ? t('family.approvedFor', counts) : t(`permit.headlines.${state}`)}
       </Text>
-      {reason && (
-        <Notice tone="danger" title={t('permit.reason')}>
-          {reason}
-        </Notice>
-      )}
-      {state === 'approved' ? <KeptCopy application={application} /> : <Facts application={application} />}
+      <Outcomes application={application} />
+      {state === 'approved' ? <KeptCopies application={application} /> : <Facts application={application} />}
       {reference && <Reference reference={reference} />}
     </Card>
   );

@@ -1,3 +1,4 @@
+import { PERSON_DOCUMENTS } from '@visitor-companion/rules/permit/travellers.js';
 import { Button } from '#components/Button';
 import { TextField } from '#components/form/TextField';
 import { useText } from '#hooks/useText';
@@ -5,6 +6,7 @@ import { useStepForm } from '../hooks/useStepForm';
 import { faultValues } from './Faults';
 import { FillFromPassport } from './FillFromPassport';
 import { LEADS_ON, StepPage, useFieldProps } from './StepPage';
+import { StepDocuments, WhoIsShown } from './Travellers';
 import { TypedDateField } from './TypedDateField';
 
 export function PassportStep({ wizard }) {
@@ -14,6 +16,7 @@ export function PassportStep({ wizard }) {
 
   return (
     <StepPage wizard={wizard} form={form}>
+      <WhoIsShown wizard={wizard} />
       <TextField
         {...field('passport_number')}
         hint={t('permit.wizard.numberHint')}
@@ -37,6 +40,7 @@ export function PassportStep({ wizard }) {
         </Button>
       )}
       <FillFromPassport wizard={wizard} />
+      <StepDocuments wizard={wizard} kinds={PERSON_DOCUMENTS} />
     </StepPage>
   );
 }

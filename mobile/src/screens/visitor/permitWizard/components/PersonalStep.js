@@ -1,15 +1,18 @@
 import { NATIONALITIES } from '@visitor-companion/rules/common/countries.js';
 import { machineSpelling, withOneName } from '@visitor-companion/rules/permit/wizard.js';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { Button } from '#components/Button';
 import { CheckInput } from '#components/form/ChoiceField';
 import { SelectField } from '#components/form/SelectField';
 import { TextField } from '#components/form/TextField';
 import { useText } from '#hooks/useText';
 import { countryOptions } from '#i18n/countries';
+import { layout } from '#styles/layout';
 import { useStepForm } from '../hooks/useStepForm';
 import { FillFromPassport } from './FillFromPassport';
 import { LEADS_ON, StepPage, useFieldProps } from './StepPage';
+import { ChangeTravellers, WhoIsShown } from './Travellers';
 import { TypedDateField } from './TypedDateField';
 
 function NameField({ wizard, then, ...props }) {
@@ -39,17 +42,23 @@ export function PersonalStep({ wizard }) {
   const field = useFieldProps(form);
   const [nationalities] = useState(() => countryOptions(NATIONALITIES));
   const oneName = wizard.answers.one_name;
+  // Autofill knows only the phone's owner.
+  const own = wizard.index === 0;
   const setOneName = (on) => wizard.type(withOneName(wizard.answers, on));
 
   return (
     <StepPage wizard={wizard} form={form}>
+      <View style={layout.stack}>
+        <WhoIsShown wizard={wizard} />
+        <ChangeTravellers wizard={wizard} />
+      </View>
       <FillFromPassport wizard={wizard} />
       {!oneName && (
         <NameField
           {...field('given_names')}
           wizard={wizard}
           then="surname"
-          autoComplete="given-name"
+          autoComplete={own ? 'given-name' : 'off'}
           hint={t('permit.wizard.asInPassport')}
         />
       )}
@@ -57,11 +66,11 @@ export function PersonalStep({ wizard }) {
         {...field('surname')}
         wizard={wizard}
         then="date_of_birth"
-        autoComplete="family-name"
+        autoComplete={own ? 'family-name' : 'off'}
         hint={oneName && t('permit.wizard.oneNameHint')}
       />
-      <CheckInput label={t('permit.wizard.oneName')} value={oneName} onChange={setOneName} />
-      <TypedDateField {...field('date_of_birth')} birthday exampleYear={1985} />
+      <CheckInput label={t(own ? 'permit.wizard.oneName' : 'family.oneName')} value={oneName} onChange={setOneName} />
+      <TypedDateField {...field('date_of_birth')} birthday={own} exampleYear={1985} />
       <SelectField {...field('nationality')} options={nationalities} />
     </StepPage>
   );

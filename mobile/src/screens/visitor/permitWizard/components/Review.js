@@ -1,13 +1,12 @@
-import { ANSWER_FIELDS, STEP_FIELDS } from '@visitor-companion/rules/permit/answers.js';
+import { faultList } from '@visitor-companion/rules/permit/familyWizard.js';
 import { useState } from 'react';
 import { Button } from '#components/Button';
-import { Card } from '#components/Card';
 import { FailureNotice, Notice } from '#components/Notice';
-import { Answers } from '#components/permit/Answers';
+import { FamilyAnswers } from '#components/permit/FamilyAnswers';
 import { WhoDecides } from '#components/permit/WhoDecides';
+import { pathLabel } from '#components/permit/words';
 import { Screen } from '#components/Screen';
 import { EmptyState } from '#components/StateViews';
-import { Text } from '#components/Text';
 import { useText } from '#hooks/useText';
 import { leftToRight } from '#i18n/format';
 import { submitApplication } from '#services/permit/actions';
@@ -18,14 +17,13 @@ export function Review({ wizard }) {
   const t = useText();
   const [failure, setFailure] = useState();
   const [receipt, setReceipt] = useState();
-  const { draft, answers, goToField } = wizard;
+  const { draft, answers, travellers, goToField } = wizard;
   // The server has the last word, as when this device's date is wrong.
-  const codes = { ...failure?.fields, ...wizard.faults };
-  const faults = ANSWER_FIELDS.filter((field) => codes[field]).map((field) => [field, codes[field]]);
+  const listed = wizard.faults.length ? wizard.faults : faultList(failure?.fields ?? {}, travellers);
+  const faults = listed.map(({ path, code }) => [path, code]);
 
   async function submit() {
-    const wrong = ANSWER_FIELDS.find((field) => wizard.faults[field]);
-    if (wrong) return goToField(wrong);
+    if (wizard.faults.length) return goToField(wizard.faults[0].path);
     setFailure(undefined);
     await submitApplication(draft).then(setReceipt, setFailure);
   }
@@ -40,12 +38,12 @@ export function Review({ wizard }) {
       </Screen>
     );
 
-  const changeButton = (field) => (
+  const changeButton = (path) => (
     <Button
       small
       kind="text"
-      label={t('permit.wizard.changeField', { field: t(`permit.fields.${field}`) })}
-      onPress={() => goToField(field)}
+      label={t('permit.wizard.changeField', { field: pathLabel(travellers, path) })}
+      onPress={() => goToField(path)}
     >
       {t('permit.wizard.change')}
     </Button>
@@ -56,16 +54,9 @@ export function Review({ wizard }) {
       action={{ label: t('permit.wizard.submit'), onPress: submit }}
       failure={<FailureNotice error={failure} />}
     >
-      <Faults faults={faults} answers={answers} attempt={failure} onPick={goToField} />
+      <Faults faults={faults} answers={answers} travellers={travellers} attempt={failure} onPick={goToField} />
       <Notice>{t('permit.wizard.checkAll')}</Notice>
-      {Object.entries(STEP_FIELDS).map(([step, fields]) => (
-        <Card key={step}>
-          <Text variant="heading" level={3}>
-            {t(`permit.steps.${step}`)}
-          </Text>
-          <Answers application={draft ?? {}} fields={fields} actionFor={changeButton} />
-        </Card>
-      ))}
+      <FamilyAnswers application={draft ?? {}} actionFor={changeButton} />
       <WhoDecides />
     </Frame>
   );

@@ -3,10 +3,10 @@ import { useEffect, useEffectEvent } from 'react';
 import { useSchemaForm } from '#hooks/useSchemaForm';
 
 /** A step's form, which mirrors the wizard's answers: they also change by a passport's lines and by another device. */
-export function useStepForm({ step, answers, faults, today, focus, type }) {
+export function useStepForm({ step, answers, travellers, index, faults, today, focus, type }) {
   const form = useSchemaForm(STEP_SCHEMAS[step], {
     defaultValues: answers,
-    context: { today },
+    context: { today, passports: travellers.slice(0, index).map((one) => one.passport_number) },
     shouldFocusError: false,
   });
   const { watch, getValues, setValue, trigger, setFocus } = form;
@@ -25,7 +25,7 @@ export function useStepForm({ step, answers, faults, today, focus, type }) {
 
   const open = useEffectEvent(() => {
     if (!focus) return;
-    if (faults[focus]) trigger(focus);
+    if (faults.some((fault) => fault.index === index && fault.field === focus)) trigger(focus);
     setFocus(focus);
   });
   useEffect(() => open(), []);

@@ -1,98 +1,104 @@
-import { useNavigation } from '@react-navigation/native';
 import { qatarDate } from '@visitor-companion/rules/common/dates.js';
-import { answersOf, differingFields, STEP_FIELDS, STEPS } from '@visitor-companion/rules/permit/answers.js';
 import {
-  faultsOf,
-  firstUnfinished,
-  newerTyping,
-  shownAnswers,
-  splitTyping,
-} from '@visitor-companion/rules/permit/wizard.js';
-import { useEffect, useEffectEvent, useState } from 'react';
-import { AppState } from 'react-native';
+  answersOf,
+  draftOf,
+  isSameDraft,
+  PERSON_FIELDS,
+  STEP_FIELDS,
+  STEPS,
+} from '@visitor-companion/rules/permit/answers.js';
+import { faultList, newerFamilyTyping, shownTravellers } from '@visitor-companion/rules/permit/familyWizard.js';
+import { PERSON_DOCUMENTS, splitPath } from '@visitor-companion/rules/permit/travellers.js';
+import { faultsOf } from '@visitor-companion/rules/permit/wizard.js';
+import { v4 as uuid } from 'uuid';
 import { useNow } from '#hooks/useNow';
-import { saveChanges } from '#services/account';
-import { creation, update } from '#services/account/changes';
-import { toastFailure } from '#services/feedback';
-import { wizardProgress } from '#services/permit/actions';
+import { attachDocument, carryDocuments, documentsOf, removeDocuments } from '#services/permit/documents';
+import { useTyping } from './useTyping';
 
 const stepOf = (field) => Object.keys(STEP_FIELDS).find((step) => STEP_FIELDS[step].includes(field));
+const whoAt = (travellers, index) => (index ? travellers[index].id : undefined);
+const listFaults = (travellers, today) => faultList(faultsOf(travellers, today), travellers);
 
-/** This device's typing and step, unless they were for another draft or another device has since moved the draft on. */
+/** This device's typing and place, unless they were for another draft or another device has since moved the draft on. */
 function resume(draft, saved, today) {
   const own = !saved.draftId || saved.draftId === draft?.id;
-  const typing = own ? newerTyping(saved, draft) : {};
-  const inProgress =
-    own && saved.step && (Object.keys(typing).length || !differingFields(draft ?? {}, saved.seen).length);
-  const step = inProgress ? saved.step : firstUnfinished(faultsOf(shownAnswers(draft, typing), today));
-  return { step, typing, typedAt: saved.typedAt, seen: answersOf(draft) };
-}
-
-/** Calls `work` when the screen is closed, and when the app is put away. */
-function useLeaving(work) {
-  const navigation = useNavigation();
-  const leave = useEffectEvent(() => work().catch(toastFailure));
-  useEffect(() => navigation.addListener('beforeRemove', () => leave()), [navigation]);
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) => state === 'background' && leave());
-    return () => subscription.remove();
-  }, []);
+  const typed = own ? newerFamilyTyping(saved, draft) : { typing: {}, others: {} };
+  const hasTyping = [typed, ...Object.values(typed.others)].some(({ typing }) => Object.keys(typing).length);
+  const inProgress = own && saved.step && (hasTyping || isSameDraft(draft ?? {}, saved.seen ?? {}));
+  const travellers = shownTravellers(draft, typed);
+  const [unfinished = { step: 'review' }] = listFaults(travellers, today);
+  const { step, who } = inProgress ? saved : { step: unfinished.step, who: whoAt(travellers, unfinished.index) };
+  return { step, who, ...typed, typedAt: saved.typedAt, seen: draftOf(draft ?? {}) };
 }
 
 /**
- * The wizard's place and answers. Each keystroke is kept on the device. Leaving, or moving between steps, saves the
- * draft. `focus` is the field that a step was opened for; from such a detour, Continue leads on to the review.
+ * A step shows one of the `travellers`, the one at `index`: `answers`, `type` and `attach` are theirs. `faults` are
+ * everyone's. `focus` is the field that a step was opened for; from such a detour, Continue leads on to the review.
  */
 export function useWizard(draft, saved) {
   const today = qatarDate(useNow());
-  const [place, setPlace] = useState(() => resume(draft, saved, today));
-  const { step, focus, typing, typedAt, seen } = place;
-  const [progress] = useState(wizardProgress);
-  if (differingFields(draft ?? {}, seen).length)
-    setPlace({ ...place, typing: newerTyping(place, draft), seen: answersOf(draft) });
-  const answers = shownAnswers(draft, typing);
-  const faults = faultsOf(answers, today);
+  const { place, type, moveTo, draftId } = useTyping(draft, () => resume(draft, saved, today));
+  const { step, focus } = place;
+  const travellers = shownTravellers(draft, place);
+  const index =
+    step === 'travel' || !place.who
+      ? 0
+      : Math.max(
+          0,
+          travellers.findIndex(({ id }) => id === place.who),
+        );
+  const who = whoAt(travellers, index);
+  const faults = listFaults(travellers, today);
 
-  useEffect(() => {
-    progress.write({ draftId: draft?.id, seen, step, typing, typedAt }).catch(toastFailure);
-  }, [progress, draft?.id, seen, step, typing, typedAt]);
+  const show = (to, at = 0, field) => moveTo({ step: to, who: whoAt(travellers, at), focus: field });
+  const showFault = ({ step: to, index: at, field }) => show(to, at, travellers[at][field] ? field : undefined);
 
-  function type(values) {
-    const times = Object.fromEntries(Object.keys(values).map((field) => [field, Date.now()]));
-    setPlace((now) => ({ ...now, typing: { ...now.typing, ...values }, typedAt: { ...now.typedAt, ...times } }));
-  }
-
-  /** Moves into the draft what it can hold. Resolves to the progress that is left. */
-  async function save() {
-    const { values, rest } = splitTyping(typing);
-    const after = { ...seen, ...values };
-    const changed = differingFields(after, seen);
-    const body = answersOf(after, changed);
-    const change = changed.length ? (draft ? update('permits', draft.id, body) : creation('permits', body)) : undefined;
-    if (change) await saveChanges(change);
-    return { draftId: (change ?? draft)?.id, seen: after, step, typing: rest, typedAt };
-  }
-  useLeaving(() => save().then(progress.write));
-
-  async function moveTo(to) {
-    const { typing: rest } = await save();
-    // Whatever was typed while the draft was being written stays on top of it.
-    const isUnsaved = ([field, value]) => field in rest || value !== typing[field];
-    const unsaved = (now) => Object.fromEntries(Object.entries(now.typing).filter(isUnsaved));
-    setPlace((now) => ({ ...now, focus: undefined, ...to, typing: unsaved(now) }));
-  }
-
-  const goToField = (field) => moveTo({ step: stepOf(field), focus: field });
-
+  /** On to the next traveller who has something left in this step, and then to the next step. */
   function next() {
     const following = STEPS[STEPS.indexOf(step) + 1];
-    if (!focus && following !== 'review') return moveTo({ step: following });
-    const unfinished = firstUnfinished(faults);
-    const wrong = STEP_FIELDS[unfinished]?.find((field) => faults[field] && answers[field]);
-    return moveTo({ step: unfinished, focus: wrong });
+    const other = faults.find((fault) => fault.step === step && fault.index !== index);
+    if (other) return showFault(other);
+    if (!focus && following !== 'review')
+      return show(following, faults.find((fault) => fault.step === following)?.index);
+    return faults.length ? showFault(faults[0]) : show('review');
   }
 
-  const back = step === STEPS[0] ? undefined : () => moveTo({ step: STEPS[STEPS.indexOf(step) - 1] });
+  function goToField(path) {
+    const { field, index: at } = splitPath(path);
+    return show(stepOf(field), at, field);
+  }
 
-  return { draft, today, step, focus, answers, faults, type, next, back, goToField };
+  async function attach(kind, picked) {
+    const id = await draftId();
+    await attachDocument({ id }, { kind, traveller_id: PERSON_DOCUMENTS.includes(kind) ? (who ?? id) : null }, picked);
+  }
+
+  /** Someone new, most likely of the applicant's nationality; or one `known` from the application `earlier`. */
+  async function addTraveller(known, earlier) {
+    const fillsBlank = known && !travellers[index].surname && !travellers[index].given_names;
+    const id = fillsBlank ? who : uuid();
+    const values = known ? answersOf(known, PERSON_FIELDS) : { nationality: travellers[0].nationality };
+    if (fillsBlank) type(who, { ...values, one_name: !known.given_names });
+    else await moveTo({ who: id }, (after) => ({ ...after, companions: [...after.companions, { id, ...values }] }));
+    if (!known) return;
+    const target = { id: await draftId() };
+    await carryDocuments(earlier, target, { [known.id]: id ?? target.id });
+  }
+
+  async function removeTraveller() {
+    const without = (after) => ({ ...after, companions: after.companions.filter(({ id }) => id !== who) });
+    await moveTo({ who: whoAt(travellers, index - 1) }, without);
+    await removeDocuments(
+      draft,
+      documentsOf(draft).filter((one) => one.traveller_id === who),
+    );
+  }
+
+  return {
+    ...{ draft, today, step, focus, travellers, index, faults, next, goToField, attach, addTraveller, removeTraveller },
+    answers: travellers[index],
+    type: (values) => type(who, values),
+    choose: (at) => show(step, at),
+    back: step === STEPS[0] ? undefined : () => show(STEPS[STEPS.indexOf(step) - 1], index),
+  };
 }

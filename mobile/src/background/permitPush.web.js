@@ -1,0 +1,2 @@
+// A browser gets no pushes.
+export function listenForPermitPush() {}
