@@ -137,7 +137,9 @@ describe('messages', () => {
     await replacePdf(editor, id, { pdf: aPdf('Corrected') });
 
     const mails = await mailAfterSignIn(owner);
-    const pushes = push.sentTo(token);
+    const pushes = push.sentTo(token).filter(({ title }) => title);
+    const silent = push.sentTo(token).filter(({ title }) => !title);
+    expect(silent).toEqual(Array(2).fill({ to: token, data: {}, _contentAvailable: true, priority: 'normal' }));
     expect([mails.length, pushes.length]).toEqual([9, 9]);
     expect(mails.map(({ subject }) => subject)).toContain(`تمت الموافقة على تصريحك (${reference})`);
     expect(pushes.map(({ title, data }) => [title, data.screen])).toContainEqual(['رُفض طلب التصريح', 'Permit']);

@@ -13,6 +13,7 @@ const newDevice = () => ({
   /** The link that started the app. */
   openedBy: null,
   clipboard: null,
+  brightness: 0.4,
   /** `{uri, mimeType}` for each file given to the share sheet. */
   shared: [],
   /** `permission` is 'granted', 'denied' or 'undetermined'. With no `position`, `{lat, lng, accuracy}`, a fix hangs. */
