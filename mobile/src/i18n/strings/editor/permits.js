@@ -1,4 +1,4 @@
-import { arabicPlural } from '#i18n/resources';
+import { arabicPlural } from '../../resources.js';
 
 export default {
   queue: {
