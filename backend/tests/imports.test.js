@@ -124,6 +124,7 @@ test('an export imports again unchanged, and brings deleted records back whole, 
       bom: true,
       delimiter: ';',
       record_delimiter: 'windows',
+      quoted_match: /\n/,
       cast: { string: (cell) => (/^\d+\.\d+$/.test(cell) ? cell.replace('.', ',') : cell) },
     });
     expect((await send(section, fromExcel)).body).toMatchObject({ added: 1, changed: 0 });
