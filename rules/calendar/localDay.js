@@ -9,7 +9,7 @@ import { isSummer, MIDDAY_HEAT } from './seasons.js';
 const AROUND_FRIDAY_PRAYER = 60;
 const OPEN_AIR = ['beach', 'desert', 'watersports', 'outdoor'];
 const BUSINESS_SECTIONS = ['shop', 'eat'];
-const BUSINESSES = ['bank', 'exchange', 'spa', 'cinema', 'theme_park', 'indoor', 'museum', 'gallery'];
+const BUSINESSES = ['bank', 'exchange', 'spa', 'cinema', 'theme_park', 'indoor', 'watersports', 'museum', 'gallery'];
 
 export const isOutdoors = (place) => Boolean(place.outdoor) || OPEN_AIR.includes(place.subcategory);
 

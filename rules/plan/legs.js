@@ -3,6 +3,8 @@ import { isSummer } from '../calendar/seasons.js';
 import { qatarInstant } from '../common/dates.js';
 import { distanceKm } from '../common/geo.js';
 import { kept } from '../common/groups.js';
+import { streetRoute } from '../streets/route.js';
+import { streetTimes } from '../streets/times.js';
 import { planRoute } from '../transit/planner.js';
 
 const LONGEST_WALK_KM = { usual: 1, summer: 0.4 };
@@ -24,26 +26,47 @@ function estimate(km, mode) {
   return PICK_UP_MINUTES + Math.ceil(60 * (inTown / SPEED.town + (road - inTown) / SPEED.highway));
 }
 
-const keyOf = (from, to, mode) => `${mode} ${from.lat} ${from.lng} ${to.lat} ${to.lng}`;
-const answersOf = kept(() => new Map(), new WeakMap());
+const keyOf = kept(({ lat, lng }) => `${lat} ${lng}`, new WeakMap());
+/** Answers are kept for as long as the streets or the timetable that gave them, under a `question` and a first point. */
+const answersOf = kept(() => kept(() => kept(() => new Map())), new WeakMap());
+const answersFrom = (source, question, from) => answersOf(source)(question)(keyOf(from));
 
-function onRoads(from, to, km, mode) {
-  return { from, to, mode, km, minutes: estimate(km, mode) };
+function answer(source, question, from, to, work) {
+  const answers = answersFrom(source, question, from);
+  if (!answers.has(keyOf(to))) answers.set(keyOf(to), work());
+  return answers.get(keyOf(to));
 }
 
-export function learnLegs() {}
-
-function journeyAt(timetable, from, to, day, minutes) {
-  const answers = answersOf(timetable);
-  const key = keyOf(from, to, `${day} ${minutes}`);
-  if (!answers.has(key)) {
-    const journey = planRoute(timetable, from, to, qatarInstant(day, minutes));
-    const lines = journey.steps?.filter(({ kind }) => kind === 'ride').map(({ line_id }) => line_id);
-    const runs = lines?.length > 0 && journey.wait <= LONGEST_WAIT;
-    answers.set(key, runs ? { lines, minutes: journey.wait + journey.minutes } : undefined);
-  }
-  return answers.get(key);
+/** Works out the drives between all of `points` at once, which is far quicker than one at a time. */
+export function learnLegs(points, { streets } = {}) {
+  if (!streets || points.every((from) => points.every((to) => answersFrom(streets, 'drive', from).has(keyOf(to)))))
+    return;
+  streetTimes(streets, points, 'drive').forEach((row, from) => {
+    const answers = answersFrom(streets, 'drive', points[from]);
+    row.forEach((seconds, to) => answers.set(keyOf(points[to]), seconds));
+  });
 }
+
+const routeOf = (streets, from, to, mode) =>
+  answer(streets, `route ${mode}`, from, to, () => {
+    const { metres, seconds } = streetRoute(streets, from, to, mode);
+    return { metres, seconds };
+  });
+
+function onRoads(from, to, km, mode, { streets }) {
+  const seconds = streets && answer(streets, mode, from, to, () => routeOf(streets, from, to, mode).seconds);
+  const minutes =
+    typeof seconds === 'number'
+      ? Math.ceil(seconds / 60) + (mode === 'drive' ? PICK_UP_MINUTES : 0)
+      : estimate(km, mode);
+  return { from, to, mode, km, minutes };
+}
+
+const journeyAt = (timetable, from, to, day, minutes) =>
+  answer(timetable, `${day} ${minutes}`, from, to, () => {
+    const { steps = [], wait, minutes: aboard } = planRoute(timetable, from, to, qatarInstant(day, minutes));
+    return steps.some(({ kind }) => kind === 'ride') && wait <= LONGEST_WAIT ? { minutes: wait + aboard } : undefined;
+  });
 
 /** `stopped` marks a journey that does not run for someone who must be there `by` then. */
 function byTransit(from, to, km, { timetable }, { day, by }) {
@@ -64,11 +87,12 @@ export function legBetween(from, to, travel = {}, { mode, day, by, spare = 0 } =
     mode === 'transit' ? byTransit(from, to, km, travel, { day, by }) : mode && onRoads(from, to, km, mode, travel);
   if (chosen) return chosen;
 
-  const longestWalk = LONGEST_WALK_KM[day && isSummer(day) ? 'summer' : 'usual'];
+  const summer = day && isSummer(day);
+  const longestWalk = LONGEST_WALK_KM[summer ? 'summer' : 'usual'];
   const walk = km <= longestWalk && onRoads(from, to, km, 'walk', travel);
   if (walk && walk.minutes <= estimate(longestWalk, 'walk')) return walk;
   const drive = onRoads(from, to, km, 'drive', travel);
-  const transit = spare > 0 && !(day && isSummer(day)) && byTransit(from, to, km, travel, { day, by });
+  const transit = spare > 0 && !summer && byTransit(from, to, km, travel, { day, by });
   const suits = transit && !transit.stopped && transit.minutes <= Math.min(spare, drive.minutes + WORTH_THE_METRO);
   return suits ? transit : drive;
 }
@@ -76,4 +100,8 @@ export function legBetween(from, to, travel = {}, { mode, day, by, spare = 0 } =
 /** What Tidy shortens: minutes where the streets are known, and kilometres where minutes would be a guess. */
 export const lengthOfLeg = (leg, travel) => (travel?.streets ? leg.minutes : leg.km);
 
-export const roadKm = (leg) => leg.km;
+/** A leg's length along the streets, or in a straight line where they are not known. */
+export function roadKm({ from, to, mode, km }, { streets }) {
+  const metres = streets && mode !== 'transit' ? routeOf(streets, from, to, mode).metres : undefined;
+  return metres === undefined ? km : metres / 1000;
+}

@@ -3,7 +3,7 @@ import { localDay } from '#rules/calendar/localDay.js';
 import { addDays } from '#rules/common/dates.js';
 import { settingOf } from '#rules/plan/fixes.js';
 import { legBetween } from '#rules/plan/legs.js';
-import { withDefaults } from '#rules/plan/planner/index.js';
+import { planTrip, withDefaults } from '#rules/plan/planner/index.js';
 import { problemOf } from '#rules/plan/planner/problem.js';
 import { INTERESTS, PACES } from '#rules/plan/planner/tastes.js';
 import { HOLIDAYS } from '#rules/starter/holidays.data.js';
@@ -64,6 +64,11 @@ export default {
   },
   'plan/planner/index.js': { withDefaults: [shaped({ children: yesOrNo })], planTrip: [wishes] },
   'plan/planner/openings.js': { effortOf: [minutes], openingsOf: [many(stop, 3), setting, wishes, yesOrNo] },
+  'plan/planner/preview.js': {
+    dayWith: (rule, given = wishes()) => rule([], planTrip(given), given.start_date),
+    anotherPlan: (rule, given = wishes()) => rule(given, planTrip(given), []),
+    swapStop: (rule, given = wishes(), made = planTrip(given)) => made.length && rule(given, made, made[0]),
+  },
   'plan/planner/problem.js': { problemOf: (rule) => rule(wishes()).minutes },
   'plan/planner/search.js': { bestPlan: (rule) => rule(problemOf(wishes())).score },
   'plan/planner/shortlist.js': {

@@ -9,6 +9,7 @@ const DEFAULTS = {
   children: false,
   must_see: [],
   leave_out: [],
+  seen: [],
   items: [],
   flights: [],
   stays: [],

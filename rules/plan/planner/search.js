@@ -1,5 +1,5 @@
 // Ruin and recreate, for a team orienteering problem with time windows. A plan's score is the worth of its visits less
-// the minutes of travel. The search does a fixed number of rounds, so the same problem gives the same plan anywhere.
+// the costs of its legs. The search does a fixed number of rounds, so the same problem gives the same plan anywhere.
 //
 // A plan has, for each day, `{routes, effort, kinds, score}`: a route for each gap, and what the day has used.
 import { roundDown, roundUp } from '../spans.js';
@@ -7,7 +7,10 @@ import { roundDown, roundUp } from '../spans.js';
 const ROUNDS = 320;
 /** How much worse a plan the first round may move on to. It falls to nothing by the last. */
 const LATITUDE = 25;
+const LONG_WAIT = 30;
 const NOISE = 0.5;
+/** A visit seldom makes its route cheaper by more than this, so one that is worth much less than the best is skipped. */
+const MOST_SAVED = 25;
 
 function firstStart(starts, from) {
   for (let at = 0; at < starts.length; at += 1)
@@ -25,15 +28,14 @@ function lastStart(starts, until) {
  * `visits` in a gap, or undefined if they do not fit. For each slot between two `nodes`, `leaves` is the earliest that
  * the one before can be left, and `due` the latest that the one after may be reached.
  */
-function routeOf(minutes, gap, visits) {
+function routeOf({ minutes, costs }, gap, visits) {
   const nodes = [gap.from, ...visits.map(({ node }) => node), gap.to];
   const leaves = [gap.leaves];
   const due = [gap.due];
-  let score = minutes[gap.from][gap.to] - minutes[nodes[visits.length]][gap.to];
+  let score = costs[gap.from][gap.to] - costs[nodes[visits.length]][gap.to];
   visits.forEach(({ starts, stay, worth }, at) => {
-    const travel = minutes[nodes[at]][nodes[at + 1]];
-    leaves.push(firstStart(starts, leaves[at] + travel) + stay);
-    score += worth - travel;
+    leaves.push(firstStart(starts, leaves[at] + minutes[nodes[at]][nodes[at + 1]]) + stay);
+    score += worth - costs[nodes[at]][nodes[at + 1]];
   });
   for (let at = visits.length - 1; at >= 0; at -= 1)
     due.unshift(lastStart(visits[at].starts, due[0] - minutes[nodes[at + 1]][nodes[at + 2]] - visits[at].stay));
@@ -55,7 +57,7 @@ function dayOf(day, routes) {
 }
 
 /** The best way to add one of `options` to a day, if it gains more than `least`: `{gain, option, route, slot}`. */
-function bestAddition(minutes, made, options, { used, weights }, least) {
+function bestAddition({ minutes, costs }, made, options, { used, weights }, least) {
   let best;
   let bound = least;
   for (let index = 0; index < options.length; index += 1) {
@@ -63,18 +65,18 @@ function bestAddition(minutes, made, options, { used, weights }, least) {
     const { node, stay } = option;
     if (used[node] || (option.effort > made.effort && option.effort > 0)) continue;
     const worth = option.worth * weights[node];
-    if (worth <= bound || made.kinds[option.kind] >= option.most) continue;
-    const onward = minutes[node];
+    if (worth + MOST_SAVED <= bound || made.kinds[option.kind] >= option.most) continue;
+    const onward = costs[node];
     for (let at = 0; at < made.routes.length; at += 1) {
       const route = made.routes[at];
       const { nodes, leaves, due } = route;
       for (let slot = 0; slot < leaves.length; slot += 1) {
-        const from = minutes[nodes[slot]];
+        const from = costs[nodes[slot]];
         const next = nodes[slot + 1];
         const gain = worth - from[node] - onward[next] + from[next];
         if (gain <= bound) continue;
-        const start = firstStart(option.starts, leaves[slot] + from[node]);
-        if (start === Infinity || start + stay + onward[next] > due[slot]) continue;
+        const start = firstStart(option.starts, leaves[slot] + minutes[nodes[slot]][node]);
+        if (start === Infinity || start + stay + minutes[node][next] > due[slot]) continue;
         bound = gain;
         best = { gain, option, route, slot };
       }
@@ -83,16 +85,16 @@ function bestAddition(minutes, made, options, { used, weights }, least) {
   return best;
 }
 
-function add({ days, minutes }, plan, index, { option, route, slot }, { used }) {
+function add(problem, plan, index, { option, route, slot }, { used }) {
   const visits = [...route.visits.slice(0, slot), option, ...route.visits.slice(slot)];
-  const routes = plan[index].routes.map((other) => (other === route ? routeOf(minutes, route.gap, visits) : other));
-  plan[index] = dayOf(days[index], routes);
+  const routes = plan[index].routes.map((other) => (other === route ? routeOf(problem, route.gap, visits) : other));
+  plan[index] = dayOf(problem.days[index], routes);
   used[option.node] = 1;
 }
 
 /** Adds visits to the days at `indexes`, the best first, for as long as one gains anything. */
 function fill(problem, plan, indexes, choosing) {
-  const bestOn = (index) => bestAddition(problem.minutes, plan[index], problem.days[index].options, choosing, 0);
+  const bestOn = (index) => bestAddition(problem, plan[index], problem.days[index].options, choosing, 0);
   const additions = indexes.map(bestOn);
   for (;;) {
     const turn = additions.reduce((best, one, at) => (one && !(additions[best]?.gain >= one.gain) ? at : best), -1);
@@ -112,7 +114,7 @@ function choosingFor({ minutes }, plan, weight) {
 
 /** A neighbour of `plan`: up to two days lose some visits, may be given one at random, and are filled again. */
 function shaken(problem, plan, random) {
-  const { days, minutes } = problem;
+  const { days } = problem;
   const anyOf = (list) => Math.floor(random() * list.length);
   const indexes = [...new Set([anyOf(days), anyOf(days)])];
   const next = [...plan];
@@ -120,7 +122,7 @@ function shaken(problem, plan, random) {
     const share = 0.15 + random();
     const thinned = ({ gap, visits }) => {
       const left = visits.filter(() => random() > share);
-      return routeOf(minutes, gap, left) ?? routeOf(minutes, gap, []);
+      return routeOf(problem, gap, left) ?? routeOf(problem, gap, []);
     };
     next[index] = dayOf(days[index], plan[index].routes.map(thinned));
   }
@@ -130,18 +132,30 @@ function shaken(problem, plan, random) {
     // A far place pays only with its neighbours, so it is never the best single addition.
     const options = days[index].options.filter(({ node }) => !choosing.used[node]);
     const seed = options.length > 0 && random() < 0.6 && options[Math.floor(random() * random() * options.length)];
-    const forced = seed && bestAddition(minutes, next[index], [seed], choosing, -Infinity);
+    const forced = seed && bestAddition(problem, next[index], [seed], choosing, -Infinity);
     if (forced) add(problem, next, index, forced, choosing);
   }
   fill(problem, next, indexes, choosing);
   return next;
 }
 
+/** Each visit is as early as it can be, but a sight that has a wait on both sides moves up to the visit after it. */
+function timed({ minutes }, { visits, nodes, leaves }) {
+  const times = visits.map((option, at) => ({ option, at: leaves[at + 1] - option.stay }));
+  for (let at = visits.length - 2; at >= 0; at -= 1) {
+    const { starts, stay, meal } = visits[at];
+    const waits = times[at].at - leaves[at] - minutes[nodes[at]][nodes[at + 1]] > LONG_WAIT;
+    const latest = lastStart(starts, times[at + 1].at - minutes[nodes[at + 1]][nodes[at + 2]] - stay);
+    if (waits && !meal) times[at].at = latest;
+  }
+  return times;
+}
+
 const scoreOf = (plan) => plan.reduce((sum, { score }) => sum + score, 0);
 
-/** `{score, days}`, with each day's visits as `[{option, at}]` in order, each as early as it can be. */
+/** `{score, days}`, with each day's visits as `[{option, at}]` in order. */
 export function bestPlan(problem, seed = 0) {
-  const { days, minutes } = problem;
+  const { days } = problem;
   let state = ((seed * 7919) % 2147483646) + 48271;
   const random = () => (state = (state * 48271) % 2147483647) / 2147483647;
   const everyDay = days.map((_, index) => index);
@@ -156,7 +170,7 @@ export function bestPlan(problem, seed = 0) {
   let plan = days.map((day) =>
     dayOf(
       day,
-      day.gaps.map((gap) => routeOf(minutes, gap, [])),
+      day.gaps.map((gap) => routeOf(problem, gap, [])),
     ),
   );
   fillAll(plan);
@@ -167,6 +181,5 @@ export function bestPlan(problem, seed = 0) {
     if (scoreOf(plan) > scoreOf(best)) best = plan;
   }
   fillAll(best);
-  const timed = ({ visits, leaves }) => visits.map((option, at) => ({ option, at: leaves[at + 1] - option.stay }));
-  return { score: scoreOf(best), days: best.map(({ routes }) => routes.flatMap(timed)) };
+  return { score: scoreOf(best), days: best.map(({ routes }) => routes.flatMap((route) => timed(problem, route))) };
 }

@@ -1,7 +1,7 @@
 // The few places, of all in the guide, that the search chooses among.
 import { distanceKm } from '../../common/geo.js';
 import { compareText } from '../../common/text.js';
-import { fameOf, worthOf } from './tastes.js';
+import { fameOf, kindOf, worthOf } from './tastes.js';
 
 const SIGHTS = { daily: 11, least: 40, most: 150 };
 const TABLES = { daily: 6, least: 24, most: 80, nearEach: 3 };
@@ -9,6 +9,8 @@ const TABLES = { daily: 6, least: 24, most: 80, nearEach: 3 };
 const ENOUGH_DAILY = 5;
 /** Each further sight of a kind is worth this share of the one before, down to the floor, so that a trip is varied. */
 const SAMENESS = { share: 0.93, floor: 0.6 };
+/** Added to the best sight of each chosen interest, so that none goes unmet because it is far. */
+const FIRST_OF_INTEREST = 200;
 /** A far sight is ranked lower by this for each kilometre. */
 const PER_KM = 0.7;
 /** A step of fame makes a restaurant as good as one this much nearer. */
@@ -23,13 +25,15 @@ export function bestSights(places, wishes, bases, days) {
   const famous = all.filter(({ place }) => fameOf(place) > 0);
   const far = (place) => PER_KM * Math.min(...bases.map((base) => distanceKm(base, place)));
   const seen = {};
+  const unmet = new Set(wishes.interests);
   return (famous.length >= ENOUGH_DAILY * days ? famous : all)
     .map(({ place, worth }) => ({ place, worth, rank: worth - far(place) }))
     .sort(highest('rank'))
     .map(({ place, worth, rank }) => {
       const before = (seen[place.subcategory] = (seen[place.subcategory] ?? -1) + 1);
       const loss = worth * (1 - Math.max(SAMENESS.floor, SAMENESS.share ** before));
-      return { place, worth: Math.round(worth - loss), rank: rank - loss };
+      const change = (unmet.delete(kindOf(place).interest) ? FIRST_OF_INTEREST : 0) - loss;
+      return { place, worth: Math.round(worth + change), rank: rank + change };
     })
     .sort(highest('rank'))
     .slice(0, count(SIGHTS, days));

@@ -12,6 +12,7 @@ import passport from './passport.js';
 import permit from './permit.js';
 import places from './places.js';
 import plan from './plan.js';
+import planner from './planner.js';
 import profile from './profile.js';
 import security from './security.js';
 import sim from './sim.js';
@@ -37,6 +38,7 @@ export const VISITOR_STRINGS = [
   permit,
   places,
   plan,
+  planner,
   profile,
   security,
   sim,

@@ -15,6 +15,7 @@ import transit from './transit';
  *   title        a string key
  *   load         () => import(its folder); or `component`, for one that must never wait
  *   signedIn     true where a guest is asked to sign in first
+ *   forGuests    `{screen, label}`: what a guest who is asked so can try instead
  *   emergency    true for a screen that nothing may cover, and that no banner may push down
  *   tab          an icon, for a screen that is one of the bottom tabs
  *   options      for React Navigation

@@ -13,8 +13,10 @@ export default [
     title: 'tabs.Plan',
     load: () => import('#screens/visitor/plan'),
     signedIn: true,
+    forGuests: { screen: 'PlanForMe', label: 'planner.tryIt' },
     tab: 'calendar-month',
   },
+  { name: 'PlanForMe', path: 'plan/make', title: 'planner.title', load: () => import('#screens/guide/planForMe') },
   {
     name: 'TripForm',
     path: 'plan/trip',

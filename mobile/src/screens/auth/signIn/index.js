@@ -71,12 +71,18 @@ export function Welcome() {
 }
 
 /** Stands in for a screen that needs an account, until the guest has signed in. */
-export function SignInGate({ onSignedIn }) {
+export function SignInGate({ instead, onSignedIn }) {
   const t = useText();
+  const navigation = useNavigation();
   const { user, expired } = useSession();
   return (
     <BlueGround title={t('auth.needed')} subtitle={expired && t('auth.expired')}>
       <SignInCard knownEmail={user?.email} onSignedIn={onSignedIn} />
+      {instead && (
+        <Button kind="onBlue" onPress={() => navigation.navigate(instead.screen)}>
+          {t(instead.label)}
+        </Button>
+      )}
     </BlueGround>
   );
 }

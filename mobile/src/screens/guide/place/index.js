@@ -6,6 +6,7 @@ import { Columns } from '#components/Columns';
 import { Notice } from '#components/Notice';
 import { NotInGuide } from '#components/places/NotInGuide';
 import { PlaceChips } from '#components/places/PlaceRow';
+import { SaveButton } from '#components/plan/SaveButton';
 import { Screen } from '#components/Screen';
 import { Text } from '#components/Text';
 import { useLocation } from '#hooks/useLocation';
@@ -82,6 +83,7 @@ function Details({ place, navigation }) {
             >
               {t('places.addToPlan')}
             </Button>
+            <SaveButton place={place} />
             <WeekHours place={place} at={now} />
           </>
         )}

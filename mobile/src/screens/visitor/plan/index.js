@@ -6,6 +6,7 @@ import { useRecords } from '#hooks/useRecords';
 import { useText } from '#hooks/useText';
 import { useTrip } from '#hooks/useTrip';
 import { refreshAll } from '#services/refresh';
+import { PlanOffer } from './components/PlanOffer';
 import { TripPlan } from './components/TripPlan';
 
 /** `tripId` and `day` choose what is shown. Without them it is the current or next trip, or else the last. */
@@ -25,6 +26,7 @@ export default function Plan({ navigation, route: { params = {} } }) {
       <EmptyState icon="calendar-heart" title={t('plan.empty.title')} action={action}>
         {t('plan.empty.body')}
       </EmptyState>
+      <PlanOffer />
     </RecordsScreen>
   );
 }

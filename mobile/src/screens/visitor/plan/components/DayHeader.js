@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { daysBetween } from '@visitor-companion/rules/common/dates.js';
 import { routeLength } from '@visitor-companion/rules/plan/stops.js';
 import { tidyDay } from '@visitor-companion/rules/plan/tidy/index.js';
@@ -20,6 +21,7 @@ const WORTH_SAVING = 0.05;
 
 export function DayHeader({ trip, setting, stops, actions, showMap, onShowMap }) {
   const t = useText();
+  const navigation = useNavigation();
   const { day, travel, local } = setting;
   const [proposal, setProposal] = useState();
   const places = stops.filter(({ place }) => place).length;
@@ -49,16 +51,26 @@ export function DayHeader({ trip, setting, stops, actions, showMap, onShowMap })
         </Text>
         <DayFacts local={local} />
       </View>
-      {places > 0 && (
+      {stops.length > 0 && (
         <View style={layout.wrap}>
-          <Chip icon="map-outline" selected={showMap} onPress={() => onShowMap(!showMap)}>
-            {t('plan.map')}
-          </Chip>
+          {places > 0 && (
+            <Chip icon="map-outline" selected={showMap} onPress={() => onShowMap(!showMap)}>
+              {t('plan.map')}
+            </Chip>
+          )}
           {places > (setting.frame.start.place ? 1 : 2) && (
             <Button small kind="tonal" icon="auto-fix" onPress={propose}>
               {t('days.tidy.action')}
             </Button>
           )}
+          <Button
+            small
+            kind="tonal"
+            icon="creation"
+            onPress={() => navigation.navigate('PlanForMe', { tripId: trip.id, day })}
+          >
+            {t('planner.fill')}
+          </Button>
         </View>
       )}
       {proposal && (

@@ -14,6 +14,7 @@ import { useText } from '#hooks/useText';
 import { localised } from '#i18n/format';
 import { layout } from '#styles/layout';
 import { colours, size } from '#styles/theme';
+import { PlanOffer } from './PlanOffer';
 
 function Suggestion({ place, day, ticked, onToggle }) {
   const t = useText();
@@ -40,7 +41,7 @@ function Suggestion({ place, day, ticked, onToggle }) {
   );
 }
 
-export function EmptyDay({ day, items, onAdd }) {
+function Suggestions({ day, items, onAdd }) {
   const t = useText();
   const { items: places } = useGuide('places');
   const [declined, setDeclined] = useState([]);
@@ -79,5 +80,16 @@ export function EmptyDay({ day, items, onAdd }) {
         />
       ))}
     </Card>
+  );
+}
+
+export function EmptyDay({ trip, setting: { day, frame }, today, items, onAdd }) {
+  const t = useText();
+  if (frame.away) return <EmptyState icon="airplane" title={t('days.warnings.away')} />;
+  return (
+    <>
+      {day >= today && <PlanOffer tripId={trip.id} day={items.length ? day : undefined} />}
+      <Suggestions day={day} items={items} onAdd={onAdd} />
+    </>
   );
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { isDate } from '@visitor-companion/rules/common/dates.js';
-import { itemsOf } from '@visitor-companion/rules/plan/days.js';
+import { itemsOf, savedOf } from '@visitor-companion/rules/plan/days.js';
 import { isTripDay, openingDay } from '@visitor-companion/rules/plan/trips.js';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
@@ -22,6 +22,7 @@ import { DayMap } from './DayMap';
 import { DayStrip } from './DayStrip';
 import { EmptyDay } from './EmptyDay';
 import { OutsideTray } from './OutsideTray';
+import { SavedPlaces } from './SavedPlaces';
 import { StopMenu } from './StopMenu';
 import { Timeline } from './Timeline';
 import { TripBar } from './TripBar';
@@ -36,7 +37,7 @@ export function TripPlan({ trip, trips, items: allItems, wantedDay, today }) {
   const [drop, hoveredDay] = useDayDrop();
   const [showMap, setShowMap] = useState(false);
   const [menuId, setMenuId] = useState();
-  const menuItem = menuId && items.find(({ id }) => id === menuId);
+  const menuItem = menuId && allItems.find(({ id }) => id === menuId);
   const scrollRef = useAnimatedRef();
   const chooseDay = useCallback((next) => navigation.setParams({ tripId: trip.id, day: next }), [navigation, trip.id]);
   useEffect(() => void scrollRef.current?.scrollTo({ y: 0, animated: false }), [day, scrollRef]);
@@ -87,9 +88,16 @@ export function TripPlan({ trip, trips, items: allItems, wantedDay, today }) {
             onMenu={setMenuId}
           />
         ) : (
-          <EmptyDay day={day} items={items} onAdd={(places) => actions.addPlaces(day, places)} />
+          <EmptyDay
+            trip={trip}
+            setting={setting}
+            today={today}
+            items={items}
+            onAdd={(places) => actions.addPlaces(day, places)}
+          />
         )}
         <DayEnd trip={trip} day={day} stops={stops} />
+        <SavedPlaces saved={savedOf(allItems, trip.id)} day={day} actions={actions} onMenu={setMenuId} />
       </RecordsScreen>
       {menuItem && <StopMenu item={menuItem} trip={trip} items={items} actions={actions} onClose={() => setMenuId()} />}
     </GestureHandlerRootView>
