@@ -31,7 +31,8 @@ const getMap = (headers) => fetch(`${backend.url}/api/map`, { headers });
 const streetsIn = async (response) => checkStreets(new Uint8Array(await response.arrayBuffer()));
 const about = async () => (await backend.guest.get('/map/about')).body.pack;
 async function placeNamed(name) {
-  const [found] = (await editor.get(`/editor/places?q=${name}`)).body.items;
+  const { items } = (await editor.get(`/editor/places?q=${name}`)).body;
+  const found = items.find(({ name_en }) => name_en.startsWith(name));
   return found && (await editor.get(`/editor/places/${found.id}`)).body;
 }
 

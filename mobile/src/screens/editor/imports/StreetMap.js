@@ -1,5 +1,4 @@
 import { MAP_MEGABYTES } from '@visitor-companion/rules/content/imports.js';
-import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '#components/Button';
 import { Card } from '#components/Card';
@@ -10,13 +9,12 @@ import { Notice } from '#components/Notice';
 import { Screen } from '#components/Screen';
 import { SectionHeading, Text } from '#components/Text';
 import { useEditorQuery } from '#hooks/useEditorQuery';
-import { useFileImport } from '#hooks/useFileImport';
 import { useText } from '#hooks/useText';
 import { errorText } from '#i18n';
 import { formatInstant } from '#i18n/format';
-import { pickFile } from '#services/pickFile';
 import { layout } from '#styles/layout';
 import { ImportReport } from './components/ImportReport';
+import { usePreviewedImport } from './hooks/usePreviewedImport';
 
 const ICONS = {
   drive_km: 'car-outline',
@@ -58,23 +56,10 @@ function InUse({ pack }) {
 export default function StreetMap() {
   const t = useText();
   const about = useEditorQuery('/map/about');
-  const { send, progress } = useFileImport('map');
-  const [{ file, report, failure }, setStep] = useState({});
-
-  async function run(chosen, previewed) {
-    const tooLarge = chosen.size > MAP_MEGABYTES * 2 ** 20;
-    setStep({ file: chosen });
-    setStep({
-      file: chosen,
-      ...(tooLarge ? { failure: { code: 'map_too_large' } } : await send(chosen, {}, previewed)),
-    });
-  }
-
-  async function choose() {
-    // An extract has no media type of its own.
-    const chosen = await pickFile('*/*');
-    if (chosen) void run(chosen);
-  }
+  const { file, report, failure, progress, run, choose } = usePreviewedImport('map', {
+    ...LIMITS,
+    tooLarge: 'map_too_large',
+  });
 
   const [problem] = failure?.details?.errors ?? [];
   const changes = report?.dry_run && (!report.streets.unchanged || report.added + report.changed > 0);

@@ -15,14 +15,13 @@ import { ImportProgress } from '#components/console/ImportProgress';
 import { Notice } from '#components/Notice';
 import { Screen } from '#components/Screen';
 import { Text } from '#components/Text';
-import { useFileImport } from '#hooks/useFileImport';
 import { useText } from '#hooks/useText';
 import { errorText } from '#i18n';
 import { api } from '#services/api';
-import { pickFile } from '#services/pickFile';
 import { shareFile } from '#services/shareFile';
 import { layout } from '#styles/layout';
 import { ImportReport } from './components/ImportReport';
+import { usePreviewedImport } from './hooks/usePreviewedImport';
 
 const EXPORT_MS = 15 * 60_000;
 const LIMITS = { megabytes: IMPORT_MEGABYTES, rows: IMPORT_ROWS };
@@ -43,23 +42,10 @@ async function exportTable(table, format) {
 
 function TableImport({ table, onTable }) {
   const t = useText();
-  const { send, progress } = useFileImport(table);
-  const [{ file, report, failure }, setStep] = useState({});
-
-  async function run(chosen, previewed) {
-    const tooLarge = chosen.size > IMPORT_MEGABYTES * 2 ** 20;
-    setStep({ file: chosen });
-    setStep({
-      file: chosen,
-      ...(tooLarge ? { failure: { code: 'import_too_large' } } : await send(chosen, {}, previewed)),
-    });
-  }
-
-  async function choose() {
-    // Systems disagree on the media type of a CSV file, and would grey some out.
-    const chosen = await pickFile('*/*');
-    if (chosen) void run(chosen);
-  }
+  const { file, report, failure, progress, run, choose } = usePreviewedImport(table, {
+    ...LIMITS,
+    tooLarge: 'import_too_large',
+  });
 
   const errors = failure?.details?.errors;
   const explain = (code) =>
