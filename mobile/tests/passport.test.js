@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 import { device, goOffline, goOnline, launchApp, press, refresh, see, type } from './support/app';
 
@@ -106,4 +106,12 @@ test('an editor’s new rule reaches the visitor, and a GCC resident also sees t
   await press('GCC resident', 'checkbox');
   await see('Residents of a GCC country');
   await see('100.00 QAR');
+});
+
+test('the picture is kept as the passport page only when the visitor attaches it', async () => {
+  const api = await openWizard();
+  await press('Choose a picture');
+  await press('Fill in and attach');
+  await waitFor(() => expect(api.rows('permit-documents')).toMatchObject([{ kind: 'passport_page' }]));
+  expect(screen.getByLabelText('Surname').props.value).toBe('SPECIMEN');
 });
