@@ -1,9 +1,11 @@
 // Whatever is typed or pasted, a parser answers: it neither throws nor hangs.
 import vm from 'node:vm';
 import fc from 'fast-check';
+import { BOARDING_PASS, CALENDAR } from '../testing/bookingFiles.js';
 import { ODD_CHARACTERS, TODAY, TYPED } from '../testing/ruleCases/inputs.js';
 import { check } from './common/check.js';
 import { date, email, instant, number, phone, time, webAddress } from './common/fields.js';
+import { readCoordinates } from './common/geo.js';
 import { searchWords } from './common/text.js';
 import { rideTemplate, riyals } from './content/fields.js';
 import { parseHours, printHours } from './content/hoursText.js';
@@ -11,11 +13,15 @@ import { readPassportLines } from './permit/passportLines.js';
 import { faultsOf, machineSpelling, splitTyping } from './permit/wizard.js';
 import { createCatalogue } from './places/catalogue.js';
 import { hostOf } from './places/links.js';
+import { readBoardingPass } from './plan/boardingPass.js';
+import { readCalendar } from './plan/readCalendar.js';
 import { expenseSchema, readingsOf, typedExpenseSchema } from './spending/schemas.js';
 import { searchCountries } from './search/countries.js';
 import { STARTER } from './starter/index.js';
 import { listStations } from './transit/stations.js';
 import { loadTimetable } from './transit/timetable.js';
+
+const TEXTS = { ...TYPED, booking: [BOARDING_PASS, CALENDAR, '25.2867, 51.5333'] };
 
 const LONG = 150_000;
 /** One pass over a long text takes milliseconds, and a pattern that backtracks takes many times this. */
@@ -50,6 +56,7 @@ const PARSERS = {
     listStations(timetable, { query: text }),
     machineSpelling(text),
   ],
+  booking: (text) => [readBoardingPass(text, TODAY), readCalendar(text), readCoordinates(text)],
   address: (text) => [checking(email(), phone(), webAddress(), rideTemplate())(text), hostOf(text)],
 };
 
@@ -64,14 +71,14 @@ describe.each(Object.entries(PARSERS))('%s', (kind, parse) => {
     const slipped = (text, [at, cut, added], from = at % (text.length + 1)) =>
       text.slice(0, from) + added + text.slice(from + cut);
     const texts = fc
-      .tuple(fc.constantFrom(...TYPED[kind]), slips)
+      .tuple(fc.constantFrom(...TEXTS[kind]), slips)
       .map(([text, all]) => all.reduce((sum, slip) => slipped(sum, slip), text));
     fc.assert(fc.property(texts, answers), { seed: 1, numRuns: 200 });
   });
 
   test('a good start, a very long run and a bad end', () => {
     const parts = fc.tuple(
-      fc.constantFrom(...TYPED[kind]),
+      fc.constantFrom(...TEXTS[kind]),
       fc.nat(24),
       fc.integer({ min: 1, max: 3 }),
       fc.constantFrom(' x', '1', '!'),

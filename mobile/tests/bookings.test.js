@@ -1,7 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { isHotel } from '@visitor-companion/rules/plan/bookings.js';
 import { byDayAndPosition } from '@visitor-companion/rules/plan/days.js';
+import { STARTER } from '@visitor-companion/rules/starter/index.js';
 import { BOARDING_PASS } from '../../testing/bookingFiles.js';
 import { aDraft, aFlight, aPlanItem, aStay, aTrip } from '../../testing/samples.js';
+import { t } from '../src/i18n';
 import { navigationRef } from '../src/services/navigationRef';
 import { createFakeApi, launchApp, pick, press, refresh, setDate, settle, type } from './support/app';
 
@@ -128,4 +131,25 @@ test('an expense dated 2072 is questioned, then shown with its year and its thou
   await screen.findByText('Check the date');
   screen.getByText('1 February 2072');
   expect(screen.getAllByText('12,500.00 QAR')).toHaveLength(3);
+});
+
+test('the way home and a hotel of the guide are typed in, and the last day says when to leave', async () => {
+  const api = await launchWith({ flights: [aFlight(trip)] }, { params: { day: MON } });
+  const hotel = STARTER.places().find(isHotel);
+  await press('Flights and stays');
+  await press('Add a flight');
+  await press('Save');
+  expect(api.rows('flights')).toHaveLength(1);
+  await pick('Departure time', '20:15');
+  await press('Save');
+  await press('Add a stay');
+  await press('Choose a hotel from the guide');
+  await type(t('home.search'), hotel.name_en);
+  await press(new RegExp(`^${hotel.name_en}`));
+  await press('Save');
+  await waitFor(() =>
+    expect(api.rows('stays')).toMatchObject([{ place_id: hotel.id, lat: hotel.lat, check_out: MON }]),
+  );
+  expect(api.rows('flights')[1]).toMatchObject({ from_airport: 'DOH', to_airport: 'LHR', departs_on: MON });
+  await screen.findByText('Be at the airport by 17:15', { includeHiddenElements: true });
 });

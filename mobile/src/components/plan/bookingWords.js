@@ -16,11 +16,13 @@ export const flightIcon = (flight) =>
 /** Wed 17 Feb · 16:50, of whichever is known. */
 export const formatWhen = (day, time) => [day && formatDay(day), time].filter(Boolean).join(' · ');
 
-/** Minutes from the midnight that begins `day`, as a time, with its date if that is another day. */
+/** A time as read on `day`: with its own date, `on`, if that is another. */
+export const formatTimeOn = (day, on, time) => (on === day ? time : `${time} (${formatDay(on)})`);
+
+/** The same for minutes from the midnight that begins `day`. */
 export function formatClock(day, minutes) {
   const days = Math.floor(minutes / MINUTES_PER_DAY);
-  const time = toTime(minutes - days * MINUTES_PER_DAY);
-  return days ? `${time} (${formatDay(addDays(day, days))})` : time;
+  return formatTimeOn(day, addDays(day, days), toTime(minutes - days * MINUTES_PER_DAY));
 }
 
 export const formatNights = (stay) => `${formatDay(stay.check_in)} – ${formatDay(stay.check_out)}`;

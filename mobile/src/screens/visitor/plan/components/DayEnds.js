@@ -8,7 +8,7 @@ import { Button } from '#components/Button';
 import { Card } from '#components/Card';
 import { IconCircle } from '#components/Icon';
 import { Notice } from '#components/Notice';
-import { flightIcon, formatClock, formatFlight } from '#components/plan/bookingWords';
+import { flightIcon, formatClock, formatFlight, formatTimeOn } from '#components/plan/bookingWords';
 import { DriverCard } from '#components/plan/DriverCard';
 import { LinkRow } from '#components/Rows';
 import { Text } from '#components/Text';
@@ -89,7 +89,7 @@ export function DayStart({ trip, day }) {
         <EndCard
           trip={trip}
           icon="airplane-landing"
-          title={t('bookings.day.land', { time: flight.arrives_time })}
+          title={t('bookings.day.land', { time: formatTimeOn(day, flight.arrives_on, flight.arrives_time) })}
           lines={[
             formatFlight(flight),
             t(place === AIRPORT ? 'bookings.day.out' : 'bookings.day.free', { name, time: formatClock(day, at) }),
@@ -129,7 +129,10 @@ function Leaving({ trip, day, end, leaving }) {
       lines={[
         leaving && t('bookings.day.leaveFrom', { name: localised(leaving.from, 'name') }),
         leaving && beThere,
-        t('bookings.day.takeOff', { flight: formatFlight(flight), time: flight.departs_time }),
+        t('bookings.day.takeOff', {
+          flight: formatFlight(flight),
+          time: formatTimeOn(day, flight.departs_on, flight.departs_time),
+        }),
       ]}
       actions={ride}
     />
