@@ -53,6 +53,9 @@ export const staySchema = record({
   note: text(),
 });
 
+/** A ticket or confirmation, kept as a file. `booking_id` names its flight or stay, if it has one. */
+export const ticketSchema = record({ trip_id: id().required(), booking_id: id(), name: line() });
+
 export const landsInQatar = (flight) => flight.to_airport === AIRPORT.id;
 export const leavesQatar = (flight) => flight.from_airport === AIRPORT.id;
 

@@ -27,7 +27,7 @@ import { date } from '../common/fields.js';
 import { mergeEdit } from '../permit/merge.js';
 import { documentSchema, draftEditSchema, draftSchema } from '../permit/schemas.js';
 import { isOpen } from '../permit/states.js';
-import { flightSchema, staySchema } from '../plan/bookings.js';
+import { flightSchema, staySchema, ticketSchema } from '../plan/bookings.js';
 import { nextPosition, reorder } from '../plan/order.js';
 import { dayOrderSchema, planItemSchema, tripSchema } from '../plan/schemas.js';
 import { expenseSchema } from '../spending/schemas.js';
@@ -144,6 +144,18 @@ export const RECORD_TYPES = {
     ],
     namedBy: ['name', 'check_in'],
     editedIn: 'StayForm',
+  },
+
+  tickets: {
+    noun: 'a ticket',
+    path: '/tickets',
+    schema: () => ticketSchema,
+    scope: 'own',
+    stamps: ['created_at'],
+    parent: { collection: 'trips', field: 'trip_id' },
+    file: true,
+    namedBy: ['name'],
+    editedIn: 'Plan',
   },
 
   expenses: {

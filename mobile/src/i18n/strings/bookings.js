@@ -81,6 +81,18 @@ export default {
       dayOnly: ['For the day', 'للنهار فقط'],
       useAddress: ['Use my stay: {{name}}', 'استخدم إقامتي: {{name}}'],
     },
+    ticket: {
+      untitled: ['Ticket', 'تذكرة'],
+      attach: ['Attach a ticket', 'أرفق تذكرة'],
+      others: ['Other tickets', 'تذاكر أخرى'],
+      othersHint: [
+        'A match, a tour or a museum. Tickets open with no signal.',
+        'لمباراة أو جولة أو متحف. تُفتح التذاكر دون اتصال.',
+      ],
+      kept: ['Opens offline', 'تُفتح دون اتصال'],
+      notKept: ['Not on this device yet', 'ليست على هذا الجهاز بعد'],
+      deleteTitle: ['Delete this ticket?', 'هل تريد حذف هذه التذكرة؟'],
+    },
     driver: {
       title: ['Show the driver', 'اعرضها على السائق'],
       plea: ['Please take me to', 'من فضلك أوصلني إلى'],

@@ -12,6 +12,7 @@ export default {
       'plan-items': ['Plan item', 'بند في الخطة'],
       flights: ['Flight', 'رحلة جوية'],
       stays: ['Stay', 'إقامة'],
+      tickets: ['Ticket', 'تذكرة'],
       expenses: ['Expense', 'مصروف'],
     },
     kinds: {

@@ -2,6 +2,7 @@ import { byTakeOff, datesOf } from '@visitor-companion/rules/plan/bookings.js';
 import { itemsOf, plannedFrom } from '@visitor-companion/rules/plan/days.js';
 import { View } from 'react-native';
 import { Button } from '#components/Button';
+import { Card } from '#components/Card';
 import { Notice } from '#components/Notice';
 import { formatTrip } from '#components/plan/words';
 import { RecordsScreen } from '#components/RecordsScreen';
@@ -16,6 +17,7 @@ import { refreshAll } from '#services/refresh';
 import { layout } from '#styles/layout';
 import { FlightCard } from './components/FlightCard';
 import { StayCard } from './components/StayCard';
+import { Tickets } from './components/Tickets';
 
 /** Offers to widen a trip that a flight or a stay reaches outside. A room held from the night before landing does not. */
 function DatesOffer({ trip, flights, stays }) {
@@ -99,6 +101,16 @@ export function Bookings({ navigation, route: { params = {} } }) {
           <StayCard key={stay.id} stay={stay} />
         ))}
       </Section>
+      <SectionHeading>{t('bookings.ticket.others')}</SectionHeading>
+      <Card>
+        <Text variant="small" soft>
+          {t('bookings.ticket.othersHint')}
+        </Text>
+        <Tickets
+          tripId={trip.id}
+          belong={(ticket) => ![...flights, ...stays].some(({ id }) => id === ticket.booking_id)}
+        />
+      </Card>
     </RecordsScreen>
   );
 }

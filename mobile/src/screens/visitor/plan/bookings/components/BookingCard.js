@@ -10,6 +10,7 @@ import { leftToRight } from '#i18n/format';
 import { copyText } from '#services/links';
 import { layout } from '#styles/layout';
 import { size } from '#styles/theme';
+import { Tickets } from './Tickets';
 
 /** What flights and stays share: a heading, the booking reference and a way to edit. */
 export function BookingCard({ booking, icon, title, warned, onEdit, actions, children }) {
@@ -33,6 +34,7 @@ export function BookingCard({ booking, icon, title, warned, onEdit, actions, chi
           {leftToRight(reference)}
         </Detail>
       ) : null}
+      <Tickets tripId={booking.trip_id} bookingId={booking.id} />
       <SyncMark record={booking} />
     </Card>
   );

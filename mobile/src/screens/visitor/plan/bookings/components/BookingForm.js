@@ -10,7 +10,7 @@ import { useRecords } from '#hooks/useRecords';
 import { useSchemaForm } from '#hooks/useSchemaForm';
 import { useText } from '#hooks/useText';
 import { useTrip } from '#hooks/useTrip';
-import { saveChanges } from '#services/account';
+import { currentRecords, saveChanges } from '#services/account';
 import { changedFields, creation, deletion, update } from '#services/account/changes';
 import { confirm } from '#services/feedback';
 
@@ -43,7 +43,8 @@ function Form({ collection, schema, Fields, opening, booking, trip, wasSaved }) 
     if (!(await confirm({ title: t(`bookings.delete.${collection}`), action: t('common.delete'), danger: true })))
       return;
     setDone(true);
-    await saveChanges(deletion(collection, booking.id));
+    const tickets = currentRecords('tickets').filter((ticket) => ticket.booking_id === booking.id);
+    await saveChanges(deletion(collection, booking.id), ...tickets.map(({ id }) => deletion('tickets', id)));
   }
 
   const footer = (
