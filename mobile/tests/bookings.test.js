@@ -2,13 +2,28 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { isHotel } from '@visitor-companion/rules/plan/bookings.js';
 import { byDayAndPosition } from '@visitor-companion/rules/plan/days.js';
 import { STARTER } from '@visitor-companion/rules/starter/index.js';
+import { getDocumentAsync } from 'expo-document-picker';
 import { BOARDING_PASS } from '../../testing/bookingFiles.js';
+import { aPdf } from '../../testing/permits.js';
 import { aDraft, aFlight, aPlanItem, aStay, aTrip } from '../../testing/samples.js';
 import { t } from '../src/i18n';
 import { navigationRef } from '../src/services/navigationRef';
-import { createFakeApi, launchApp, pick, press, refresh, setDate, settle, type } from './support/app';
+import {
+  createFakeApi,
+  device,
+  goOffline,
+  goOnline,
+  launchApp,
+  pick,
+  press,
+  refresh,
+  setDate,
+  settle,
+  type,
+} from './support/app';
 
 jest.mock('expo-haptics');
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-camera', () => ({
   CameraView: 'CameraView',
   useCameraPermissions: () => [null, async () => ({ granted: true })],
@@ -152,4 +167,21 @@ test('the way home and a hotel of the guide are typed in, and the last day says 
   );
   expect(api.rows('flights')[1]).toMatchObject({ from_airport: 'DOH', to_airport: 'LHR', departs_on: MON });
   await screen.findByText('Be at the airport by 17:15', { includeHiddenElements: true });
+});
+
+test('a ticket attached offline opens, reaches the server, and goes with its flight', async () => {
+  const flight = aFlight(trip);
+  const api = await launchWith({ flights: [flight] }, { at: 'Bookings' });
+  await goOffline(api);
+  device.files.set('file:///cache/picked', aPdf('Ticket').bytes);
+  getDocumentAsync.mockResolvedValue({ assets: [{ name: 'Outbound.pdf', uri: 'file:///cache/picked' }] });
+  fireEvent.press((await screen.findAllByRole('button', { name: 'Attach a ticket' }))[0]);
+  await press('Choose a file');
+  await screen.findByText('Opens offline');
+  await goOnline(api);
+  await waitFor(() => expect(api.rows('tickets')).toMatchObject([{ name: 'Outbound', booking_id: flight.id }]));
+  await press(/^Edit QR16/);
+  await press('Delete');
+  await press('Delete');
+  await waitFor(() => expect([api.rows('flights'), api.rows('tickets')]).toEqual([[], []]));
 });

@@ -1,3 +1,5 @@
+import { currentRecords } from '#services/account';
+import { fileQuery } from '#services/account/recordFiles';
 import { everyCopyQuery } from '#services/permit/copies';
 import { queryClient } from '#services/queryClient';
 import { store } from '#store';
@@ -7,10 +9,10 @@ const RETRY_MS = 60_000;
 function wantedCopies() {
   const { session, connection } = store.getState();
   if (!session.user || session.expired || connection.offline) return [];
-  return everyCopyQuery();
+  return [...everyCopyQuery(), ...currentRecords('tickets').map((ticket) => fileQuery('tickets', ticket))];
 }
 
-/** Fetches each approved permit unasked, and again when an editor replaces it. */
+/** Fetches each ticket and approved permit unasked, and a permit again when an editor replaces it. */
 export function keepPermitCopies() {
   const fetchAll = () => wantedCopies().forEach((copy) => queryClient.prefetchQuery(copy));
   let wanted;
