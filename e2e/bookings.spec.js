@@ -27,7 +27,7 @@ for (const language of ['en', 'ar']) {
   const t = wordsIn(language);
   const field = (page, key) => page.getByLabel(t(key), { exact: true }).filter({ visible: true });
 
-  test(`${language}: a calendar file makes the trip offline, and a boarding pass adds the seat`, async ({
+  test(`${language}: a calendar file makes the trip offline, a boarding pass adds the seat, and its ticket opens offline`, async ({
     page,
     backend,
   }) => {
@@ -52,6 +52,17 @@ for (const language of ['en', 'ar']) {
       .poll(async () => (await stored(visitor, 'flights')).map(({ seat }) => seat).sort())
       .toEqual(['32A', null]);
     await expectAccessible(page);
+
+    await goOffline(page);
+    await button(page, t('bookings.ticket.attach')).first().click();
+    await choose(page, t('attach.library'), await pictureOfPass());
+    await expect(button(page, new RegExp(t('bookings.ticket.kept')))).toBeVisible();
+    await page.reload();
+    await button(page, new RegExp(t('bookings.ticket.kept'))).click();
+    await expect(page.getByRole('dialog').getByRole('img').last()).toBeInViewport();
+    await button(page, t('common.close')).click();
+    await goOnline(page);
+    await expect.poll(() => stored(visitor, 'tickets')).toMatchObject([{ file_type: 'image/jpeg' }]);
 
     await button(page, t('bookings.edit', { name: 'Corniche Hotel' })).click();
     await field(page, 'bookings.stay.nameAr').fill('فندق الكورنيش');

@@ -154,6 +154,10 @@ describe('a calendar file', () => {
     ]);
   });
 
+  test.each(['\n', '\r', '  \r\n'])('reads the same with lines that end in %j', (ending) =>
+    expect(readCalendar(CALENDAR.replaceAll('\r\n', ending))).toEqual(readCalendar(CALENDAR)),
+  );
+
   test('read twice, it adds nothing twice', () => {
     const held = { flights: [], stays: [], 'plan-items': [] };
     for (const { collection, values } of additionsTo(context, readCalendar(CALENDAR)).additions)

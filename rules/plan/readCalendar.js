@@ -112,12 +112,20 @@ function itemOf({ title, location, point, start, end }) {
   };
 }
 
+/** A space at the end of a line counts only where the next line continues it. */
+const withCleanLines = (text) =>
+  text
+    .trim()
+    .split(/\r\n|\r|\n/)
+    .map((line, index, lines) => (/^[ \t]/.test(lines[index + 1] ?? '') ? line : line.trimEnd()))
+    .join('\n');
+
 /** `{flights, stays, items, repeating}`, or `{error}`. `repeating` counts the events left out because they recur. */
 export function readCalendar(text) {
   if (text.length > MAX_CALENDAR_BYTES) return { error: 'calendar_too_large' };
   let events;
   try {
-    const parsed = ICAL.parse(text.trim());
+    const parsed = ICAL.parse(withCleanLines(text));
     events = (typeof parsed[0] === 'string' ? [parsed] : parsed)
       .flatMap((calendar) => new ICAL.Component(calendar).getAllSubcomponents('vevent'))
       .flatMap(eventOf)
