@@ -14,7 +14,8 @@ import { confirm } from '#services/feedback';
 
 const LONGEST_NAME = 80;
 
-const nameOf = (picked) => [...picked.name.replace(/\.\w+$/, '')].slice(0, LONGEST_NAME).join('');
+/** A PDF's name tells which ticket it is. A picture's is made up when it is shrunk. */
+const nameOf = ({ name }) => (/\.pdf$/i.test(name) ? [...name.slice(0, -4)].slice(0, LONGEST_NAME).join('') : null);
 
 function Ticket({ ticket }) {
   const t = useText();
