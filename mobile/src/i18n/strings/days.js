@@ -18,8 +18,8 @@ export default {
     expected: ['{{holiday}} (expected)', '{{holiday}} (متوقع)'],
     holidays: {
       ramadan: [
-        '{{holiday}}: hours may differ, and many restaurants open only at sunset. Eat and drink in private until then.',
-        '{{holiday}}: قد تختلف ساعات العمل، ومطاعم كثيرة لا تفتح قبل الغروب. لا تأكل أو تشرب علنًا حتى ذلك الحين.',
+        '{{holiday}}: hours may differ. Eat and drink in private until sunset.',
+        '{{holiday}}: قد تختلف ساعات العمل. لا تأكل أو تشرب علنًا قبل الغروب.',
       ],
       eid: ['{{holiday}}: hours may differ.', '{{holiday}}: قد تختلف ساعات العمل.'],
       national: ['{{holiday}}: a public holiday.', '{{holiday}}: عطلة رسمية.'],

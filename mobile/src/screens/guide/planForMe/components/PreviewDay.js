@@ -15,7 +15,7 @@ import { usePlaces } from '#hooks/usePlaces';
 import { useText } from '#hooks/useText';
 import { formatMinutes } from '#i18n/format';
 import { layout } from '#styles/layout';
-import { colours, size, space } from '#styles/theme';
+import { colours, radius, size, space } from '#styles/theme';
 
 /** A pause of this many minutes is shown as free time. */
 const FREE_TIME = 75;
@@ -108,7 +108,14 @@ export function PreviewDay({ day, proposal }) {
 
 const styles = StyleSheet.create({
   step: { gap: space.xs },
-  stop: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  stop: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: space.xs,
+    paddingStart: space.sm,
+    borderRadius: radius.control,
+    backgroundColor: colours.page,
+  },
   words: { minHeight: size.touch },
-  choices: { flexDirection: 'row', marginEnd: -space.sm },
+  choices: { flexDirection: 'row' },
 });
