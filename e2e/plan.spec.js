@@ -184,7 +184,7 @@ test('a full day is accessible in Arabic at 320 px, with its map', async ({ page
   ]);
   await openApp(page, '/plan', { as: visitor, language: 'ar' });
   await page.getByRole('checkbox', { name: 'الخريطة' }).click();
-  await expect(button(page, /^\d.*كتارا/)).toBeVisible();
+  await expect(button(page, /^\d\. .*كتارا/)).toBeVisible();
   await expectAccessible(page);
   expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(320);
   await stopTitles(page).last().click();

@@ -174,19 +174,20 @@ test('a picked place joins the day by its time, and the way to it opens Directio
 test('each warning is cleared by its fix', async () => {
   await launchWith(
     [
-      at('Souq Waqif', { day: FRI, time: '12:30', stay_minutes: 60 }),
+      at('Souq Waqif', { day: FRI, time: '13:00', stay_minutes: 60 }),
       at('Museum of Islamic Art', { day: FRI, time: '10:00' }),
-      { day: FRI, note: 'Coffee', time: '12:00' },
+      { day: FRI, note: 'Coffee', time: '12:00', stay_minutes: 90 },
     ],
     { params: { day: FRI } },
   );
   await screen.findByText('Closed at this time. Open 13:30–19:00.');
-  await press('Change to 13:30');
-  screen.getByText('This is earlier than the 13:30 stop above it.');
+  await press('Change to 14:10');
+  screen.getByText('This is earlier than the 14:10 stop above it.');
   await press('Sort by time');
   expect(titles()).toEqual(['Coffee', 'Souq Waqif', 'Museum of Islamic Art']);
   screen.getByText(/^Too little time/);
-  await press(/^Change to/);
+  await press('Change to 13:30');
+  await press('Change to 14:40');
   expect(screen.queryByText(/^(Closed|Too little|This is earlier)/)).toBeNull();
 });
 
