@@ -125,7 +125,16 @@ test('a place takes hours and a photo, and a swapped position is named', async (
   const api = createFakeApi();
   const { id } = api.put(
     'places',
-    aPlace({ special_hours: [], photos: [], open_24_7: false, approximate: false, well_known: false, active: true }),
+    aPlace({
+      special_hours: [],
+      photos: [],
+      open_24_7: false,
+      approximate: false,
+      well_known: false,
+      outdoor: false,
+      no_road: false,
+      active: true,
+    }),
   );
   await open('EditorPlacesForm', { id }, { api });
   await see('Test Pharmacy');

@@ -303,7 +303,9 @@ test("during the trip Home shows today's next item and opens today; the plan is 
   );
   await press('Share the plan');
   await press(/^Export/);
-  expect(device.files.get(device.shared[0].uri)).toContain('DTSTART:20270311T163000Z');
+  // Android opens a calendar file, where iOS shares it.
+  const [, calendar] = [...device.files].find(([uri]) => uri.endsWith('.ics'));
+  expect(calendar).toContain('DTSTART:20270311T163000Z');
 
   await press('Edit the trip');
   await press('Delete trip');
