@@ -182,7 +182,7 @@ test('each warning is cleared by its fix', async () => {
   );
   await screen.findByText('Closed at this time. Open 13:30–19:00.');
   await press('Change to 14:10');
-  screen.getByText('This is earlier than the 14:10 stop above it.');
+  screen.getByText('This is earlier than the 13:00 stop above it.');
   await press('Sort by time');
   expect(titles()).toEqual(['Coffee', 'Souq Waqif', 'Museum of Islamic Art']);
   screen.getByText(/^Too little time/);
