@@ -1,8 +1,6 @@
 // CSV that a spreadsheet opens as it was written: UTF-8 with a byte order mark, and no text run as a formula.
 import { stringify } from 'csv-stringify/sync';
 
-export const CSV_TYPE = 'text/csv; charset=utf-8';
-
 /**
  * What a spreadsheet would run, and digits that it would rewrite (012345, 12E345, or more than it shows in full).
  * Apostrophes before them are matched too, so that a mark is never confused with the text's own apostrophe.
