@@ -5,7 +5,7 @@ import { closeDatabase, databaseExists, openDatabase } from './database/connecti
 import { isSetUp, migrate } from './database/migrate.js';
 import { initModels } from './database/models.js';
 import { seedStarterContent } from './seeders/starter.seeder.js';
-import { checkDataKey, prepareDataKey } from './services/vault.service.js';
+import { checkDataKey, prepareDataKey } from './database/vault.js';
 import { OperatorError } from './utils/errors.js';
 import { configureLogger } from './utils/logger.js';
 import { clearAbandonedFiles } from './utils/workFiles.js';

@@ -1,4 +1,8 @@
-import { query } from '#backend/database/queries.js';
+import { randomUUID } from 'node:crypto';
+import { inTransaction, query } from '#backend/database/queries.js';
+import { openVault } from '#backend/database/vault.js';
+import { newRow } from '#backend/models/sealedAnswers.js';
+import { inDays } from './samples.js';
 
 const GIVEN = ['Anna', 'Mohammed', 'Wei', 'Priya', 'José', 'فاطمة', 'John', 'Olga', 'Kwame', 'Yuki', 'Ali'];
 const SURNAMES = ['Khan', 'Smith', 'Nguyễn', 'García', 'العلي', 'Chen', 'Singh', 'Okafor', 'Müller', 'Silva'];
@@ -6,17 +10,49 @@ const STATES = ['submitted', 'under_review', 'rejected', 'withdrawn', 'approved'
 
 /** The passport number of the nth application. */
 export const nthPassport = (n) => `P${String((n * 7919) % 10_000_000).padStart(7, '0')}`;
+export const nthEmail = (n) => `applicant${n}@example.test`;
+
+/** A name that only the nth applicant has. */
+export const nthMiddleName = (n) =>
+  [...nthPassport(n).slice(1)]
+    .map((digit) => 'abekilmoru'[digit])
+    .reverse()
+    .join('');
+
+export function nthApplication(n) {
+  const id = randomUUID();
+  return {
+    id,
+    user_id: id,
+    state: STATES[n % 7],
+    given_names: `${GIVEN[n % 11]} ${nthMiddleName(n)}`,
+    surname: SURNAMES[n % 10],
+    date_of_birth: '1980-01-01',
+    nationality: 'SE',
+    passport_number: nthPassport(n),
+    passport_expiry: inDays(900),
+    arrival_date: inDays(n % 90),
+    departure_date: inDays(100),
+    stay_address: 'Doha',
+    reference: `TEST-${n}`,
+    // Three share each time, which has microseconds.
+    submitted_at: new Date(Date.UTC(2026, 11) - Math.floor(n / 3) * 61_000).toISOString().replace('Z', '007Z'),
+  };
+}
 
 /** Submitted applications `from` to `to`, each with its own owner, in the database that this process has open. */
 export const addApplications = (from, to) =>
-  query(
-    `WITH numbered AS MATERIALIZED (SELECT n, gen_random_uuid() AS id FROM generate_series($1::int, $2::int) AS n),
-     owners AS (INSERT INTO users (id, email) SELECT id, 'applicant' || n || '@example.test' FROM numbered)
-     INSERT INTO permit_applications (id, user_id, state, given_names, surname, date_of_birth, nationality,
-       passport_number, passport_expiry, arrival_date, departure_date, stay_address, reference, submitted_at)
-     SELECT id, id, ($3::text[])[n % 7 + 1], ($4::text[])[n % 11 + 1], ($5::text[])[n % 10 + 1], '1980-01-01', 'SE',
-       'P' || lpad((n::bigint * 7919 % 10000000)::text, 7, '0'), current_date + 900, current_date + n % 90,
-       current_date + 100, 'Doha', 'TEST-' || n, now() - n / 3 * interval '61.000007 seconds'
-     FROM numbered`,
-    [from, to, STATES, GIVEN, SURNAMES],
-  );
+  inTransaction(async () => {
+    const vault = await openVault();
+    const numbers = Array.from({ length: to - from + 1 }, (_, at) => from + at);
+    const rows = numbers.map((n) => newRow(vault, { ...nthApplication(n), companions: [] }));
+    const columns = Object.keys(rows[0]);
+    await query('INSERT INTO users (id, email) SELECT * FROM unnest($1::uuid[], $2::text[])', [
+      rows.map(({ id }) => id),
+      numbers.map(nthEmail),
+    ]);
+    await query(
+      `INSERT INTO permit_applications (${columns}) SELECT ${columns} FROM json_populate_recordset(NULL::permit_applications, $1)`,
+      [JSON.stringify(rows)],
+    );
+  });

@@ -35,6 +35,7 @@ export async function startCluster() {
   run('pg_ctl', 'start', ...options);
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
+    dataFolder: path.join(folder, 'data'),
     crashAndRestart: () => run('pg_ctl', 'restart', '-m', 'immediate', ...options),
     async whileDown(work) {
       run('pg_ctl', 'stop', '-m', 'fast');

@@ -1,4 +1,4 @@
-import { aPdf, aPermitFor } from './permits.js';
+import { aDocument, aPdf, aPermitFor } from './permits.js';
 import { aDraft, anExpense, aPlanItem, aTrip } from './samples.js';
 import { OWN_COLLECTIONS } from '#rules/sync/records.js';
 
@@ -15,6 +15,7 @@ export function visitWrites() {
     ['visitor', 'post', '/expenses', expense],
     ['visitor', 'put', `/expenses/${expense.id}`, { amount: '80' }],
     ['visitor', 'post', '/permit/drafts', draft],
+    ['visitor', 'post', '/permit/documents', undefined, { form: aDocument(draft) }],
     ['visitor', 'post', '/permit/submit', { id: draft.id }],
     ['editor', 'post', status, { state: 'under_review' }],
     ['editor', 'post', status, undefined, { form }],

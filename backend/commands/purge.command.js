@@ -1,9 +1,11 @@
 import { GRACE_DAYS } from '#rules/account/deletion.js';
 import { purgeDueAccounts } from '../services/purge.service.js';
+import { scrubEmbedded } from '../services/scrub.service.js';
 import { runCommand } from './runCommand.js';
 
 export async function perform(_options, report) {
   const count = await purgeDueAccounts();
+  await scrubEmbedded();
   report(`Purged ${count} ${count === 1 ? 'account' : 'accounts'}.`);
 }
 

@@ -1,10 +1,12 @@
 import path from 'node:path';
 import { readSecretKey } from '../config/settings.js';
 import { findBackupKey, restoreBackup } from '../services/backup/restore.js';
+import { scrubEmbedded } from '../services/scrub.service.js';
 import { runCommand } from './runCommand.js';
 
 export async function perform({ file, replace, oldKey }, report) {
   const { takenAt, leftOut } = await restoreBackup(file, { replace, oldKey });
+  await scrubEmbedded();
   report(`Restored the backup of ${takenAt}. Accounts left out because they were purged since: ${leftOut}.`);
 }
 

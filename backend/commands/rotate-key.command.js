@@ -1,5 +1,5 @@
 import { readSecretKey, settings } from '../config/settings.js';
-import { rewrapDataKey } from '../services/vault.service.js';
+import { rewrapDataKey } from '../database/vault.js';
 import { OperatorError } from '../utils/errors.js';
 import { runCommand } from './runCommand.js';
 

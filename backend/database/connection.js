@@ -47,6 +47,19 @@ export const copyEmbedded = (dataDir) =>
 /** The only way to checkpoint the embedded database, since a copy under way needs the log. Call it outside any transaction. */
 export const checkpointEmbedded = () => filesTurn(() => sequelize.query('CHECKPOINT'));
 
+/** Leaves the embedded database's log with nothing that was written before. Call it outside any transaction. */
+export const discardEmbeddedLog = () =>
+  filesTurn(async () => {
+    await sequelize.query('SELECT pg_switch_wal()');
+    await sequelize.query('CHECKPOINT');
+    // Holding the one connection, so that the log does not move on. Later files are old ones that were set aside for reuse.
+    await sequelize.transaction(async () => {
+      const [folder, current] = [path.join(embedded.folder, 'pg_wal'), await currentLogFile()];
+      for (const name of fs.readdirSync(folder))
+        if (/^[\dA-F]{24}$/.test(name) && name > current) fs.rmSync(path.join(folder, name));
+    });
+  });
+
 export async function closeDatabase() {
   await sequelize?.close();
   await filesTurn(() => embedded?.close());

@@ -2,6 +2,7 @@ import { Umzug } from 'umzug';
 import { OperatorError } from '../utils/errors.js';
 import { loadModules } from '../utils/loadModules.js';
 import { sequelize } from './connection.js';
+import { withholdStatistics } from './personalTables.js';
 import { inScope, query } from './queries.js';
 
 export const isSetUp = async () => (await query("SELECT to_regclass('migrations') IS NOT NULL AS found"))[0].found;
@@ -32,5 +33,6 @@ export async function migrate(only) {
     if (unknown.length)
       throw new OperatorError(`A newer release wrote this data (${unknown.join(', ')}). Run that release.`);
     await new Umzug({ migrations, storage, logger: undefined }).up(only && { migrations: only });
+    await withholdStatistics();
   });
 }

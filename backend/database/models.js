@@ -1,13 +1,13 @@
-import { Model } from 'sequelize';
+import { DataTypes, Model } from 'sequelize';
 import { sequelize } from './connection.js';
 
 const definitions = [];
 
 /** A model on a table that a migration made. Columns that the model does not name never reach JSON. */
-export function defineModel(tableName, attributes) {
+export function defineModel(tableName, attributes, hooks) {
   const model = class extends Model {};
   const define = () => {
-    model.init(attributes, { sequelize, tableName, modelName: tableName, timestamps: false });
+    model.init(attributes, { sequelize, tableName, modelName: tableName, timestamps: false, hooks: { ...hooks } });
     // Triggers fill `version` and `updated_at`.
     model.beforeUpdate((_, options) => {
       options.returning = true;
@@ -21,4 +21,7 @@ export function defineModel(tableName, attributes) {
 /** Binds every model to the database that has just been opened. */
 export const initModels = () => definitions.forEach((define) => define());
 
-export const columnsOf = (model, prefix = '') => Object.keys(model.getAttributes()).map((name) => `${prefix}"${name}"`);
+export const columnsOf = (model, prefix = '') =>
+  Object.entries(model.getAttributes())
+    .filter(([, { type }]) => !(type instanceof DataTypes.VIRTUAL))
+    .map(([name]) => `${prefix}"${name}"`);

@@ -1,7 +1,19 @@
 // Column types for models. Defaults and constraints are set in the migrations alone.
 import { DataTypes } from 'sequelize';
 
-export const { BOOLEAN, DATE: INSTANT, DATEONLY: DATE, DECIMAL, DOUBLE, INTEGER, JSONB, TEXT, UUID } = DataTypes;
+export const {
+  BLOB,
+  BOOLEAN,
+  DATE: INSTANT,
+  DATEONLY: DATE,
+  DECIMAL,
+  DOUBLE,
+  INTEGER,
+  JSONB,
+  TEXT,
+  UUID,
+  VIRTUAL,
+} = DataTypes;
 export const TEXTS = DataTypes.ARRAY(TEXT);
 export const UUIDS = DataTypes.ARRAY(UUID);
 

@@ -1,6 +1,8 @@
 import { defineModel } from '../database/models.js';
 import { query } from '../database/queries.js';
+import { openVault } from '../database/vault.js';
 import { BOOLEAN, DATE, DECIMAL, DOUBLE, INSTANT, INTEGER, JSONB, synced, TEXT, UUID } from './columns.js';
+import { fileVaultOf } from './permit.model.js';
 
 const BY_FORMAT = { uuid: UUID, date: DATE, 'date-time': INSTANT, decimal: DECIMAL };
 const BY_TYPE = { string: TEXT, boolean: BOOLEAN, number: DOUBLE };
@@ -24,11 +26,18 @@ export const recordModel = (collection, { schema, stamps = [], file }) =>
     }),
   );
 
+async function vaultOfFile(model, id) {
+  const { application_id: applicationId } = await model.findByPk(id, { raw: true });
+  return applicationId ? fileVaultOf(applicationId) : openVault();
+}
+
 // The column `file` is in no model, so that only these two touch a file's content.
-export const saveFile = (model, id, content) =>
-  query(`UPDATE ${model.tableName} SET file = $2 WHERE id = $1`, [id, content]);
+export async function saveFile(model, id, content) {
+  const sealed = (await vaultOfFile(model, id)).seal(content, `${model.tableName}/${id}`);
+  await query(`UPDATE ${model.tableName} SET file = $2 WHERE id = $1`, [id, sealed]);
+}
 
 export async function loadFile(model, id) {
   const [{ file }] = await query(`SELECT file FROM ${model.tableName} WHERE id = $1`, [id]);
-  return Buffer.from(file);
+  return (await vaultOfFile(model, id)).open(file, `${model.tableName}/${id}`);
 }

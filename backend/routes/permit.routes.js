@@ -1,5 +1,6 @@
 import { id } from '#rules/common/fields.js';
 import { PDF_MEGABYTES, PDF_TYPE } from '#rules/permit/document.js';
+import { looksSchema } from '#rules/permit/looks.js';
 import { queueSchema, selectionSchema } from '#rules/permit/queue.js';
 import {
   applicationRefSchema,
@@ -11,10 +12,9 @@ import {
 import * as permit from '../controllers/permit.controller.js';
 import { idParams } from './records.routes.js';
 
-const byVisitor = { method: 'post', access: 'visitor', body: applicationRefSchema };
 const reading = { method: 'get', access: 'visitor', params: idParams };
-// A repeated request reads the application afresh. A stored answer would belong to the editor, and so would keep the
-// applicant's passport details after their account is deleted.
+// A repeated request reads the application afresh, since a stored answer would keep passport details in clear.
+const byVisitor = { method: 'post', access: 'visitor', body: applicationRefSchema, answerAgain: permit.show };
 const byEditor = {
   access: 'editor',
   params: idParams,
@@ -42,13 +42,27 @@ export default [
       'Correct answers or documents of a submitted application, or send a note; with `question_id`, as an answer',
     body: correctionSchema,
     handle: permit.correct,
-    answerAgain: permit.show,
   },
   {
     ...reading,
     path: '/permit/:id',
     summary: 'An application with its events: for its owner, and for editors once submitted',
-    handle: permit.show,
+    handle: permit.view,
+  },
+  {
+    ...reading,
+    path: '/permit/:id/looks',
+    summary: 'For its owner: each day on which editors opened, downloaded or exported an application, newest first',
+    handle: permit.openings,
+  },
+  {
+    method: 'get',
+    path: '/editor/looks',
+    access: 'editor',
+    summary:
+      "A page of the record of who viewed, downloaded, exported or decided which application. `q` is an editor's address, or as in the queue",
+    query: looksSchema,
+    handle: permit.looks,
   },
   {
     ...reading,

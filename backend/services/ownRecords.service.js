@@ -15,7 +15,12 @@ const quoted = (fields) => Object.keys(fields).map((name) => `"${name}"`);
 
 export function ownRecords(collection) {
   const type = RECORD_TYPES[collection];
-  const { model, present = (rows) => rows } = COLLECTIONS[collection];
+  const {
+    model,
+    present = (rows) => rows,
+    store = (values) => values,
+    save = (row, changes) => row.update(changes),
+  } = COLLECTIONS[collection];
   const show = async (row) => (await present([row]))[0];
   const rowsLike = (userId, fields) => model.findAll({ where: { ...fields, user_id: userId } });
 
@@ -65,11 +70,15 @@ export function ownRecords(collection) {
 
   /** The new row, or none where the id is taken or was deleted. */
   async function insert(values) {
-    const given = quoted({ ...type.schema().fields, ...values });
+    const stored = await store({
+      ...Object.fromEntries(Object.keys(type.schema().fields).map((name) => [name, null])),
+      ...values,
+    });
+    const given = quoted(stored);
     const [row] = await prepared(
       `INSERT INTO ${model.tableName} (${given}) SELECT ${given} FROM json_populate_record(NULL::${model.tableName}, $1)
        ON CONFLICT (id) DO NOTHING RETURNING ${columnsOf(model)}`,
-      [JSON.stringify(values)],
+      [JSON.stringify(stored)],
     );
     return row;
   }
@@ -111,7 +120,7 @@ export function ownRecords(collection) {
         const values = validate(type.schema(), { ...existing.toJSON(), ...changes });
         refuseConflict(existing, undefined, type.conflict && (await parentOf(userId, existing)));
         await parentOf(userId, values);
-        return show((await existing.update({ ...changes, ...values })).toJSON());
+        return show((await save(existing, { ...changes, ...values })).toJSON());
       }),
 
     remove: (userId, id, version) =>

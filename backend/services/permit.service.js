@@ -20,6 +20,7 @@ import {
   requireMove,
   stateForbids,
 } from './permitAccess.js';
+import { recordLooks } from './permitLooks.service.js';
 import { tellApplicant, tellEditorsOfCorrection } from './permitMessages.js';
 
 export async function readApplication(user, id) {
@@ -27,10 +28,21 @@ export async function readApplication(user, id) {
   return user.role === 'editor' ? forEditor(application) : forOwner(application);
 }
 
+/** An editor's look at their own application is a visitor's. */
+const recordLook = (user, application, action) =>
+  application.user_id !== user.id && recordLooks(user, [application.id], action);
+
+export async function viewApplication(user, id) {
+  const application = await readApplication(user, id);
+  await recordLook(user, application, 'viewed');
+  return application;
+}
+
 export async function readPdf(user, id, travellerId) {
   const application = await findFor(user, id);
   const content = await loadPdf(id, travellerId);
   if (!content) throw notFound('PDF');
+  await recordLook(user, application, 'downloaded');
   return { application, content };
 }
 
@@ -38,7 +50,9 @@ export async function readPdf(user, id, travellerId) {
 export async function readDocument(user, id, documentId) {
   const application = await findFor(user, id);
   if (!application.document_ids.includes(documentId)) throw notFound('document');
-  return ownRecords('permit-documents').readFile(application.user_id, documentId);
+  const file = await ownRecords('permit-documents').readFile(application.user_id, documentId);
+  await recordLook(user, application, 'downloaded');
+  return file;
 }
 
 async function unusedReference() {

@@ -71,7 +71,7 @@ export const recordOutcome = (
   { state, traveller_id: travellerId, reason_rejected, version, ...permit },
   pdf,
 ) =>
-  asEditor(editor, id, version, async (application) => {
+  asEditor(editor, { id, version, action: state }, async (application) => {
     requireMove(application, state, 'editor');
     const everyone = state === 'rejected' && !travellerId;
     for (const traveller of everyone
@@ -84,7 +84,7 @@ export const recordOutcome = (
   });
 
 export const takeUnderReview = (editor, id, version) =>
-  asEditor(editor, id, version, async (application) => {
+  asEditor(editor, { id, version, action: 'under_review' }, async (application) => {
     requireMove(application, 'under_review', 'editor');
     await recordChange(application, { state: 'under_review' }, { editor });
     await tellApplicant(application, 'under_review');
@@ -94,7 +94,7 @@ export const setStatus = (editor, id, body, pdf) =>
   body.state === 'under_review' ? takeUnderReview(editor, id, body.version) : recordOutcome(editor, id, body, pdf);
 
 export const replacePdf = (editor, id, { version, traveller_id: travellerId, ...permit }, pdf) =>
-  asEditor(editor, id, version, async (application) => {
+  asEditor(editor, { id, version, action: 'replaced' }, async (application) => {
     const traveller = findTraveller(application, travellerId);
     if (outcomeOf(traveller) !== 'approved') throw stateForbids('Only a traveller who was approved has a PDF.');
     const issued = await attachPdf(application, traveller, pdf, permit);
@@ -104,7 +104,7 @@ export const replacePdf = (editor, id, { version, traveller_id: travellerId, ...
   });
 
 export const ask = (editor, id, { fields, text, version }) =>
-  asEditor(editor, id, version, async (application) => {
+  asEditor(editor, { id, version, action: 'asked' }, async (application) => {
     const open = openPaths(application);
     if (!open.length) throw stateForbids(`An application that is ${application.state} takes no question.`);
     if (fields.some((path) => !open.includes(path))) throw invalid({ fields: 'not_a_choice' });

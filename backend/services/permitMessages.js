@@ -76,6 +76,36 @@ export async function tellApplicant({ user_id: userId, reference }, change) {
   if (BRING_PDFS.includes(change)) await queuePush({ userId, wording: {} });
 }
 
+const ERASURE = {
+  submitted: {
+    en: (day) => [
+      'Your passport details will be erased',
+      `On ${day} we will erase this application's answers, documents and permits. Its reference and outcome stay. To keep a copy, choose Download my data in Profile before then.`,
+    ],
+    ar: (day) => [
+      'ستُمحى بيانات جواز سفرك',
+      `في ${day} سنمحو إجابات هذا الطلب ومستنداته وتصاريحه، ويبقى رقمه المرجعي ونتيجته. للاحتفاظ بنسخة، نزّل بياناتك من الملف الشخصي قبل ذلك.`,
+    ],
+  },
+  unsent: {
+    en: (day) => [
+      'Your unsent permit application will be erased',
+      `On ${day} we will erase it, with its documents. A draft is kept if you change it before then.`,
+    ],
+    ar: (day) => ['سيُمحى طلب التصريح الذي لم ترسله', `في ${day} سنمحوه مع مستنداته. تبقى المسودة إذا عدّلتها قبل ذلك.`],
+  },
+};
+
+export async function tellOfErasure({ user_id: userId, reference, erase_on: date }) {
+  const user = await User.findByPk(userId);
+  const day = new Date(date).toLocaleDateString(user.language === 'ar' ? 'ar-u-nu-latn' : 'en-GB', {
+    dateStyle: 'long',
+    timeZone: 'UTC',
+  });
+  const [title, body] = ERASURE[reference ? 'submitted' : 'unsent'][user.language](day);
+  await mail(user, [reference ? `${title} (${reference})` : title, body], '/permit');
+}
+
 async function mailEditors(words, subject) {
   for (const editor of await User.findAll({ where: { role: 'editor' } }))
     await mail(editor, words[editor.language](subject), '/editor');

@@ -28,6 +28,9 @@ const OTHER_LISTS = {
   devices: `SELECT token, language, registered_at FROM push_tokens JOIN sessions ON sessions.id = session_id WHERE user_id = $1`,
   queued_mail: 'SELECT subject, text, queued_at FROM queued_mail WHERE user_id = $1 ORDER BY id',
   notifications: 'SELECT wording FROM push_messages WHERE user_id = $1 ORDER BY id',
+  looks_at_permits: `SELECT application_id, action, at FROM permit_looks
+    WHERE application_id IN (SELECT id FROM permit_applications WHERE user_id = $1) ORDER BY id`,
+  looks_as_editor: 'SELECT action, at FROM permit_looks WHERE editor_id = $1 ORDER BY id',
   decisions_as_editor: 'SELECT from_state, to_state, at FROM permit_events WHERE editor_id = $1 ORDER BY at',
 };
 

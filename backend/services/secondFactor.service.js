@@ -8,7 +8,7 @@ import { grouped, isLongCode, newLongCode } from '../utils/longCode.js';
 import { defineLimit } from './limits.service.js';
 import { mailAboutSecurity } from './securityMail.js';
 import { endOtherSessions } from './session.service.js';
-import { openVault } from './vault.service.js';
+import { openVault } from '../database/vault.js';
 
 const RECOVERY_CODES = 10;
 

@@ -18,7 +18,7 @@ beforeAll(async () => {
 test.each([
   [{ state: 'rejected' }, "WHERE state = 'rejected' ORDER BY submitted_at DESC, id DESC"],
   [{ state: 'waiting', order: 'arrival' }, "WHERE state IN ('submitted', 'under_review') ORDER BY arrival_date, id"],
-  [{ q: 'nguyen', order: 'waiting' }, "WHERE surname = 'Nguyễn' ORDER BY submitted_at, id"],
+  [{ q: 'nguyen', order: 'waiting' }, "WHERE reference LIKE '%2' ORDER BY submitted_at, id"],
 ])('the pages of %j hold each application once, in order, through ties', async (search, sql) => {
   const rows = [];
   for (let cursor = ''; cursor !== null;) {

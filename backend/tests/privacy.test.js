@@ -152,6 +152,7 @@ test("a purge leaves no trace in any table or mail, and another person's data as
   await backdate(anna, '40 days');
   const before = await everyRow();
   expect(tablesOf(mentioning(before, anna.traces)).length).toBeGreaterThanOrEqual(16);
+  await query('ANALYZE');
   const bensMail = await mailsTo(backend.dataDir, ben.user.email);
 
   const { stdout } = await promisify(execFile)(process.execPath, [CLI, 'purge'], {
@@ -162,6 +163,15 @@ test("a purge leaves no trace in any table or mail, and another person's data as
 
   const after = await everyRow();
   expect(mentioning(after, anna.traces)).toEqual([]);
+  const statistics = await query(
+    'SELECT concat(most_common_vals, histogram_bounds, most_common_elems) AS text FROM pg_stats WHERE tablename IN (SELECT tablename FROM pg_tables)',
+  );
+  expect(
+    mentioning(
+      statistics.map(({ text }) => text),
+      anna.traces,
+    ),
+  ).toEqual([]);
   expect(mentioning(after, ben.traces)).toEqual(mentioning(before, ben.traces));
   expect(after.filter((row) => row.includes(purgedHash(anna.user.id)))).toHaveLength(1);
   expect(await mailsTo(backend.dataDir, anna.user.email)).toEqual([]);

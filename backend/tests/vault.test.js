@@ -10,7 +10,7 @@ import { query } from '../database/queries.js';
 import { readLines } from '../services/backup/file.js';
 import { restoreBackup } from '../services/backup/restore.js';
 import { writeBackup } from '../services/backup/write.js';
-import { openVault } from '../services/vault.service.js';
+import { openVault } from '../database/vault.js';
 import { useBackend } from './support/useBackend.js';
 
 const [FIRST, SECOND] = ['first', 'second'].map((word) => word.repeat(8));

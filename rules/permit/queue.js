@@ -52,13 +52,21 @@ export const selectionSchema = record({
 });
 export const queueSchema = selectionSchema.shape({ cursor: rule(line(100), 'not_a_cursor', isCursor) });
 
-/** A checked query as `{filter, order, phrases}`. An application matches if it has every word of either phrase. */
+/**
+ * A checked query as `{filter, order, phrases, email}`. An application matches if it has every word of either phrase,
+ * or, where an `email` was typed, if that is its applicant's.
+ */
 export function readSelection({ state, q, order }) {
   const filter = state ?? 'all';
   const words = searchWords(q ?? '');
   // A passport number or a reference may be typed with spaces or hyphens.
   const phrases = words.length > 1 ? [words, [words.join('')]] : [words];
-  return { filter, order: order ?? usualOrder(filter), phrases: q ? phrases : undefined };
+  return {
+    filter,
+    order: order ?? usualOrder(filter),
+    phrases: q ? phrases : undefined,
+    ...(q?.includes('@') && { email: q.toLowerCase() }),
+  };
 }
 
 /** The number under each filter, from `[{state, total}]`. */

@@ -5,7 +5,7 @@ import { migrate } from '#backend/database/migrate.js';
 import { OperatorError } from '#backend/utils/errors.js';
 import { eraseUsers } from '../purge.service.js';
 import { holdSecondFactors } from '../secondFactor.service.js';
-import { prepareDataKey, rewrapDataKey } from '../vault.service.js';
+import { prepareDataKey, rewrapDataKey } from '#backend/database/vault.js';
 import { BACKUP_FORMAT } from './dump.js';
 import { keyOfBackup, readLines, unzipped } from './file.js';
 import { advanceSequences, dropEverything, listTables } from './tables.js';

@@ -10,13 +10,14 @@ import {
   RideProvider,
   SimOffer,
 } from '#backend/models/content.model.js';
-import { PermitApplication, withEvents } from '#backend/models/permit.model.js';
+import { asNewRow, inClear, PermitApplication, saveApplication, withEvents } from '#backend/models/permit.model.js';
 import { recordModel } from '#backend/models/record.model.js';
 import { TransitPart } from '#backend/models/transit.model.js';
 
 /**
  * What each collection syncs. `shownWhen` names a boolean column: other rows count as deleted.
  * `present` turns a page of rows into the items that are sent, and `store` turns an item back into a row.
+ * `save(instance, changes)` stands in for the model's `update`.
  * A visitor's record type is listed only where it holds more than its schema.
  */
 export const COLLECTIONS = {
@@ -36,7 +37,12 @@ export const COLLECTIONS = {
     present: (rows) => rows.map(({ data, ...row }) => ({ ...data, ...row })),
   },
 
-  permits: { model: PermitApplication, present: withEvents },
+  permits: {
+    model: PermitApplication,
+    present: async (rows) => withEvents(await inClear(rows)),
+    store: asNewRow,
+    save: saveApplication,
+  },
 };
 
 for (const [name, type] of Object.entries(RECORD_TYPES)) COLLECTIONS[name] ??= { model: recordModel(name, type) };

@@ -1,4 +1,4 @@
-import { aDocument, anApplication, aPdf, attach } from '#testing/permits.js';
+import { aDocument, aFamily, anApplication, aPdf, attach } from '#testing/permits.js';
 import { editorsOnly, ownerOnly } from '../support/access.js';
 
 const ownerAndEditors = [401, 200, 404, 200];
@@ -30,7 +30,15 @@ export default {
   'POST /permit/correct': [ownerOnly(), inState('submitted', (id) => ({ body: { id, note: 'A mistake' } }))],
   'GET /permit/:id/travellers/:traveller_id/pdf': [
     ownerAndEditors,
-    inState('approved', (id) => ({ path: `/permit/${id}/travellers/${id}/pdf` })),
+    async (owner, backend) => {
+      const { id, companions } = await anApplication(
+        'approved',
+        owner,
+        (editor ??= await backend.signInEditor()),
+        aFamily(),
+      );
+      return { path: `/permit/${id}/travellers/${companions[1].id}/pdf` };
+    },
   ],
   'POST /editor/permits/:id/questions': [
     editorsOnly(),
@@ -42,6 +50,7 @@ export default {
   'POST /permit/submit': [ownerOnly(), inState('draft', (id) => ({ body: { id } }))],
   'POST /permit/withdraw': [ownerOnly(), inState('submitted', (id) => ({ body: { id } }))],
   'GET /permit/:id': [ownerAndEditors, inState('submitted', (id) => ({ path: `/permit/${id}` }))],
+  'GET /permit/:id/looks': [ownerOnly(), inState('submitted', (id) => ({ path: `/permit/${id}/looks` }))],
   'GET /permit/:id/pdf': [ownerAndEditors, inState('approved', (id) => ({ path: `/permit/${id}/pdf` }))],
   'POST /editor/permits/:id/status': [
     editorsOnly(),

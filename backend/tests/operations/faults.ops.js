@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { aPushToken, createFakePush } from '#testing/fakePush.js';
 import { httpClient } from '#testing/apiClient.js';
+import { aDocument, aPermitFor } from '#testing/permits.js';
 import { makeVisit, recordsOf, visitWrites } from '#testing/visit.js';
 import { eventually } from '../support/eventually.js';
 import { useSmtpServer } from '../support/useSmtpServer.js';
@@ -57,7 +58,16 @@ async function startLoad(server, current) {
       expect(records.expenses).toMatchObject(each({ amount: '80', version: 2 }));
       const events = ['submitted', 'under_review', 'approved'].map((to_state) => ({ to_state }));
       expect(records.permits).toMatchObject(each({ state: 'approved', events }));
-      for (const { id } of records.permits) expect((await visitor.get(`/permit/${id}/pdf`)).status).toBe(200);
+      expect(records['permit-documents']).toHaveLength(visits);
+      for (const {
+        id,
+        document_ids: [document],
+      } of records.permits) {
+        expect((await visitor.get(`/permit/${id}/pdf`)).body).toEqual(Buffer.from(aPermitFor(id).pdf.bytes));
+        expect((await visitor.get(`/permit/${id}/documents/${document}`)).body).toEqual(
+          Buffer.from(aDocument({ id }).file.bytes),
+        );
+      }
     }
   };
   return load;

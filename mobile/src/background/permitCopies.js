@@ -1,6 +1,6 @@
 import { currentRecords } from '#services/account';
 import { fileQuery } from '#services/account/recordFiles';
-import { everyCopyQuery } from '#services/permit/copies';
+import { dropErasedCopies, everyCopyQuery } from '#services/permit/copies';
 import { queryClient } from '#services/queryClient';
 import { store } from '#store';
 
@@ -21,7 +21,9 @@ export function keepPermitCopies() {
     wanted = wantedCopies()
       .map(({ queryKey }) => queryKey)
       .join();
-    if (wanted !== before) fetchAll();
+    if (wanted === before) return;
+    fetchAll();
+    if (store.getState().session.user) dropErasedCopies().catch(() => {});
   }
   const stopStore = store.subscribe(fetchIfChanged);
   const stopRecords = queryClient

@@ -20,6 +20,7 @@ import {
   withOutcome,
 } from '#rules/permit/travellers.js';
 import { newId, ownRow, put, Refusal, requireVersion, rowOf, rowsOf, valid } from '../state.js';
+import { recordLook, samePassport } from './permitQueue.js';
 
 function requireMove(application, to, actor, version) {
   requireVersion(application, version);
@@ -29,6 +30,18 @@ function requireMove(application, to, actor, version) {
 function submittedRow(state, id) {
   const row = rowOf(state, 'permits', id);
   if (!row?.submitted_at) throw new Refusal(404, 'not_found');
+  return row;
+}
+
+function rowToDecide(state, editor, id) {
+  const row = submittedRow(state, id);
+  if (row.user_id === editor.id) throw new Refusal(403, 'own_application');
+  return row;
+}
+
+function look(call, action) {
+  const row = visibleRow(call);
+  if (row.user_id !== call.user.id) recordLook(call.state, call.user, row, action);
   return row;
 }
 
@@ -42,6 +55,8 @@ const documentsOf = (state) => rowsOf(state, 'permit-documents');
 const forEditor = (state, row) => ({
   ...row,
   email: state.users.find(({ id }) => id === row.user_id).email,
+  language: state.users.find(({ id }) => id === row.user_id).language,
+  same_passport: samePassport(state, row),
   documents: handedIn(row, documentsOf(state)),
   events: row.events.map((event) => ({ ...event, editor_email: state.eventEditors?.[event.id] ?? null })),
 });
@@ -99,6 +114,7 @@ function settle(state, row, traveller, outcome, editor) {
 function download(call) {
   const bytes = call.state.pdfs?.[pdfPath(visibleRow(call), call.params.traveller_id)];
   if (!bytes) throw new Refusal(404, 'not_found');
+  look(call, 'downloaded');
   return { type: PDF_TYPE, bytes };
 }
 
@@ -128,13 +144,14 @@ export default {
   },
 
   'visitor GET /permit/:id': (call) =>
-    call.user.role === 'editor' ? forEditor(call.state, visibleRow(call)) : visibleRow(call),
+    call.user.role === 'editor' ? forEditor(call.state, look(call, 'viewed')) : visibleRow(call),
 
   'visitor GET /permit/:id/pdf': download,
   'visitor GET /permit/:id/travellers/:traveller_id/pdf': download,
 
   'visitor GET /permit/:id/documents/:document_id'(call) {
     if (!visibleRow(call).document_ids.includes(call.params.document_id)) throw new Refusal(404, 'not_found');
+    look(call, 'downloaded');
     return call.state.files[call.params.document_id];
   },
 
@@ -152,37 +169,43 @@ export default {
 
   'editor POST /editor/permits/:id/questions'({ state, user, params, body }) {
     const { fields, text, version } = valid(questionSchema, body);
-    const row = submittedRow(state, params.id);
+    const row = rowToDecide(state, user, params.id);
     requireVersion(row, version);
     const open = openPaths(row);
     if (!open.length) throw new Refusal(409, 'state_forbids');
     if (fields.some((path) => !open.includes(path))) throw new Refusal(422, 'invalid', { fields: 'not_a_choice' });
     const details = { kind: 'question', fields: open.filter((path) => fields.includes(path)), text };
+    recordLook(state, user, row, 'asked');
     return forEditor(state, change(state, row, {}, user, details));
   },
 
   'editor POST /editor/permits/:id/status'({ state, user, params, body, form }) {
     const { state: to, traveller_id, reason_rejected, version, ...permit } = valid(statusSchema, form ?? body);
-    let row = submittedRow(state, params.id);
+    let row = rowToDecide(state, user, params.id);
     requireMove(row, to, 'editor', version);
-    if (to === 'under_review') return forEditor(state, change(state, row, { state: to }, user));
+    if (to === 'under_review') {
+      recordLook(state, user, row, to);
+      return forEditor(state, change(state, row, { state: to }, user));
+    }
     const everyone = to === 'rejected' && !traveller_id;
     for (const traveller of everyone ? travellersWith(row, undefined) : [findTraveller(row, traveller_id)]) {
       if (outcomeOf(traveller)) throw new Refusal(409, 'already_decided');
       const outcome = to === 'approved' ? attachPdf(state, row, traveller, form?.pdf, permit) : { reason_rejected };
       row = settle(state, row, traveller, outcome, user);
     }
+    recordLook(state, user, row, to);
     return forEditor(state, row);
   },
 
   'editor PUT /editor/permits/:id/pdf'({ state, user, params, form }) {
     const { version, traveller_id, ...permit } = valid(replacementSchema, form);
-    const row = submittedRow(state, params.id);
+    const row = rowToDecide(state, user, params.id);
     requireVersion(row, version);
     const traveller = findTraveller(row, traveller_id);
     if (outcomeOf(traveller) !== 'approved') throw new Refusal(409, 'state_forbids');
     const replaced = withOutcome(row, traveller.id, attachPdf(state, row, traveller, form?.pdf, permit));
     const details = row.companions.length ? { kind: 'replaced', traveller_id: traveller.id } : undefined;
+    recordLook(state, user, row, 'replaced');
     return forEditor(state, change(state, row, replaced, user, details));
   },
 };

@@ -4,6 +4,7 @@ import { travellersOf, travellersWith } from '@visitor-companion/rules/permit/tr
 import { View } from 'react-native';
 import { useStage } from '#hooks/useApplications';
 import { useText } from '#hooks/useText';
+import { formatDate } from '#i18n/format';
 import { layout } from '#styles/layout';
 import { Button } from '../Button';
 import { Card } from '../Card';
@@ -21,7 +22,7 @@ export function ApplicationCard({ application, title, onPress }) {
   const state = useStage(application);
   const travellers = travellersOf(application);
   const holders = travellersWith(application, 'approved');
-  const named = application.state === 'approved' ? holders : travellers;
+  const named = application.state === 'approved' && !application.erased_at ? holders : travellers;
   const view = state === 'approved' && (
     <Button
       small
@@ -51,6 +52,11 @@ export function ApplicationCard({ application, title, onPress }) {
       {openQuestions(application).length > 0 && (
         <IconRow icon="help-circle-outline" tone="warning">
           {t('family.question')}
+        </IconRow>
+      )}
+      {application.erase_on && (
+        <IconRow icon="timer-sand" tone="warning">
+          {t('retention.due', { date: formatDate(application.erase_on) })}
         </IconRow>
       )}
       {state === 'draft' && <Text soft>{t('permit.headlines.draft')}</Text>}

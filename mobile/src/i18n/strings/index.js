@@ -14,6 +14,7 @@ import places from './places.js';
 import plan from './plan.js';
 import planner from './planner.js';
 import profile from './profile.js';
+import retention from './retention.js';
 import security from './security.js';
 import sim from './sim.js';
 import simSetUp from './simSetUp.js';
@@ -40,6 +41,7 @@ export const VISITOR_STRINGS = [
   plan,
   planner,
   profile,
+  retention,
   security,
   sim,
   simSetUp,

@@ -190,6 +190,10 @@ export default {
     passport_expired: ['This passport has expired.', 'انتهت صلاحية هذا الجواز.'],
     passport_repeated: ['Another traveller has this passport number.', 'رقم الجواز هذا مُدخل لمسافر آخر.'],
     repeated_id: ['A traveller is listed twice.', 'أحد المسافرين مذكور مرتين.'],
+    own_application: [
+      'This application is yours, so another editor must deal with it.',
+      'هذا طلبك، لذا يجب أن يتولاه محرر آخر.',
+    ],
     already_decided: ['This traveller already has an outcome.', 'سُجّل قرار لهذا المسافر من قبل.'],
     cannot_be_corrected: ['This can no longer be changed.', 'لم يعد تغيير هذا ممكنًا.'],
     question_closed: ['This question no longer needs an answer.', 'لم يعد هذا السؤال بحاجة إلى إجابة.'],

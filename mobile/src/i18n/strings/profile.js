@@ -104,8 +104,8 @@ export default {
       permit: {
         title: ['Permit applications', 'طلبات التصريح'],
         text: [
-          'Your name, birth date, passport details, travel dates and address. Editors see them only once you submit, to pass them to the authorities and record the decision.',
-          'اسمك وتاريخ ميلادك وبيانات جوازك ومواعيد سفرك وعنوانك. لا يراها المحررون إلا بعد تقديم الطلب، ليحيلوها إلى الجهات الرسمية ويسجّلوا القرار.',
+          'Your name, birth date, passport details, travel dates and address. Editors see them only once you submit, to pass them to the authorities and record the decision. They are stored encrypted, and erased some months after your departure. We tell you two weeks before.',
+          'اسمك وتاريخ ميلادك وبيانات جوازك ومواعيد سفرك وعنوانك. لا يراها المحررون إلا بعد تقديم الطلب، ليحيلوها إلى الجهات الرسمية ويسجّلوا القرار. تُحفظ مشفّرة وتُمحى بعد مغادرتك بأشهر، ونبلغك قبل ذلك بأسبوعين.',
         ],
       },
       plans: {

@@ -45,6 +45,7 @@ export default [
     parent: 'EditorPermits',
     page: 'Application',
   },
+  { name: 'EditorLooks', path: 'looks', title: 'looks.title', menu: 'eye-outline', page: 'Looks' },
   ...content('sim-offers', 'EditorSimOffers', 'sim-outline'),
   ...content('places', 'EditorPlaces', 'map-marker-outline'),
   ...content('updates', 'EditorUpdates', 'bullhorn-outline'),

@@ -4,6 +4,7 @@ import frame from '#i18n/strings/editor/console';
 import content from '#i18n/strings/editor/content';
 import fields from '#i18n/strings/editor/fields';
 import imports from '#i18n/strings/editor/imports';
+import looks from '#i18n/strings/editor/looks';
 import permits from '#i18n/strings/editor/permits';
 import streetMap from '#i18n/strings/editor/streetMap';
 import transit from '#i18n/strings/editor/transit';
@@ -12,10 +13,11 @@ import FeedImport from './feedImport';
 import Feeds from './feeds';
 import Imports from './imports';
 import StreetMap from './imports/StreetMap';
+import Looks from './looks';
 import Overview from './overview';
 import Queue from './permits';
 import Application from './permits/application';
 
-addStrings(frame, content, fields, imports, permits, streetMap, transit);
+addStrings(frame, content, fields, imports, looks, permits, streetMap, transit);
 
-export default { Application, ContentForm, ContentList, FeedImport, Feeds, Imports, Overview, Queue, StreetMap };
+export default { Application, ContentForm, ContentList, FeedImport, Feeds, Imports, Looks, Overview, Queue, StreetMap };

@@ -10,10 +10,12 @@ import { shareFile } from '../shareFile';
 import { files } from '../storage/files';
 import { storedRecord } from '../storage/records';
 
+const folderOf = (user, applicationId) => `${accountFolder(user)}/permits/${applicationId}`;
+
 /** Resolves to `{stored, outdated}`: the name in `files`, and whether a replacement has yet to arrive. */
 async function keepCopy(application, { id, permit_pdf_sha256: wanted }) {
   const user = currentUser();
-  const folder = `${accountFolder(user)}/permits/${application.id}${id === application.id ? '' : `/${id}`}`;
+  const folder = `${folderOf(user, application.id)}${id === application.id ? '' : `/${id}`}`;
   const stored = `${folder}/${pdfFileName(application, id)}`;
   const digest = storedRecord(`${folder}/digest`, files);
   const held = await files.has(stored);
@@ -45,6 +47,14 @@ export const copyQueries = (application) =>
   travellersWith(application, 'approved').map((traveller) => copyQuery(application, traveller));
 
 export const everyCopyQuery = () => currentRecords('permits').flatMap(copyQueries);
+
+/** A permit that the server has erased can no longer be opened here, so its copies go too. */
+export const dropErasedCopies = () =>
+  Promise.all(
+    currentRecords('permits')
+      .filter(({ erased_at: erased }) => erased)
+      .map(({ id }) => files.removeFolder(folderOf(currentUser(), id))),
+  );
 
 export const shareCopy = async (application, { id }, { stored }) =>
   shareFile({ name: pdfFileName(application, id), mimeType: PDF_TYPE, content: await files.getBytes(stored) });

@@ -12,7 +12,7 @@ export default function EarlierPermit({ navigation, route }) {
   const application = items.find((item) => item.id === id);
   const view = <Button onPress={() => navigation.navigate('PermitDocument', { id })}>{t('permit.view')}</Button>;
   return (
-    <RecordsScreen collection="permits" footer={application?.state === 'approved' && view}>
+    <RecordsScreen collection="permits" footer={application?.state === 'approved' && !application.erased_at && view}>
       {application ? <Status application={application} /> : <ErrorState error="not_found" />}
     </RecordsScreen>
   );

@@ -36,7 +36,7 @@ export default function Permit({ navigation }) {
     rejected: again,
     withdrawn: again,
   }[stage ?? 'none'];
-  const second = { approved: another, past: view }[stage];
+  const second = { approved: another, past: !current?.erased_at && view }[stage];
   const refused = stage === 'approved' ? travellersWith(current, 'rejected') : [];
   const forRefused = refused.length > 0 && (
     <Button small kind="secondary" onPress={() => applyAgain(current, refused).then(openWizard)}>

@@ -16,6 +16,8 @@ import { localised } from '#i18n/format';
 import { confirm } from '#services/feedback';
 import { withdrawApplication } from '#services/permit/actions';
 import { layout } from '#styles/layout';
+import { Erased, ErasureNotice } from './Erasure';
+import { Openings } from './Openings';
 import { Pass } from './Pass';
 import { Questions } from './Questions';
 import { ReportMistake } from './ReportMistake';
@@ -57,11 +59,25 @@ export function Status({ application, actions }) {
       {t('permit.withdraw')}
     </Button>
   );
-  if (state === 'draft') return <Summary application={application} actions={withdrawal} />;
+  if (application.erased_at)
+    return (
+      <>
+        <Erased application={application} />
+        <Openings application={application} />
+      </>
+    );
+  if (state === 'draft')
+    return (
+      <>
+        <ErasureNotice application={application} />
+        <Summary application={application} actions={withdrawal} />
+      </>
+    );
 
   const waiting = ['submitted', 'under_review'].includes(state);
   return (
     <>
+      <ErasureNotice application={application} />
       <Questions application={application} />
       {state !== 'past' && travellersWith(application, 'approved').length > 0 && <Pass application={application} />}
       <Summary application={application} actions={actions} />
@@ -79,6 +95,7 @@ export function Status({ application, actions }) {
         {withdrawal}
       </View>
       <FamilyAnswers application={application} />
+      {reference && <Openings application={application} />}
     </>
   );
 }

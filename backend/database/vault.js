@@ -3,7 +3,7 @@
 import { createCipheriv, createDecipheriv, createHmac, hkdfSync, randomBytes, scrypt } from 'node:crypto';
 import { promisify } from 'node:util';
 import { settings } from '../config/settings.js';
-import { inScope, prepared, query } from '../database/queries.js';
+import { inScope, prepared, query } from './queries.js';
 import { OperatorError } from '../utils/errors.js';
 
 const CIPHER = 'aes-256-gcm';
@@ -65,6 +65,8 @@ function vaultOf(dataKey) {
     open: (sealed, place) => decrypt(sealing, sealed, place),
     sealJson: (value, place) => encrypt(sealing, JSON.stringify(value), place),
     openJson: (sealed, place) => JSON.parse(decrypt(sealing, sealed, place)),
+    newKey: (place) => encrypt(sealing, randomBytes(KEY_BYTES), place),
+    under: (sealedKey, place) => vaultOf(decrypt(sealing, sealedKey, place)),
     hash: (purpose, text) => createHmac('sha256', hashing).update(`${purpose}\0${text}`).digest(),
   };
 }
@@ -74,6 +76,7 @@ let opened;
 /**
  * `seal(content, place)` gives a Buffer that `open` accepts only whole and with the same `place`, such as
  * `permit_pdfs/<id>`; it throws otherwise. `hash(purpose, text)` gives the same 32 bytes each time, to search by.
+ * `newKey(place)` gives a sealed key, and `under(thatKey, place)` a vault whose values are lost with it.
  *
  * Ask for the vault in each action, inside its transaction, and do not keep it: a restore by another process may
  * bring another data key. A migration's `up` may ask for it too.
