@@ -13,13 +13,14 @@ describe.each(Object.entries(RECORD_TYPES))('%s', (collection, { schema, scope, 
 
   test('the model has each field, and the table has the columns of the model', async () => {
     const columns = await ask(`SELECT attname::text AS name, format_type(atttypid, NULL) AS type FROM pg_attribute
-      WHERE attrelid = $1::regclass AND attnum > 0 AND NOT attisdropped AND attgenerated = '' AND attname NOT IN ('sync_tick', 'file')`);
+      WHERE attrelid = $1::regclass AND attnum > 0 AND NOT attisdropped
+        AND attname NOT IN ('sync_tick', 'file', 'file_key', 'search_words', 'passport_hashes', 'touched_at')`);
     const modelled = Object.entries(model.getAttributes()).map(([name, column]) => [
       name,
       String(column.type).toLowerCase().replace('decimal', 'numeric'),
     ]);
     expect(Object.fromEntries(columns.map((column) => [column.name, column.type]))).toEqual(
-      Object.fromEntries(modelled),
+      Object.fromEntries(modelled.filter(([, columnType]) => columnType !== 'virtual')),
     );
     expect(Object.keys(model.getAttributes())).toEqual(expect.arrayContaining([...fields, ...(type.stamps ?? [])]));
   });
