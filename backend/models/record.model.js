@@ -13,11 +13,12 @@ function columnFor({ type, meta, tests }) {
 }
 
 /** The model of a record type of rules/sync/records.js: a column for each field of its schema. */
-export const recordModel = (collection, { schema, stamps = [], file }) =>
+export const recordModel = (collection, { schema, scope, stamps = [], file }) =>
   defineModel(
     collection.replaceAll('-', '_'),
     synced({
       user_id: UUID,
+      ...(scope === 'trip' && { added_by: UUID, changed_by: UUID }),
       ...Object.fromEntries(
         Object.entries(schema().describe().fields).map(([name, field]) => [name, columnFor(field)]),
       ),

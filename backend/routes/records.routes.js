@@ -57,7 +57,8 @@ function routesOf([collection, { noun, path, schema, file, edits, commands = {} 
       query: versionQuery,
       handle: handlers.remove,
     },
-    ...Object.values(commands)
+    ...Object.entries(commands)
+      .map(([kind, command]) => ({ kind, ...command }))
       .filter((command) => command.route)
       .map(commandRoute),
   ].map((route) => ({ ...route, access: 'visitor', tag: collection }));

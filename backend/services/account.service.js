@@ -1,12 +1,15 @@
-import { inScope, query } from '../database/queries.js';
+import { query } from '../database/queries.js';
 import { presentUser, User } from '../models/user.model.js';
 import { requireVersion } from '../utils/validate.js';
 import { defineLimit } from './limits.service.js';
+import { inCircle } from './trips/circle.js';
+import { restampSharedTrips } from './trips/members.js';
 
 export const updateProfile = (userId, { version, ...changes }) =>
-  inScope(userId, async () => {
+  inCircle([userId], async () => {
     const user = await User.findByPk(userId);
     requireVersion(user, version);
+    if ('display_name' in changes && changes.display_name !== user.display_name) await restampSharedTrips(userId);
     return presentUser(await user.update({ ...changes, version: user.version + 1 }));
   });
 

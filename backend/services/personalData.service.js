@@ -4,6 +4,7 @@ import { loadPdf, withEvents } from '../models/permit.model.js';
 import { loadFile } from '../models/record.model.js';
 import { presentUser } from '../models/user.model.js';
 import { COLLECTIONS } from './sync/collections.js';
+import { heldBy } from './trips/circle.js';
 
 async function withHistoryAndPdfs(applications) {
   const whole = await withEvents(applications);
@@ -15,7 +16,7 @@ async function withHistoryAndPdfs(applications) {
 
 async function recordsOf(user, collection) {
   const { model } = COLLECTIONS[collection];
-  const records = await model.findAll({ where: { user_id: user.id }, raw: true });
+  const records = await model.findAll({ where: heldBy(collection, user.id), raw: true });
   if (RECORD_TYPES[collection].file)
     for (const record of records) record.file_base64 = (await loadFile(model, record.id)).toString('base64');
   return records;
@@ -31,6 +32,9 @@ const OTHER_LISTS = {
   looks_at_permits: `SELECT application_id, action, at FROM permit_looks
     WHERE application_id IN (SELECT id FROM permit_applications WHERE user_id = $1) ORDER BY id`,
   looks_as_editor: 'SELECT action, at FROM permit_looks WHERE editor_id = $1 ORDER BY id',
+  trips_joined: 'SELECT trip_id, joined_at FROM trip_members WHERE user_id = $1',
+  trip_links: 'SELECT trip_id, kind FROM trip_links WHERE user_id = $1',
+  trip_changes: 'SELECT trip_id, at, change FROM trip_changes WHERE user_id = $1 ORDER BY id',
   decisions_as_editor: 'SELECT from_state, to_state, at FROM permit_events WHERE editor_id = $1 ORDER BY at',
 };
 

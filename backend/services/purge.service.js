@@ -1,8 +1,10 @@
 import { GRACE_DAYS } from '#rules/account/deletion.js';
 import { keyedHash } from '../config/secret.js';
-import { inTransaction, lockScope, query } from '../database/queries.js';
+import { inTransaction, query } from '../database/queries.js';
 import { removeLocalMail } from './messages/localMail.js';
 import { purgedHash } from './session.service.js';
+import { lockCircle } from './trips/circle.js';
+import { leaveSharedTrips } from './trips/leaving.js';
 
 const USERS_AT_A_TIME = 100;
 
@@ -29,7 +31,8 @@ export const eraseUsers = (users) =>
   inTransaction(async () => {
     if (!users.length) return;
     const ids = users.map(({ id }) => id).sort();
-    for (const id of ids) await lockScope(id);
+    await lockCircle(ids);
+    await leaveSharedTrips(ids);
     await removeDevices(ids);
 
     // Their records go by cascade. The sync triggers are paused, or they would log each deletion under the user's id.
@@ -56,7 +59,7 @@ export async function purgeDueAccounts(signal) {
     if (!ids.length) break;
     purged += await inTransaction(async () => {
       // Looked at again under the locks, since a cancellation may have come in its last moment.
-      for (const id of ids) await lockScope(id);
+      await lockCircle(ids);
       const users = await query(`SELECT id, email FROM users WHERE id = ANY ($1) AND ${DUE}`, [ids]);
       await eraseUsers(users);
       return users.length;

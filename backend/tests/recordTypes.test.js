@@ -29,7 +29,8 @@ describe.each(Object.entries(RECORD_TYPES))('%s', (collection, { schema, scope, 
     const [{ triggers }] = await ask(
       "SELECT string_agg(pg_get_triggerdef(oid), ' ') AS triggers FROM pg_trigger WHERE tgrelid = $1::regclass",
     );
-    expect(triggers).toContain(`sync_stamp('${collection}', '${scope}')`);
+    expect(triggers).toContain(`sync_stamp('${collection}', 'own')`);
+    expect(triggers.includes(`sync_share('${collection}')`)).toBe(scope === 'trip');
     const cascades = await ask(`SELECT confrelid::regclass::text AS name FROM pg_constraint
       WHERE conrelid = $1::regclass AND contype = 'f' AND confdeltype = 'c'`);
     const expected = ['users', ...(parent ? [COLLECTIONS[parent.collection].model.tableName] : [])];

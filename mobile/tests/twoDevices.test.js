@@ -1,52 +1,13 @@
 import fc from 'fast-check';
 import { createFakeApi } from '../../testing/fakeApi/index.js';
 import { anExpense, aPlanItem, aTrip } from '../../testing/samples.js';
-import { creation, deletion, update, withChanges } from '../src/services/account/changes';
-import { openSyncEngine } from '../src/services/account/syncEngine';
+import { creation, deletion, update } from '../src/services/account/changes';
 import { dayOrder } from '../src/services/planChanges';
+import { byId, createDevice, FAULTS } from './support/syncDevice';
 
 const EMAIL = 'anna@example.test';
+const SENT_WITH = { trips: { role: 'owner', members: [] } };
 const COLLECTIONS = ['trips', 'plan-items', 'expenses'];
-const byId = (records) => [...records].sort((a, b) => a.id.localeCompare(b.id));
-
-/** A device whose next calls and disk writes go wrong as `faults` says. */
-async function createDevice(api) {
-  const stored = { mirror: {}, queue: new Map() };
-  const phone = { faults: [], token: api.signIn(EMAIL).token };
-  const writing = (work) => async (value) => {
-    if (phone.faults[0] === 'crash') throw new Error(phone.faults.shift());
-    work(structuredClone(value));
-  };
-  const disk = {
-    load: async () =>
-      structuredClone({ mirror: stored.mirror, queue: [...stored.queue.values()].sort((a, b) => a.n - b.n) }),
-    saveMirror: writing((mirror) => (stored.mirror = mirror)),
-    put: writing((changes) => changes.forEach((change) => stored.queue.set(change.key, change))),
-    remove: writing((changes) => changes.forEach((change) => stored.queue.delete(change.key))),
-  };
-
-  async function send(method, path, body, { key, params }) {
-    const fault = phone.faults[0] === 'crash' ? undefined : phone.faults.shift();
-    if (fault === 'unreachable') throw new Error(fault);
-    const call = { method, path, body, key, query: params, token: fault === 'expired' ? 'old' : phone.token };
-    if (fault === 'duplicate') await api.handle(call);
-    const answer = await api.handle(call);
-    if (fault === 'lost reply') throw new Error(fault);
-    if (answer.status >= 400) throw Object.assign(new Error(), { status: answer.status }, answer.body.error);
-    return answer.body;
-  }
-
-  const fetchPage = (collection, since) => send('GET', `/sync/${collection}`, undefined, { params: { since } });
-
-  phone.restart = async () => {
-    await phone.engine?.close();
-    phone.engine = await openSyncEngine({ send, fetchPage, disk, onChange: (state) => (phone.state = state) });
-  };
-  phone.records = (collection) =>
-    withChanges(collection, phone.state.mirror[collection]?.items ?? [], phone.state.queue);
-  await phone.restart();
-  return phone;
-}
 
 const steps = fc.array(
   fc.record({
@@ -54,9 +15,7 @@ const steps = fc.array(
     action: fc.constantFrom('add', 'add', 'edit', 'edit', 'edit', 'delete', 'order', 'sync', 'sync', 'restart'),
     collection: fc.constantFrom('plan-items', 'expenses'),
     pick: fc.nat(20),
-    faults: fc.array(fc.constantFrom('fine', 'fine', 'unreachable', 'lost reply', 'duplicate', 'expired', 'crash'), {
-      maxLength: 5,
-    }),
+    faults: fc.array(fc.constantFrom(...FAULTS), { maxLength: 5 }),
   }),
   { maxLength: 40, size: 'max' },
 );
@@ -68,7 +27,7 @@ test('two devices end equal to the server, with no saved change lost or applied 
   fc.assert(
     fc.asyncProperty(steps, async (script) => {
       const api = createFakeApi();
-      const phones = [await createDevice(api), await createDevice(api)];
+      const phones = [await createDevice(api, EMAIL), await createDevice(api, EMAIL)];
       const trip = aTrip();
       await phones[0].engine.save([creation('trips', trip)]);
       for (const phone of phones) await phone.engine.sync(COLLECTIONS);
@@ -115,7 +74,9 @@ test('two devices end equal to the server, with no saved change lost or applied 
       for (const phone of phones) {
         expect(phone.state.queue).toEqual([]);
         for (const collection of COLLECTIONS)
-          expect(byId(phone.records(collection))).toEqual(byId(api.rows(collection)));
+          expect(byId(phone.records(collection))).toEqual(
+            byId(api.rows(collection)).map((row) => ({ ...row, ...SENT_WITH[collection] })),
+          );
       }
       expect(byId([...api.rows('plan-items'), ...api.rows('expenses')])).toMatchObject(byId(expected.values()));
       for (const { id, version } of api.rows('expenses')) expect(version).toBe(1 + (edits.get(id) ?? 0));

@@ -20,6 +20,7 @@ const codeLike = (error, ...shapes) =>
     error,
     (code) => shapes.some((shape) => shape.test(code)),
   );
+export const longCode = (error) => codeLike(error, LONG_CODE);
 const emailedCode = () => codeLike('bad_code', SIX_DIGITS, LONG_CODE);
 const secondFactor = () => codeLike('bad_second_factor', SIX_DIGITS, LONG_CODE);
 

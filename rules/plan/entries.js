@@ -37,3 +37,22 @@ export function entriesOf({ trip, items, flights = [], stays = [] }, placesById,
     .map((entry, index) => ({ ...entry, index }))
     .sort((a, b) => compareText(a.day, b.day) || a.index - b.index);
 }
+
+const SHORTEST_REFERENCE = 4;
+const TYPED_FIELDS = ['name', 'name_ar', 'address', 'note', 'place_name_en', 'place_name_ar'];
+
+/** A plan whose booking references are hidden also where someone has typed one into a note or a name. */
+export function withoutReferences({ trip, items, flights, stays }) {
+  const references = [...flights, ...stays]
+    .map((booking) => booking.booking_reference ?? '')
+    .filter((reference) => reference.length >= SHORTEST_REFERENCE)
+    .sort((a, b) => b.length - a.length)
+    .map((reference) => reference.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&'));
+  if (!references.length) return { trip, items, flights, stays };
+  const pattern = new RegExp(references.join('|'), 'gi');
+  function hidden(record) {
+    const typed = TYPED_FIELDS.filter((field) => record[field]);
+    return { ...record, ...Object.fromEntries(typed.map((field) => [field, record[field].replace(pattern, '•••')])) };
+  }
+  return { trip: hidden(trip), items: items.map(hidden), flights, stays: stays.map(hidden) };
+}

@@ -4,7 +4,9 @@
  *
  *   noun, path   what the API reference calls one, and where it is written
  *   schema       a function, so that a launch builds no schema
- *   scope        who holds a copy: 'own' is the person who wrote it
+ *   scope        who holds a copy: 'own' is the person who wrote it, and 'trip' is every member of the trip that it is or
+ *                is in. Such a record's `user_id` is the trip's owner, and it has `added_by` and `changed_by`
+ *   ownerDeletes true where no other member may delete one
  *   stamps       times that the table fills
  *   parent       {collection, field}: it needs that record, and is deleted with it
  *   siblings     the fields that two records share where one bears on the other
@@ -35,6 +37,7 @@ import { expenseSchema } from '../spending/schemas.js';
 const NOT_A_DRAFT = { code: 'not_a_draft', message: 'Only a draft can be changed or deleted.' };
 const ALREADY_OPEN = { code: 'open_application_exists', message: 'There is already an open application.' };
 const HANDED_IN = { code: 'handed_in', message: 'A document that editors have been given cannot be changed.' };
+export const OWNER_ONLY = { code: 'owner_only', message: "Only the trip's owner can do this." };
 const CLOSED = { code: 'state_forbids', message: 'Only an open application takes documents.' };
 
 export const RECORD_TYPES = {
@@ -85,8 +88,11 @@ export const RECORD_TYPES = {
     noun: 'a trip',
     path: '/trips',
     schema: () => tripSchema,
-    scope: 'own',
+    scope: 'trip',
+    ownerDeletes: true,
     hidesRefused: true,
+    // Sent by a member, it would become theirs. The owner's device brings it back.
+    recover: (held, onServer) => (held.role === 'member' && !onServer ? 'drop' : 'send'),
     namedBy: ['name', 'start_date', 'end_date'],
     editedIn: 'TripForm',
   },
@@ -95,7 +101,7 @@ export const RECORD_TYPES = {
     noun: 'a plan item',
     path: '/plan-items',
     schema: () => planItemSchema,
-    scope: 'own',
+    scope: 'trip',
     parent: { collection: 'trips', field: 'trip_id' },
     siblings: ['trip_id', 'day'],
     defaults: ({ position }, siblings) => ({ position: position ?? nextPosition(siblings) }),
@@ -122,7 +128,7 @@ export const RECORD_TYPES = {
     noun: 'a flight',
     path: '/flights',
     schema: () => flightSchema,
-    scope: 'own',
+    scope: 'trip',
     parent: { collection: 'trips', field: 'trip_id' },
     together: [
       ['departs_on', 'departs_time'],
@@ -136,7 +142,7 @@ export const RECORD_TYPES = {
     noun: 'a stay',
     path: '/stays',
     schema: () => staySchema,
-    scope: 'own',
+    scope: 'trip',
     parent: { collection: 'trips', field: 'trip_id' },
     together: [
       ['place_id', 'name', 'name_ar', 'lat', 'lng'],
@@ -150,7 +156,7 @@ export const RECORD_TYPES = {
     noun: 'a ticket',
     path: '/tickets',
     schema: () => ticketSchema,
-    scope: 'own',
+    scope: 'trip',
     stamps: ['created_at'],
     parent: { collection: 'trips', field: 'trip_id' },
     file: true,
@@ -171,3 +177,14 @@ export const RECORD_TYPES = {
 };
 
 export const OWN_COLLECTIONS = Object.keys(RECORD_TYPES);
+export const TRIP_COLLECTIONS = OWN_COLLECTIONS.filter((name) => RECORD_TYPES[name].scope === 'trip');
+
+/** The field that names the trip, for one of `TRIP_COLLECTIONS`. */
+export const tripFieldOf = (collection) => RECORD_TYPES[collection].parent?.field ?? 'id';
+
+/** A line of a shared trip's history. Of the record it keeps only what names it, and of an edit only which `fields`. */
+export function describeChange(collection, kind, record, fields = []) {
+  const naming = RECORD_TYPES[collection].namedBy.flatMap((field) => [field, `${field}_en`, `${field}_ar`]);
+  const names = Object.fromEntries(naming.filter((field) => record[field]).map((field) => [field, record[field]]));
+  return { collection, kind, names, fields };
+}

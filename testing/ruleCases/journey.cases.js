@@ -25,6 +25,7 @@ const airport = oneOf('DOH', 'DOH', 'LHR', 'SYD', 'DEL');
 const flight = shaped({
   id,
   number: fixed('QR16'),
+  booking_reference: words,
   from_airport: airport,
   to_airport: airport,
   departs_on: day,
@@ -45,6 +46,8 @@ const wording = () => ({
   language: language(),
   heading: words(),
   untitled: 'Stop',
+  empty: 'Nothing',
+  footer: 'Local times',
   day: String,
   stay: String,
   flight: named,
@@ -55,8 +58,12 @@ const wording = () => ({
 
 export default {
   'plan/asCalendar.js': { planAsCalendar: [plan, placesById, wording, instant] },
+  'plan/asPage.js': {
+    planAsPage: [plan, placesById, wording],
+    noticeAsPage: [shaped({ language, heading: words, text: words })],
+  },
   'plan/asText.js': { planAsText: [plan, placesById, wording] },
-  'plan/entries.js': { sharedItems: [plan], entriesOf: [plan, placesById, wording] },
+  'plan/entries.js': { sharedItems: [plan], withoutReferences: [plan], entriesOf: [plan, placesById, wording] },
   'plan/flightTimes.js': {
     zoneOf: [airport],
     instantIn: [zone, day, time],
@@ -69,6 +76,11 @@ export default {
   'plan/readCalendar.js': { readCalendar: [oneOf(CALENDAR, 'BEGIN:')] },
   'plan/additions.js': {
     additionsTo: [fixed({ held: {}, places: PLACES, today: '2027-01-11' }), () => readCalendar(CALENDAR)],
+  },
+  'account/schemas.js': { longCode: [fixed('bad_invite')] },
+  'sync/records.js': {
+    tripFieldOf: [oneOf('trips', 'stays')],
+    describeChange: [fixed('stays'), fixed('update'), stay, fixed(['note'])],
   },
   'plan/schemas.js': { pointFields: [] },
   'plan/bookings.js': {

@@ -5,6 +5,7 @@ import { migrate } from '#backend/database/migrate.js';
 import { OperatorError } from '#backend/utils/errors.js';
 import { eraseUsers } from '../purge.service.js';
 import { holdSecondFactors } from '../secondFactor.service.js';
+import { reapplySharing, SHARING_TABLES } from '../trips/leaving.js';
 import { prepareDataKey, rewrapDataKey } from '#backend/database/vault.js';
 import { BACKUP_FORMAT } from './dump.js';
 import { keyOfBackup, readLines, unzipped } from './file.js';
@@ -49,8 +50,8 @@ async function loadRows(lines) {
 }
 
 // What people have decided about their accounts since the backup is not undone by it: purges, deletion requests,
-// passwords, second factors, roles and sign-outs.
-const DECISIONS = ['purged_accounts', 'users', 'sessions', 'known_devices'];
+// passwords, second factors, roles, sign-outs, and who may read their trips.
+const DECISIONS = ['purged_accounts', 'users', 'sessions', 'known_devices', ...SHARING_TABLES];
 
 async function setDecisionsAside() {
   for (const table of DECISIONS)
@@ -69,6 +70,7 @@ async function reapplyDecisions(storeSecondFactors) {
   await query(`INSERT INTO sessions SELECT p.* FROM present_sessions p JOIN users ON users.id = p.user_id
     ON CONFLICT (id) DO UPDATE SET expires_at = excluded.expires_at`);
   await query('UPDATE sessions SET pending_factor = NULL WHERE pending_factor IS NOT NULL');
+  await reapplySharing();
   const purged = await query(
     "SELECT id, email FROM users JOIN purged_accounts ON id_hash = encode(sha256(convert_to(id::text, 'UTF8')), 'hex')",
   );

@@ -2,6 +2,7 @@
 // collection (see 002-sync.migration.js). A cursor is `<tick>`, or `<tick>.<id>` where a page ends within a tick.
 import { compareText } from '#rules/common/text.js';
 import { PAGE_SIZES } from '#rules/sync/collections.js';
+import { TRIP_COLLECTIONS } from '#rules/sync/records.js';
 import { columnsOf } from '#backend/database/models.js';
 import { prepared, query } from '#backend/database/queries.js';
 import { stagedChanges } from '../imports/staging.js';
@@ -42,11 +43,21 @@ async function readChanges({ collection, userId, columns, from, upTo, limit }) {
     `SELECT ${columns ?? columnsOf(model)}, sync_tick FROM ${model.tableName} WHERE ${userId ? 'user_id = $4 AND' : ''} ${page}`,
     userId ? [...range, userId] : range,
   );
+  const copies = TRIP_COLLECTIONS.includes(collection)
+    ? await query(
+        `SELECT ${columnsOf(model)}, copy.sync_tick FROM ${model.tableName} JOIN (
+           SELECT id, sync_tick FROM sync_copies WHERE user_id = $4 AND section = $5 AND ${page}
+         ) copy USING (id)`,
+        [...range, userId, collection],
+      )
+    : [];
   const deletions = await query(
     `SELECT id, sync_tick, true AS deleted FROM sync_deletions WHERE scope = $4 AND section = $5 AND ${page}`,
     [...range, userId ?? collection, collection],
   );
-  return [...staged, ...rows, ...deletions].sort((a, b) => a.sync_tick - b.sync_tick || compareText(a.id, b.id));
+  return [...staged, ...rows, ...copies, ...deletions].sort(
+    (a, b) => a.sync_tick - b.sync_tick || compareText(a.id, b.id),
+  );
 }
 
 /**
@@ -68,7 +79,10 @@ export async function changesSince({ collection, userId, since, upTo, columns })
   const listsDeletions = userId || (since && from);
 
   return {
-    items: await present(latest.filter((change) => !isGone(change)).map(({ sync_tick: _, ...row }) => row)),
+    items: await present(
+      latest.filter((change) => !isGone(change)).map(({ sync_tick: _, ...row }) => row),
+      { userId },
+    ),
     deleted: listsDeletions ? latest.filter(isGone).map(({ id }) => id) : [],
     cursor: more ? `${page.at(-1).sync_tick}.${page.at(-1).id}` : upTo,
     more,

@@ -13,10 +13,11 @@ import {
 import { asNewRow, inClear, PermitApplication, saveApplication, withEvents } from '#backend/models/permit.model.js';
 import { recordModel } from '#backend/models/record.model.js';
 import { TransitPart } from '#backend/models/transit.model.js';
+import { withMembers } from '../trips/circle.js';
 
 /**
  * What each collection syncs. `shownWhen` names a boolean column: other rows count as deleted.
- * `present` turns a page of rows into the items that are sent, and `store` turns an item back into a row.
+ * `present(rows, {userId})` turns a page of rows into the items that are sent, and `store` turns an item back into a row.
  * `save(instance, changes)` stands in for the model's `update`.
  * A visitor's record type is listed only where it holds more than its schema.
  */
@@ -37,6 +38,7 @@ export const COLLECTIONS = {
     present: (rows) => rows.map(({ data, ...row }) => ({ ...data, ...row })),
   },
 
+  trips: { model: recordModel('trips', RECORD_TYPES.trips), present: withMembers },
   permits: {
     model: PermitApplication,
     present: async (rows) => withEvents(await inClear(rows)),

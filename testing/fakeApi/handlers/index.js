@@ -7,7 +7,20 @@ import passport from './passport.js';
 import permit from './permit.js';
 import permitQueue from './permitQueue.js';
 import security from './security.js';
+import sharing from './sharing.js';
 import sync from './sync.js';
 
 /** Each file maps `'<access> <METHOD> <path>'` to a handler. */
-export const HANDLERS = [account, auth, editor, map, ownRecords, passport, permit, permitQueue, security, sync];
+export const HANDLERS = [
+  account,
+  auth,
+  editor,
+  map,
+  ownRecords,
+  passport,
+  permit,
+  permitQueue,
+  security,
+  sharing,
+  sync,
+];

@@ -1,6 +1,6 @@
 import { PAGE_SIZES, PUBLIC_COLLECTIONS } from '#rules/sync/collections.js';
 import { OWN_COLLECTIONS } from '#rules/sync/records.js';
-import { Refusal } from '../state.js';
+import { copiesOf, presented, Refusal, rowOf } from '../state.js';
 import { presentUser } from './auth.js';
 
 const page =
@@ -13,11 +13,14 @@ const page =
       Object.values(table[collection] ?? {})
         .filter(({ row, tick }) => (reset || tick > since) && row.user_id === user?.id)
         .map((change) => ({ ...change, gone: deleted || change.row.released === false }));
-    const changes = [...after(state.rows), ...after(state.deletions, true)].sort((a, b) => a.tick - b.tick);
+    const copies = Object.entries(user ? copiesOf(state, collection, user.id) : {})
+      .filter(([, { tick }]) => reset || tick > since)
+      .map(([id, copy]) => ({ ...copy, row: rowOf(state, collection, id) ?? { id } }));
+    const changes = [...after(state.rows), ...copies, ...after(state.deletions, true)].sort((a, b) => a.tick - b.tick);
     const shown = changes.slice(0, PAGE_SIZES[collection] ?? PAGE_SIZES.usual);
     const more = shown.length < changes.length;
     return {
-      items: shown.filter(({ gone }) => !gone).map(({ row }) => row),
+      items: shown.filter(({ gone }) => !gone).map(({ row }) => presented(state, collection, user, row)),
       deleted: user || (query.since && !reset) ? shown.filter(({ gone }) => gone).map(({ row }) => row.id) : [],
       cursor: String(more ? shown.at(-1).tick : (ticks.at(-1) ?? 0)),
       more,

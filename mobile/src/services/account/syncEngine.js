@@ -89,9 +89,10 @@ export async function openSyncEngine({ send, fetchPage, disk, onChange }) {
     try {
       const next = { ...mirror };
       const recovered = [];
+      const gone = new Set();
       let lostAccepted = false;
       for (const { name, found } of await readCollections(names)) {
-        const { changes = [], kept = [] } = found.reset ? recover(name, shown[name].items, found) : {};
+        const { changes = [], kept = [] } = found.reset ? recover(name, shown[name].items, found, gone) : {};
         for (const record of kept) found.changed.set(record.id, record);
         recovered.push(...changes);
         const items = mergePages(found.reset ? NONE : (mirror[name]?.items ?? NONE), found);
