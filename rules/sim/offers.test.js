@@ -33,8 +33,20 @@ test('the days are what is left of the trip, or else of the permit', () => {
   const trip = { start_date: '2027-03-10', end_date: '2027-03-14' };
   const permit = { arrival_date: '2027-04-01', departure_date: '2027-04-10' };
   const on = (today) => stayAhead({ trip, permit }, today);
-  expect(on('2027-03-01')).toEqual({ source: 'trip', firstDay: '2027-03-10', days: 5, arrived: false });
-  expect(on('2027-03-12')).toEqual({ source: 'trip', firstDay: '2027-03-12', days: 3, arrived: true });
+  expect(on('2027-03-01')).toEqual({
+    source: 'trip',
+    firstDay: '2027-03-10',
+    lastDay: '2027-03-14',
+    days: 5,
+    arrived: false,
+  });
+  expect(on('2027-03-12')).toEqual({
+    source: 'trip',
+    firstDay: '2027-03-12',
+    lastDay: '2027-03-14',
+    days: 3,
+    arrived: true,
+  });
   expect(on('2027-03-15')).toMatchObject({ source: 'permit', days: 10 });
   expect(stayAhead({ permit: { arrival_date: '2027-04-01' } }, '2027-03-01')).toEqual({ days: 7, arrived: false });
 });
