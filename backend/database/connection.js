@@ -5,6 +5,7 @@ import pg from 'pg';
 import { Sequelize } from 'sequelize';
 import { OperatorError } from '../utils/errors.js';
 import { copyCluster } from './copyCluster.js';
+import { leftoverFiles } from './leftovers.js';
 
 export let sequelize;
 /** The embedded database while it is open, or else undefined. */
@@ -47,16 +48,18 @@ export const copyEmbedded = (dataDir) =>
 /** The only way to checkpoint the embedded database, since a copy under way needs the log. Call it outside any transaction. */
 export const checkpointEmbedded = () => filesTurn(() => sequelize.query('CHECKPOINT'));
 
-/** Leaves the embedded database's log with nothing that was written before. Call it outside any transaction. */
-export const discardEmbeddedLog = () =>
+const FILES_IN_USE = `SELECT oid::text AS database, pg_walfile_name(pg_current_wal_insert_lsn()) AS "logFile",
+  ARRAY(SELECT pg_relation_filenode(oid)::text FROM pg_class) AS "inUse" FROM pg_database WHERE datname = current_database()`;
+
+/** Drops the embedded database's log so far, and every file that it no longer uses. Call it outside any transaction. */
+export const discardEmbeddedLeftovers = () =>
   filesTurn(async () => {
     await sequelize.query('SELECT pg_switch_wal()');
     await sequelize.query('CHECKPOINT');
-    // Holding the one connection, so that the log does not move on. Later files are old ones that were set aside for reuse.
-    await sequelize.transaction(async () => {
-      const [folder, current] = [path.join(embedded.folder, 'pg_wal'), await currentLogFile()];
-      for (const name of fs.readdirSync(folder))
-        if (/^[\dA-F]{24}$/.test(name) && name > current) fs.rmSync(path.join(folder, name));
+    // A transaction holds the one connection, so that no file comes into use meanwhile.
+    await sequelize.transaction(async (transaction) => {
+      const files = await sequelize.query(FILES_IN_USE, { plain: true, transaction });
+      for (const file of leftoverFiles(embedded.folder, files)) embedded.removeFile(file);
     });
   });
 

@@ -1,5 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { discardEmbeddedLog, embedded } from '../database/connection.js';
+import { discardEmbeddedLeftovers, embedded } from '../database/connection.js';
 import { personalTables } from '../database/personalTables.js';
 import { query } from '../database/queries.js';
 
@@ -16,5 +16,5 @@ export async function scrubEmbedded() {
     await query(`VACUUM FULL ${name}`);
     await nextTurn();
   }
-  await discardEmbeddedLog();
+  await discardEmbeddedLeftovers();
 }
