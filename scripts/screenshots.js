@@ -1,15 +1,18 @@
 // Makes the README's pictures from the real app, with the starter content and specimen applications.
+// `npm run screenshots -- map` makes only those named.
 import fs from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import { chromium } from '@playwright/test';
 import sharp from 'sharp';
-import { openApp } from '../e2e/support/app.js';
+import { button, openApp } from '../e2e/support/app.js';
 import { DESK, launchOptions, PHONE } from '../e2e/support/browser.js';
+import { dragMap, expectStreets, giveStreetPack } from '../e2e/support/map.js';
 import { aVisit } from '../e2e/support/visit.js';
 import { anApplication } from '#testing/permits.js';
 import { inDays } from '#testing/samples.js';
 import { scratchDatabase } from '#testing/scratchDatabase.js';
 import { spawnServer } from '#testing/serverProcess.js';
+import { hasQatarPack, qatarPack } from '#testing/streets/qatarPack.js';
 
 const FOLDER = new URL('../docs/screenshots/', import.meta.url);
 const SCREENS = ['home', 'permit', 'plan', 'sim', 'emergency'];
@@ -77,15 +80,47 @@ async function permitQueue(browser, backend) {
   return sharp(await page.screenshot());
 }
 
+/** Country, district and street, in English and then in Arabic. */
+async function streetMaps(browser, backend) {
+  const pack = await qatarPack(backend.dataDir);
+  const shots = [];
+  for (const [language, name, zoomOut] of [
+    ['en', 'Souq Waqif', 'Zoom out'],
+    ['ar', 'سوق واقف', 'تصغير'],
+  ]) {
+    const device = await browser.newContext({ ...PHONE, baseURL: backend.url });
+    await giveStreetPack(device, backend.url, pack);
+    const page = await device.newPage();
+    await openApp(page, `/map?${new URLSearchParams({ lat: 25.2872, lng: 51.533, name })}`, { language });
+    await expectStreets(page);
+    const scales = [];
+    for (const { steps, drag } of [{ steps: 0 }, { steps: 3, drag: [40, 110] }, { steps: 4, drag: [110, -15] }]) {
+      for (let step = 0; step < steps; step += 1) await button(page, zoomOut).click();
+      if (drag) await dragMap(page, ...drag);
+      await page.mouse.move(0, 0);
+      scales.unshift(await page.screenshot({ animations: 'disabled' }));
+    }
+    shots.push(...scales);
+  }
+  return sideBySide(shots);
+}
+
+const PICTURES = {
+  english: (...stage) => phoneScreens(...stage, 'en'),
+  arabic: (...stage) => phoneScreens(...stage, 'ar'),
+  console: permitQueue,
+  ...(hasQatarPack && { map: streetMaps }),
+};
+const wanted = process.argv.slice(2);
+
 await fs.mkdir(FOLDER, { recursive: true });
 const database = await scratchDatabase();
 const backend = { ...database, ...(await spawnServer(database.env)) };
 let browser;
 try {
   browser = await chromium.launch(launchOptions);
-  await save('english', await phoneScreens(browser, backend, 'en'));
-  await save('arabic', await phoneScreens(browser, backend, 'ar'));
-  await save('console', await permitQueue(browser, backend));
+  for (const [name, make] of Object.entries(PICTURES))
+    if (!wanted.length || wanted.includes(name)) await save(name, await make(browser, backend));
 } finally {
   await browser?.close();
   await backend.stop();

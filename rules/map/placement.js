@@ -58,3 +58,30 @@ export function placeLabels(labels, obstacles, frame) {
   }
   return taken.slice(obstacles.length);
 }
+
+/** Pixels within which a name is not written twice. */
+const REPEAT = 240;
+
+/** The boxes that a name covers: its own, or a chain of squares where it is turned by an `angle`. */
+function boxesOf({ x, y, width, height, angle }) {
+  if (!angle) return [{ x, y, width, height }];
+  const count = Math.ceil(width / height);
+  return Array.from({ length: count }, (_, index) => {
+    const along = ((index + 0.5) / count - 0.5) * width;
+    return { x: x + along * Math.cos(angle), y: y + along * Math.sin(angle), width: height, height };
+  });
+}
+
+/** The names, each a box with a `text`, that fit where they are: inside the frame, and clear of obstacles and each other. */
+export function fitNames(names, obstacles, frame) {
+  const taken = [...obstacles];
+  const kept = [];
+  for (const name of names) {
+    if (kept.some(({ text, x, y }) => text === name.text && Math.hypot(x - name.x, y - name.y) < REPEAT)) continue;
+    const boxes = boxesOf(name);
+    if (!boxes.every((box) => isWithin(box, frame) && !taken.some((other) => overlap(box, other)))) continue;
+    taken.push(...boxes);
+    kept.push(name);
+  }
+  return kept;
+}

@@ -4,7 +4,8 @@ import { CENTRAL_DOHA, isInQatar } from '../common/geo.js';
 
 const KM_PER_DEGREE = 111.195;
 const KM_PER_DEGREE_EAST = KM_PER_DEGREE * Math.cos((CENTRAL_DOHA.lat * Math.PI) / 180);
-const LEAST_SPAN_KM = 3;
+/** The least that a map opens on. With no streets, a closer view would be blank. */
+const LEAST_SPAN_KM = { sketch: 3, streets: 0.6 };
 /** Kept free around what is fitted, for pins, their names and the controls. */
 const MARGIN = { x: 64, y: 44 };
 
@@ -28,7 +29,7 @@ export const fromPlane = ({ x, y }) => ({
 export const toFrame = (view, { x, y }) => ({ x: (x - view.x) * view.scale, y: (y - view.y) * view.scale });
 
 /** The box that a map opens on. A visitor who is still abroad is left out of it. */
-export function boundsOf({ markers, lines, you }) {
+export function boundsOf({ markers, lines, you, hasStreets }) {
   const points = [...markers, ...lines.flatMap((line) => line.points), ...(you && isInQatar(you) ? [you] : [])];
   const box = { south: Infinity, north: -Infinity, west: Infinity, east: -Infinity };
   for (const { lat, lng } of points.length ? points : [CENTRAL_DOHA]) {
@@ -37,7 +38,8 @@ export function boundsOf({ markers, lines, you }) {
     box.west = Math.min(box.west, lng);
     box.east = Math.max(box.east, lng);
   }
-  const more = (span, kmPerDegree) => Math.max(0, LEAST_SPAN_KM / kmPerDegree - span) / 2;
+  const least = LEAST_SPAN_KM[hasStreets ? 'streets' : 'sketch'];
+  const more = (span, kmPerDegree) => Math.max(0, least / kmPerDegree - span) / 2;
   const [down, across] = [more(box.north - box.south, KM_PER_DEGREE), more(box.east - box.west, KM_PER_DEGREE_EAST)];
   return { south: box.south - down, north: box.north + down, west: box.west - across, east: box.east + across };
 }

@@ -105,6 +105,7 @@ export default {
     overlap: [box, box],
     isWithin: [box, frame],
     placeLabels: [many(box), many(box, 2), frame],
+    fitNames: [many(() => ({ ...box(), text: words(), angle: below(3) - 1 })), many(box, 2), frame],
   },
   'map/view.js': {
     hasPosition: [sometimes(point)],

@@ -13,6 +13,10 @@ const stretch = (start) => ({ name: below(3), start, metres: below(60), seconds:
 const onFoot = { metres: 10, seconds: 7 };
 
 export default {
+  'map/tiles.js': {
+    tilesUnder: [() => ({ x: below(9), y: below(9), scale: 1 + below(900) }), fixed({ width: 390, height: 600 })],
+    drawTile: [streets, () => ({ column: below(3) - 1, row: below(3) - 1 }), oneOf(4, 60, 300)],
+  },
   'streets/drawing.js': { mapFeatures: [streets, box, oneOf(2, 30, 100, 900)], mapBounds: [streets] },
   'streets/ends.js': {
     nodeOf: [streets, upTo(99)],

@@ -40,10 +40,11 @@ export function PinPicker({ title, near = CENTRAL_DOHA, onPick, onClose }) {
         onStartShouldSetResponderCapture={() => void setTyped(undefined)}
         onKeyDownCapture={() => setTyped(undefined)}
       >
-        <MapPanel key={coordinatesOf(around)} around={around} onCentre={setCentre} />
-        <View style={styles.over}>
-          <Icon name="map-marker" size={PIN_SIZE} colour={colours.accent} />
-        </View>
+        <MapPanel key={coordinatesOf(around)} around={around} onCentre={setCentre}>
+          <View style={styles.over}>
+            <Icon name="map-marker" size={PIN_SIZE} colour={colours.accent} />
+          </View>
+        </MapPanel>
       </View>
       <TextInput
         label={t('bookings.pin.coordinates')}

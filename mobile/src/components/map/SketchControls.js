@@ -8,7 +8,7 @@ import { Text } from '../Text';
 
 export const LONGEST_BAR = 88;
 const COLUMN = size.touch + space.sm;
-const CREDIT_WIDTH = 150;
+const CREDIT_WIDTH = 170;
 
 /** The boxes that the controls cover, in pixels from the middle of the frame. */
 export function controlBoxes(frame) {
@@ -27,7 +27,7 @@ export function controlBoxes(frame) {
   ];
 }
 
-export function SketchControls({ view, bar, moved, move, reset, onList }) {
+export function SketchControls({ view, bar, moved, move, reset, onList, credit }) {
   const t = useText();
   const zoom = (factor) => () => move((last) => zoomed(last, factor));
   const distance = bar.metres < 1000 ? t('map.metres', bar) : t('format.km', { km: bar.metres / 1000 });
@@ -52,7 +52,7 @@ export function SketchControls({ view, bar, moved, move, reset, onList }) {
         </View>
       </View>
       <Text variant="caption" allowFontScaling={false} numberOfLines={1} style={styles.credit}>
-        {t('map.credit')}
+        {credit}
       </Text>
     </>
   );

@@ -8,15 +8,15 @@ import { colours, size, space, type } from '#styles/theme';
 import { PIN } from './Pin';
 
 const WIDEST_LABEL = 150;
-/** Pixels per km below which landmarks would only crowd the markers. */
-const LANDMARK_SCALE = 20;
+/** Pixels per km below which landmarks would only crowd the markers, or the names of districts. */
+const LANDMARK_SCALE = { sketch: 20, streets: 90 };
 
 /** A little over what the system's fonts need. */
-function widthOf(text) {
+export function widthOf(text, fontSize = type.caption.fontSize) {
   const count = (letters) => text.match(letters)?.length ?? 0;
   const ems =
     0.57 * text.length + 0.3 * count(/[mwMWسشصض]/g) + 0.15 * count(/[A-Zطظفق]/g) - 0.22 * count(/[ijlrtf .,()ال]/g);
-  return ems * type.caption.fontSize + space.md;
+  return ems * fontSize + space.md;
 }
 
 const square = (at, side) => ({ ...at, width: side, height: side });
@@ -25,15 +25,15 @@ const square = (at, side) => ({ ...at, width: side, height: side });
 export const countBox = ({ x, y }) => ({ x: x + PIN / 2, y: y - PIN / 2, width: PIN, height: space.lg });
 
 /** A label keeps to this box whatever the font, and is cut short if it must be. */
-function labelAt(at, key, text, clear) {
-  const wanted = widthOf(text);
+export function labelAt(at, key, text, clear, fontSize) {
+  const wanted = widthOf(text, fontSize);
   const lines = wanted > WIDEST_LABEL ? 2 : 1;
   const width = lines > 1 ? Math.min(WIDEST_LABEL, wanted * 0.65) : wanted;
   return { ...at, key, text, clear, lines, width, height: lines * type.caption.lineHeight };
 }
 
 /** What a sketch shows in this view, in pixels from its middle. `covered` holds the boxes of its controls. */
-export function useSketchLayout({ markers, you, view, frame, covered }) {
+export function useSketchLayout({ markers, you, view, frame, covered, hasStreets }) {
   const t = useText();
   const places = useGuide('places').items;
   const landmarks = useMemo(
@@ -58,26 +58,34 @@ export function useSketchLayout({ markers, you, view, frame, covered }) {
   };
   const yours = here && isInFrame(here) ? [here] : [];
 
-  const bearings = (view.scale < LANDMARK_SCALE ? [] : landmarks)
+  const bearings = (view.scale < LANDMARK_SCALE[hasStreets ? 'streets' : 'sketch'] ? [] : landmarks)
     .map((place) => ({
       ...labelAt(toFrame(view, toPlane(place)), `near ${place.id}`, localised(place, 'name'), space.xs),
       faint: true,
       dot: { ...toFrame(view, toPlane(place)), colour: colours.outline },
     }))
-    .filter((label) => isFree(label) && !dots.some((dot) => overlap(square(dot, PIN), square(label, PIN))));
+    .filter((label) => isFree(label) && !dots.some((dot) => overlap(square(dot, PIN), square(label, PIN))))
+    .filter(({ text }) => !pins.some((pin) => pin.markers[0].title === text));
+  const obstacles = [
+    ...covered,
+    ...[...pins, ...yours].map((at) => square(at, PIN)),
+    ...pins.filter((pin) => pin.markers.length > 1).map(countBox),
+  ];
   const labels = placeLabels(
     [
       ...yours.map((at) => labelAt(at, 'you', t('map.you'), PIN / 2 + 1)),
       ...pins.map(({ x, y, markers: [{ id, title = '' }] }) => labelAt({ x, y }, `pin ${id}`, title, PIN / 2 + 1)),
       ...bearings,
     ],
-    [
-      ...covered,
-      ...[...pins, ...yours].map((at) => square(at, PIN)),
-      ...pins.filter((pin) => pin.markers.length > 1).map(countBox),
-    ],
+    obstacles,
     frame,
   );
 
-  return { pins, labels, here: yours[0], dots: [...labels.flatMap(({ dot }) => dot ?? []), ...dots] };
+  return {
+    pins,
+    labels,
+    taken: [...obstacles, ...labels],
+    here: yours[0],
+    dots: [...labels.flatMap(({ dot }) => dot ?? []), ...dots],
+  };
 }

@@ -1,7 +1,10 @@
-import { fitView, panned, zoomed } from '@visitor-companion/rules/map/view.js';
-import { useRef, useState } from 'react';
+import { fitView, panned, toFrame, zoomed } from '@visitor-companion/rules/map/view.js';
+import { useMemo, useRef, useState } from 'react';
 
 const SLOP = 6;
+/** How far the drawing slides under a finger, in pixels, and how much it stretches, before it is laid out afresh. */
+export const SLIDE = 128;
+const STRETCH = 1.5;
 const KEY_STEP = 64;
 const KEYS = { ArrowLeft: [1, 0], ArrowRight: [-1, 0], ArrowUp: [0, 1], ArrowDown: [0, -1] };
 
@@ -15,14 +18,30 @@ function grip({ nativeEvent }) {
   };
 }
 
-/** A sketch's view, which fits `bounds` until the visitor moves it, and the `handlers` that drag and pinch it. */
+function isNear(view, laid) {
+  const { x, y } = toFrame(view, laid);
+  const stretch = Math.max(view.scale / laid.scale, laid.scale / view.scale);
+  return Math.max(Math.abs(x), Math.abs(y)) < SLIDE && stretch < STRETCH;
+}
+
+/**
+ * A sketch's `view`, which fits `bounds` until the visitor moves it, and the `handlers` that drag and pinch it.
+ * `laid` is the view to draw for. It lags while a finger is down, so that most frames only slide what is drawn.
+ */
 export function useSketchView({ bounds, frame, inPage, subject }) {
   const [moved, setMoved] = useState();
   const held = useRef();
-  const fitted = fitView(bounds, frame);
+  const { south, north, west, east } = bounds;
+  const fitted = useMemo(() => fitView({ south, north, west, east }, frame), [south, north, west, east, frame]);
   // A new subject, such as another day of the plan, is fitted afresh.
-  const viewOf = (state) => (state?.subject === subject ? state.view : fitted);
-  const move = (change) => setMoved((last) => ({ subject, view: change(viewOf(last)) }));
+  const viewsOf = (state) => (state?.subject === subject ? state : { view: fitted, laid: fitted });
+  const move = (change, sliding) =>
+    setMoved((state) => {
+      const last = viewsOf(state);
+      const view = change(last.view);
+      return { subject, view, laid: sliding && isNear(view, last.laid) ? last.laid : view };
+    });
+  const settle = () => setMoved((state) => state && { ...state, laid: state.view });
 
   function hold(event) {
     held.current = grip(event);
@@ -45,8 +64,10 @@ export function useSketchView({ bounds, frame, inPage, subject }) {
       const [last, now] = [held.current, grip(event)];
       held.current = now;
       const factor = last.spread && now.spread ? now.spread / last.spread : 1;
-      move((view) => zoomed(panned(view, now.x - last.x, now.y - last.y), factor));
+      move((view) => zoomed(panned(view, now.x - last.x, now.y - last.y), factor), true);
     },
+    onResponderRelease: settle,
+    onResponderTerminate: settle,
     onResponderTerminationRequest: () => false,
     onKeyDown(event) {
       if (!KEYS[event.key]) return;
@@ -55,5 +76,6 @@ export function useSketchView({ bounds, frame, inPage, subject }) {
     },
   };
 
-  return { view: viewOf(moved), moved: moved?.subject === subject, move, reset: () => setMoved(undefined), handlers };
+  const { view, laid } = viewsOf(moved);
+  return { view, laid, moved: moved?.subject === subject, move, reset: () => setMoved(undefined), handlers };
 }

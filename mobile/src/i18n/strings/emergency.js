@@ -207,6 +207,8 @@ export default {
   map: {
     title: ['Map', 'الخريطة'],
     sketch: ['Sketch map, north at the top', 'خريطة تقريبية، الشمال في الأعلى'],
+    streets: ['Street map, north at the top', 'خريطة الشوارع، الشمال في الأعلى'],
+    failed: ['The map could not be loaded', 'تعذّر تحميل الخريطة'],
     you: ['You', 'أنت'],
     list: ['On this map', 'على هذه الخريطة'],
     andMore: ['{{name}}, and {{more}} more', '{{name}}، و{{more}} أخرى'],
@@ -216,6 +218,7 @@ export default {
     scale: ['Scale: {{distance}}', 'مقياس الرسم: {{distance}}'],
     metres: ['{{metres}} m', '{{metres}} م'],
     credit: ['Sketch · © OpenStreetMap', 'رسم تقريبي · © OpenStreetMap'],
+    streetsCredit: ['© OpenStreetMap contributors', '© مساهمو OpenStreetMap'],
     point: ['Marked point', 'النقطة المحددة'],
     noPoint: ['This link holds no position', 'لا يحتوي هذا الرابط على موقع'],
     unconfirmed: ['Position unconfirmed', 'الموقع غير مؤكد'],

@@ -10,7 +10,7 @@ export const scheme = phoneScheme();
  * `primary` is a blue ground, written on in `onPrimary`; `accent` is the blue to write in, on the page or a card.
  * A tone is `{solid, tint, text}`: `text` is the shade to write in, on `tint` or on a card.
  */
-export const { colours, tones } = palettes[scheme];
+export const { colours, tones, map: mapColours } = palettes[scheme];
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 };
 export const radius = { control: 8, card: 12, tile: 16, hero: 24, round: 999 };
