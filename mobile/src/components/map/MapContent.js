@@ -29,14 +29,7 @@ export const MapContent = memo(function MapContent({ streets, markers, lines, yo
   return (
     <>
       {streets ? (
-        <StreetMap
-          streets={streets}
-          view={view}
-          frame={frame}
-          drawn={drawn}
-          taken={taken}
-          quietMetro={lines.length > 0}
-        >
+        <StreetMap streets={streets} view={view} frame={frame} drawn={drawn} taken={taken} hasRoute={lines.length > 0}>
           {marks}
         </StreetMap>
       ) : (

@@ -10,7 +10,7 @@ export function inkOn(colour) {
   return 0.2126 * red + 0.7152 * green + 0.0722 * blue > 0.25 ? colours.onPale : colours.onPrimary;
 }
 
-export function Pin({ marker: { label, colour = colours.primary } }) {
+export function Pin({ marker: { label, colour = colours.accent } }) {
   return (
     <View style={[styles.pin, { backgroundColor: colour }]}>
       {label ? (

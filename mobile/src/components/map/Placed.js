@@ -32,7 +32,8 @@ export function Drawing({ frame, children }) {
   );
 }
 
-const HALO = Platform.select({
+/** Parts writing from the lines behind it. */
+export const HALO = Platform.select({
   web: {
     textShadow: ['1px 1px', '-1px 1px', '1px -1px', '-1px -1px'].map((by) => `${by} 1px ${mapColours.land}`).join(),
   },

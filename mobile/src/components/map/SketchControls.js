@@ -5,6 +5,7 @@ import { colours, radius, shadow, size, space, type } from '#styles/theme';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
+import { HALO } from './Placed';
 
 export const LONGEST_BAR = 88;
 const COLUMN = size.touch + space.sm;
@@ -77,6 +78,6 @@ const styles = StyleSheet.create({
     gap: space.xs,
   },
   bar: { height: space.xs + 2, borderWidth: 1.5, borderTopWidth: 0, borderColor: colours.text },
-  distance: { position: 'absolute', start: space.xs, bottom: 2, width: LONGEST_BAR },
-  credit: { position: 'absolute', end: space.sm, bottom: 2, maxWidth: CREDIT_WIDTH, fontSize: 10 },
+  distance: { ...HALO, position: 'absolute', start: space.xs, bottom: 2, width: LONGEST_BAR },
+  credit: { ...HALO, position: 'absolute', end: space.sm, bottom: 2, maxWidth: CREDIT_WIDTH, fontSize: 10 },
 });

@@ -50,7 +50,7 @@ export function useSketchLayout({ markers, you, view, frame, covered, hasStreets
     .filter(isFree)
     .map(({ members, ...at }) => ({ ...at, markers: members.map(({ marker }) => marker) }));
   const dots = points
-    .map((point) => ({ ...toFrame(view, point), colour: point.marker.colour ?? colours.primary }))
+    .map((point) => ({ ...toFrame(view, point), colour: point.marker.colour ?? colours.accent }))
     .filter(isInFrame);
   const here = you && {
     ...toFrame(view, toPlane(you)),

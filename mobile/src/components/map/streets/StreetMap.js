@@ -13,7 +13,7 @@ import { chooseNames, STATION } from './names';
 import { SIDE, Tile } from './Tile';
 
 const MOST_TILES_KEPT = 80;
-/** Pixels per km from which stations are shown. */
+/** Pixels per km from which stations are shown, and the metro is in full colour. */
 const STATION_SCALE = 45;
 
 const isRail = ({ mode }) => mode !== 'bus';
@@ -41,7 +41,7 @@ function tileDrawer(streets, scale) {
 }
 
 /** The ground of the size `drawn`, then `children`, then the names that fit in `frame` beside what is `taken`. */
-export function StreetMap({ streets, view, frame, drawn, taken, quietMetro, children }) {
+export function StreetMap({ streets, view, frame, drawn, taken, hasRoute, children }) {
   const railway = railwayOf(useTimetable().timetable);
   const { scale } = view;
   const draw = useMemo(() => tileDrawer(streets, scale), [streets, scale]);
@@ -67,7 +67,7 @@ export function StreetMap({ streets, view, frame, drawn, taken, quietMetro, chil
           testID="map-tile"
           style={[boxAt({ x: x + SIDE / 2, y: y + SIDE / 2 }, SIDE), styles.tile]}
         >
-          <Tile {...tile} scale={scale} metroColours={railway.colours} quietMetro={quietMetro} />
+          <Tile {...tile} scale={scale} metroColours={railway.colours} quietMetro={hasRoute || scale < STATION_SCALE} />
         </View>
       ))}
       {children}

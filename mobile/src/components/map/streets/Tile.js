@@ -36,7 +36,7 @@ function strokesOf(lines, scale, metroColours, quietMetro) {
       // Depots, and lines that the timetable lacks, have no colour.
       const colour = metroColours.get(name);
       if (!colour) metro.unshift({ path, colour: colours.outline, width: 1, opacity: 0.35 });
-      else metro.push({ path, colour, width: Math.min(2.5, 1.25 + grown), opacity: quietMetro ? 0.3 : 0.9 });
+      else metro.push({ path, colour, width: Math.min(2.5, 1.25 + grown), opacity: quietMetro ? 0.4 : 0.9 });
       continue;
     }
     const { colour, edge, far = colour, dashed, least, ...usual } = ROADS[kind];

@@ -31,7 +31,8 @@ export function chooseNames({ names, stations, taken, frame }) {
   const ofStations = placeLabels(
     stations
       .filter((_, index) => !taken.some((box) => overlap(box, dots[index])))
-      .map(({ stop, x, y }) => ({ ...labelAt({ x, y }, stop.id, localised(stop, 'name'), space.sm), kind: 'station' })),
+      .map(({ stop, x, y }) => ({ ...labelAt({ x, y }, stop.id, localised(stop, 'name'), space.sm), kind: 'station' }))
+      .filter((name, index, all) => all.findIndex(({ text }) => text === name.text) === index),
     [...taken, ...dots],
     frame,
   );
