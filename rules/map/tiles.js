@@ -11,6 +11,8 @@ const BLEED = 12;
 /** How far a street may stray, in pixels, from the straight line that its name is written on. */
 const STRAIGHT = 3;
 const SHORTEST_RUN = 40;
+/** How far a name moves along its street where its first place is taken. */
+const ASIDE = TILE / 3;
 /** The least scale at which each kind of road is named. */
 const NAMED_FROM = { motorway: 20, primary: 30, secondary: 80, minor: 250 };
 
@@ -57,11 +59,14 @@ function stretchesOf(line) {
     const [east, south] = [line[end] - line[start], line[end + 1] - line[start + 1]];
     const length = Math.hypot(east, south);
     if (length < SHORTEST_RUN) continue;
-    const room = Math.min(length, TILE);
+    const half = Math.min(length, TILE) / 2;
     const nearest = ((TILE / 2 - line[start]) * east + (TILE / 2 - line[start + 1]) * south) / length;
-    const share = Math.min(length - room / 2, Math.max(room / 2, nearest)) / length;
-    const [x, y] = [line[start] + east * share, line[start + 1] + south * share];
-    if (isOnTile({ x, y })) found.push({ x, y, angle: Math.atan(south / east), room });
+    const middle = Math.min(length - half, Math.max(half, nearest));
+    for (const along of [middle, middle - ASIDE, middle + ASIDE]) {
+      const room = Math.min(TILE, 2 * along, 2 * (length - along));
+      const [x, y] = [line[start] + (east * along) / length, line[start + 1] + (south * along) / length];
+      if (room >= SHORTEST_RUN && isOnTile({ x, y })) found.push({ x, y, angle: Math.atan(south / east), room });
+    }
   }
   return found;
 }

@@ -58,7 +58,7 @@ function GoogleOverSketch({ Google, ...props }) {
  *
  *   markers         `{id, lat, lng, title, label?, colour?}`, the most important first. `label` is a number or
  *                   a letter to write in the pin
- *   lines           `{points, colour}`
+ *   lines           `{points, colour?, dotted?}`. Google's map draws no dots
  *   you             a fix from `useLocation`
  *   onPressMarker   is given the marker
  *   around          a point to open on, where there are no markers
