@@ -70,6 +70,31 @@ test('the same file changes nothing', async () => {
   expect(await about()).toEqual(before);
 });
 
+test('with a pack, a place that is added, moved or imported gets its address, and a typed one stays', async () => {
+  const [old, north] = [{ address: 'Street 8, Old Town' }, { address: 'Street 13, North Shore' }];
+  const moved = { lat: 25.33, lng: 51.535 };
+  const add = async (fields) => (await editor.post('/editor/places', aPlace({ ...TOWN.centre, ...fields }))).body;
+  const change = async ({ id }, fields) => (await editor.put(`/editor/places/${id}`, fields)).body;
+  const [kiosk, gate] = [await add({ name_en: 'Kiosk' }), await add({ name_en: 'Gate', address: 'Gate 2' })];
+  expect(kiosk).toMatchObject({ ...old, address_ar: 'شارع 8، البلدة القديمة' });
+  expect(await change(kiosk, moved)).toMatchObject({ ...north, address_ar: 'شارع 13، الشاطئ الشمالي' });
+  expect(await change(kiosk, { approximate: true })).toMatchObject({ address: 'North Shore' });
+  expect(await change(kiosk, TOWN.desert)).toMatchObject({ address: null, address_ar: null });
+  expect(await change(gate, moved)).toMatchObject({ address: 'Gate 2', address_ar: null });
+  expect(await change(gate, { address: null })).toMatchObject(north);
+
+  const sendCsv = async (id, { lat, lng }) => {
+    const bytes = `id,name_en,subcategory,lat,lng,address\n${id},Listed Chemist,pharmacy,${lat},${lng},`;
+    return (await editor.post('/editor/import/places', undefined, { form: { file: { name: 'a.csv', bytes } } })).body;
+  };
+  expect(await sendCsv('', TOWN.centre)).toMatchObject({ added: 1 });
+  const listed = await placeNamed('Listed');
+  expect(listed).toMatchObject(old);
+  expect(await sendCsv(listed.id, TOWN.centre)).toMatchObject({ changed: 0, unchanged: 1 });
+  await sendCsv(listed.id, moved);
+  expect(await placeNamed('Listed')).toMatchObject(north);
+});
+
 const whole = () => asPbf(town('Never Added'));
 function withoutRoads() {
   const made = createExtract();

@@ -6,6 +6,8 @@ import { inScope } from '#backend/database/queries.js';
 import { conflict, invalid, notFound } from '#backend/utils/errors.js';
 import { requireVersion, validate } from '#backend/utils/validate.js';
 import { movePage } from '../imports/staging.js';
+import { addressChanges, needsAddress } from '../streets/addresses.js';
+import { currentStreets } from '../streets/stored.js';
 import { COLLECTIONS } from '../sync/collections.js';
 import { releaseDueUpdates } from '../updates.service.js';
 import { requirePhotos } from './photos.js';
@@ -23,12 +25,19 @@ async function requireUnique(collection, values, id = null) {
   if (others > 0) throw invalid({ [field]: 'already_used' });
 }
 
+async function fillAddress(place, before) {
+  const streets = needsAddress(place, before) && (await currentStreets());
+  if (streets) place.set(addressChanges(place, before, streets));
+}
+
 /** Writes checked values into `row`, which may be new. */
 async function store(collection, row, values) {
   if (values.checked_on > qatarDate(new Date())) throw invalid({ checked_on: 'in_future' });
   await requireUnique(collection, values, row.id);
   if (values.photos) await requirePhotos(values.photos);
+  const before = row.isNewRecord ? undefined : { ...row.get() };
   row.set(values);
+  if (collection === 'places') await fillAddress(row, before);
   await row.set(impliedChanges(collection, row.get(), Object.keys(values))).save();
   if (collection === 'updates') await releaseDueUpdates();
   return row.reload();

@@ -3,7 +3,10 @@ import { aboutPack, replacePack } from '../streets/stored.js';
 import { describeRecords, heldRecords } from './records.js';
 import { switchOnRecords } from './staging.js';
 
-export const heldMap = async () => ({ ...(await heldRecords({ kind: 'places' })), heldTag: (await aboutPack())?.etag });
+export async function heldMap() {
+  const { held, photos, links } = await heldRecords({ kind: 'places' });
+  return { held, photos, links, heldTag: (await aboutPack())?.etag };
+}
 
 export async function switchOnMap({ pack, ...staged }) {
   if (pack) await replacePack(pack);

@@ -2,7 +2,7 @@
 import { createHash } from 'node:crypto';
 import { gzipSync } from 'node:zlib';
 import { VERSION } from '#rules/streets/format.js';
-import { whereAmI } from '#rules/streets/whereAmI.js';
+import { withAddress } from '../streets/addresses.js';
 import { draftPack } from '../streets/build.js';
 import { readExtract, refuse } from '../streets/extract.js';
 import { osmChanges } from './osmChanges.js';
@@ -34,15 +34,6 @@ function placeElements({ nodes, ways, relations, locate }) {
       .filter(({ tags }) => subcategoryOf(tags))
       .map((element) => ({ type, id: element.id, tags: element.tags, bounds: boundsOf(element) })),
   );
-}
-
-/** A place with no address gets its street and district; one whose position is approximate, only the district. */
-function withAddress(place, streets) {
-  if (place.address || place.address_ar) return place;
-  const { street_en, street_ar, district_en, district_ar } = whereAmI(streets, place);
-  const written = (street, district, comma) => [!place.approximate && street, district].filter(Boolean).join(comma);
-  const [address, address_ar] = [written(street_en, district_en, ', '), written(street_ar, district_ar, '، ')];
-  return address || address_ar ? { ...place, address: address || null, address_ar: address_ar || null } : place;
 }
 
 function placeChanges(elements, streets) {

@@ -1,11 +1,14 @@
 import { createHash } from 'node:crypto';
 import fs from 'node:fs/promises';
+import { gunzipSync } from 'node:zlib';
 import { getBOMEncoding } from '@exodus/bytes/encoding-lite.js';
 import { qatarDate } from '#rules/common/dates.js';
 import { compareText } from '#rules/common/text.js';
 import { STAGED_PAGE_SIZE } from '#rules/content/imports.js';
 import { blankRecord } from '#rules/content/schemas.js';
+import { loadStreets } from '#rules/streets/load.js';
 import { gatherProblems } from '#backend/utils/fileProblems.js';
+import { addressChanges, needsAddress } from '../streets/addresses.js';
 import { columnsOf, nameOf } from './columns.js';
 import { csvChanges } from './csvChanges.js';
 import { gatherNotes, PROBLEMS } from './messages.js';
@@ -106,6 +109,14 @@ export async function stagedRecords(task, find) {
   return { report, pages: [...pagesOf(records, (page) => page.at(-1).id), ...pagesOf(links, () => null)] };
 }
 
-/** The reader of a table's file. */
-export const readChanges = async ({ kind, path, ...task }) =>
-  stagedRecords({ ...task, collection: kind, bytes: await fs.readFile(path) });
+const addressedFrom = (gzip) => async (bytes, context) => {
+  const found = await entriesIn(bytes, context);
+  const streets = loadStreets(gunzipSync(gzip));
+  for (const entry of found.entries.filter(({ record, held }) => needsAddress(record, held)))
+    entry.record = { ...entry.record, ...addressChanges(entry.record, entry.held, streets) };
+  return found;
+};
+
+/** The reader of a table's file. Places come with the street pack's `gzip`, where there is one. */
+export const readChanges = async ({ kind, path, gzip, ...task }) =>
+  stagedRecords({ ...task, collection: kind, bytes: await fs.readFile(path) }, gzip && addressedFrom(gzip));

@@ -4,6 +4,7 @@ import { compareText } from '#rules/common/text.js';
 import { PHOTO_PATH } from '#rules/content/fields.js';
 import { query } from '#backend/database/queries.js';
 import { toCsv } from '#backend/utils/csv.js';
+import { currentPack } from '../streets/stored.js';
 import { COLLECTIONS } from '../sync/collections.js';
 import { columnsOf, nameOf } from './columns.js';
 import { moveAllPages } from './staging.js';
@@ -35,7 +36,8 @@ export async function heldRecords({ kind }) {
   const held = await heldPages(kind);
   if (kind !== 'places') return { held };
   const photos = (await query('SELECT id FROM photos')).map(({ id }) => PHOTO_PATH + id);
-  return { held, photos, links: await pagesOf('osm_links') };
+  const gzip = (await currentPack())?.gzip;
+  return { held, photos, gzip, links: await pagesOf('osm_links') };
 }
 
 export function describeRecords({ section: name, dry_run, preview, added, changed, unchanged }) {

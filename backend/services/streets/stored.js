@@ -1,5 +1,8 @@
 // The street pack in the database, where backups find it. There is at most one, and it is kept compressed.
+import { promisify } from 'node:util';
+import { gunzip } from 'node:zlib';
 import { VERSION } from '#rules/streets/format.js';
+import { loadStreets } from '#rules/streets/load.js';
 import { prepared, query } from '#backend/database/queries.js';
 
 /** A pack of another version is as good as none: the console then asks for the extract again. */
@@ -22,6 +25,12 @@ export async function currentPack() {
     reading.catch(() => (cached = undefined));
   }
   return cached.reading;
+}
+
+/** The streets, or null. They are unpacked for each use, since they are large and the server seldom wants them. */
+export async function currentStreets() {
+  const pack = await currentPack();
+  return pack && loadStreets(await promisify(gunzip)(pack.gzip));
 }
 
 export async function replacePack({ etag, gzip, counts }) {
