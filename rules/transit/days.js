@@ -1,7 +1,7 @@
 // Times in a timetable are seconds after the midnight that starts a service day, and may pass 24 hours.
 import { qatarDate, qatarMinutes, toTime, WEEKDAYS, weekdayOf } from '../common/dates.js';
 
-const SECONDS_PER_DAY = 86_400;
+export const SECONDS_PER_DAY = 86_400;
 /** A day of the week is its index here. */
 export const DAYS = ['sunday', 'monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday'];
 export const WORKING_DAYS = [0, 1, 2, 3, 4];

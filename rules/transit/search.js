@@ -5,10 +5,15 @@ import { canAlight, canBoard, firstLeaving, tripsOf } from './timetable.js';
 import { changesAt } from './walking.js';
 
 const NEVER = 2 ** 30 - 1;
+const LONGEST_NIGHT_WAIT_SECONDS = 3600;
 
 /** A ride is `{pattern, trip, shift, from, to}`, where `from` and `to` are positions in the pattern. */
 export const leavesAt = ({ trip, shift, from }) => shift + trip.start + trip.profile.departures[from];
 export const arrivesAt = ({ trip, shift, to }) => shift + trip.start + trip.profile.arrivals[to];
+
+export const setsOutAt = ({ firstWalk, rides }) => leavesAt(rides[0]) - firstWalk.seconds;
+export const waitsOvernight = ({ rides: [first, second] }) =>
+  second?.shift > first.shift && leavesAt(second) - arrivesAt(first) > LONGEST_NIGHT_WAIT_SECONDS;
 
 /**
  * One ride's worth of the search, from `earliest` until `deadline`. By stop index it holds when the traveller is

@@ -1,30 +1,18 @@
 import fc from 'fast-check';
 import { exhaustiveSearch } from '../../testing/transit/exhaustive.js';
-import { packNetwork, seeded } from '../../testing/transit/network.js';
+import { load, packNetwork, randomNetwork, seeded, stopAt, trip } from '../../testing/transit/network.js';
 import { qatarInstant, toMinutes } from '../common/dates.js';
 import { STARTER } from '../starter/index.js';
-import { DAYS } from './days.js';
 import { nextDepartures } from './departures.js';
-import { FORBIDDEN } from './format.js';
 import { readSteps, writeSteps } from './numbers.js';
 import { planRoute } from './planner.js';
 import { loadTimetable } from './timetable.js';
 
 const on = (date) => (time) => qatarInstant(date, toMinutes(time));
 const [wednesday, friday] = [on('2027-03-10'), on('2027-03-12')];
-const load = (network) => loadTimetable(JSON.parse(JSON.stringify(packNetwork(network))));
 const rides = ({ steps }) =>
   steps.filter(({ kind }) => kind === 'ride').map(({ line_id, time }) => `${line_id} ${time}`);
 const kinds = ({ steps }) => steps.map(({ kind }) => kind);
-
-/** A stop some kilometres north and east of a corner. */
-const stopAt = (id, north, east, more) => ({ id, lat: 25 + north / 111.2, lng: 51 + east / 100.8, ...more });
-
-const trip = (line, stops, times, days = DAYS) => ({
-  line,
-  days,
-  calls: stops.map((stop, at) => ({ stop, arrival: toMinutes(times[at]) * 60, departure: toMinutes(times[at]) * 60 })),
-});
 
 const [west, east, north] = [stopAt('west', 0, 0), stopAt('east', 0, 10), stopAt('north', 10, 10)];
 
@@ -173,47 +161,6 @@ test('numbers survive packing, and need no escape in JSON', () => {
     { seed: 1 },
   );
 });
-
-/** Clustered stops, loops, overtaking, waits at stops, closed doors, seconds, transfers, and trips past midnight. */
-function randomNetwork(random) {
-  const point = () => ({
-    lat: (2_500_000 + random(4) * 2000 + random(400)) / 1e5,
-    lng: (5_100_000 + random(4) * 2000 + random(400)) / 1e5,
-  });
-  const hub = { id: 'hub', ...point() };
-  const stops = Array.from({ length: 4 + random(25) }, (_, at) => ({
-    id: `s${at}`,
-    ...point(),
-    station: random(8) ? null : 'hub',
-  }));
-  const trips = Array.from({ length: 1 + random(8) }).flatMap((_, line) => {
-    const path = Array.from({ length: 2 + random(7) }, () => ({
-      stop: stops[random(stops.length)],
-      noBoarding: !random(9),
-      noAlighting: !random(9),
-    }));
-    const unit = random(2) ? 60 : 47;
-    return Array.from({ length: 1 + random(25) }, (__, number) => {
-      let time = (random(64) * 25 + number) * unit;
-      const calls = path.map((call) => ({
-        ...call,
-        arrival: (time += random(random(5) ? 6 : 40) * unit),
-        departure: (time += random(2) * unit),
-      }));
-      return { line: `l${line}`, days: DAYS.filter(() => random(4)), calls };
-    }).filter(
-      ({ days }, at, all) =>
-        days.length && !all.slice(0, at).some(({ calls }) => calls[0].departure === all[at].calls[0].departure),
-    );
-  });
-  const anyLine = () => (random(2) ? trips[random(trips.length)]?.line : undefined);
-  const transfers = Array.from({ length: random(2) * 40 }, (_, at) => {
-    const from = stops[random(stops.length)].id;
-    const to = at % 2 ? from : stops[random(stops.length)].id;
-    return { from, to, seconds: [FORBIDDEN, null, 0, 600][random(4)], fromLine: anyLine(), toLine: anyLine() };
-  });
-  return { stops: [hub, ...stops], trips, transfers, point };
-}
 
 test('the planner and the departures agree with an exhaustive search on random networks', () => {
   const seen = new Set();

@@ -3,9 +3,11 @@ import { STARTER } from '#rules/starter/index.js';
 import { METRO, TRAM } from '#rules/starter/transit.data.js';
 import { DAYS, serviceDays } from '#rules/transit/days.js';
 import { writeNumbers, writeSteps } from '#rules/transit/numbers.js';
+import { earliestJourney } from '#rules/transit/search.js';
 import { writeTimes } from '#rules/transit/times.js';
 import { callsAt, loadTimetable, tripsOf } from '#rules/transit/timetable.js';
 import { walksToStops } from '#rules/transit/walking.js';
+import { townStreets } from '../streets/town.js';
 import {
   below,
   fixed,
@@ -33,7 +35,12 @@ const trips = () => tripsOf(pattern(), below(7));
 const seconds = upTo(90_000);
 const numbers = many(upTo(2 ** 24));
 const ride = shaped({ trip: () => pick(trips()), shift: oneOf(0, -86_400), from: fixed(0), to: fixed(1) });
-const options = shaped({ tomorrow: yesOrNo, limit: fixed(6) });
+const streets = oneOf(null, townStreets());
+const options = shaped({ tomorrow: yesOrNo, limit: fixed(6), streets });
+const journey = () =>
+  earliestJourney(loaded, { starts: walks(), ends: walks(), now: 36_000, days: serviceDays(instant()) }) ?? journey();
+const travel = shaped({ timetable, streets });
+const catalogue = fixed({ nearest: ({ lat }) => [{ place: { no_road: lat > 25.35 } }] });
 
 function tripsByDay() {
   const profile = { arrivals: [0, 60 + below(60)], departures: [0, 120] };
@@ -55,6 +62,12 @@ function feed() {
 }
 
 export default {
+  'directions/roads.js': { placesAt: [point, catalogue], hasNoRoad: [point, catalogue, streets] },
+  'directions/ways.js': {
+    wayByRoad: [nearStop, nearStop, travel, oneOf('walk', 'drive')],
+    waysBetween: [nearStop, nearStop, travel, instant, yesOrNo],
+    bestMode: (best) => best({ walk: { minutes: below(40) }, transit: { reason: pick([undefined, 'no_journey']) }, drive: {} }),
+  },
   'transit/days.js': {
     secondsOf: [instant],
     minutesOf: [seconds],
@@ -62,6 +75,14 @@ export default {
     serviceDays: [instant, yesOrNo],
   },
   'transit/departures.js': { nextDepartures: [timetable, () => stop().id, instant, options] },
+  'transit/describe.js': {
+    describeJourney: [journey, fixed(0)],
+    describeWalk: [shaped({ km: upTo(3), seconds: upTo(999) }), seconds, seconds],
+  },
+  'transit/latest.js': {
+    planArrival: [timetable, nearStop, nearStop, instant, options],
+    lastJourney: [timetable, nearStop, nearStop, instant, options],
+  },
   'transit/estimate.js': { estimatedFeed: [oneOf(METRO, TRAM)] },
   'transit/format.js': { headId: [id] },
   'transit/numbers.js': {
@@ -77,6 +98,8 @@ export default {
   'transit/search.js': {
     leavesAt: [ride],
     arrivesAt: [ride],
+    setsOutAt: [journey],
+    waitsOvernight: [journey],
     earliestJourney: (search) =>
       search(loaded, { starts: walks(), ends: walks(), now: seconds(), days: serviceDays(instant()) })?.arrival,
   },
@@ -101,7 +124,8 @@ export default {
     callsAt: (calls) => calls(stop()).map(([{ line }, position]) => [line.id, position]),
   },
   'transit/walking.js': {
-    walkBetween: (between) => between(nearStop(), nearStop()).seconds,
+    walkBetween: (between) => between(nearStop(), nearStop(), streets()).seconds,
+    walkInstead: (instead) => instead(nearStop(), nearStop(), streets(), yesOrNo(), yesOrNo)?.seconds,
     walksToStops: (within) => within(loaded, nearStop(), 1.5).map((walk) => [walk.to.id, walk.seconds]),
     toNearestInterchange: (nearest) => nearest(loaded, walks()).map((walk) => walk.to.id),
     changesAt: (changes) => changes(loaded, stop()).map((change) => [change.index, change.seconds]),

@@ -40,9 +40,9 @@ export function exhaustiveSearch({ stops, trips, transfers = [] }) {
   );
 
   /** Each visit to a stop yesterday and today, with the seconds that put it on today's clock. */
-  function visitsAround(stop, at) {
+  function visitsAround(stop, at, days = [-1, 0]) {
     const weekday = new Date(at.getTime() + 3 * 3_600_000).getUTCDay();
-    return [-1, 0].flatMap((day) =>
+    return days.flatMap((day) =>
       visits
         .get(stop)
         .filter(({ trip }) => trip.days.includes(DAYS[(weekday + day + 7) % 7]))
@@ -100,7 +100,71 @@ export function exhaustiveSearch({ stops, trips, transfers = [] }) {
     return best;
   }
 
+  const inRange = (point) =>
+    served
+      .filter((stop) => distanceKm(point, stop) <= 1.5)
+      .sort((a, b) => distanceKm(point, a) - distanceKm(point, b));
+  const nearest = (list) => list.filter((stop) => interchange(list[0]).includes(stop));
+
+  /** The last minute to set out and arrive by `deadline` on the trips of `days`, and the same with a night's wait. */
+  function latest(origins, targets, { from, to, at, days, first, deadline }) {
+    const onward = ({ trip, position }) => trip.calls.slice(position + 1).filter(({ noAlighting }) => !noAlighting);
+    const finishes = (visit) =>
+      onward(visit).some(({ stop, arrival }) => targets.includes(stop) && arrival + visit.shift + walk(stop, to) <= deadline);
+    const leaving = (stop) =>
+      visitsAround(stop, at, days).filter(({ trip, position }) => !trip.calls[position].noBoarding);
+    const lastRides = served.flatMap((stop) =>
+      leaving(stop)
+        .filter(finishes)
+        .flatMap((visit) => changes(stop).map((change) => ({ ...visit, ...change }))),
+    );
+    const connections = remembered((stop) => lastRides.filter(({ other }) => other === stop));
+
+    const best = { start: -NEVER, overnight: -NEVER };
+    for (const origin of origins) {
+      for (const visit of leaving(origin)) {
+        const { trip, position, shift } = visit;
+        const start = Math.floor((trip.calls[position].departure + shift - walk(from, origin)) / 60) * 60;
+        if (start < first || start <= best.start) continue;
+        if (finishes(visit)) best.start = start;
+        for (const { stop, arrival } of onward(visit)) {
+          for (const next of connections(stop)) {
+            const wait = next.trip.calls[next.position].departure + next.shift - arrival - shift;
+            const kind = next.shift > shift && wait > 3600 ? 'overnight' : 'start';
+            if (wait >= next.seconds(trip.line, next.trip.line)) best[kind] = max(best[kind], start);
+          }
+        }
+      }
+    }
+    return best;
+  }
+
+  /** `{start}` in seconds on today's clock, with the `reason` to give if there is none; null as for `outcome`. */
+  function latestStart(query) {
+    const [starts, ends] = [inRange(query.from), inRange(query.to)];
+    const [near, any] = [latest(nearest(starts), nearest(ends), query), latest(starts, ends, query)];
+    if ([near, any].some(({ overnight, start }) => overnight > -NEVER && overnight >= start)) return null;
+    const { start } = any.start >= near.start + 300 ? any : near;
+    return { start, reason: starts.length && ends.length ? 'no_journey' : 'no_stop_nearby' };
+  }
+  const waitFor = ({ start, reason }, at) => (start > -NEVER ? start / 60 - qatarMinutes(at) : reason);
+
   return {
+    /** The minutes from `at` to the latest start, in the 24 hours before, that arrives by then; or as `outcome`. */
+    toArriveBy(from, to, at) {
+      const deadline = qatarMinutes(at) * 60;
+      const best = latestStart({ from, to, at, days: [-2, -1, 0], first: deadline - DAY, deadline: deadline + 59 });
+      if (!best) return null;
+      if (distanceKm(from, to) <= (best.start === -NEVER ? 1.5 : 3)) best.start = max(best.start, deadline - walk(from, to));
+      return waitFor(best, at);
+    },
+
+    /** The minutes from `at` to the last start on its day of service, which is yesterday's until 04:00; or the reason. */
+    toLast(from, to, at) {
+      const day = qatarMinutes(at) < 240 ? -1 : 0;
+      return waitFor(latestStart({ from, to, at, days: [day], first: day * DAY, deadline: NEVER }), at);
+    },
+
     departures: (stop, at) =>
       boardings(stop, at, qatarMinutes(at) * 60)
         .map(({ trip, position, shift }) => `${clock(trip.calls[position].departure + shift)} ${trip.line}`)
@@ -108,12 +172,7 @@ export function exhaustiveSearch({ stops, trips, transfers = [] }) {
 
     /** The arrival or the reason; null where a wait through the night would arrive first, which the planner declines. */
     outcome(from, to, at) {
-      const [starts, ends] = [from, to].map((point) =>
-        served
-          .filter((stop) => distanceKm(point, stop) <= 1.5)
-          .sort((a, b) => distanceKm(point, a) - distanceKm(point, b)),
-      );
-      const nearest = (list) => list.filter((stop) => interchange(list[0]).includes(stop));
+      const [starts, ends] = [inRange(from), inRange(to)];
       const near = earliest(nearest(starts), nearest(ends), from, to, at);
       const any = earliest(starts, ends, from, to, at);
       if ([near, any].some(({ overnight, arrival }) => overnight < NEVER && overnight <= arrival)) return null;
