@@ -1,8 +1,9 @@
 // The address that the street pack gives a place. One that a person wrote is never replaced.
 import { whereAmI } from '#rules/streets/whereAmI.js';
 
-const hasAddress = ({ address, address_ar }) => Boolean(address || address_ar);
-const sameAddress = (a, b) => a.address === b.address && a.address_ar === b.address_ar;
+const FIELDS = ['address', 'address_ar'];
+
+const hasAddress = (place) => FIELDS.some((field) => place[field]);
 const hasMoved = (a, b) => a.lat !== b.lat || a.lng !== b.lng || a.approximate !== b.approximate;
 
 /** Its street and district; or, where its position is approximate, only the district. */
@@ -19,12 +20,14 @@ export function withAddress(place, streets) {
   return found && hasAddress(found) ? { ...place, ...found } : place;
 }
 
-/** Whether a place is new or moved, or has lost its address, so that `addressChanges` is worth asking. */
-export function needsAddress(place, before) {
-  if (!hasAddress(place)) return !before || hasAddress(before) || hasMoved(place, before);
-  return Boolean(before) && hasMoved(place, before) && sameAddress(place, before);
-}
+/** Whether `addressChanges` is worth asking: the place is new with no address, or has moved, or has lost one. */
+export const needsAddress = (place, before) =>
+  before ? hasMoved(place, before) || FIELDS.some((field) => before[field] && !place[field]) : !hasAddress(place);
 
-/** The fields to set on a place that `needsAddress`. An address that the streets gave follows the place when it moves. */
-export const addressChanges = (place, before, streets) =>
-  !hasAddress(place) || sameAddress(before, addressOf(before, streets)) ? addressOf(place, streets) : {};
+/** The fields to set on a place. What the streets gave it `before` follows it when it moves. */
+export function addressChanges(place, before, streets) {
+  const [given, found] = [before && addressOf(before, streets), addressOf(place, streets)];
+  const isWritten = (field) => place[field] && place[field] !== given?.[field];
+  const open = FIELDS.some(isWritten) ? FIELDS.filter((field) => place[field] && !isWritten(field)) : FIELDS;
+  return Object.fromEntries(open.map((field) => [field, found[field]]));
+}
