@@ -38,6 +38,14 @@ test('a guest finds a station and plans from the airport to it, on a narrow phon
     /Get off at Souq Waqif/,
   ]);
   await expectAccessible(page);
+
+  await page.getByRole('radio', { name: 'Arrive by' }).click();
+  await page.getByLabel('Time in Qatar').fill('19:00');
+  await page.reload();
+  await expect(page.getByTestId('route-summary')).toContainText(/^Leave at about 18:[23]\d.*Last train back/);
+  await page.getByRole('radio', { name: /^Car: about/ }).click();
+  await expect(page.getByTestId('route-summary')).toContainText(/by car · Arrive at about 19:00/);
+  await expectAccessible(page);
 });
 
 test.describe('in the console', () => {

@@ -167,7 +167,7 @@ test('a picked place joins the day by its time, and the way to it opens Directio
   await press('Directions to Gold Souq');
   expect(navigationRef.getCurrentRoute()).toMatchObject({
     name: 'Route',
-    params: { lat: named('Gold Souq').lat, fromName: 'Souq Waqif' },
+    params: { lat: named('Gold Souq').lat, fromName: 'Souq Waqif', mode: 'walk', when: 'arrive', time: '11:00' },
   });
 });
 

@@ -1,5 +1,18 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { createFakeApi, device, goOffline, launchApp, press, refresh, setDate, standAt, type } from './support/app';
+import { TOWN, townPack } from '../../testing/streets/town.js';
+import {
+  createFakeApi,
+  device,
+  goOffline,
+  launchApp,
+  pick,
+  press,
+  refresh,
+  see,
+  setDate,
+  standAt,
+  type,
+} from './support/app';
 
 const AIRPORT = { fromLat: 25.25704, fromLng: 51.61486, fromName: 'Airport' };
 const SOUQ = { lat: 25.2875, lng: 51.5333, name: 'The souq' };
@@ -60,7 +73,7 @@ test('Enter picks the station at the top of the matches, not a place under it', 
 test("Friday's late start is said plainly", async () => {
   setClock('2027-03-12T07:00');
   await launchApp({ at: 'Route', params: { ...AIRPORT, ...SOUQ } });
-  expect(await screen.findByText(/The next journey starts at about 09:39, in 2 h 39 min/)).toBeVisible();
+  expect(await screen.findByText('Nothing runs for 2 h 39 min. The next journey starts at about 09:39.')).toBeVisible();
 });
 
 test('a suspended line is named as the reason, and Ride takes the destination', async () => {
@@ -71,6 +84,43 @@ test('a suspended line is named as the reason, and Ride takes the destination', 
   expect(await screen.findByText(/at most one change.*Red Line is suspended/)).toBeVisible();
   await press('Book a ride');
   expect(await screen.findByRole('button', { name: 'The souq' })).toBeVisible();
+});
+
+test('with streets, each way is told by name: now, at a chosen time, or to arrive by one', async () => {
+  const api = createFakeApi();
+  api.setMap(townPack());
+  standAt(TOWN.southShore);
+  await launchApp({ api, at: 'Route', params: { ...TOWN.northShore, name: 'The pier', mode: 'drive' } });
+  await see(/^7\.4 km · about \d+ min by car · Leave at about 10:00$/);
+  expect(screen.getAllByTestId('route-turn')[1]).toHaveTextContent(/Turn right onto Avenue 10.*3\.3 km/);
+
+  await press('Walk: about 1 h 29 min', 'radio');
+  await see('Arrive at about 11:29');
+  await press('Arrive by', 'radio');
+  await see('The time to set out has passed.');
+  await pick('Time in Qatar', '13:00');
+  await see('Leave at about 11:31');
+  await press('Leave at', 'radio');
+  await see('Arrive at about 14:29');
+
+  await press('Book a ride');
+  await see(/^7\.4 km · about \d+ min by car$/);
+});
+
+test('to arrive by a time on another day gives the time to leave, and the last train back', async () => {
+  const friday = { when: 'arrive', day: '2029-03-09', time: '12:00' };
+  await launchApp({ at: 'Route', params: { ...AIRPORT, ...SOUQ, ...friday } });
+  await see(/^Leave at about 11:[23]\d on Fri 9 Mar$/);
+  await see(/^Last train back: leave by about 0[01]:\d\d$/);
+  await pick('Time in Qatar', '08:00');
+  await see(/gets you there [67] h .*early/);
+  await see(/^There is no service back that night/);
+});
+
+test.each(['Route', 'Ride'])('%s offers no taxi to a place with no road', async (at) => {
+  await launchApp({ at, params: { ...AIRPORT, lat: 24.63, lng: 51.296, name: 'The Inland Sea' } });
+  await see('No road leads to The Inland Sea');
+  expect(screen.queryByRole('button', { name: /Book a ride|Uber/ })).toBeNull();
 });
 
 test('a station that is gone, and a guide with no timetable, each say what to do', async () => {

@@ -6,22 +6,23 @@ import { kept } from '../common/groups.js';
 import { streetRoute } from '../streets/route.js';
 import { streetTimes } from '../streets/times.js';
 import { planRoute } from '../transit/planner.js';
+import { walkBetween } from '../transit/walking.js';
 
-const LONGEST_WALK_KM = { usual: 1, summer: 0.4 };
+/** In a straight line, and as it is walked. */
+const LONGEST_WALK = { usual: { km: 1, minutes: 18 }, summer: { km: 0.4, minutes: 7 } };
 /** Streets are about this much longer than the straight line. */
 const DETOUR = 1.3;
 const TOWN_KM = 15;
-const SPEED = { walk: 4.5, town: 35, highway: 80 };
-const PICK_UP_MINUTES = 5;
+const SPEED = { town: 35, highway: 80 };
+export const PICK_UP_MINUTES = 5;
 /** A journey's time is taken at this hour, so that it does not change as a day is put in another order. */
-const USUAL_HOUR = 15 * 60;
+export const USUAL_HOUR = 15 * 60;
 const LONGEST_WAIT = 30;
 /** The metro is the better way while it is no more than this slower than a car. */
 const WORTH_THE_METRO = 10;
 
-function estimate(km, mode) {
+function estimatedDrive(km) {
   const road = km * DETOUR;
-  if (mode === 'walk') return Math.ceil((60 * road) / SPEED.walk);
   const inTown = Math.min(road, TOWN_KM);
   return PICK_UP_MINUTES + Math.ceil(60 * (inTown / SPEED.town + (road - inTown) / SPEED.highway));
 }
@@ -47,32 +48,34 @@ export function learnLegs(points, { streets } = {}) {
   });
 }
 
-const routeOf = (streets, from, to, mode) =>
-  answer(streets, `route ${mode}`, from, to, () => {
-    const { metres, seconds } = streetRoute(streets, from, to, mode);
+const driveOf = (streets, from, to) =>
+  answer(streets, 'route', from, to, () => {
+    const { metres, seconds } = streetRoute(streets, from, to, 'drive');
     return { metres, seconds };
   });
 
 function onRoads(from, to, km, mode, { streets }) {
-  const seconds = streets && answer(streets, mode, from, to, () => routeOf(streets, from, to, mode).seconds);
-  const minutes =
-    typeof seconds === 'number'
-      ? Math.ceil(seconds / 60) + (mode === 'drive' ? PICK_UP_MINUTES : 0)
-      : estimate(km, mode);
+  if (mode === 'walk') return { from, to, mode, km, minutes: walkBetween(from, to, streets).seconds / 60 };
+  const seconds = streets && answer(streets, mode, from, to, () => driveOf(streets, from, to).seconds);
+  const minutes = typeof seconds === 'number' ? Math.ceil(seconds / 60) + PICK_UP_MINUTES : estimatedDrive(km);
   return { from, to, mode, km, minutes };
 }
 
-const journeyAt = (timetable, from, to, day, minutes) =>
-  answer(timetable, `${day} ${minutes}`, from, to, () => {
-    const { steps = [], wait, minutes: aboard } = planRoute(timetable, from, to, qatarInstant(day, minutes));
+/** One object for each timetable with each pack of streets, to keep their answers under. */
+const pairOf = kept(() => kept(() => ({}), new WeakMap()), new WeakMap());
+
+const journeyAt = ({ timetable, streets }, from, to, day, minutes) =>
+  answer(streets ? pairOf(timetable)(streets) : timetable, `${day} ${minutes}`, from, to, () => {
+    const at = qatarInstant(day, minutes);
+    const { steps = [], wait, minutes: aboard } = planRoute(timetable, from, to, at, { streets });
     return steps.some(({ kind }) => kind === 'ride') && wait <= LONGEST_WAIT ? { minutes: wait + aboard } : undefined;
   });
 
 /** `stopped` marks a journey that does not run for someone who must be there `by` then. */
-function byTransit(from, to, km, { timetable }, { day, by }) {
-  const usual = timetable && day && journeyAt(timetable, from, to, day, USUAL_HOUR);
+function byTransit(from, to, km, travel, { day, by }) {
+  const usual = travel.timetable && day && journeyAt(travel, from, to, day, USUAL_HOUR);
   if (!usual) return undefined;
-  const stopped = by !== undefined && !journeyAt(timetable, from, to, day, by - usual.minutes);
+  const stopped = by !== undefined && !journeyAt(travel, from, to, day, by - usual.minutes);
   return { from, to, mode: 'transit', km, ...usual, stopped };
 }
 
@@ -88,9 +91,9 @@ export function legBetween(from, to, travel = {}, { mode, day, by, spare = 0 } =
   if (chosen) return chosen;
 
   const summer = day && isSummer(day);
-  const longestWalk = LONGEST_WALK_KM[summer ? 'summer' : 'usual'];
-  const walk = km <= longestWalk && onRoads(from, to, km, 'walk', travel);
-  if (walk && walk.minutes <= estimate(longestWalk, 'walk')) return walk;
+  const longestWalk = LONGEST_WALK[summer ? 'summer' : 'usual'];
+  const walk = km <= longestWalk.km && onRoads(from, to, km, 'walk', travel);
+  if (walk && walk.minutes <= longestWalk.minutes) return walk;
   const drive = onRoads(from, to, km, 'drive', travel);
   const transit = spare > 0 && !summer && byTransit(from, to, km, travel, { day, by });
   const suits = transit && !transit.stopped && transit.minutes <= Math.min(spare, drive.minutes + WORTH_THE_METRO);
@@ -102,6 +105,7 @@ export const lengthOfLeg = (leg, travel) => (travel?.streets ? leg.minutes : leg
 
 /** A leg's length along the streets, or in a straight line where they are not known. */
 export function roadKm({ from, to, mode, km }, { streets }) {
-  const metres = streets && mode !== 'transit' ? routeOf(streets, from, to, mode).metres : undefined;
+  if (mode === 'walk') return walkBetween(from, to, streets).km;
+  const metres = streets && mode === 'drive' ? driveOf(streets, from, to).metres : undefined;
   return metres === undefined ? km : metres / 1000;
 }

@@ -63,10 +63,19 @@ function feed() {
 
 export default {
   'directions/roads.js': { placesAt: [point, catalogue], hasNoRoad: [point, catalogue, streets] },
+  'directions/when.js': {
+    whenAt: [oneOf('leave', 'arrive'), instant],
+    whenOfLeg: [shaped({ minutes: upTo(60) }), shaped({ day: fixed('2027-03-10'), earliest: upTo(1600) }), instant],
+    readWhen: [
+      shaped({ when: oneOf('leave', 'arrive', 'x'), day: oneOf('2027-03-10', ''), time: oneOf('09:00', '') }),
+      instant,
+    ],
+  },
   'directions/ways.js': {
     wayByRoad: [nearStop, nearStop, travel, oneOf('walk', 'drive')],
     waysBetween: [nearStop, nearStop, travel, instant, yesOrNo],
-    bestMode: (best) => best({ walk: { minutes: below(40) }, transit: { reason: pick([undefined, 'no_journey']) }, drive: {} }),
+    bestMode: (best) =>
+      best({ walk: { minutes: below(40) }, transit: { reason: pick([undefined, 'no_journey']) }, drive: {} }),
   },
   'transit/days.js': {
     secondsOf: [instant],

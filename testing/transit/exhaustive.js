@@ -101,16 +101,16 @@ export function exhaustiveSearch({ stops, trips, transfers = [] }) {
   }
 
   const inRange = (point) =>
-    served
-      .filter((stop) => distanceKm(point, stop) <= 1.5)
-      .sort((a, b) => distanceKm(point, a) - distanceKm(point, b));
+    served.filter((stop) => distanceKm(point, stop) <= 1.5).sort((a, b) => distanceKm(point, a) - distanceKm(point, b));
   const nearest = (list) => list.filter((stop) => interchange(list[0]).includes(stop));
 
   /** The last minute to set out and arrive by `deadline` on the trips of `days`, and the same with a night's wait. */
   function latest(origins, targets, { from, to, at, days, first, deadline }) {
     const onward = ({ trip, position }) => trip.calls.slice(position + 1).filter(({ noAlighting }) => !noAlighting);
     const finishes = (visit) =>
-      onward(visit).some(({ stop, arrival }) => targets.includes(stop) && arrival + visit.shift + walk(stop, to) <= deadline);
+      onward(visit).some(
+        ({ stop, arrival }) => targets.includes(stop) && arrival + visit.shift + walk(stop, to) <= deadline,
+      );
     const leaving = (stop) =>
       visitsAround(stop, at, days).filter(({ trip, position }) => !trip.calls[position].noBoarding);
     const lastRides = served.flatMap((stop) =>
@@ -155,7 +155,8 @@ export function exhaustiveSearch({ stops, trips, transfers = [] }) {
       const deadline = qatarMinutes(at) * 60;
       const best = latestStart({ from, to, at, days: [-2, -1, 0], first: deadline - DAY, deadline: deadline + 59 });
       if (!best) return null;
-      if (distanceKm(from, to) <= (best.start === -NEVER ? 1.5 : 3)) best.start = max(best.start, deadline - walk(from, to));
+      if (distanceKm(from, to) <= (best.start === -NEVER ? 1.5 : 3))
+        best.start = max(best.start, deadline - walk(from, to));
       return waitFor(best, at);
     },
 

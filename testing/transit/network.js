@@ -79,4 +79,3 @@ export function randomNetwork(random) {
   });
   return { stops: [hub, ...stops], trips, transfers, point };
 }
-

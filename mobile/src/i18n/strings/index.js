@@ -3,6 +3,7 @@ import bookings from './bookings.js';
 import common from './common.js';
 import connect from './connect.js';
 import days from './days.js';
+import directions from './directions.js';
 import embassy from './embassy.js';
 import emergency from './emergency.js';
 import entry from './entry.js';
@@ -32,6 +33,7 @@ export const VISITOR_STRINGS = [
   bookings,
   connect,
   days,
+  directions,
   embassy,
   emergency,
   entry,

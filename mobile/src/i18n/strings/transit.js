@@ -45,12 +45,12 @@ export default {
     leave: ['Leave at {{time}}', 'الانطلاق {{time}}'],
     walkInstead: ['Walking is quickest', 'المشي هو الأسرع'],
     longWait: [
-      'Nothing runs for now. The next journey starts at {{time}}, in {{wait}}.',
-      'لا توجد رحلات الآن. تبدأ الرحلة التالية {{time}}، بعد {{wait}}.',
+      'Nothing runs for {{wait}}. The next journey starts at {{time}}.',
+      'لا توجد رحلات لمدة {{wait}}. تبدأ الرحلة التالية {{time}}.',
     ],
     overForToday: [
-      'Today’s last service has gone. Tomorrow’s first journey starts at {{time}}, in {{wait}}.',
-      'فاتت آخر رحلات اليوم. تبدأ أولى رحلات الغد {{time}}، بعد {{wait}}.',
+      'The day’s last service has gone. The next journey starts at {{time}}, {{wait}} later.',
+      'فاتت آخر رحلات اليوم. تبدأ الرحلة التالية {{time}}، بعد {{wait}}.',
     ],
     steps: {
       walk: ['Walk to {{name}}', 'امشِ إلى {{name}}'],
@@ -62,17 +62,23 @@ export default {
     stops: [{ one: '1 stop', other: '{{count}} stops' }, arabicPlural('محطة واحدة', 'محطتان', 'محطات', 'محطة', 'محطة')],
     noStopNearby: ['No transit nearby', 'لا توجد مواصلات عامة قريبة'],
     noStopAt: {
-      from: ['There is no stop within {{km}} of your starting point.', 'لا توجد محطة على بُعد {{km}} من نقطة انطلاقك.'],
-      to: ['There is no stop within {{km}} of your destination.', 'لا توجد محطة على بُعد {{km}} من وجهتك.'],
+      from: [
+        'There is no stop within a {{km}} walk of your starting point.',
+        'لا توجد محطة على مسافة {{km}} مشيًا من نقطة انطلاقك.',
+      ],
+      to: [
+        'There is no stop within a {{km}} walk of your destination.',
+        'لا توجد محطة على مسافة {{km}} مشيًا من وجهتك.',
+      ],
       both: [
-        'There is no stop within {{km}} of either end.',
-        'لا توجد محطة على بُعد {{km}} من نقطة الانطلاق أو الوجهة.',
+        'There is no stop within a {{km}} walk of either end.',
+        'لا توجد محطة على مسافة {{km}} مشيًا من نقطة الانطلاق أو الوجهة.',
       ],
     },
     noJourney: ['No journey found', 'لم نجد رحلة'],
     noJourneyHint: [
-      'No lines join these two points with at most one change, today or tomorrow.',
-      'لا توجد خطوط تصل بين النقطتين بتبديل واحد على الأكثر، اليوم أو غدًا.',
+      'No lines join these two points with at most one change, within a day of this time.',
+      'لا توجد خطوط تصل بين النقطتين بتبديل واحد على الأكثر، خلال يوم من هذا الوقت.',
     ],
     isSuspended: ['{{name}} is suspended.', '{{name}} متوقف.'],
   },

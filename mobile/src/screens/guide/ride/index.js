@@ -1,13 +1,15 @@
 import { inOrder } from '@visitor-companion/rules/rides/links.js';
 import { useState } from 'react';
 import { Card } from '#components/Card';
+import { Columns } from '#components/Columns';
 import { LocationPrompt } from '#components/LocationPrompt';
 import { Notice } from '#components/Notice';
 import { PlacePicker } from '#components/places/PlacePicker';
-import { LinkRow } from '#components/Rows';
+import { IconRow, LinkRow } from '#components/Rows';
 import { Screen } from '#components/Screen';
 import { EmptyState } from '#components/StateViews';
 import { SectionHeading, Text } from '#components/Text';
+import { NoRoad, wayLength } from '#components/transit/ways';
 import { useGuide } from '#hooks/useGuide';
 import { useText } from '#hooks/useText';
 import { formatEnd, localised } from '#i18n/format';
@@ -17,7 +19,7 @@ import { useRideEnds } from './hooks/useRideEnds';
 export default function Ride({ route, navigation }) {
   const t = useText();
   const { items, loading } = useGuide('rides');
-  const { location, pickup, dropoff, chosenPickup, here, rough } = useRideEnds(route.params);
+  const { location, pickup, dropoff, chosenPickup, here, rough, drive, offRoad } = useRideEnds(route.params);
   const [picking, setPicking] = useState();
 
   function pick(place) {
@@ -27,8 +29,8 @@ export default function Ride({ route, navigation }) {
     setPicking(undefined);
   }
 
-  return (
-    <Screen loading={loading}>
+  const ends = (
+    <>
       <Card>
         <LinkRow
           icon="crosshairs-gps"
@@ -43,26 +45,33 @@ export default function Ride({ route, navigation }) {
           hint={dropoff ? formatEnd(dropoff) : t('rides.chooseDestination')}
           onPress={() => setPicking('dropoff')}
         />
+        {drive && !offRoad && <IconRow icon="car-outline">{wayLength(drive, 'drive')}</IconRow>}
       </Card>
       {!chosenPickup && <LocationPrompt location={location} />}
-      {rough && <Notice tone="warning">{t('rides.checkPin')}</Notice>}
-      {items.length ? (
-        <>
-          <SectionHeading>{t('rides.providers')}</SectionHeading>
-          {inOrder(items).map((provider) => (
-            <ProviderCard key={provider.id} provider={provider} pickup={pickup} dropoff={dropoff} />
-          ))}
-          <Text variant="small" soft>
-            {t('rides.handOver')}
-          </Text>
-        </>
-      ) : (
-        <EmptyState
-          icon="taxi"
-          title={t('rides.none')}
-          action={{ label: t('sections.transit'), onPress: () => navigation.navigate('Transit') }}
-        />
-      )}
+      {rough && !offRoad && <Notice tone="warning">{t('rides.checkPin')}</Notice>}
+    </>
+  );
+  const providers = items.length ? (
+    <>
+      <SectionHeading>{t('rides.providers')}</SectionHeading>
+      {inOrder(items).map((provider) => (
+        <ProviderCard key={provider.id} provider={provider} pickup={pickup} dropoff={dropoff} />
+      ))}
+      <Text variant="small" soft>
+        {t('rides.handOver')}
+      </Text>
+    </>
+  ) : (
+    <EmptyState
+      icon="taxi"
+      title={t('rides.none')}
+      action={{ label: t('sections.transit'), onPress: () => navigation.navigate('Transit') }}
+    />
+  );
+
+  return (
+    <Screen wide loading={loading}>
+      <Columns lead={ends}>{offRoad ? <NoRoad end={offRoad} /> : providers}</Columns>
       {picking && (
         <PlacePicker
           title={t(picking === 'pickup' ? 'rides.pickup' : 'rides.dropoff')}

@@ -1,12 +1,14 @@
+import { useState } from 'react';
 import { View } from 'react-native';
-import { Icon } from '#components/Icon';
+import { Button } from '#components/Button';
 import { Text } from '#components/Text';
 import { LineBadge } from '#components/transit/LineBadge';
 import { lineColour, MODE_ICONS, timeText, towardsText } from '#components/transit/looks';
 import { useText } from '#hooks/useText';
 import { formatEnd, formatKm, formatMinutes, localised } from '#i18n/format';
-import { colours } from '#styles/theme';
-import { styles } from '../index.styles';
+import { layout } from '#styles/layout';
+import { Step } from './Step';
+import { Turns } from './Turns';
 
 const NOTICEABLE_WALK_KM = 0.05;
 
@@ -33,30 +35,50 @@ function wordsFor(step, { t, line, destination }) {
   return { icon: 'exit-run', title: t('transit.steps.alight', { name: nameOf(step.at) }), facts: [] };
 }
 
+/** A walk to or from a stop keeps its streets folded, so that the trains stay in view. */
+function WalkTurns({ turns }) {
+  const t = useText();
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <View style={layout.wrap}>
+        <Button
+          kind="tonal"
+          small
+          icon={open ? 'chevron-up' : 'chevron-down'}
+          aria-expanded={open}
+          onPress={() => setOpen(!open)}
+        >
+          {t(open ? 'directions.hideStreets' : 'directions.showStreets')}
+        </Button>
+      </View>
+      {open && <Turns turns={turns} />}
+    </>
+  );
+}
+
 /** A walk of no time, from a station to itself, is left out. */
 export function Steps({ journey: { steps, estimated }, lineById, destination }) {
   const t = useText();
-  const shown = steps.filter(({ kind, minutes }) => kind !== 'walk' || minutes > 0 || steps.length === 1);
+  const shown = steps.filter(({ kind, minutes }) => kind !== 'walk' || minutes > 0);
   return shown.map((step, index) => {
     const line = lineById.get(step.line_id);
     const { icon, title, facts } = wordsFor(step, { t, line, destination });
     return (
-      <View key={index} accessible testID="route-step" style={styles.step}>
-        <View style={styles.rail}>
-          <Icon name={icon} colour={colours.text} mirrored />
-          {index < shown.length - 1 && (
-            <View style={[styles.track, line && [styles.ridden, { backgroundColor: lineColour(line) }]]} />
-          )}
-        </View>
-        <View style={styles.words}>
-          <Text variant="strong">{title}</Text>
-          {line && <LineBadge line={line} />}
-          {line && <Text variant="label">{towardsText(step)}</Text>}
-          <Text variant="small" soft>
-            {[timeText(step.time, estimated), ...facts].filter(Boolean).join(' · ')}
-          </Text>
-        </View>
-      </View>
+      <Step
+        key={index}
+        testID="route-step"
+        icon={icon}
+        mirrored
+        title={title}
+        facts={[timeText(step.time, estimated), ...facts]}
+        colour={line && lineColour(line)}
+        last={index === shown.length - 1}
+        more={step.path && step.km >= NOTICEABLE_WALK_KM && <WalkTurns turns={step.path.turns} />}
+      >
+        {line && <LineBadge line={line} />}
+        {line && <Text variant="label">{towardsText(step)}</Text>}
+      </Step>
     );
   });
 }

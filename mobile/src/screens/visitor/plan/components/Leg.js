@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { whenOfLeg } from '@visitor-companion/rules/directions/when.js';
 import { legBetween } from '@visitor-companion/rules/plan/legs.js';
 import { TRAVEL_MODES } from '@visitor-companion/rules/plan/schemas.js';
 import { memo, useState } from 'react';
@@ -49,7 +50,7 @@ function WaySheet({ leg: { from, to }, day, chosen, onChoose, onClose }) {
 }
 
 /** The way to the stop `id`. Its words open the other ways. */
-export const Leg = memo(function Leg({ leg, id, day, chosen, actions }) {
+export const Leg = memo(function Leg({ leg, id, day, time, earliest, chosen, actions }) {
   const t = useText();
   const navigation = useNavigation();
   const travel = useTravel();
@@ -92,7 +93,9 @@ export const Leg = memo(function Leg({ leg, id, day, chosen, actions }) {
           <IconButton
             icon="directions"
             label={t('plan.directionsTo', { name })}
-            onPress={() => navigation.navigate('Route', { ...ends, mode })}
+            onPress={() =>
+              navigation.navigate('Route', { ...ends, mode, ...whenOfLeg(leg, { day, time, earliest }, new Date()) })
+            }
           />
           <IconButton
             icon="taxi"

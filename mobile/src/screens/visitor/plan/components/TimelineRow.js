@@ -6,7 +6,17 @@ import { Badge } from './Badge';
 import { Leg } from './Leg';
 import { StopCard } from './StopCard';
 
-export const TimelineRow = memo(function TimelineRow({ number, leg, mode, card, first, last, actions, onMenu }) {
+export const TimelineRow = memo(function TimelineRow({
+  number,
+  leg,
+  mode,
+  earliest,
+  card,
+  first,
+  last,
+  actions,
+  onMenu,
+}) {
   const travels = leg?.km > 0;
   return (
     <View testID="plan-stop">
@@ -16,7 +26,17 @@ export const TimelineRow = memo(function TimelineRow({ number, leg, mode, card, 
             <View style={styles.line} />
           </View>
           <View style={[layout.row, styles.leg]}>
-            {travels && <Leg leg={leg} id={card.id} day={card.day} chosen={mode} actions={actions} />}
+            {travels && (
+              <Leg
+                leg={leg}
+                id={card.id}
+                day={card.day}
+                time={card.time}
+                earliest={earliest}
+                chosen={mode}
+                actions={actions}
+              />
+            )}
           </View>
         </View>
       )}

@@ -34,6 +34,7 @@ export function useDay({ trip, items, day }) {
       number: place && ++places,
       leg: schedule[index].leg,
       mode: item.travel_mode ?? null,
+      earliest: item.time ? null : schedule[index].earliest,
       card: {
         id: item.id,
         day,

@@ -1,0 +1,80 @@
+export default {
+  directions: {
+    modes: { walk: ['Walk', 'مشيًا'], transit: ['Transit', 'المواصلات'], drive: ['Car', 'سيارة'] },
+    ways: ['Ways to get there', 'طرق الوصول'],
+    swap: ['Swap start and destination', 'تبديل نقطة الانطلاق والوجهة'],
+    when: {
+      title: ['When', 'متى'],
+      now: ['Now', 'الآن'],
+      leave: ['Leave at', 'الانطلاق في'],
+      arrive: ['Arrive by', 'الوصول قبل'],
+      day: ['Day', 'اليوم'],
+      time: ['Time in Qatar', 'الوقت في قطر'],
+      missing: ['Choose a day and a time.', 'اختر اليوم والوقت.'],
+    },
+    none: {
+      too_far: ['Too far', 'بعيد جدًا'],
+      walk_instead: ['No need', 'لا حاجة'],
+      no_stop_nearby: ['No stop', 'لا محطة'],
+      no_journey: ['No service', 'لا رحلات'],
+    },
+    tooFar: {
+      walk: ['It is too far to walk.', 'المسافة أبعد من أن تُقطع مشيًا.'],
+      drive: [
+        'It is too far to drive. Choose a start in Qatar.',
+        'المسافة أبعد من أن تُقطع بالسيارة. اختر نقطة انطلاق في قطر.',
+      ],
+    },
+    straight: ['{{km}} in a straight line', '{{km}} في خط مستقيم'],
+    dayAndTime: ['{{time}} on {{day}}', '{{time}} يوم {{day}}'],
+    passed: ['The time to set out has passed.', 'فات موعد الانطلاق.'],
+    leaveNow: ['Leave now', 'انطلق الآن'],
+    early: [
+      'The last journey that is in time gets you there {{wait}} early.',
+      'آخر رحلة تصل في الوقت توصلك قبل الموعد بـ {{wait}}.',
+    ],
+    back: {
+      train: ['Last train back: leave by {{time}}', 'آخر قطار للعودة: انطلق قبل {{time}}'],
+      bus: ['Last service back: leave by {{time}}', 'آخر رحلة للعودة: انطلق قبل {{time}}'],
+      gone: [
+        'There is no service back that night: you would have to leave by {{time}}.',
+        'لا رحلات للعودة تلك الليلة: آخر موعد للانطلاق {{time}}.',
+      ],
+    },
+    freeFlow: [
+      'For clear roads, with {{minutes}} min to be picked up. Allow more in traffic.',
+      'الوقت لطرق غير مزدحمة، مع {{minutes}} د لانتظار السيارة. احسب وقتًا أطول عند الازدحام.',
+    ],
+    guessed: [
+      'This phone has no street map for this way, so the time is a guess from the straight line.',
+      'لا توجد على هذا الهاتف خريطة شوارع لهذا الطريق، فالوقت تقدير من الخط المستقيم.',
+    ],
+    noRoad: ['No road leads to {{name}}', 'لا يصل طريق إلى {{name}}'],
+    noRoadHint: [
+      'A taxi cannot get there. Go with a tour, or ask the place how to reach it.',
+      'لا تصل إليه سيارات الأجرة. اذهب مع رحلة منظمة، أو اسأل المكان عن طريقة الوصول.',
+    ],
+    offRoad: [
+      'You are far from any road, so these times are only a guess.',
+      'أنت بعيد عن أي طريق، فهذه الأوقات تقديرية فقط.',
+    ],
+    showStreets: ['Show streets', 'عرض الشوارع'],
+    hideStreets: ['Hide streets', 'إخفاء الشوارع'],
+    metres: ['{{metres}} m', '{{metres}} م'],
+    turns: {
+      start: ['Set out', 'انطلق'],
+      straight: ['Go straight on', 'تابع مباشرة'],
+      slight_left: ['Bear left', 'مِل يسارًا'],
+      left: ['Turn left', 'انعطف يسارًا'],
+      sharp_left: ['Turn sharp left', 'انعطف بحدّة يسارًا'],
+      slight_right: ['Bear right', 'مِل يمينًا'],
+      right: ['Turn right', 'انعطف يمينًا'],
+      sharp_right: ['Turn sharp right', 'انعطف بحدّة يمينًا'],
+      u_turn: ['Turn back', 'استدر للخلف'],
+      roundabout: ['Leave the roundabout', 'اخرج من الدوّار'],
+    },
+    along: ['{{turn}} along {{name}}', '{{turn}} في {{name}}'],
+    onto: ['{{turn}} onto {{name}}', '{{turn}} إلى {{name}}'],
+    reach: ['Reach {{name}}', 'تصل إلى {{name}}'],
+  },
+};
