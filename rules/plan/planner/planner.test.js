@@ -170,7 +170,7 @@ test('must-sees and saved places come first, however far, and today starts from 
 test('a swap changes one stop for its like, and another plan keeps what is pinned', () => {
   const trip = tripOf(places, '2027-01-17', 2, { items: [] });
   const made = planTrip(trip);
-  for (const stop of [made.find(({ meal }) => meal), made.find(({ meal }) => !meal)]) {
+  for (const stop of [made.findLast(({ meal }) => meal), made.find(({ meal }) => !meal)]) {
     const swapped = swapStop(trip, made, stop);
     const [added] = swapped.filter((one) => !made.includes(one));
     expect(made.filter((one) => !swapped.includes(one))).toEqual([stop]);

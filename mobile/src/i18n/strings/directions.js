@@ -26,7 +26,7 @@ export default {
       ],
     },
     straight: ['{{km}} in a straight line', '{{km}} في خط مستقيم'],
-    dayAndTime: ['{{time}} on {{day}}', '{{time}} يوم {{day}}'],
+    dayAndTime: ['{{time}} on {{day}}', '{{time}}، {{day}}'],
     passed: ['The time to set out has passed.', 'فات موعد الانطلاق.'],
     leaveNow: ['Leave now', 'انطلق الآن'],
     early: [

@@ -22,6 +22,7 @@ import { Way } from './components/Way';
 import { WayTiles } from './components/WayTiles';
 import { NOW, When } from './components/When';
 import { useWays } from './hooks/useWays';
+import { styles } from './index.styles';
 
 const toParams = (end) => ({ lat: end?.lat, lng: end?.lng, name: end?.name });
 const fromParams = (end) => ({ fromLat: end?.lat, fromLng: end?.lng, fromName: end?.name });
@@ -48,7 +49,14 @@ export default function Route({ route: { params = {} }, navigation }) {
     if (unreachable) return <NoRoad end={unreachable} />;
     if (way)
       return (
-        <Way way={way} lineById={lineById} start={chosenFrom} you={chosenFrom ? undefined : from} destination={to} />
+        <Way
+          way={way}
+          mode={mode}
+          lineById={lineById}
+          start={chosenFrom}
+          you={chosenFrom ? undefined : from}
+          destination={to}
+        />
       );
     if (from && to) return <EmptyState icon="calendar-clock" title={t('directions.when.missing')} />;
     const end = to ? 'from' : 'to';
@@ -60,7 +68,7 @@ export default function Route({ route: { params = {} }, navigation }) {
     <>
       <Card>
         <View style={layout.row}>
-          <View style={layout.fill}>
+          <View style={styles.ends}>
             <LinkRow
               icon="crosshairs-gps"
               title={t('transit.ends.from')}

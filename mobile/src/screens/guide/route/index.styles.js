@@ -4,6 +4,7 @@ import { colours, radius, size, space, tones } from '#styles/theme';
 export const MAP_HEIGHT = { narrow: size.button * 5, wide: size.button * 8 };
 
 export const styles = StyleSheet.create({
+  ends: { flex: 1, gap: space.sm },
   step: { flexDirection: 'row', gap: space.md },
   rail: { width: size.icon, alignItems: 'center', gap: space.xs },
   track: { flex: 1, width: space.xs / 2, borderRadius: radius.round, backgroundColor: colours.line },
