@@ -24,13 +24,8 @@ export function isMatch(vault, { phrases, email }, bind) {
 const matches = (...search) => `WITH matches AS MATERIALIZED (
   SELECT id, state, submitted_at, arrival_date FROM permit_applications WHERE ${isMatch(...search)})`;
 
-/** `[{state, total}]`, of the matches where there is a search. */
-export async function countByState(selection) {
-  if (!selection.phrases) return prepared('SELECT state, sum(total)::int AS total FROM permit_tallies GROUP BY state');
-  const bind = binder();
-  const found = matches(await openVault(), selection, bind);
-  return query(`${found} SELECT state, count(*)::int AS total FROM matches GROUP BY state`, bind.values);
-}
+const totalsOf = (source, sum) =>
+  `SELECT coalesce(json_agg(counted), '[]') AS totals FROM (SELECT state, ${sum} AS total FROM ${source} GROUP BY state) AS counted`;
 
 const IS_WAITING = `state IN (${WAITING_STATES.map((state) => `'${state}'`)})`;
 
@@ -66,7 +61,10 @@ export async function applicationsWithPassports(numbers) {
   return inClear(rows, vault);
 }
 
-/** Up to `size` applications after `cursor`, and the cursor of the next page if there is one. */
+/**
+ * Up to `size` applications after `cursor`, the cursor of the next page if there is one, and the `totals`,
+ * `[{state, total}]`, of all that match.
+ */
 export async function readPage(selection, cursor, size) {
   const { filter, order, phrases } = selection;
   const vault = await openVault();
@@ -77,20 +75,23 @@ export async function readPage(selection, cursor, size) {
   const firstRows = `${inOrder} LIMIT ${size + 1}`;
 
   // Each state is read from its own stretch of an index, so a page costs the same however long the queue is.
-  const rows = await query(
+  const found = await query(
     `${phrases ? matches(vault, selection, bind) : ''}
-     SELECT ${columnsOf(PermitApplication)}, to_json(${field}) AS position FROM permit_applications
+     SELECT * FROM (${phrases ? totalsOf('matches', 'count(*)') : totalsOf('permit_tallies', 'sum(total)')}) AS counts
+     LEFT JOIN (SELECT ${columnsOf(PermitApplication)}, to_json(${field}) AS position FROM permit_applications
      WHERE id = ANY (ARRAY(
        SELECT id FROM unnest(${bind(QUEUE_FILTERS[filter])}::text[]) AS wanted, LATERAL (
          SELECT id, ${field} FROM ${phrases ? 'matches' : 'permit_applications'}
          WHERE state = wanted AND submitted_at IS NOT NULL ${after} ${firstRows}
        ) AS heads ${firstRows}
-     )) ${inOrder}`,
+     ))) AS page ON true ${inOrder}`,
     bind.values,
   );
+  const rows = found.filter(({ id }) => id);
   return {
+    totals: found[0].totals,
     items: await inClear(
-      rows.slice(0, size).map(({ position: _, ...item }) => item),
+      rows.slice(0, size).map(({ position: _, totals: _totals, ...item }) => item),
       vault,
     ),
     cursor: rows.length > size ? joinCursor(rows[size - 1].position, rows[size - 1].id) : null,

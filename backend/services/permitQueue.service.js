@@ -1,5 +1,5 @@
 import { EXPORT_COLUMNS, exportRows, filterCounts, QUEUE_PAGE_SIZE, readSelection } from '#rules/permit/queue.js';
-import { countByState, readPage, withSamePassport } from '../models/permitQueue.model.js';
+import { readPage, withSamePassport } from '../models/permitQueue.model.js';
 import { toCsv } from '../utils/csv.js';
 import { recordLooks } from './permitLooks.service.js';
 
@@ -7,8 +7,8 @@ const EXPORT_BATCH = 1000;
 
 export async function listPermits(asked) {
   const selection = readSelection(asked);
-  const page = await readPage(selection, asked.cursor, QUEUE_PAGE_SIZE);
-  const counts = filterCounts(await countByState(selection));
+  const { totals, ...page } = await readPage(selection, asked.cursor, QUEUE_PAGE_SIZE);
+  const counts = filterCounts(totals);
   return { ...page, items: await withSamePassport(page.items), total: counts[selection.filter], counts };
 }
 
