@@ -144,7 +144,7 @@ export function aVisit({ page, backend, language, look }) {
       await standAt(page, AIRPORT);
       await page.reload();
       await see(starting(t('sync.offline')));
-      await see(t('plan.home.nextToday'));
+      await expect(page.getByTestId('today').getByRole('checkbox')).toBeInViewport();
     },
 
     async showPermit() {

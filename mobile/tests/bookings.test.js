@@ -85,7 +85,7 @@ test("a stay fills Emergency, the permit's address and the driver's card", async
   navigationRef.navigate('Emergency');
   await screen.findByText(address);
   navigationRef.navigate('PermitWizard');
-  await press('Use my stay: Corniche Hotel');
+  await screen.findByDisplayValue(address);
   await press('Continue');
   await waitFor(() => expect(api.rows('permits')[0].stay_address).toBe(address));
 });

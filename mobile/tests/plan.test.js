@@ -69,7 +69,7 @@ test("Add to plan with no trip offers the permit's dates, then warns and mends t
   await screen.findByText('Closed on Wednesday 10 Mar. These are its usual hours, which may differ in Eid al-Fitr.');
   await press('Move to Thu 11 Mar');
   await press('Add to plan');
-  await screen.findByText('9 days to arrival');
+  await screen.findByText('Qatar in 9 days');
   await press('View');
   await waitFor(() => expect(titles()).toEqual(['Museum of Islamic Art']));
   expect(stored(api)).toMatchObject([{ day: THU, place_name_ar: named('Museum of Islamic Art').name_ar }]);

@@ -1,4 +1,4 @@
-import { addDays, daysBetween, toMinutes } from '../common/dates.js';
+import { addDays, daysBetween } from '../common/dates.js';
 import { compareText, inLanguage } from '../common/text.js';
 import { byPosition } from './order.js';
 import { isTripDay } from './trips.js';
@@ -42,13 +42,6 @@ export function shiftToFit(trip, tripItems) {
   if (outsideAfter(moved) < outsideAfter(0)) return moved;
   const toStart = daysBetween(days[0], trip.start_date);
   return addDays(days[days.length - 1], toStart) === trip.end_date ? toStart : 0;
-}
-
-/** What comes next at `minutes` after midnight. An item with no time is over once a later item's time has passed. */
-export function nextItem(dayItems, minutes) {
-  const passed = dayItems.map((item) => Boolean(item.time) && toMinutes(item.time) < minutes);
-  const lastPassed = passed.lastIndexOf(true);
-  return dayItems.find((item, index) => (item.time ? !passed[index] : index > lastPassed));
 }
 
 /** The fields by which an item refers to a place of the guide, to one of the visitor's own, or to none. */

@@ -1,6 +1,7 @@
 import { keepFresh } from '#services/refresh';
 import { keepStreets } from '#services/streets';
 import { followColourScheme } from './colourScheme';
+import { keepLeaveReminders } from './leaveReminders';
 import { keepPermitCopies } from './permitCopies';
 import { listenForPermitPush } from './permitPush';
 import { followNotifications } from './notifications';
@@ -21,6 +22,7 @@ export function startBackgroundWork() {
     listenForPermitPush,
     followNotifications,
     keepSimReminders,
+    keepLeaveReminders,
     clearSharedCopies,
   ].map((start) => start());
   return () => stops.forEach((stop) => stop?.());

@@ -16,7 +16,7 @@ export function onDemand(load, Waiting) {
       );
     }, [outcome]);
 
-    if (!outcome) return <Waiting />;
+    if (!outcome) return <Waiting {...props} />;
     if (!outcome.Content) throw outcome.error;
     return <outcome.Content {...props} />;
   };

@@ -3,8 +3,10 @@ import { addDays } from '@visitor-companion/rules/common/dates.js';
 import { itemsOf, itemsOn } from '@visitor-companion/rules/plan/days.js';
 import { idsWith, nextPosition, slotAfterRetiming, slotFor } from '@visitor-companion/rules/plan/order.js';
 import { planItemFormSchema } from '@visitor-companion/rules/plan/schemas.js';
-import { currentRecords } from './account';
+import { t } from '#i18n';
+import { currentRecords, saveChanges } from './account';
 import { command, creation, update } from './account/changes';
+import { toast, toastFailure } from './feedback';
 
 export const dayOrder = (tripId, day, ids) => command('plan-items', 'order', { id: tripId, day, body: { ids } });
 
@@ -53,4 +55,17 @@ export function shifting(tripId, fields, days) {
     follows: true,
   }));
   return [update('trips', tripId, fields), ...moves];
+}
+
+/** Saves `edits`, each an item's `id` with new fields, and offers one Undo for all. The order of the day stays. */
+export async function editUndoably(edits, message) {
+  const save = (list) =>
+    saveChanges(...list.filter(({ id }) => currentItem(id)).map(({ id, ...fields }) => update('plan-items', id, fields)));
+  const before = edits.map((edit) => {
+    const item = currentItem(edit.id) ?? edit;
+    const fields = [...Object.keys(edit), ...('day' in edit ? ['position'] : [])];
+    return Object.fromEntries(fields.map((field) => [field, item[field] ?? null]));
+  });
+  await save(edits);
+  toast(message, { label: t('plan.undo'), onPress: () => save(before).catch(toastFailure) });
 }

@@ -34,6 +34,20 @@ export const streetsQuery = { queryKey: ['streets'], queryFn: readPack, staleTim
 export const newPackQuery = { queryKey: ['new-street-pack'], queryFn: () => null, initialData: null, enabled: false };
 const tell = (news) => queryClient.setQueryData(newPackQuery.queryKey, news);
 
+/** The tag kept while the server has no pack to give. */
+const NO_PACK = 'none';
+
+/** Whether the pack is 'held' or 'missing', or there is 'none' to have. It does not read the pack. */
+export const heldPackQuery = {
+  queryKey: ['street-pack-held'],
+  queryFn: async () => ((await files.has(PACK)) ? 'held' : (await heldTag.read()) === NO_PACK ? 'none' : 'missing'),
+};
+
+async function keepTag(tag) {
+  await heldTag.write(tag);
+  await queryClient.invalidateQueries(heldPackQuery);
+}
+
 let agreed = false;
 /** The tag of a pack that arrived and could not be used. Fetching it again and again would only spend data. */
 let unusable;
@@ -45,7 +59,7 @@ async function fetchPack(pack) {
     unusable = pack.etag;
     return checkStreets(bytes);
   });
-  await heldTag.write(pack.etag);
+  await keepTag(pack.etag);
   unusable = undefined;
   tell(null);
   // Memory is spent on it only where a screen has asked.
@@ -62,6 +76,7 @@ export const refreshStreets = sharedTurns(async () => {
   let tried = asked;
   try {
     ({ pack } = await api.get('/map/about', { as: null, quiet: true }));
+    if (!pack && !(await heldTag.read())) await keepTag(NO_PACK);
     if (!pack || (pack.etag === (await heldTag.read()) && (await files.has(PACK)))) return void tell(null);
     if (!asked && pack.etag === unusable) return;
     if (!asked && (await isMetered())) return void tell({ ...pack, state: 'offered' });

@@ -26,3 +26,7 @@ export function formatClock(day, minutes) {
 }
 
 export const formatNights = (stay) => `${formatDay(stay.check_in)} – ${formatDay(stay.check_out)}`;
+
+/** When to leave for the `airport` of `restOfDay`, or with nowhere to leave from, when to be there. */
+export const formatLeaving = ({ from, leaveAt }, day) =>
+  t(from ? 'bookings.day.leave' : 'bookings.day.beThere', { time: formatClock(day, leaveAt) });

@@ -21,6 +21,7 @@ import sim from './sim.js';
 import simSetUp from './simSetUp.js';
 import spending from './spending.js';
 import streets from './streets.js';
+import today from './today.js';
 import transit from './transit.js';
 import unsent from './unsent.js';
 import updates from './updates.js';
@@ -49,6 +50,7 @@ export const VISITOR_STRINGS = [
   simSetUp,
   spending,
   streets,
+  today,
   transit,
   unsent,
   updates,

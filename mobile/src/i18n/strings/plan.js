@@ -41,16 +41,6 @@ export default {
       ],
       action: ['Create a trip', 'أنشئ رحلة'],
     },
-    home: {
-      nextTrip: ['Your next trip', 'رحلتك القادمة'],
-      daysLeft: [
-        { one: 'You arrive tomorrow', other: '{{count}} days to arrival' },
-        { ...arabicPlural('يوم', 'يومين', 'أيام', 'يومًا', 'يوم', 'الوصول بعد …'), one: 'الوصول غدًا' },
-      ],
-      nextToday: ['Next today', 'التالي اليوم'],
-      nothingToday: ['Nothing planned yet', 'لا شيء مخطط بعد'],
-      nothingMore: ['Nothing more today', 'لا مزيد لهذا اليوم'],
-    },
     trip: {
       title: ['Your trip', 'رحلتك'],
       name: ['Name of the trip (optional)', 'اسم الرحلة (اختياري)'],

@@ -16,11 +16,13 @@ import { LatestUpdates } from './components/LatestUpdates';
 import { PermitCard } from './components/PermitCard';
 import { SectionTiles } from './components/SectionTiles';
 import { TripCard } from './components/TripCard';
+import { useVisit } from './hooks/useVisit';
 import { styles } from './index.styles';
 
 export default function Home({ navigation }) {
   const t = useText();
   const wide = useWide();
+  const stage = useVisit();
   const { top } = useSafeAreaInsets();
   const emergency = (
     <FloatingButton icon="ambulance" ground={colours.emergency} onPress={() => navigation.navigate('Emergency')}>
@@ -37,9 +39,9 @@ export default function Home({ navigation }) {
           <Columns
             lead={
               <>
-                <TripCard />
-                <PermitCard />
-                <StreetsOffer />
+                <TripCard {...stage} />
+                <PermitCard invites={!stage.phase} />
+                {stage.phase !== 'before' && <StreetsOffer />}
                 {wide && <LatestUpdates />}
               </>
             }

@@ -21,6 +21,7 @@ export const styles = StyleSheet.create({
     backgroundColor: colours.card,
     ...shadow.raised,
   },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: size.button + space.xs },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
   cell: { padding: space.xs },
   tile: {

@@ -51,11 +51,13 @@ export const styles = StyleSheet.create({
   stopWords: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.xs,
+    gap: space.md,
     paddingVertical: space.md,
     paddingStart: space.md,
     minHeight: size.button + space.md,
   },
+  beside: { flex: 1, flexDirection: 'row' },
+  mapColumn: { flex: 1, padding: space.lg, paddingStart: 0 },
   stopText: { flex: 1, minWidth: 0 },
   stopFoot: { gap: space.sm, paddingHorizontal: space.md, paddingBottom: space.md },
 });

@@ -9,7 +9,7 @@ import { useText } from '#hooks/useText';
 import { formatDay, formatQar } from '#i18n/format';
 import { formatGb } from '#i18n/simOffers';
 import { layout } from '#styles/layout';
-import { useKept } from '../hooks/useKept';
+import { useKept } from '#hooks/useKept';
 import { useNeedAnswers } from '../hooks/useNeed';
 import { bundleName } from '../words';
 import { numberIn, NumberInput } from './NumberInput';

@@ -13,7 +13,7 @@ import { useText } from '#hooks/useText';
 import { currencyOptions } from '#i18n/currencies';
 import { formatQar } from '#i18n/format';
 import { layout } from '#styles/layout';
-import { useKept } from '../hooks/useKept';
+import { useKept } from '#hooks/useKept';
 import { numberIn, NumberInput } from './NumberInput';
 
 const blank = (per) => ({ shown: false, amount: '', currency: QAR, rate: '1', per });

@@ -9,7 +9,7 @@ import { Text } from '#components/Text';
 import { useText } from '#hooks/useText';
 import { formatDay } from '#i18n/format';
 import { offerName, simName } from '#i18n/simOffers';
-import { useDevicePacks, usePurchases } from '../hooks/useKept';
+import { useDevicePacks, usePurchases } from '#hooks/useKept';
 import { styles } from '../index.styles';
 import { DataLeft } from './DataLeft';
 

@@ -7,7 +7,7 @@ import { useGuestVisit } from '#hooks/useGuestVisit';
 import { useGuide } from '#hooks/useGuide';
 import { usePermit } from '#hooks/usePermit';
 import { useTrip } from '#hooks/useTrip';
-import { useKept, usePurchases } from './useKept';
+import { useKept, usePurchases } from '#hooks/useKept';
 
 const USUAL_HOURS = { maps: 1, social: 1, calls: 0.5, streaming: 0 };
 const FIRST_ANSWERS = {

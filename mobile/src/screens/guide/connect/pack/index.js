@@ -15,7 +15,7 @@ import { useSchemaForm } from '#hooks/useSchemaForm';
 import { useText } from '#hooks/useText';
 import { confirm } from '#services/feedback';
 import { savePreferences } from '#services/preferences';
-import { useDevicePacks } from '../hooks/useKept';
+import { useDevicePacks } from '#hooks/useKept';
 import { useStay } from '../hooks/useNeed';
 
 const BLANK = { operator: '', kind: 'sim', data_gb: '', validity_days: '' };

@@ -20,7 +20,7 @@ import { copyText } from '#services/links';
 import { layout } from '#styles/layout';
 import { NoteCard } from '../components/NoteCard';
 import { SourceLine } from '../components/SourceLine';
-import { useKept } from '../hooks/useKept';
+import { useKept } from '#hooks/useKept';
 import { styles } from '../index.styles';
 
 const UNANSWERED = {};

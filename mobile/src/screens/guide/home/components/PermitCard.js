@@ -8,15 +8,15 @@ import { useApplications } from '#hooks/useApplications';
 import { useNow } from '#hooks/useNow';
 import { useText } from '#hooks/useText';
 
-/** The current application, and any earlier permit whose journey is not over. */
-export function PermitCard() {
+/** The current application, and any earlier permit whose journey is not over. With none, it `invites` one. */
+export function PermitCard({ invites }) {
   const t = useText();
   const navigation = useNavigation();
   const today = qatarDate(useNow());
   const { current, earlier, loading, failed } = useApplications();
   const openTab = () => navigation.navigate('Permit');
 
-  if (loading || (failed && !current)) return null;
+  if (loading || (!current && (failed || !invites))) return null;
   if (!current)
     return (
       <Card tone="info">

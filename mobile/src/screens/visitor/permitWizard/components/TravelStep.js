@@ -75,6 +75,7 @@ export function TravelStep({ wizard }) {
       <TextField {...field('stay_address')} hint={t('permit.wizard.addressHint')} multiline autoComplete="off" />
       <StayOffer
         from={isDate(answers.arrival_date) ? answers.arrival_date : today}
+        to={isDate(answers.arrival_date) ? answers.departure_date : undefined}
         value={answers.stay_address}
         onTake={(stay_address) => wizard.type({ stay_address })}
       />

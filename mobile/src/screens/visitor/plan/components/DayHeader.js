@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { daysBetween } from '@visitor-companion/rules/common/dates.js';
+import { daysBetween, qatarDate, qatarMinutes } from '@visitor-companion/rules/common/dates.js';
 import { routeLength } from '@visitor-companion/rules/plan/stops.js';
 import { tidyDay } from '@visitor-companion/rules/plan/tidy/index.js';
+import { restOfDay } from '@visitor-companion/rules/plan/today.js';
 import { tripLength } from '@visitor-companion/rules/plan/trips.js';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -9,8 +10,10 @@ import { Button } from '#components/Button';
 import { Chip } from '#components/Chips';
 import { DayFacts } from '#components/plan/DayFacts';
 import { formatLength } from '#components/plan/legLooks';
+import { RunningLate } from '#components/plan/RunningLate';
 import { formatFullDay } from '#components/plan/words';
 import { SectionHeading, Text } from '#components/Text';
+import { useNow } from '#hooks/useNow';
 import { useText } from '#hooks/useText';
 import { toast, toastFailure } from '#services/feedback';
 import { layout } from '#styles/layout';
@@ -23,6 +26,7 @@ export function DayHeader({ trip, setting, stops, actions, showMap, onShowMap })
   const t = useText();
   const navigation = useNavigation();
   const { day, travel, local } = setting;
+  const now = useNow();
   const [proposal, setProposal] = useState();
   const places = stops.filter(({ place }) => place).length;
   const dayNumber = t('plan.dayOf', { day: daysBetween(trip.start_date, day) + 1, days: tripLength(trip) });
@@ -53,7 +57,8 @@ export function DayHeader({ trip, setting, stops, actions, showMap, onShowMap })
       </View>
       {stops.length > 0 && (
         <View style={layout.wrap}>
-          {places > 0 && (
+          {day === qatarDate(now) && <RunningLate stops={stops} setting={setting} ahead={restOfDay(stops, setting, qatarMinutes(now)).ahead} />}
+{places > 0 && onShowMap && (
             <Chip icon="map-outline" selected={showMap} onPress={() => onShowMap(!showMap)}>
               {t('plan.map')}
             </Chip>

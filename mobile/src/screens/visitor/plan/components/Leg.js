@@ -7,7 +7,7 @@ import { Pressable } from 'react-native';
 import { Chip } from '#components/Chips';
 import { Icon } from '#components/Icon';
 import { IconButton } from '#components/IconButton';
-import { formatLeg, LEG_ICONS } from '#components/plan/legLooks';
+import { formatLeg, LEG_ICONS, legEnds } from '#components/plan/legLooks';
 import { Sheet } from '#components/Sheet';
 import { Text } from '#components/Text';
 import { useText } from '#hooks/useText';
@@ -58,14 +58,7 @@ export const Leg = memo(function Leg({ leg, id, day, time, earliest, chosen, act
   const { from, to, mode } = leg;
   const name = localised(to, 'name');
   const words = formatLeg(leg, travel);
-  const ends = {
-    lat: to.lat,
-    lng: to.lng,
-    name,
-    fromLat: from.lat,
-    fromLng: from.lng,
-    fromName: localised(from, 'name'),
-  };
+  const ends = legEnds(leg);
   const byRoad = !from.no_road && !to.no_road;
 
   function choose(travel_mode) {

@@ -1,15 +1,17 @@
 import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 import Sortable from 'react-native-sortables';
-import { Icon } from '#components/Icon';
 import { IconButton } from '#components/IconButton';
+import { PlaceBadge } from '#components/places/PlaceBadge';
+import { Tick } from '#components/plan/Tick';
 import { WarningNotice } from '#components/plan/WarningNotice';
 import { StatusChip, SyncMark } from '#components/StatusChip';
 import { Text } from '#components/Text';
+import { useLargeText } from '#hooks/useLargeText';
 import { useText } from '#hooks/useText';
 import { formatMinutes } from '#i18n/format';
 import { layout } from '#styles/layout';
-import { colours, tones } from '#styles/theme';
+import { colours, size, tones } from '#styles/theme';
 import { styles } from '../index.styles';
 
 export const HOLD_MS = 250;
@@ -17,15 +19,17 @@ export const HOLD_MS = 250;
 /** Having a long-press handler is what stops a drag from ending in a press. */
 const lifted = () => {};
 
-function toneOf({ place, refused, warnings }) {
+function toneOf({ place, done, refused, warnings }) {
   if (refused) return 'danger';
+  if (done) return 'success';
   if (warnings.length) return 'warning';
   return place ? 'info' : 'neutral';
 }
 
 export const StopCard = memo(function StopCard({ card, actions, onMenu }) {
   const t = useText();
-  const { id, day, title, detail, time, stay, fixed, retired, refused, warnings } = card;
+  const largeText = useLargeText();
+  const { id, day, title, detail, time, stay, fixed, done, begun, place, retired, refused, warnings } = card;
   const when = [time, stay && formatMinutes(stay), fixed && t('days.fixed')].filter(Boolean).join(' · ');
   return (
     <View style={[styles.stop, { borderStartColor: tones[toneOf(card)].solid }]}>
@@ -39,13 +43,14 @@ export const StopCard = memo(function StopCard({ card, actions, onMenu }) {
               delayLongPress={HOLD_MS}
               style={({ pressed }) => [styles.stopWords, pressed && layout.pressed]}
             >
+              {place && !largeText && <PlaceBadge place={place} size={size.touch} />}
               <View style={styles.stopText}>
                 {when ? (
                   <Text variant="label" tone="info">
                     {when}
                   </Text>
                 ) : null}
-                <Text testID="stop-title" variant="strong" numberOfLines={3}>
+                <Text testID="stop-title" variant="strong" soft={done} numberOfLines={3}>
                   {title}
                 </Text>
                 {detail ? (
@@ -54,10 +59,10 @@ export const StopCard = memo(function StopCard({ card, actions, onMenu }) {
                   </Text>
                 ) : null}
               </View>
-              <Icon name="drag-horizontal-variant" colour={colours.outline} />
             </Pressable>
           </Sortable.Handle>
         </View>
+        {(begun || done) && <Tick name={title} done={done} onChange={(next) => actions.tick(id, next)} />}
         <IconButton
           icon="dots-vertical"
           colour={colours.textSoft}

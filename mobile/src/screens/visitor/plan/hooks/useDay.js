@@ -42,6 +42,8 @@ export function useDay({ trip, items, day }) {
         time: item.time ?? null,
         stay: item.stay_minutes ?? null,
         fixed: Boolean(item.fixed),
+        done: Boolean(item.done),
+        begun: day <= context.today,
         place,
         retired: Boolean(item.place_id) && !place,
         refused: item.refused,

@@ -87,6 +87,7 @@ function actionsFor(tripId, navigation) {
     ),
     duplicate: onItem((item) => saveChanges(...adding({ ...contentsOf(item), done: null }, indexOf(item) + 1))),
 
+    tick: onItem((item, done) => saveChanges(...changing(item, { done }))),
     remove: onItem(remove),
     saveForLater: onItem((item) => change(item, { day: null, time: null })),
 

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
-import { useRecords } from '#hooks/useRecords';
+import { useRecords } from './useRecords';
 import { toastFailure } from '#services/feedback';
 import { savePreferences } from '#services/preferences';
 
