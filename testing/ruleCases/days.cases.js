@@ -48,14 +48,20 @@ export default {
     anotherDay: [stop, context],
     shorterStay: [stop, upTo(90)],
   },
-  'plan/late.js': { runLate: [many(stop, 3), setting, shaped({ id: fixed('item'), minutes: upTo(120), now: minutes })] },
+  'plan/late.js': {
+    runLate: [many(stop, 3), setting, shaped({ id: fixed('item'), minutes: upTo(120), now: minutes })],
+  },
   'plan/readiness.js': {
-    entryReadiness: [trip, shaped({ rules: fixed([{ country: 'GB', kind: 'waiver' }]), nationality: oneOf('GB', 'EG') })],
+    entryReadiness: [
+      trip,
+      shaped({ rules: fixed([{ country: 'GB', kind: 'waiver' }]), nationality: oneOf('GB', 'EG') }),
+    ],
     nightsBooked: [trip, () => ({ flights: [], ...bookings() })],
   },
   'plan/today.js': {
     restOfDay: [many(stop, 3), setting, minutes],
-    leaveReminders: (rule, stops = many(stop, 3)()) => rule({ ...context(), stopsOn: () => stops }).map(({ leaveAt }) => leaveAt),
+    leaveReminders: (rule, stops = many(stop, 3)()) =>
+      rule({ ...context(), stopsOn: () => stops }).map(({ leaveAt }) => leaveAt),
   },
   'plan/legs.js': {
     learnLegs: [many(point), travel],

@@ -7,12 +7,12 @@ import { useSession } from '#hooks/useSession';
 import { SignInGate } from '#screens/auth/signIn';
 
 /** The component for a declared screen. A guest signs in where the screen would be, and so lands on it. */
-export function screenComponent({ component, load, signedIn, forGuests, emergency }) {
+export function screenComponent({ component, load, signedIn, forGuests, tab, emergency }) {
   const Content = component ?? onDemand(load, Loading);
 
   return function DeclaredScreen(props) {
     const { user } = useSession();
-    if (signedIn && !user) return <SignInGate instead={forGuests} />;
+    if (signedIn && !user) return <SignInGate instead={forGuests} alerts={Boolean(tab)} />;
     return (
       <ErrorBoundary key={signedIn ? user.email : undefined} FallbackComponent={CrashScreen}>
         <InEmergency value={emergency}>

@@ -60,7 +60,9 @@ export function shifting(tripId, fields, days) {
 /** Saves `edits`, each an item's `id` with new fields, and offers one Undo for all. The order of the day stays. */
 export async function editUndoably(edits, message) {
   const save = (list) =>
-    saveChanges(...list.filter(({ id }) => currentItem(id)).map(({ id, ...fields }) => update('plan-items', id, fields)));
+    saveChanges(
+      ...list.filter(({ id }) => currentItem(id)).map(({ id, ...fields }) => update('plan-items', id, fields)),
+    );
   const before = edits.map((edit) => {
     const item = currentItem(edit.id) ?? edit;
     const fields = [...Object.keys(edit), ...('day' in edit ? ['position'] : [])];

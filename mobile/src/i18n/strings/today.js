@@ -28,10 +28,7 @@ export default {
     tick: ['Done: {{name}}', 'تمّت: {{name}}'],
     tickedOff: ['Ticked off: {{name}}', 'أُنجزت: {{name}}'],
     remind: ['Remind me', 'ذكّرني'],
-    reminding: [
-      'You will be reminded shortly before it is time to leave.',
-      'سيصلك تذكير قبل موعد الانطلاق بقليل.',
-    ],
+    reminding: ['You will be reminded shortly before it is time to leave.', 'سيصلك تذكير قبل موعد الانطلاق بقليل.'],
     late: {
       title: ['Running late', 'تأخرت'],
       howLate: ['How late?', 'كم تأخرت؟'],

@@ -8,6 +8,7 @@ import { Logo } from '#components/Logo';
 import { Screen } from '#components/Screen';
 import { Skyline } from '#components/Skyline';
 import { Text } from '#components/Text';
+import { UrgentAlerts } from '#components/UrgentAlerts';
 import { useSession } from '#hooks/useSession';
 import { useText } from '#hooks/useText';
 import { savePreferences } from '#services/preferences';
@@ -17,10 +18,11 @@ import { SignInCard } from './components/SignInCard';
 import { VisitCard } from './components/VisitCard';
 import { styles } from './index.styles';
 
-function BlueGround({ title, subtitle, style, top, footer, children }) {
+function BlueGround({ title, subtitle, style, top, footer, alerts, children }) {
   return (
     <Screen accountBanner={false} top={top} footer={footer} style={[styles.ground, style]}>
       <View style={styles.column}>
+        {alerts && <UrgentAlerts />}
         {!top && <Logo />}
         <View>
           <Text variant="title" level={top ? 1 : 2} centred colour={colours.onPrimary}>
@@ -70,13 +72,13 @@ export function Welcome() {
   );
 }
 
-/** Stands in for a screen that needs an account, until the guest has signed in. */
-export function SignInGate({ instead, onSignedIn }) {
+/** Stands in for a screen that needs an account, until the guest has signed in. A tab's shows the urgent `alerts`. */
+export function SignInGate({ instead, alerts, onSignedIn }) {
   const t = useText();
   const navigation = useNavigation();
   const { user, expired } = useSession();
   return (
-    <BlueGround title={t('auth.needed')} subtitle={expired && t('auth.expired')}>
+    <BlueGround title={t('auth.needed')} subtitle={expired && t('auth.expired')} alerts={alerts}>
       <SignInCard knownEmail={user?.email} onSignedIn={onSignedIn} />
       {instead && (
         <Button kind="onBlue" onPress={() => navigation.navigate(instead.screen)}>

@@ -56,8 +56,6 @@ export const styles = StyleSheet.create({
     paddingStart: space.md,
     minHeight: size.button + space.md,
   },
-  beside: { flex: 1, flexDirection: 'row' },
-  mapColumn: { flex: 1, padding: space.lg, paddingStart: 0 },
   stopText: { flex: 1, minWidth: 0 },
   stopFoot: { gap: space.sm, paddingHorizontal: space.md, paddingBottom: space.md },
 });

@@ -38,7 +38,8 @@ const withTime = (stop) => [stop.item.time, nameOf(stop)].filter(Boolean).join('
 function headlineOf({ at, stay, leg, leaveAt }, { today, now }) {
   const clock = (minutes) => ({ time: formatClock(today, minutes) });
   if (at === undefined) return t('today.anyTime');
-  if (at <= now) return `${t('today.now')} · ${stay ? t('today.until', clock(at + stay)) : t('today.since', clock(at))}`;
+  if (at <= now)
+    return `${t('today.now')} · ${stay ? t('today.until', clock(at + stay)) : t('today.since', clock(at))}`;
   if (!leg) return t('today.startsAt', clock(at));
   if (leaveAt <= now) return t('today.leaveNow');
   const wait = leaveAt - now;
@@ -171,7 +172,10 @@ function FreeDay({ card, day: { stops, setting }, dayOn, now }) {
       headline={t(stops.length ? 'today.nothingMore' : 'today.nothingYet')}
       title={t('today.free')}
       detail={!last && place && t('bookings.day.night', { name: localised(place, 'name') })}
-      after={{ icon: 'calendar-arrow-right', text: last ? t('today.lastDay') : tomorrowWords(tomorrow, dayOn(tomorrow)) }}
+      after={{
+        icon: 'calendar-arrow-right',
+        text: last ? t('today.lastDay') : tomorrowWords(tomorrow, dayOn(tomorrow)),
+      }}
       actions={now < EVENING && !setting.frame.away ? plan : undefined}
     />
   );

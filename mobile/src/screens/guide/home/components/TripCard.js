@@ -37,7 +37,11 @@ function LookingBack({ trip }) {
         hint={formatTrip(trip)}
         onPress={() => showPlan(navigation, { tripId: trip.id, day: trip.start_date })}
       />
-      <LinkRow icon="wallet-outline" title={t('today.after.spending')} onPress={() => navigation.navigate('Spending')} />
+      <LinkRow
+        icon="wallet-outline"
+        title={t('today.after.spending')}
+        onPress={() => navigation.navigate('Spending')}
+      />
     </Card>
   );
 }

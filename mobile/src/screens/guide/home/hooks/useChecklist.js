@@ -60,5 +60,9 @@ function useMap() {
 export function useChecklist(visit) {
   const navigation = useNavigation();
   const rows = { entry: useEntry(visit), sim: useSim(visit), hotel: useHotel(visit), map: useMap() };
-  return Object.entries(rows).map(([name, { to, ...row }]) => ({ name, open: () => navigation.navigate(...to), ...row }));
+  return Object.entries(rows).map(([name, { to, ...row }]) => ({
+    name,
+    open: () => navigation.navigate(...to),
+    ...row,
+  }));
 }

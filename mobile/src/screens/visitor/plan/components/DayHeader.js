@@ -57,8 +57,10 @@ export function DayHeader({ trip, setting, stops, actions, showMap, onShowMap })
       </View>
       {stops.length > 0 && (
         <View style={layout.wrap}>
-          {day === qatarDate(now) && <RunningLate stops={stops} setting={setting} ahead={restOfDay(stops, setting, qatarMinutes(now)).ahead} />}
-{places > 0 && onShowMap && (
+          {day === qatarDate(now) && (
+            <RunningLate stops={stops} setting={setting} ahead={restOfDay(stops, setting, qatarMinutes(now)).ahead} />
+          )}
+          {places > 0 && onShowMap && (
             <Chip icon="map-outline" selected={showMap} onPress={() => onShowMap(!showMap)}>
               {t('plan.map')}
             </Chip>

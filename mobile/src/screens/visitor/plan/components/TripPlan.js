@@ -6,10 +6,12 @@ import { useCallback, useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useAnimatedRef } from 'react-native-reanimated';
+import { Columns } from '#components/Columns';
 import { FloatingButton } from '#components/FloatingButton';
 import { RecordsScreen } from '#components/RecordsScreen';
 import { UrgentAlerts } from '#components/UrgentAlerts';
 import { useText } from '#hooks/useText';
+import { useWide } from '#hooks/useWide';
 import { refreshAll } from '#services/refresh';
 import { layout } from '#styles/layout';
 import { useDay } from '../hooks/useDay';
@@ -30,6 +32,7 @@ import { TripBar } from './TripBar';
 export function TripPlan({ trip, trips, items: allItems, wantedDay, today }) {
   const t = useText();
   const navigation = useNavigation();
+  const wide = useWide();
   const day = isDate(wantedDay) && isTripDay(trip, wantedDay) ? wantedDay : openingDay(trip, today);
   const items = useMemo(() => itemsOf(allItems, trip.id), [allItems, trip.id]);
   const { setting, stops, rows } = useDay({ trip, items, day });
@@ -61,43 +64,51 @@ export function TripPlan({ trip, trips, items: allItems, wantedDay, today }) {
       {t('plan.add')}
     </FloatingButton>
   );
+  const map = <DayMap rows={rows} start={setting.frame.start.place} tall={wide} onPressStop={setMenuId} />;
+  const timeline = (
+    <>
+      <OutsideTray trip={trip} items={items} actions={actions} onMenu={setMenuId} />
+      <DayHeader
+        trip={trip}
+        setting={setting}
+        stops={stops}
+        actions={actions}
+        showMap={showMap}
+        onShowMap={wide ? undefined : setShowMap}
+      />
+      {showMap && !wide && map}
+      <DayStart trip={trip} day={day} />
+      {rows.length ? (
+        <Timeline
+          key={day}
+          day={day}
+          rows={rows}
+          actions={actions}
+          drop={drop}
+          scrollRef={scrollRef}
+          onMenu={setMenuId}
+        />
+      ) : (
+        <EmptyDay
+          trip={trip}
+          setting={setting}
+          today={today}
+          items={items}
+          onAdd={(places) => actions.addPlaces(day, places)}
+        />
+      )}
+      <DayEnd trip={trip} day={day} stops={stops} />
+      <SavedPlaces saved={savedOf(allItems, trip.id)} day={day} actions={actions} onMenu={setMenuId} />
+    </>
+  );
 
   return (
     <GestureHandlerRootView style={layout.fill}>
-      <RecordsScreen collection="trips" top={top} floating={add} scrollRef={scrollRef} onRefresh={refreshAll}>
+      <RecordsScreen collection="trips" wide top={top} floating={add} scrollRef={scrollRef} onRefresh={refreshAll}>
         <UrgentAlerts />
-        <OutsideTray trip={trip} items={items} actions={actions} onMenu={setMenuId} />
-        <DayHeader
-          trip={trip}
-          setting={setting}
-          stops={stops}
-          actions={actions}
-          showMap={showMap}
-          onShowMap={setShowMap}
-        />
-        {showMap && <DayMap rows={rows} onPressStop={setMenuId} />}
-        <DayStart trip={trip} day={day} />
-        {rows.length ? (
-          <Timeline
-            key={day}
-            day={day}
-            rows={rows}
-            actions={actions}
-            drop={drop}
-            scrollRef={scrollRef}
-            onMenu={setMenuId}
-          />
-        ) : (
-          <EmptyDay
-            trip={trip}
-            setting={setting}
-            today={today}
-            items={items}
-            onAdd={(places) => actions.addPlaces(day, places)}
-          />
-        )}
-        <DayEnd trip={trip} day={day} stops={stops} />
-        <SavedPlaces saved={savedOf(allItems, trip.id)} day={day} actions={actions} onMenu={setMenuId} />
+        <Columns pinned lead={timeline}>
+          {wide && map}
+        </Columns>
       </RecordsScreen>
       {menuItem && <StopMenu item={menuItem} trip={trip} items={items} actions={actions} onClose={() => setMenuId()} />}
     </GestureHandlerRootView>
