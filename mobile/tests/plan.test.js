@@ -293,7 +293,8 @@ test("during the trip Home shows today's next item and opens today; the plan is 
     ],
     { at: 'Home' },
   );
-  await press(/19:30 · Dinner/);
+  await screen.findByText('Starts at 19:30');
+  await press(/^Dinner/);
   await screen.findByRole('tab', { name: /^Today, Thursday 11 March/, selected: true });
 
   await press('Share the plan');

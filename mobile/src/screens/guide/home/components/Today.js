@@ -11,7 +11,7 @@ import { Button } from '#components/Button';
 import { IconCircle } from '#components/Icon';
 import { PlaceBadge } from '#components/places/PlaceBadge';
 import { formatClock, formatFlight, formatLeaving } from '#components/plan/bookingWords';
-import { formatLeg, legEnds } from '#components/plan/legLooks';
+import { legEnds } from '#components/plan/legLooks';
 import { RunningLate } from '#components/plan/RunningLate';
 import { Tick } from '#components/plan/Tick';
 import { itemWords } from '#components/plan/words';
@@ -73,7 +73,10 @@ function NextStop({ card, day: { stops, setting, ahead, airport }, now }) {
       headline={headlineOf(stop, { ...card, now })}
       picture={place ? <PlaceBadge place={place} /> : <IconCircle name="note-text-outline" tone="neutral" />}
       title={name}
-      detail={[item.time, onTheWay ? formatLeg(leg, setting.travel) : itemWords(item, place).detail]
+      detail={[
+        item.time,
+        onTheWay ? t(`today.ways.${leg.mode}`, { time: formatMinutes(leg.minutes) }) : itemWords(item, place).detail,
+      ]
         .filter(Boolean)
         .join(' · ')}
       tick={
