@@ -11,6 +11,10 @@ export const anEmbassy = sample({ country: 'AQ' });
 export const anEntryRule = sample({ country: 'GI', kind: 'waiver', max_days: 30 });
 export const aRideProvider = sample({ name: 'Test Cabs', store_url: 'https://example.test/app' });
 export const aHoliday = sample({ kind: 'eid', name_en: 'Test Eid', start_date: '2040-01-01', end_date: '2040-01-03' });
+export const aHelpGuide = sample({
+  title_en: 'Test guide',
+  steps: [{ text_en: 'Call.', text_ar: null, action: 'call_police' }],
+});
 export const aNote = (fields) => sample({ key: `test_${uuid().slice(0, 8)}`, text_en: 'A test.' })(fields);
 
 /** A one-pixel PNG, as a multipart file. */

@@ -131,3 +131,8 @@ export const Holiday = defineModel(
   'holidays',
   sourced({ kind: TEXT, name_en: TEXT, name_ar: TEXT, start_date: DATE, end_date: DATE, expected: BOOLEAN }),
 );
+
+export const HelpGuide = defineModel(
+  'help_guides',
+  sourced({ title_en: TEXT, title_ar: TEXT, keywords: TEXT, order: INTEGER, steps: JSONB, url: TEXT }),
+);

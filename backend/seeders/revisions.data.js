@@ -4,6 +4,10 @@
 export const REVISIONS = [
   {
     places: {
+      "40ff4776-94d2-5d56-b5bd-08811e155cc8": {checked_on: null},
+      "b0920abf-44c2-517d-a0a7-ad73d1dab39c": {checked_on: null},
+      "b8fbd1f1-09bd-5282-87ac-52de1739e8e3": {checked_on: null},
+      "f5b5e0af-9f64-58c0-93bf-00283b91c7d6": {checked_on: null},
       "94e4f73a-0f2e-5233-a36d-0d23411e93af": {lat: 25.389, lng: 51.531, approximate: true, source: "Model-recalled position, unverified"},
       "2000e8f2-10aa-542f-963c-5c660cf17079": {description: null, description_ar: null, fame: null, visit_minutes: null},
       "20cf823c-33a6-50ac-8259-fcf0257863b4": {description: null, description_ar: null, fame: null, visit_minutes: null},
@@ -97,7 +101,7 @@ export const REVISIONS = [
       "2705f1a4-b82e-5530-87fd-66d3f53d6667": {description: null, description_ar: null, fame: null, visit_minutes: null, outdoor: false},
       "fb68dc9b-5a47-5593-8ae0-959858e211ac": {description: null, description_ar: null, fame: null, visit_minutes: null, outdoor: false},
       "b2f83d13-8f34-537f-825e-a85b1319ede1": {urgent_care: null, source: "OpenStreetMap way/156179245; Hamad Medical Corporation"},
-      "277b53e1-628a-5eb1-a8b3-87d179b01ca6": {description: null, description_ar: null},
+      "277b53e1-628a-5eb1-a8b3-87d179b01ca6": {checked_on: null, description: null, description_ar: null},
       "43188514-3eb8-5856-acfc-6e30b1472782": {description: null, description_ar: null, open_24_7: false, emergency_care: null, source: "OpenStreetMap relation/10720904"},
       "fe3fa4e6-fd9b-5fec-8f01-05714043438c": {description: "Gives urgent care. It is not an emergency department.", description_ar: "يقدم رعاية عاجلة، وليس قسم طوارئ.", urgent_care: null, source: "OpenStreetMap node/4723981793"},
       "b9043b31-6497-5484-a42c-2a59b478358d": {description: "Gives urgent care. It is not an emergency department.", description_ar: "يقدم رعاية عاجلة، وليس قسم طوارئ.", urgent_care: null, source: "OpenStreetMap node/8401380019"},

@@ -3,7 +3,7 @@ import { centre } from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 import { anExpense } from '../../testing/samples.js';
 import { creation } from '../src/services/account/changes';
-import { readMedicalCard, saveMedicalCard } from '../src/services/medicalCard';
+import { readMedicalCards, saveMedicalCards } from '../src/services/medicalCard';
 import { navigationRef } from '../src/services/navigationRef';
 import { askForNotifications, setReminders } from '../src/services/notifications';
 import { createFakeApi, device, goOffline, goOnline, launchApp, press, save, type } from './support/app';
@@ -142,11 +142,11 @@ describe('profile', () => {
 
   test('signing out asks first when it would remove a medical card', async () => {
     const { user } = await launchApp({ as: ANNA, at: 'Profile' });
-    await saveMedicalCard(user, { allergies: 'Penicillin' });
+    await saveMedicalCards(user, { id: 'anna', contacts: [], allergies: 'Penicillin' });
     await press('Sign out');
     await screen.findByText('Sign out and remove your medical card?');
     await press('Cancel');
-    expect(await readMedicalCard(user)).toMatchObject({ allergies: 'Penicillin' });
+    expect(await readMedicalCards(user)).toMatchObject([{ allergies: 'Penicillin' }]);
   });
 
   test('the download has changes that were still waiting', async () => {

@@ -97,6 +97,20 @@ test("abroad, the numbers are said to be Qatar's, and no landmark is given", asy
   expect(screen.queryByText(/^About /)).toBeNull();
 });
 
+test('a guest’s first country is remembered, and a later one only when asked', async () => {
+  const { api } = await launchApp({ at: 'Embassy' });
+  await press(/^Country/);
+  await type('Search', 'united kingdom');
+  await press('United Kingdom');
+  await open('Embassy', { country: 'AU' });
+  await launchApp({ api, at: 'Emergency' });
+  await see('+97444962000');
+  await open('Embassy', { country: 'AU' });
+  await press('Remember as my country');
+  await launchApp({ api, at: 'Emergency' });
+  await see('+97440078500');
+});
+
 test('phrases follow the service, in both languages', async () => {
   await launchApp({ at: 'Phrases', language: 'ar' });
   await press('الشرطة', 'radio');

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { act, screen } from '@testing-library/react-native';
 import { currentRecords } from '../src/services/account';
 import { openGuide } from '../src/services/guide';
-import { readMedicalCard } from '../src/services/medicalCard';
+import { readMedicalCards } from '../src/services/medicalCard';
 import { copyQuery } from '../src/services/permit/copies';
 import { files } from '../src/services/storage/files';
 import { store } from '../src/store';
@@ -30,7 +30,7 @@ test.each(fs.readdirSync(RELEASED))('a phone from release %s opens whole, with n
   for (const [collection, records] of Object.entries(stored.records))
     expect(currentRecords(collection)).toMatchObject(records);
   expect(await act(() => openGuide('rides'))).toMatchObject(stored.rides);
-  expect(await readMedicalCard(store.getState().session.user)).toMatchObject(stored.medicalCard);
+  expect(await readMedicalCards(store.getState().session.user)).toMatchObject([stored.medicalCard]);
   const copy = await copyQuery(currentRecords('permits')[0]).queryFn();
   expect(String(await files.getBytes(copy.stored))).toContain('Specimen permit');
   expect(api.calls.find(({ token }) => token).token).toBe(stored.token);

@@ -1,5 +1,6 @@
 import { aPlace } from '../../testing/contentSamples.js';
-import { readMedicalCard, saveMedicalCard } from '../src/services/medicalCard';
+import { readMedicalCards } from '../src/services/medicalCard';
+import { storedRecord } from '../src/services/storage/records';
 import { createFakeApi, device, launchApp, press, see, type } from './support/app';
 
 test('a hospital copied as a pharmacy, with 24/7 typed as its hours, is saved as the form shows it', async () => {
@@ -34,7 +35,9 @@ test("a medical card's contact needs a number that rings, and a stored one is me
     ['+4402079460958', '+442079460958'],
     ['07700900123', '07700900123'],
   ]) {
-    await saveMedicalCard(null, { allergies: 'Nuts', contact_phone: stored });
-    expect(await readMedicalCard(null)).toEqual({ allergies: 'Nuts', contact_phone: shown });
+    await storedRecord('guest/medical-card').write({ allergies: 'Nuts', contact_phone: stored });
+    expect(await readMedicalCards(null)).toEqual([
+      { id: expect.any(String), allergies: 'Nuts', contacts: [{ phone: shown }] },
+    ]);
   }
 });

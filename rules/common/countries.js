@@ -6,3 +6,5 @@ export const STATELESS = 'XX';
 export const COUNTRIES = Object.keys(countries.getAlpha2Codes());
 export const NATIONALITIES = [...COUNTRIES, STATELESS];
 export const LANGUAGES = ['en', 'ar'];
+
+export const FOREIGN_COUNTRIES = COUNTRIES.filter((code) => code !== 'QA');

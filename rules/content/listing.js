@@ -48,6 +48,7 @@ const LISTS = {
   rides: { texts: (ride) => [ride.name, ride.name_ar], order: (ride) => ride.order },
   emergency: { texts: (service) => [service.kind, service.number] },
   holidays: { texts: (holiday) => [holiday.name_en, holiday.name_ar], order: (holiday) => holiday.start_date },
+  'help-guides': { texts: (guide) => [guide.title_en, guide.title_ar, guide.keywords], order: (guide) => guide.order },
   notes: { texts: (note) => [note.key, note.text_en, note.text_ar] },
 };
 

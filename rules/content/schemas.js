@@ -16,6 +16,7 @@ import {
   rule,
   webAddress,
 } from '../common/fields.js';
+import { stepsField } from '../emergency/guides.js';
 import { ENTRY_KINDS, MAX_STAY_DAYS, RULE_SUBJECTS } from '../entry/rule.js';
 import { EMERGENCY_CARE, PLACE_SECTIONS, SUBCATEGORIES } from '../places/sections.js';
 import { coordinate, paragraphs, photos, placeIds, rideTemplate, riyals, specialHours, weeklyHours } from './fields.js';
@@ -166,6 +167,15 @@ const holidaySchema = sourced({
   expected: flag(),
 });
 
+const helpGuideSchema = sourced({
+  title_en: line(100).required(),
+  title_ar: line(100),
+  keywords: line(500),
+  order: integer(0, 1000).transform(blankAs(0)),
+  steps: stepsField(),
+  url: webAddress(),
+});
+
 export const CONTENT_SCHEMAS = {
   places: placeSchema,
   'sim-offers': simOfferSchema,
@@ -176,6 +186,7 @@ export const CONTENT_SCHEMAS = {
   notes: noteSchema,
   'entry-rules': entryRuleSchema,
   holidays: holidaySchema,
+  'help-guides': helpGuideSchema,
 };
 
 export const CONTENT_COLLECTIONS = Object.keys(CONTENT_SCHEMAS);

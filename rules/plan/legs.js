@@ -61,6 +61,10 @@ function onRoads(from, to, km, mode, { streets }) {
   return { from, to, mode, km, minutes };
 }
 
+/** The time on the road alone, with no wait for a car. */
+export const drivingMinutes = (from, to, travel) =>
+  onRoads(from, to, distanceKm(from, to), 'drive', travel).minutes - PICK_UP_MINUTES;
+
 /** One object for each timetable with each pack of streets, to keep their answers under. */
 const pairOf = kept(() => kept(() => ({}), new WeakMap()), new WeakMap());
 

@@ -3,6 +3,7 @@ import { estimatedFeed } from '../transit/estimate.js';
 import { EMBASSIES } from './embassies.data.js';
 import { EMERGENCY_SERVICES } from './emergency.data.js';
 import { entryRules } from './entryRules.data.js';
+import { HELP_GUIDES } from './helpGuides.data.js';
 import { HOLIDAYS } from './holidays.data.js';
 import { NOTES } from './notes.data.js';
 import { RIDE_PROVIDERS } from './rides.data.js';
@@ -19,5 +20,6 @@ export const SMALL_STARTER = {
   notes: () => NOTES,
   'entry-rules': entryRules,
   holidays: () => HOLIDAYS,
+  'help-guides': () => HELP_GUIDES,
   transit: () => [METRO, TRAM].flatMap(estimatedFeed),
 };

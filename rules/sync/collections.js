@@ -9,6 +9,7 @@ export const PUBLIC_COLLECTIONS = [
   'notes',
   'entry-rules',
   'holidays',
+  'help-guides',
   'transit',
 ];
 

@@ -1,4 +1,5 @@
 import {
+  aHelpGuide,
   aHoliday,
   aNote,
   anEmbassy,
@@ -28,6 +29,7 @@ export default function contentContract(api) {
     ['entry-rules', anEntryRule(), { fee_qar: '100.00' }],
     ['rides', aRideProvider(), { order: 3 }],
     ['holidays', aHoliday(), { end_date: '2040-01-04', expected: true }],
+    ['help-guides', aHelpGuide(), { steps: [{ text_en: 'Wait.', text_ar: 'انتظر.', action: null }] }],
     ['notes', aNote(), { text_ar: 'اختبار' }],
   ])('adding to, changing and deleting from %s reaches a guest', async (collection, record, change) => {
     const path = `/editor/${collection}/${record.id}`;

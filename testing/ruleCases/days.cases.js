@@ -64,6 +64,7 @@ export default {
       rule({ ...context(), stopsOn: () => stops }).map(({ leaveAt }) => leaveAt),
   },
   'plan/legs.js': {
+    drivingMinutes: [point, point, travel],
     learnLegs: [many(point), travel],
     legBetween: [point, point, travel, shaped({ mode: oneOf(null, 'walk', 'transit'), day, by: minutes })],
     lengthOfLeg: [leg, travel],

@@ -1,4 +1,5 @@
 // Recipes for places, emergency help, the map and rides.
+import { codesOf } from '#rules/emergency/medicalCard.js';
 import { createCatalogue } from '#rules/places/catalogue.js';
 import { PLACE_SECTIONS, SUBCATEGORIES } from '#rules/places/sections.js';
 import { STARTER } from '#rules/starter/index.js';
@@ -39,6 +40,9 @@ const spot = shaped({ x: upTo(200), y: upTo(200) });
 const box = () => ({ ...spot(), width: 20 + below(150), height: 20 + below(150), clear: 8 });
 const frame = fixed({ width: 390, height: 600 });
 const view = () => ({ ...spot(), scale: 10 ** (below(7) / 2) });
+
+const contact = shaped({ name: sometimes(words), phone: sometimes(oneOf('+46701740605', '+442079460958')) });
+const card = shaped({ id: fixed('card'), allergies: sometimes(words), contacts: many(contact, 2), received: yesOrNo });
 
 const provider = oneOf(...STARTER.rides());
 const rideEnd = () => ({ ...point(), name: sometimes(words)() });
@@ -82,7 +86,18 @@ export default {
     countInRange: [catalogue, section, sometimes(point)],
   },
   'places/nearest.js': { indexPositions: (index) => index(PLACES)(point(), { limit: 5 }) },
-  'emergency/medicalCard.js': { isBlankCard: [sometimes(shaped({ name: sometimes(words) }))] },
+  'emergency/guides.js': { stepsField: (field) => field().isValidSync([{ text_en: words(), action: 'embassy' }]) },
+  'emergency/medicalCard.js': {
+    isBlankContact: [contact],
+    isBlankCard: [card],
+    cardsIn: [() => (yesOrNo() ? [card()] : { allergies: words(), contact_name: words() })],
+    peopleToText: [many(card)],
+    codesOf: [card],
+    readCardCodes: [() => codesOf(card())],
+  },
+  'emergency/whereToGo.js': {
+    whereToGo: [shaped({ places, age: oneOf('adults', 'children'), fix: sometimes(fix), at: instant })],
+  },
   'emergency/nearestHelp.js': {
     nearestHelp: [shaped({ places, services: STARTER.emergency, fix: sometimes(fix), at: instant, language })],
   },

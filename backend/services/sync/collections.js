@@ -3,6 +3,7 @@ import {
   Embassy,
   EmergencyService,
   EntryRule,
+  HelpGuide,
   Holiday,
   Note,
   OfficialUpdate,
@@ -31,6 +32,7 @@ export const COLLECTIONS = {
   notes: { model: Note },
   'entry-rules': { model: EntryRule },
   holidays: { model: Holiday },
+  'help-guides': { model: HelpGuide },
 
   transit: {
     model: TransitPart,

@@ -4,6 +4,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { useGuide } from '#hooks/useGuide';
 import { useText } from '#hooks/useText';
 import { leftToRight } from '#i18n/format';
+import { noteCall } from '#services/lastCall';
 import { copyText, openDialler } from '#services/links';
 import { layout } from '#styles/layout';
 import { colours, radius, shadow, size, space } from '#styles/theme';
@@ -26,8 +27,9 @@ export function CallButtons({ kinds = SERVICE_KINDS }) {
   const { items } = useGuide('emergency');
   const [dialled, setDialled] = useState();
 
-  function call(number) {
+  function call(kind, number) {
     openDialler(number);
+    noteCall(kind);
     setDialled(number);
   }
 
@@ -47,7 +49,7 @@ export function CallButtons({ kinds = SERVICE_KINDS }) {
             key={kind}
             role="button"
             aria-label={`${t(`calls.${kind}`)} ${number}`}
-            onPress={() => call(number)}
+            onPress={() => call(kind, number)}
             style={({ pressed }) => [styles.button, pressed && layout.pressed]}
           >
             <Icon name={SERVICE_ICONS[kind]} size={size.iconLarge} colour={colours.onPrimary} />

@@ -39,6 +39,17 @@ export function writeEmail(address, { subject = '', body = '' } = {}) {
   );
 }
 
+// What precedes the text in an `sms:` link. iOS and Android differ, and both accept the web's form.
+const BODY = { ios: '&body=', android: '?body=', web: '?&body=' };
+
+/** Opens a message to `numbers`, for the visitor to send. Resolves to whether an app took it. */
+export function writeSms(numbers, text) {
+  const to = numbers.map((number) => number.replace(/[^\d+]/g, '')).join(',');
+  // iOS takes only the first number of a plain list.
+  const address = Platform.OS === 'ios' && numbers.length > 1 ? `/open?addresses=${to}` : to;
+  return openUrl(`sms:${address}${BODY[Platform.OS]}${encodeURIComponent(text)}`);
+}
+
 /** Only http and https addresses are opened. */
 export const openWebsite = (url) =>
   isWebAddress(url) ? openOrOfferCopy(url, t('common.cannotOpen'), url) : toast(t('common.cannotOpen'));

@@ -48,7 +48,12 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 }));
 
 jest.mock('expo-task-manager', () => ({ defineTask: (name, run) => ((globalThis.definedTasks ??= {})[name] = run) }));
-jest.mock('expo-keep-awake', () => ({ activateKeepAwakeAsync() {}, deactivateKeepAwake() {} }));
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync() {},
+  deactivateKeepAwake() {},
+  useKeepAwake: jest.fn(),
+}));
+jest.mock('expo-speech', () => ({ getAvailableVoicesAsync: jest.fn(), speak: jest.fn(), stop: async () => {} }));
 jest.mock('expo-brightness', () => ({
   getBrightnessAsync: async () => mockDevice().device.brightness,
   setBrightnessAsync: async (level) => void (mockDevice().device.brightness = level),

@@ -30,7 +30,6 @@ export default {
     website: ['Website', 'الموقع الإلكتروني'],
     visit: ['Open the website', 'فتح الموقع الإلكتروني'],
     hours: ['Hours', 'ساعات العمل'],
-    source: ['Source: {{source}}', 'المصدر: {{source}}'],
-    checked: ['Source: {{source}}. Checked on {{date}}', 'المصدر: {{source}}. جرى التحقق في {{date}}'],
+    makeMine: ['Remember as my country', 'احفظها كدولتي'],
   },
 };

@@ -8,7 +8,9 @@ import embassy from './embassy.js';
 import emergency from './emergency.js';
 import entry from './entry.js';
 import family from './family.js';
+import help from './help.js';
 import home from './home.js';
+import medical from './medical.js';
 import passport from './passport.js';
 import permit from './permit.js';
 import places from './places.js';
@@ -30,7 +32,9 @@ export const VISITOR_STRINGS = [
   common,
   auth,
   family,
+  help,
   home,
+  medical,
   bookings,
   connect,
   days,

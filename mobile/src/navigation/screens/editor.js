@@ -53,6 +53,7 @@ export default [
   ...content('entry-rules', 'EditorEntryRules', 'earth'),
   ...content('rides', 'EditorRides', 'taxi'),
   ...content('emergency', 'EditorEmergency', 'ambulance'),
+  ...content('help-guides', 'EditorHelpGuides', 'lifebuoy'),
   ...content('holidays', 'EditorHolidays', 'calendar-star'),
   ...content('notes', 'EditorNotes', 'note-text-outline'),
   { name: 'EditorTransit', path: 'transit', title: 'feeds.title', menu: 'subway-variant', page: 'Feeds' },

@@ -9,6 +9,9 @@ import { keysUnder, pack, storedRecord, unpack } from '../storage/records';
  */
 export const accountFolder = (user) => `accounts/${nameId(`mailto:${user.email}`, nameId.URL)}`;
 
+/** For what never leaves the device. An account's goes at sign-out, and the guest's stays. */
+export const deviceFolder = (user) => (user ? accountFolder(user) : 'guest');
+
 /** Release 1.0.0 stored a change's collection as its `section`, and a withdrawal as an update. */
 function upgraded({ section, ...change }) {
   if (!section) return change;

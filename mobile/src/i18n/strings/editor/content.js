@@ -9,6 +9,7 @@ export default {
       rides: ['Ride providers', 'مزوّدو سيارات الأجرة'],
       emergency: ['Emergency services', 'خدمات الطوارئ'],
       holidays: ['Holidays', 'المناسبات والعطلات'],
+      'help-guides': ['What to do', 'ماذا تفعل'],
       notes: ['Notes', 'الملاحظات'],
     },
     records: {
@@ -20,6 +21,7 @@ export default {
       rides: ['Ride provider', 'مزوّد سيارات أجرة'],
       emergency: ['Emergency service', 'خدمة طوارئ'],
       holidays: ['Holiday', 'مناسبة'],
+      'help-guides': ['Guide', 'دليل إرشادي'],
       notes: ['Note', 'ملاحظة'],
     },
     filters: {
@@ -88,6 +90,14 @@ export default {
       poison_centre: ['Poison centre', 'مركز السموم'],
       government_line: ['Government line', 'الخط الحكومي'],
       transit_fares: ['Transit fares', 'أجور المواصلات'],
+    },
+    steps: {
+      text_en: ['Step {{number}} in English', 'الخطوة {{number}} بالإنجليزية'],
+      text_ar: ['Step {{number}} in Arabic', 'الخطوة {{number}} بالعربية'],
+      action: ['Button of step {{number}}', 'زر الخطوة {{number}}'],
+      raise: ['Move step {{number}} up', 'نقل الخطوة {{number}} إلى أعلى'],
+      remove: ['Remove step {{number}}', 'حذف الخطوة {{number}}'],
+      add: ['Add a step', 'إضافة خطوة'],
     },
     unlimited: ['Unlimited', 'غير محدود'],
     gigabytes: ['{{gb}} GB', '{{gb}} غ.ب'],

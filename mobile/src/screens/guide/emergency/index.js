@@ -1,4 +1,5 @@
 import { ErrorBoundary } from 'react-error-boundary';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '#components/Button';
 import { CallButtons } from '#components/CallButtons';
 import { Notice } from '#components/Notice';
@@ -6,8 +7,13 @@ import { onDemand } from '#components/onDemand';
 import { Screen } from '#components/Screen';
 import { Spinner } from '#components/StateViews';
 import { useText } from '#hooks/useText';
+import { layout } from '#styles/layout';
+import { size, space } from '#styles/theme';
 
-const Help = onDemand(() => import('./components/Help'), Spinner);
+const Help = onDemand(() => import('./Help'), Spinner);
+
+// In a wide window the calls stay where the launch screen drew them.
+const column = StyleSheet.compose(layout.column, { maxWidth: size.column - 2 * space.lg });
 
 function HelpFailed({ resetErrorBoundary }) {
   const t = useText();
@@ -26,10 +32,12 @@ function HelpFailed({ resetErrorBoundary }) {
 /** The calls are drawn first, and nothing under them can delay or break them. */
 export default function Emergency() {
   return (
-    <Screen>
-      <CallButtons />
+    <Screen wide>
+      <View style={column}>
+        <CallButtons />
+      </View>
       <ErrorBoundary FallbackComponent={HelpFailed}>
-        <Help />
+        <Help column={column} />
       </ErrorBoundary>
     </Screen>
   );

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colours, radius, size, space, tones } from '#styles/theme';
+import { colours, radius, size, space, tones, type } from '#styles/theme';
 
 export const MAP_HEIGHT = size.button * 6;
 
@@ -10,6 +10,15 @@ export const styles = StyleSheet.create({
   quote: { padding: space.md, borderRadius: radius.control, backgroundColor: colours.page },
   top: { alignItems: 'flex-start' },
   grow: { flexGrow: 1 },
+  close: { gap: space.sm },
+  number: {
+    minWidth: size.icon,
+    paddingVertical: 2,
+    borderRadius: radius.card,
+    overflow: 'hidden',
+    backgroundColor: tones.info.tint,
+  },
+  held: { paddingVertical: space.xxxl },
   plate: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -21,4 +30,9 @@ export const styles = StyleSheet.create({
   },
   plateBox: { flexGrow: 1, borderRadius: 2, borderWidth: 1, borderColor: colours.onPrimary },
   plateTop: { width: '100%' },
+});
+
+/** To be read at arm's length. */
+export const enlarged = StyleSheet.create({
+  ar: { fontSize: type.hero.fontSize * 1.5, lineHeight: type.hero.lineHeight * 2 },
 });

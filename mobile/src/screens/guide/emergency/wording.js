@@ -3,6 +3,7 @@ import { qatarDate, qatarMinutes, toTime } from '@visitor-companion/rules/common
 import { coordinatesOf } from '@visitor-companion/rules/common/geo.js';
 import { inLanguage } from '@visitor-companion/rules/common/text.js';
 import { plusCodeOf, spokenMetres } from '@visitor-companion/rules/emergency/position.js';
+import { plateOf } from '@visitor-companion/rules/plan/bookings.js';
 import { t } from '#i18n';
 import { inBothLanguages } from '#i18n/bothLanguages';
 import { formatAge } from '#i18n/format';
@@ -19,7 +20,7 @@ export function accuracyWords({ accuracy }, lng) {
 }
 
 /** `{en, ar}`: About 300 m north of Souq Waqif. */
-export function landmarkWords({ place, metres, direction }) {
+function landmarkWords({ place, metres, direction }) {
   function sentence(lng) {
     const name = inLanguage(place, 'name', lng);
     if (!direction) return t('where.near', { lng, name });
@@ -33,8 +34,27 @@ export function landmarkWords({ place, metres, direction }) {
   return { en: sentence('en'), ar: sentence('ar') };
 }
 
+/** `{en, ar}`: Al Corniche Street, Al Jasra. */
+function roadWords(road) {
+  const line = (lng) =>
+    ['street', 'district']
+      .map((part) => inLanguage(road, part, lng))
+      .filter(Boolean)
+      .join(t('kin.and', { lng }));
+  return { en: line('en'), ar: line('ar') };
+}
+
+/** What names the spot, each as `{en, ar}`, the most exact first: a typed plate, the street, a landmark. */
+export const placeWords = ({ plates: { here }, road, landmark }) =>
+  [
+    here && { en: plateOf(here, 'en'), ar: plateOf(here, 'ar') },
+    road && roadWords(road),
+    landmark && landmarkWords(landmark),
+  ].filter((words) => words?.en);
+
 /** In English and Arabic, whatever the app's language. It carries the fix's time, since it may be read later. */
-export function positionText({ fix, stale, landmark, stay }) {
+export function positionText(whereabouts) {
+  const { fix, stale, stay } = whereabouts;
   const lines = [];
   if (fix) {
     const at = new Date(fix.at);
@@ -45,7 +65,7 @@ export function positionText({ fix, stale, landmark, stay }) {
     );
   }
   if (stale) lines.push(...['en', 'ar'].map((lng) => t('where.old', { lng, age: formatAge(fix.at, new Date(), lng) })));
-  if (landmark) lines.push(...Object.values(landmarkWords(landmark)));
+  lines.push(...placeWords(whereabouts).flatMap(Object.values));
   if (stay) lines.push(`${t('where.stay', { lng: 'en' })}: ${stay}`);
   return lines.join('\n');
 }
@@ -60,4 +80,11 @@ export function deafLineText(kind, whereabouts) {
   ]
     .filter(Boolean)
     .join('\n');
+}
+
+/** For people at home, who know neither the streets nor plus codes, so it has a link to a map. */
+export function familyText(whereabouts) {
+  const { fix } = whereabouts;
+  const link = fix && `https://www.google.com/maps/search/?api=1&query=${coordinatesOf(fix).replace(' ', '')}`;
+  return [t(fix ? 'kin.hereText' : 'kin.unknownText'), positionText(whereabouts), link].filter(Boolean).join('\n');
 }

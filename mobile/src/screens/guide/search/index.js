@@ -2,7 +2,9 @@ import { isInQatar } from '@visitor-companion/rules/common/geo.js';
 import { LIST_LIMIT } from '@visitor-companion/rules/places/catalogue.js';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { Card } from '#components/Card';
 import { PlaceRow } from '#components/places/PlaceRow';
+import { LinkRow } from '#components/Rows';
 import { Screen } from '#components/Screen';
 import { SearchBox } from '#components/SearchBox';
 import { EmptyState } from '#components/StateViews';
@@ -12,11 +14,12 @@ import { useDestinations } from '#hooks/useDestinations';
 import { useLocation } from '#hooks/useLocation';
 import { useNow } from '#hooks/useNow';
 import { useText } from '#hooks/useText';
+import { useAppMatches } from './hooks/useAppMatches';
 import { styles } from './index.styles';
 
 const isWellKnown = (place) => place.well_known;
 
-/** Every section and the stations, across the whole country. */
+/** The guides and the app's own sections, then places and stations across the whole country. */
 export default function Search({ route }) {
   const t = useText();
   const { fix } = useLocation();
@@ -25,6 +28,7 @@ export default function Search({ route }) {
   const typed = Boolean(query.trim());
   const near = fix && isInQatar(fix) ? fix : undefined;
   const { rows, loading } = useDestinations(query, { near, filter: typed ? undefined : isWellKnown });
+  const own = useAppMatches(query, !rows.length);
 
   const box = (
     <View style={styles.bar}>
@@ -36,7 +40,7 @@ export default function Search({ route }) {
     keyExtractor: ({ place, stop }) => (place ?? stop).id,
     renderItem: ({ item }) =>
       item.place ? <PlaceRow place={item.place} km={item.km} at={now} /> : <StationRow {...item} />,
-    ListEmptyComponent: (
+    ListEmptyComponent: own.length ? null : (
       <EmptyState icon="map-search-outline" title={t(typed ? 'common.noMatches' : 'home.search')}>
         {t('places.searchHint')}
       </EmptyState>
@@ -51,6 +55,13 @@ export default function Search({ route }) {
 
   return (
     <Screen top={box} list={list} loading={loading}>
+      {own.length > 0 && (
+        <Card>
+          {own.map(({ key, icon, tone, title, hint, open }) => (
+            <LinkRow key={key} icon={icon} tone={tone} title={title} hint={hint} onPress={open} />
+          ))}
+        </Card>
+      )}
       {!typed && rows.length > 0 && <SectionHeading>{t('places.wellKnown')}</SectionHeading>}
     </Screen>
   );

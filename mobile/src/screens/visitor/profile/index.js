@@ -7,7 +7,7 @@ import { SectionHeading } from '#components/Text';
 import { useSession } from '#hooks/useSession';
 import { useText } from '#hooks/useText';
 import { confirm } from '#services/feedback';
-import { readMedicalCard } from '#services/medicalCard';
+import { readMedicalCards } from '#services/medicalCard';
 import { signOut } from '#services/session';
 import { AccountCard, GuestCard } from './components/AccountCard';
 import { DeviceSettings } from './components/DeviceSettings';
@@ -27,9 +27,10 @@ export default function Profile({ navigation }) {
   const unsent = useSelector((state) => state.queue.length > 0);
 
   async function leave() {
-    const losses = [unsent && t('profile.unsentBody'), (await readMedicalCard(user)) && t('profile.cardBody')].filter(
-      Boolean,
-    );
+    const losses = [
+      unsent && t('profile.unsentBody'),
+      (await readMedicalCards(user)).length && t('profile.cardBody'),
+    ].filter(Boolean);
     const question = {
       title: t(unsent ? 'profile.unsentTitle' : 'profile.cardTitle'),
       body: losses.join('\n\n'),

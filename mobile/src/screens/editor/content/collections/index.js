@@ -1,4 +1,4 @@
-import { embassies, emergency, entryRules, holidays, notes, rides } from './plain';
+import { embassies, emergency, entryRules, helpGuides, holidays, notes, rides } from './plain';
 import { places } from './places';
 import { simOffers } from './simOffers';
 import { updates } from './updates';
@@ -25,4 +25,5 @@ export const CONTENT_VIEWS = {
   emergency,
   notes,
   holidays,
+  'help-guides': helpGuides,
 };

@@ -75,3 +75,11 @@ export const holidays = {
   ],
   groups: { about: [['kind'], ['name_en', 'name_ar'], ['start_date', 'end_date'], ['expected']] },
 };
+
+export const helpGuides = {
+  nameOf: (guide) => localised(guide, 'title'),
+  copies: true,
+  dated: true,
+  columns: [{ field: 'steps', value: (guide) => guide.steps.length }, { field: 'order' }, checkedColumn],
+  groups: { about: [['title_en', 'title_ar'], ['keywords'], ['order']], steps: [['steps']] },
+};

@@ -10,6 +10,7 @@ import { HoursField } from './HoursField';
 import { PhotosField } from './PhotosField';
 import { PlacesField } from './PlacesField';
 import { SpecialHoursField } from './SpecialHoursField';
+import { StepsField } from './StepsField';
 
 const MOST_CHIPS = 3;
 const VERBATIM = { leftToRight: true, autoCapitalize: 'none', autoCorrect: false };
@@ -30,6 +31,7 @@ const CONTROLS = {
   hours: HoursField,
   'special-hours': SpecialHoursField,
   places: PlacesField,
+  steps: StepsField,
 };
 
 /** Maps give a position as `25.28, 51.53`. Pasted into either box, it fills both. */

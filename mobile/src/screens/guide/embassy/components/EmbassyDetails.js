@@ -10,10 +10,11 @@ import { MapPanel } from '#components/map/MapPanel';
 import { Notice } from '#components/Notice';
 import { PhoneRow } from '#components/PhoneRow';
 import { Detail } from '#components/Rows';
+import { SourceLine } from '#components/SourceLine';
 import { SectionHeading, Text } from '#components/Text';
 import { useText } from '#hooks/useText';
 import { countryName } from '#i18n/countries';
-import { formatDate, leftToRight, localised } from '#i18n/format';
+import { leftToRight, localised } from '#i18n/format';
 import { callNumber, openWebsite, writeEmail } from '#services/links';
 import { layout } from '#styles/layout';
 import { size, tones } from '#styles/theme';
@@ -23,7 +24,7 @@ const MAP_HEIGHT = size.button * 4;
 export function EmbassyDetails({ embassy }) {
   const t = useText();
   const navigation = useNavigation();
-  const { id, lat, lng, phone, emergency_phone: emergencyPhone, email, url, hours, source } = embassy;
+  const { id, lat, lng, phone, emergency_phone: emergencyPhone, email, url, hours } = embassy;
   const name = t('embassy.of', { country: countryName(embassy.country) });
   const located = hasPosition(embassy);
   const unknown = t('common.notKnown');
@@ -80,13 +81,7 @@ export function EmbassyDetails({ embassy }) {
           <HelpLine name="government_line" />
         </Card>
       )}
-      {source && (
-        <Text variant="caption" soft>
-          {embassy.checked_on
-            ? t('embassy.checked', { source, date: formatDate(embassy.checked_on) })
-            : t('embassy.source', { source })}
-        </Text>
-      )}
+      <SourceLine {...embassy} />
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { SERVICE_KINDS } from '@visitor-companion/rules/emergency/numbers.js';
 import { useState } from 'react';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '#components/Button';
 import { SERVICE_ICONS } from '#components/CallButtons';
 import { ChoiceInput } from '#components/form/ChoiceField';
@@ -11,18 +11,10 @@ import { Sheet } from '#components/Sheet';
 import { Text } from '#components/Text';
 import { useNote } from '#hooks/useGuide';
 import { useText } from '#hooks/useText';
-import { copyText } from '#services/links';
+import { copyText, writeSms } from '#services/links';
 import { locate } from '#services/location';
-import { openUrl } from '#services/openUrl';
 import { styles } from '../index.styles';
 import { deafLineText } from '../wording';
-
-// What precedes the text in an `sms:` link. iOS and Android differ, and both accept the web's form.
-const BODY = { ios: '&body=', android: '?body=', web: '?&body=' };
-
-/** Opens a message for the visitor to send. Resolves to whether an app took it. */
-const writeSms = (number, text) =>
-  openUrl(`sms:${number.replace(/[^\d+]/g, '')}${BODY[Platform.OS]}${encodeURIComponent(text)}`);
 
 function MessageSheet({ number, whereabouts, onClose }) {
   const t = useText();
@@ -42,7 +34,7 @@ function MessageSheet({ number, whereabouts, onClose }) {
       <Button kind="text" onPress={copy}>
         {t('common.copy')}
       </Button>
-      <Button icon="message-alert" onPress={async () => setRefused(!(await writeSms(number, message)))}>
+      <Button icon="message-alert" onPress={async () => setRefused(!(await writeSms([number], message)))}>
         {t('deaf.open')}
       </Button>
     </>

@@ -4,6 +4,7 @@ import { MAX_CALENDAR_BYTES, readCalendar } from '@visitor-companion/rules/plan/
 import { useState } from 'react';
 import { Button } from '#components/Button';
 import { TextInput } from '#components/form/TextField';
+import { LiveScanner } from '#components/LiveScanner';
 import { Notice } from '#components/Notice';
 import { RecordsScreen } from '#components/RecordsScreen';
 import { SectionHeading, Text } from '#components/Text';
@@ -18,7 +19,6 @@ import { pickFile } from '#services/pickFile';
 import { adding } from '#services/planChanges';
 import { files } from '#services/storage/files';
 import { Found } from './components/Found';
-import { LiveScanner } from './components/LiveScanner';
 
 const FORMATS = ['pdf417', 'aztec', 'qr', 'datamatrix'];
 
@@ -123,7 +123,11 @@ export function BookingImport({ navigation, route: { params = {} } }) {
         {t('bookings.import.openCalendar')}
       </Button>
       <SectionHeading>{t('bookings.import.pass')}</SectionHeading>
-      <LiveScanner onScan={(text) => show(readPass(text))} />
+      <LiveScanner
+        label={t('bookings.import.scan')}
+        aim={t('bookings.import.aim')}
+        onScan={(text) => show(readPass(text))}
+      />
       <Button kind="tonal" icon="image-outline" onPress={openPicture}>
         {t('bookings.import.picture')}
       </Button>

@@ -1,16 +1,14 @@
 import { CameraView, useCameraPermissions } from 'expo-camera';
 import { useState } from 'react';
-import { Button } from '#components/Button';
-import { Sheet } from '#components/Sheet';
-import { useText } from '#hooks/useText';
+import { Button } from './Button';
+import { Sheet } from './Sheet';
 import { toastFailure } from '#services/feedback';
 import { layout } from '#styles/layout';
 
 const BARCODES = { barcodeTypes: ['pdf417', 'aztec', 'qr', 'datamatrix'] };
 
 /** A button that opens the camera, which stays open until `onScan(text)` returns true. */
-export function LiveScanner({ onScan }) {
-  const t = useText();
+export function LiveScanner({ label, aim, onScan }) {
   const [, askPermission] = useCameraPermissions();
   const [open, setOpen] = useState(false);
 
@@ -26,10 +24,10 @@ export function LiveScanner({ onScan }) {
   return (
     <>
       <Button kind="tonal" icon="barcode-scan" onPress={start}>
-        {t('bookings.import.scan')}
+        {label}
       </Button>
       {open && (
-        <Sheet title={t('bookings.import.aim')} onClose={() => setOpen(false)} tall>
+        <Sheet title={aim} onClose={() => setOpen(false)} tall>
           <CameraView
             testID="camera"
             style={layout.fill}

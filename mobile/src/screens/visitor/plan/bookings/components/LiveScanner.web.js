@@ -1,2 +1,0 @@
-// The camera module's web build fetches its reader from another host. A browser reads a picture of the pass instead.
-export const LiveScanner = () => null;
