@@ -4,6 +4,7 @@
 export const REVISIONS = [
   {
     places: {
+      "60a28b1b-f23b-5172-8c68-e6ffc6b625f7": {emergency_care: "adults", source: "OpenStreetMap way/1066574917; Hamad Medical Corporation"},
       "40ff4776-94d2-5d56-b5bd-08811e155cc8": {checked_on: null},
       "b0920abf-44c2-517d-a0a7-ad73d1dab39c": {checked_on: null},
       "b8fbd1f1-09bd-5282-87ac-52de1739e8e3": {checked_on: null},

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { TOWN, townStreets } from '#testing/streets/town.js';
+import { TOWN, townStreets } from '../../testing/streets/town.js';
 import { check } from '../common/check.js';
 import { CONTENT_SCHEMAS } from '../content/schemas.js';
 import { STARTER } from '../starter/index.js';

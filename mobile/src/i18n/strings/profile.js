@@ -51,8 +51,8 @@ export default {
     signOut: ['Sign out', 'تسجيل الخروج'],
     cardTitle: ['Sign out and remove your medical card?', 'هل تريد الخروج وحذف بطاقتك الطبية؟'],
     cardBody: [
-      'Your medical card is kept only on this device. Signing out removes it for good.',
-      'بطاقتك الطبية محفوظة على هذا الجهاز فقط. تسجيل الخروج يحذفها نهائيًا.',
+      'Your medical card, and those of your companions, are kept only on this device. Signing out removes them for good.',
+      'بطاقتك الطبية وبطاقات مرافقيك محفوظة على هذا الجهاز فقط. تسجيل الخروج يحذفها نهائيًا.',
     ],
     unsentTitle: ['Sign out and lose unsent changes?', 'هل تريد الخروج وفقدان التغييرات غير المرسلة؟'],
     unsentBody: [

@@ -36,7 +36,7 @@ export function CarePlace({ place, care, minutes }) {
   );
   const actions = (
     <>
-      {action(t('common.directions'), () => navigation.navigate('Route', end), 'primary')}
+      {action(t('common.directions'), () => navigation.navigate('Route', { ...end, mode: 'drive' }), 'primary')}
       {action(t('map.ride'), () => navigation.navigate('Ride', end))}
       {action(t('care.driver'), () => setShowing(true))}
       {showing && <DriverCard stay={stayFields(place)} onClose={() => setShowing(false)} />}
