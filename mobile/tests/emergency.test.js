@@ -103,11 +103,11 @@ test('a guest’s first country is remembered, and a later one only when asked',
   await type('Search', 'united kingdom');
   await press('United Kingdom');
   await open('Embassy', { country: 'AU' });
-  await launchApp({ api, at: 'Emergency' });
+  await launchApp({ api, at: 'Emergency', fresh: true });
   await see('+97444962000');
   await open('Embassy', { country: 'AU' });
   await press('Remember as my country');
-  await launchApp({ api, at: 'Emergency' });
+  await launchApp({ api, at: 'Emergency', fresh: true });
   await see('+97440078500');
 });
 

@@ -105,7 +105,7 @@ test('an editor adds a step with a button to a guide, and a visitor finds it', a
   await press(/^Button of step 1/);
   await press('Call an ambulance');
   await press('Save');
-  await see('Saved');
+  await screen.findByText('Saved');
 
   await launchApp({ api, at: 'Search', params: { q: 'jellyfish' } });
   await press(/Jellyfish sting/);
