@@ -5,10 +5,21 @@ import { starting, wordsIn } from './support/words.js';
 
 const CORNICHE = { lat: 25.2915, lng: 51.5352 };
 const WORDS = {
-  en: { centre: 'Paediatric Emergency Centre Al Sadd', passport: 'passport', guide: /Lost or stolen passport/, embassy: 'embassy', country: 'United Kingdom' },
-  ar: { centre: 'طوارئ أطفال السد', passport: 'جواز', guide: /فقدان جواز السفر/, embassy: 'سفارة', country: 'المملكة المتحدة' },
+  en: {
+    centre: 'Paediatric Emergency Centre Al Sadd',
+    passport: 'passport',
+    guide: /Lost or stolen passport/,
+    embassy: 'embassy',
+    country: 'United Kingdom',
+  },
+  ar: {
+    centre: 'طوارئ أطفال السد',
+    passport: 'جواز',
+    guide: /فقدان جواز السفر/,
+    embassy: 'سفارة',
+    country: 'المملكة المتحدة',
+  },
 };
-const shot = (page, name) => page.screenshot({ path: `/tmp/scratch-f/${name}.png` }); //SHOT
 
 for (const [language, words] of Object.entries(WORDS))
   test(`offline, a guest finds where to take a child at 23:00, and their embassy (${language})`, async ({ page }) => {
@@ -19,16 +30,17 @@ for (const [language, words] of Object.entries(WORDS))
     await goOffline(page);
     await page.reload();
 
-    await page.getByRole('button', { name: t('common.emergency') }).first().click();
+    await page
+      .getByRole('button', { name: t('common.emergency') })
+      .first()
+      .click();
     await expect(button(page, t('care.ages.children'))).toBeInViewport({ ratio: 1 });
-    await shot(page, `${language}-1`); //SHOT
     await button(page, t('care.ages.children')).click();
     const first = page.getByTestId('care-place').first();
     await expect(first).toContainText(words.centre);
     await expect(first).toContainText('2027');
     await expect(first).toBeInViewport({ ratio: 1 });
     await expect(button(page, t('nearest.callNumber', { number: 999 }))).toBeInViewport({ ratio: 1 });
-    await shot(page, `${language}-2`); //SHOT
     await button(page, `${t('common.directions')}: ${words.centre}`).click();
     await expect(page).toHaveURL(/route\?lat=25\.28078&lng=51\.50603/);
 
@@ -40,26 +52,27 @@ for (const [language, words] of Object.entries(WORDS))
     await button(page, t('nearest.callNumber', { number: 999 })).click();
     expect(await openedAddresses(page)).toEqual(['tel:999']);
     await expect(shown(page, t('phrases.tell'))).toBeInViewport();
-    await shot(page, `${language}-3`); //SHOT
 
     await page.goto('/search');
     await page.getByRole('searchbox').fill(words.embassy);
     await expect(button(page, starting(t('sections.embassy'))).first()).toBeInViewport();
     await page.getByRole('searchbox').fill(words.passport);
-    await shot(page, `${language}-4`); //SHOT
     await button(page, words.guide).click();
     await button(page, starting(t('embassy.yours'))).click();
     await page.getByRole('dialog').getByRole('searchbox').fill(words.country);
     await button(page, words.country).click();
     await expect(shown(page, /\+97444962000/)).toBeInViewport();
-    await shot(page, `${language}-5`); //SHOT
     await button(page, t('emergency.callName', { name: t('embassy.phone') })).click();
     expect(await openedAddresses(page)).toEqual(['tel:+97444962000']);
     await expect(shown(page, /OnlineQatar.*2027/)).toBeVisible();
     await expectAccessible(page);
   });
 
-test('a medical card passes to another phone by its code, and reaches no request, log or export', async ({ page, backend, anotherPage }) => {
+test('a medical card passes to another phone by its code, and reaches no request, log or export', async ({
+  page,
+  backend,
+  anotherPage,
+}) => {
   const other = await anotherPage({ viewport: { width: 390, height: 844 } });
   const heard = [];
   for (const phone of [page, other]) {
@@ -68,14 +81,17 @@ test('a medical card passes to another phone by its code, and reaches no request
   }
   await openApp(page, '/emergency/medical-card', { as: await backend.signIn() });
   await button(page, 'Make my card').click();
-  const typed = { Name: 'Lilja', Allergies: 'Penicillin, الفول السوداني', 'Policy number': 'PX-7731', 'Their phone': '+46701740605' };
+  const typed = {
+    Name: 'Lilja',
+    Allergies: 'Penicillin, الفول السوداني',
+    'Policy number': 'PX-7731',
+    'Their phone': '+46701740605',
+  };
   for (const [label, text] of Object.entries(typed)) await page.getByLabel(label, { exact: true }).fill(text);
   await page.getByRole('radio', { name: 'AB-' }).click();
-  await shot(page, 'm-1'); //SHOT
   await button(page, 'Save').click();
   await button(page, 'Pass to a phone').click();
   const buffer = await page.getByRole('img', { name: 'Code 1 of 1' }).screenshot();
-  await shot(page, 'm-2'); //SHOT
 
   await openApp(other, '/emergency/medical-card');
   await goOffline(other);
@@ -87,10 +103,7 @@ test('a medical card passes to another phone by its code, and reaches no request
   await expect(button(other, 'I am safe')).toBeVisible();
   await other.reload();
   for (const text of [...Object.values(typed), 'AB-']) await expect(shown(other, text)).toBeVisible();
-  await shot(other, 'm-3'); //SHOT
   await expectAccessible(other);
-  await button(other, 'I am safe').scrollIntoViewIfNeeded(); await shot(other, 'm-4'); //SHOT
-  await other.setViewportSize({ width: 1280, height: 1100 }); await other.goto('/emergency'); await shown(other, 'Where I am').waitFor(); await shot(other, 'wide'); //SHOT
 
   await page.goto('/profile');
   const download = page.waitForEvent('download');

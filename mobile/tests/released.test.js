@@ -5,7 +5,7 @@ import { act, screen } from '@testing-library/react-native';
 import { currentRecords } from '../src/services/account';
 import { openGuide } from '../src/services/guide';
 import { readMedicalCards } from '../src/services/medicalCard';
-import { copyQuery } from '../src/services/permit/copies';
+import { copyQueries } from '../src/services/permit/copies';
 import { files } from '../src/services/storage/files';
 import { store } from '../src/store';
 import { createFakeApi, device, launchApp } from './support/app';
@@ -31,7 +31,7 @@ test.each(fs.readdirSync(RELEASED))('a phone from release %s opens whole, with n
     expect(currentRecords(collection)).toMatchObject(records);
   expect(await act(() => openGuide('rides'))).toMatchObject(stored.rides);
   expect(await readMedicalCards(store.getState().session.user)).toMatchObject([stored.medicalCard]);
-  const copy = await copyQuery(currentRecords('permits')[0]).queryFn();
+  const copy = await copyQueries(currentRecords('permits')[0])[0].queryFn();
   expect(String(await files.getBytes(copy.stored))).toContain('Specimen permit');
   expect(api.calls.find(({ token }) => token).token).toBe(stored.token);
 });
