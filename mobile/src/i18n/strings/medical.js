@@ -68,8 +68,8 @@ export default {
       'تُحفظ على هذا الجهاز فقط. يراها كل من يفتح التطبيق عليه.',
     ],
     keptForAccount: [
-      'Kept on this device only. Signing out removes it, and there is no other copy.',
-      'تُحفظ على هذا الجهاز فقط. يحذفها تسجيل الخروج، ولا توجد نسخة أخرى.',
+      'Kept on this device only. Signing out removes it, and the server has no copy.',
+      'تُحفظ على هذا الجهاز فقط. يحذفها تسجيل الخروج، ولا نسخة منها على الخادم.',
     ],
     whoseTitle: ['Is this card yours?', 'هل هذه بطاقتك؟'],
     whose: ['It was made on this device while nobody was signed in.', 'أُنشئت على هذا الجهاز دون تسجيل دخول.'],

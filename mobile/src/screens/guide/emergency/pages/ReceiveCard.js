@@ -10,6 +10,7 @@ import { readBarcodes } from '#services/barcodes';
 import { saveMedicalCards } from '#services/medicalCard';
 import { pickPicture } from '#services/pickPicture';
 import { discardPicture } from '#services/shrinkPicture';
+import { CallNow } from '../components/CallNow';
 import { CardFacts } from '../components/CardFacts';
 import { useMedicalCards } from '../hooks/useMedicalCards';
 
@@ -51,7 +52,7 @@ export function ReceiveCard({ navigation }) {
     );
 
   return (
-    <Screen>
+    <Screen floating={<CallNow />}>
       <Text>{t('medical.receiveHint')}</Text>
       {missing && <Notice>{t('medical.more', { number: missing[0] })}</Notice>}
       <FailureNotice error={error} />
