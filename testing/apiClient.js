@@ -7,6 +7,7 @@ export const EDITOR_EMAIL = 'editor@example.test';
 /**
  * Calls to an API, real or fake, by way of `send(call)`. `as(session)` and `signIn()` give `get`, `post`, `put`
  * and `delete`, each `(path, body, {key, form})`. `form` is multipart: `{field: text | {name, bytes}}`.
+ * With `binary`, the answer's body is a Buffer.
  */
 export function apiClient(send, codeFor) {
   function as(session) {
@@ -38,9 +39,10 @@ export function apiClient(send, codeFor) {
 
 /** A client of the real server described by `server()`, which returns `{url, dataDir}`. */
 export function httpClient(server, codeFor = (email) => newestCode(server().dataDir, email)) {
-  function send({ method, path, query, body, form, token, key }) {
+  function send({ method, path, query, body, form, token, key, binary }) {
     const call = request(server().url)[method.toLowerCase()](`/api${path}`).query(query);
     if (token) call.auth(token, { type: 'bearer' });
+    if (binary) call.responseType('blob');
     if (key) call.set('Idempotency-Key', key);
     for (const [field, value] of Object.entries(form ?? {})) {
       if (value.bytes) call.attach(field, Buffer.from(value.bytes), value.name);

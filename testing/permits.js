@@ -4,7 +4,7 @@ import { aDraft, inDays } from './samples.js';
 
 /** A whole one-page PDF that shows `words`, as a file for a multipart `form`. */
 export function aPdf(words = 'Specimen permit') {
-  const page = `BT /F1 20 Tf 40 520 Td (${words}) Tj ET`;
+  const page = `BT /F1 20 Tf 40 520 Td (${words.replaceAll('\n', ') Tj 0 -30 Td (')}) Tj ET`;
   const objects = [
     '<</Type/Catalog/Pages 2 0 R>>',
     '<</Type/Pages/Kids[3 0 R]/Count 1>>',
@@ -28,6 +28,18 @@ export const REJECTION = 'The stay address could not be confirmed.';
 export function aPermitFor(id) {
   const number = `SPECIMEN-${id.slice(-10).toUpperCase()}`;
   return { permit_number: number, pdf: aPdf(`Specimen permit ${number}`) };
+}
+
+/** The same, with a PDF that names its traveller as an issued permit does. */
+export function anIssuedPermit({ id, given_names, surname, passport_number }) {
+  const { permit_number } = aPermitFor(id);
+  const lines = [
+    'Specimen',
+    `Permit No: ${permit_number}`,
+    `${given_names} ${surname}`,
+    `Passport: ${passport_number}`,
+  ];
+  return { permit_number, pdf: { ...aPdf(lines.join('\n')), name: `${permit_number}.pdf` } };
 }
 
 /** An editor's "Set status", with all that the state needs. */

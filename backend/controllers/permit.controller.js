@@ -1,4 +1,3 @@
-import { pipeline } from 'node:stream/promises';
 import { qatarDate } from '#rules/common/dates.js';
 import { pdfFileName } from '#rules/permit/document.js';
 import { exportFileName } from '#rules/permit/queue.js';
@@ -6,6 +5,7 @@ import * as permits from '../services/permit.service.js';
 import * as decisions from '../services/permitDecisions.service.js';
 import { listOpenings, searchLooks } from '../services/permitLooks.service.js';
 import { exportPermits, listPermits } from '../services/permitQueue.service.js';
+import { sendStream } from '../utils/sendStream.js';
 import { sendFile } from './records.controller.js';
 
 export const list = ({ query }) => listPermits(query);
@@ -33,7 +33,5 @@ export async function exportList({ user, query }, response) {
   // A failure of the first part can still be answered as an error. A later one cuts the connection.
   const { value: first } = await parts.next();
   response.attachment(exportFileName(query.state, qatarDate(new Date()))).write(first);
-  await pipeline(parts, response).catch((error) => {
-    if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') throw error;
-  });
+  await sendStream(parts, response);
 }

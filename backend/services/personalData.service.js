@@ -32,6 +32,7 @@ const OTHER_LISTS = {
   looks_at_permits: `SELECT application_id, action, at FROM permit_looks
     WHERE application_id IN (SELECT id FROM permit_applications WHERE user_id = $1) ORDER BY id`,
   looks_as_editor: 'SELECT action, at FROM permit_looks WHERE editor_id = $1 ORDER BY id',
+  notes_as_editor: 'SELECT at FROM permit_notes WHERE editor_id = $1 ORDER BY at',
   trips_joined: 'SELECT trip_id, joined_at FROM trip_members WHERE user_id = $1',
   trip_links: 'SELECT trip_id, kind FROM trip_links WHERE user_id = $1',
   trip_changes: 'SELECT trip_id, at, change FROM trip_changes WHERE user_id = $1 ORDER BY id',

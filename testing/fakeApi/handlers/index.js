@@ -5,6 +5,7 @@ import map from './map.js';
 import ownRecords from './ownRecords.js';
 import passport from './passport.js';
 import permit from './permit.js';
+import permitDesk from './permitDesk.js';
 import permitQueue from './permitQueue.js';
 import security from './security.js';
 import sharing from './sharing.js';
@@ -19,6 +20,7 @@ export const HANDLERS = [
   ownRecords,
   passport,
   permit,
+  permitDesk,
   permitQueue,
   security,
   sharing,

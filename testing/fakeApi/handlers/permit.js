@@ -27,7 +27,7 @@ function requireMove(application, to, actor, version) {
   if (!canMove(application.state, to, actor)) throw new Refusal(409, 'state_forbids');
 }
 
-function submittedRow(state, id) {
+export function submittedRow(state, id) {
   const row = rowOf(state, 'permits', id);
   if (!row?.submitted_at) throw new Refusal(404, 'not_found');
   return row;
