@@ -1,8 +1,9 @@
 import { fullName } from '#rules/permit/answers.js';
 import { travellersOf } from '#rules/permit/travellers.js';
 import { canDrawPassports, passportPage } from '#testing/passports/page.js';
-import { aFamily, aPermitFor, REJECTION } from '#testing/permits.js';
+import { aFamily, anIssuedPermit, aPermitFor, REJECTION } from '#testing/permits.js';
 import { aDraft, inDays } from '#testing/samples.js';
+import { countActions, dropFiles } from './support/actions.js';
 import { button, expectAccessible, goOffline, openApp, shown } from './support/app.js';
 import { expect, test } from './support/fixtures.js';
 import { shownPdf } from './support/pdf.js';
@@ -24,7 +25,7 @@ for (const language of ['en', 'ar']) {
   }) => {
     test.skip(!canDrawPassports, 'The OCR-B font is not installed');
     test.setTimeout(240_000);
-    const t = wordsIn(language, 'permits');
+    const t = wordsIn(language, 'permits', 'desk');
     const [visitor, editor] = [await backend.signIn(), await backend.signInEditor()];
     const stored = async () => (await visitor.get('/sync/permits')).body.items.at(-1);
     const people = travellersOf(aDraft(aFamily()));
@@ -35,6 +36,7 @@ for (const language of ['en', 'ar']) {
     });
     const tap = (key, values) => button(page, t(key, values)).click();
 
+    const counts = await countActions(page);
     await openApp(page, '/permit', { as: visitor, language });
     await tap('permit.start');
     for (const [index, person] of people.entries()) {
@@ -57,6 +59,7 @@ for (const language of ['en', 'ar']) {
     await tap('permit.wizard.continue');
     await tap('permit.wizard.submit');
     await expect(shown(page, t('permit.headlines.submitted'))).toBeInViewport({ timeout: 30_000 });
+    const toSubmit = { ...counts };
     const application = await stored();
     const travellers = travellersOf(application);
     expect(travellers.map((one) => one.passport_number)).toEqual(people.map((one) => one.passport_number));
@@ -90,18 +93,16 @@ for (const language of ['en', 'ar']) {
     ).toBeVisible();
     const corrected = travellersOf(await stored());
     const holders = corrected.slice(0, 3);
-    for (const holder of holders) {
-      const { permit_number: number, pdf } = aPermitFor(holder.id);
-      await expect(shown(desk, t('queue.outcomeOf', { name: fullName(holder) }))).toBeVisible();
-      await choice(desk, 'radio', t('permit.states.approved')).click();
-      await field(desk, t('permit.number')).fill(number);
-      await choose(desk, button(desk, t('queue.choosePdf')), {
-        name: pdf.name,
-        mimeType: 'application/pdf',
-        buffer: Buffer.from(pdf.bytes),
-      });
-      await button(desk, t('queue.confirm.approved')).click();
-    }
+    await desk.goto('/editor/permits/batch');
+    const permits = holders.map((holder) => anIssuedPermit(holder).pdf);
+    await dropFiles(shown(desk, t('desk.batch.drop')), permits);
+    const tally = (done) => shown(desk, t('desk.batch.tally', { done, held: 0, left: 0 }));
+    await expect(tally(0)).toBeInViewport({ timeout: 30_000 });
+    await expectAccessible(desk);
+    await button(desk, t('desk.batch.approve', { number: 3 })).click();
+    await button(desk, t('queue.confirm.approved')).click();
+    await expect(tally(3)).toBeInViewport();
+    await desk.goto(`/editor/permits/application?id=${application.id}`);
     await expect(shown(desk, t('queue.outcomeOf', { name: 'NILS ERIKSSON' }))).toBeVisible();
     await choice(desk, 'radio', t('permit.states.rejected')).click();
     await field(desk, t('queue.reason')).fill(REJECTION);
@@ -122,5 +123,8 @@ for (const language of ['en', 'ar']) {
       await tap('family.next');
     }
     await expectAccessible(page);
+    console.log(`The visitor (${language}), to submit: ${JSON.stringify(toSubmit)}; in all: ${JSON.stringify(counts)}`);
+    expect(toSubmit.taps).toBeLessThan(30);
+    expect(toSubmit.characters).toBeLessThan(30);
   });
 }

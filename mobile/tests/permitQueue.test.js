@@ -45,7 +45,7 @@ test('the queue marks a near arrival, finds a match in another state, and export
   await see('Arrives in 2 days');
   expect(screen.queryByText('Anna Maria Done')).toBeNull();
 
-  await type('Name, passport or reference', 'xy 765432');
+  await type('Name, number or email', 'xy 765432');
   await see(/^Show matches/);
   await press('Show matches in all states (1)');
   await see('Anna Maria Done');

@@ -41,7 +41,7 @@ function useSettled(text) {
 
 /**
  * A searchable list, for `PagedList`, from a route that takes `q` and `cursor` and answers `{items, cursor, total?}`.
- * It is the query's result with `search`, `setSearch`, the `page` number, and `next` and `previous` where there is one.
+ * It is the query's result with `params`, `search`, `setSearch`, the `page` number, and `next` and `previous` where there is one.
  */
 export function useEditorList(path, filters) {
   const [search, setSearch] = useState('');
@@ -55,6 +55,7 @@ export function useEditorList(path, filters) {
 
   return {
     ...query,
+    params,
     search,
     setSearch,
     page: cursors.length + 1,

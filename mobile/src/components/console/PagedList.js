@@ -28,9 +28,9 @@ function Pager({ list: { data, page, next, previous } }) {
 
 /**
  * A whole page for a list from `useEditorList`: search, filters, a RecordTable (which takes the other props), paging.
- * `filter` is `{options, value, onChange}` for chips, `buttons` stand beside the search, and children above the table.
+ * `filter` is `{options, value, onChange}` for chips, `buttons` stand beside the search, children above the table, and `footer` in view below.
  */
-export function PagedList({ list, filter, buttons, searchLabel, emptyHint, children, ...table }) {
+export function PagedList({ list, filter, buttons, searchLabel, emptyHint, footer, children, ...table }) {
   const t = useText();
   const wide = useWide();
   const scroller = useRef();
@@ -50,7 +50,12 @@ export function PagedList({ list, filter, buttons, searchLabel, emptyHint, child
   );
 
   return (
-    <Screen scrollRef={scroller} onRefresh={list.refetch} top={chips && !wide && <ChipBar>{chips}</ChipBar>}>
+    <Screen
+      footer={footer}
+      scrollRef={scroller}
+      onRefresh={list.refetch}
+      top={chips && !wide && <ChipBar>{chips}</ChipBar>}
+    >
       <View style={layout.wrap}>
         <SearchBox
           label={searchLabel}

@@ -7,6 +7,7 @@ import { Button } from '../Button';
 import { Card } from '../Card';
 import { Text } from '../Text';
 import { HintedButton } from './HintedButton';
+import { TickBox } from './TickBox';
 
 const MOST_LINES = 4;
 
@@ -27,10 +28,23 @@ const Name = ({ linked, children }) => (
 
 const widthOf = ({ flex = 1 }) => [styles.cell, { flex }];
 
-function TableRow({ item, columns: [first, ...others], actions, actionsStyle, onOpen }) {
+function Tick({ item, name, selection }) {
+  const t = useText();
+  if (!selection.offers(item)) return null;
+  return (
+    <TickBox ticked={selection.has(item)} label={t('desk.select', { name })} onPress={() => selection.toggle(item)} />
+  );
+}
+
+function TableRow({ item, columns: [first, ...others], actions, actionsStyle, selection, onOpen }) {
   const name = first.value(item);
   return (
     <View role="row" style={[styles.row, styles.ruled]}>
+      {selection && (
+        <View role="cell" style={styles.tick}>
+          <Tick {...{ item, name, selection }} />
+        </View>
+      )}
       <View role="cell" style={widthOf(first)}>
         {onOpen ? (
           <Pressable
@@ -60,16 +74,18 @@ function TableRow({ item, columns: [first, ...others], actions, actionsStyle, on
   );
 }
 
-function RecordCard({ item, columns: [first, ...others], actions, tone, onOpen }) {
+function RecordCard({ item, columns: [first, ...others], actions, tone, selection, onOpen }) {
   const name = first.value(item);
   const buttons = actions.map(({ icon, label, onPress }) => (
     <Button key={label} kind="tonal" small icon={icon} label={`${label}: ${name}`} onPress={onPress}>
       {label}
     </Button>
   ));
-  return (
+  const card = (
     <Card tone={tone} onPress={onOpen && (() => onOpen(item))} actions={buttons.length > 0 && buttons}>
-      <Name>{name}</Name>
+      <View style={selection && styles.besideTick}>
+        <Name>{name}</Name>
+      </View>
       {others.map(({ title, value }) => (
         <View key={title} style={styles.cardRow}>
           <Text variant="small" soft style={styles.cardLabel}>
@@ -82,6 +98,16 @@ function RecordCard({ item, columns: [first, ...others], actions, tone, onOpen }
       ))}
     </Card>
   );
+  if (!selection) return card;
+  // Over the card and not in it, since its body is a button.
+  return (
+    <View>
+      {card}
+      <View style={styles.corner}>
+        <Tick {...{ item, name, selection }} />
+      </View>
+    </View>
+  );
 }
 
 /**
@@ -89,12 +115,20 @@ function RecordCard({ item, columns: [first, ...others], actions, tone, onOpen }
  *
  *   columns     [{title, value(item), flex}]. The first value is the record's name, as text; others may be elements
  *   onOpen      (item), when its name or card is pressed
+ *   selection   {offers(item), has(item), toggle(item)}, for a checkbox on each row that it offers
  *   actionsOf   (item) => [{icon, label, onPress}];  toneOf   (item) => the colour of its card's stripe
  */
-export function RecordTable({ label, items, columns, onOpen, actionsOf = () => [], toneOf }) {
+export function RecordTable({ label, items, columns, onOpen, selection, actionsOf = () => [], toneOf }) {
   const t = useText();
   const wide = useWide();
-  const rows = items.map((item) => ({ item, columns, onOpen, actions: actionsOf(item), tone: toneOf?.(item) }));
+  const rows = items.map((item) => ({
+    item,
+    columns,
+    onOpen,
+    selection,
+    actions: actionsOf(item),
+    tone: toneOf?.(item),
+  }));
   if (!wide) return rows.map((row) => <RecordCard key={row.item.id} {...row} />);
 
   const mostActions = Math.max(...rows.map(({ actions }) => actions.length));
@@ -109,6 +143,7 @@ export function RecordTable({ label, items, columns, onOpen, actionsOf = () => [
   return (
     <View role="table" aria-label={label} style={styles.table}>
       <View role="row" style={styles.row}>
+        {selection && <View role="columnheader" aria-label={t('desk.selection')} style={styles.tick} />}
         {columns.map((column) => heading(column.title, widthOf(column)))}
         {actionsStyle && heading(t('editor.actions'), actionsStyle)}
       </View>
@@ -129,6 +164,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
   },
   ruled: { borderTopWidth: 1, borderTopColor: colours.muted, paddingVertical: space.xs },
+  tick: { width: size.touch, marginHorizontal: -space.sm },
+  corner: { position: 'absolute', top: space.xs, end: space.xs },
+  besideTick: { paddingEnd: space.xxxl },
   cell: { alignItems: 'flex-start' },
   opener: { alignSelf: 'stretch', justifyContent: 'center', minHeight: size.touch },
   actions: { flexDirection: 'row', justifyContent: 'flex-end' },

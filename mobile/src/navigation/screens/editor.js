@@ -46,6 +46,13 @@ export default [
     page: 'Application',
   },
   { name: 'EditorLooks', path: 'looks', title: 'looks.title', menu: 'eye-outline', page: 'Looks' },
+  {
+    name: 'EditorPermitBatch',
+    path: 'permits/batch',
+    title: 'desk.batch.title',
+    parent: 'EditorPermits',
+    page: 'PermitBatch',
+  },
   ...content('sim-offers', 'EditorSimOffers', 'sim-outline'),
   ...content('places', 'EditorPlaces', 'map-marker-outline'),
   ...content('updates', 'EditorUpdates', 'bullhorn-outline'),

@@ -2,6 +2,7 @@
 import { addStrings } from '#i18n';
 import frame from '#i18n/strings/editor/console';
 import content from '#i18n/strings/editor/content';
+import desk from '#i18n/strings/editor/desk';
 import fields from '#i18n/strings/editor/fields';
 import imports from '#i18n/strings/editor/imports';
 import looks from '#i18n/strings/editor/looks';
@@ -17,7 +18,20 @@ import Looks from './looks';
 import Overview from './overview';
 import Queue from './permits';
 import Application from './permits/application';
+import PermitBatch from './permits/batch';
 
-addStrings(frame, content, fields, imports, looks, permits, streetMap, transit);
+addStrings(frame, content, desk, fields, imports, looks, permits, streetMap, transit);
 
-export default { Application, ContentForm, ContentList, FeedImport, Feeds, Imports, Looks, Overview, Queue, StreetMap };
+export default {
+  Application,
+  ContentForm,
+  ContentList,
+  FeedImport,
+  Feeds,
+  Imports,
+  Looks,
+  Overview,
+  PermitBatch,
+  Queue,
+  StreetMap,
+};

@@ -3,7 +3,7 @@ import { arabicPlural } from '../../resources.js';
 export default {
   queue: {
     title: ['Permit queue', 'طلبات التصاريح'],
-    search: ['Name, passport or reference', 'الاسم أو الجواز أو المرجع'],
+    search: ['Name, number or email', 'الاسم أو الرقم أو البريد'],
     export: ['Export CSV', 'تصدير CSV'],
     order: ['Order', 'الترتيب'],
     elsewhere: ['Show matches in all states ({{total}})', 'اعرض النتائج في كل الحالات ({{total}})'],

@@ -14,13 +14,17 @@ import { useEditorQuery } from '#hooks/useEditorQuery';
 import { useNow } from '#hooks/useNow';
 import { useText } from '#hooks/useText';
 import { useWide } from '#hooks/useWide';
-import { formatAge } from '#i18n/format';
+import { formatAge, formatDate, leftToRight } from '#i18n/format';
 import { layout } from '#styles/layout';
 import { ArrivalMark } from './components/ArrivalMark';
 import { AttentionMark } from './components/AttentionMark';
 import { CopyableAnswers } from './components/CopyableAnswers';
 import { Decision } from './components/Decision';
 import { Documents } from './components/Documents';
+import { EditorNotes } from './components/EditorNotes';
+import { SamePassportNotice } from './components/SamePassport';
+import { Stepper } from './components/Stepper';
+import { useWalk } from './hooks/useWalk';
 import { styles } from './index.styles';
 
 function Details({ application }) {
@@ -53,6 +57,7 @@ function Details({ application }) {
         </View>
         <TravellerChips travellers={travellers} index={index} iconOf={iconOf} onChange={setPicked} />
       </Card>
+      <SamePassportNotice application={application} />
       <View style={wide ? styles.columns : layout.stack}>
         <View style={wide ? styles.narrow : layout.stack}>
           <CopyableAnswers application={application} traveller={travellers[index]} />
@@ -60,6 +65,7 @@ function Details({ application }) {
         </View>
         <View style={wide ? styles.broad : layout.stack}>
           <Decision application={application} chosen={chosen} onDecided={() => setPicked(undefined)} />
+          <EditorNotes application={application} />
           <Card>
             <SectionHeading>{t('permit.timeline')}</SectionHeading>
             <Timeline application={application} />
@@ -70,12 +76,32 @@ function Details({ application }) {
   );
 }
 
+function Erased({ application }) {
+  const t = useText();
+  return (
+    <Card tone={STATE_LOOKS[application.state].tone}>
+      <SectionHeading>{leftToRight(application.reference)}</SectionHeading>
+      <StateChip state={application.state} />
+      <Text soft>{t('retention.erased', { date: formatDate(qatarDate(new Date(application.erased_at))) })}</Text>
+      <Timeline application={application} />
+    </Card>
+  );
+}
+
 export default function Application({ route }) {
   const query = useEditorQuery(`/permit/${encodeURIComponent(route.params?.id)}`);
+  const steps = useWalk(route.params?.id);
   return (
     <Screen onRefresh={query.refetch}>
+      {steps && <Stepper {...steps} />}
       <QueryState query={query}>
-        {(application) => <Details key={application.id} application={application} />}
+        {(application) =>
+          application.erased_at ? (
+            <Erased application={application} />
+          ) : (
+            <Details key={application.id} application={application} />
+          )
+        }
       </QueryState>
     </Screen>
   );

@@ -1,6 +1,15 @@
 import { qatarDate } from '@visitor-companion/rules/common/dates.js';
 import { fullName } from '@visitor-companion/rules/permit/answers.js';
-import { imminentDays, QUEUE_FILTERS, QUEUE_ORDERS, usualOrder } from '@visitor-companion/rules/permit/queue.js';
+import { MOST_SELECTED } from '@visitor-companion/rules/permit/desk.js';
+import {
+  imminentDays,
+  QUEUE_FILTERS,
+  QUEUE_ORDERS,
+  QUEUE_PAGE_SIZE,
+  usualOrder,
+  WAITING_STATES,
+} from '@visitor-companion/rules/permit/queue.js';
+import { useEffect } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Button } from '#components/Button';
 import { ChipChoice } from '#components/Chips';
@@ -18,6 +27,10 @@ import { layout } from '#styles/layout';
 import { size } from '#styles/theme';
 import { ArrivalMark } from './components/ArrivalMark';
 import { AttentionMark } from './components/AttentionMark';
+import { SamePassportMark } from './components/SamePassport';
+import { SelectionBar } from './components/SelectionBar';
+import { useSelection } from './hooks/useSelection';
+import { endWalk, startWalk } from './hooks/useWalk';
 import { styles } from './index.styles';
 import { exportList } from './permitsApi';
 
@@ -35,6 +48,20 @@ export default function Queue({ navigation, route: { params = {} } }) {
   const list = useEditorList('/editor/permits', { state, order });
   const { counts, total } = list.data ?? {};
   const setState = (value) => navigation.setParams({ state: value });
+  const selection = useSelection();
+  // Of a list that also holds decided applications, those that wait.
+  const undecided = WAITING_STATES.includes(state) ? state : ['waiting', 'all'].includes(state) && 'waiting';
+  const selectable = counts?.[undecided] ?? 0;
+  useEffect(() => endWalk, []);
+
+  function open({ id }) {
+    startWalk(list.params, list.data, (list.page - 1) * QUEUE_PAGE_SIZE);
+    navigation.navigate('EditorPermit', { id });
+  }
+  function openBatch() {
+    selection.clear();
+    navigation.navigate('EditorPermitBatch');
+  }
 
   const filters = FILTERS.map((value) => ({
     value,
@@ -51,11 +78,12 @@ export default function Queue({ navigation, route: { params = {} } }) {
   const applicant = (item) =>
     item.companions.length
       ? t('queue.withOthers', { name: fullName(item), number: item.companions.length })
-      : fullName(item);
+      : fullName(item) || leftToRight(item.reference);
   const standing = (item) => (
     <View style={styles.arrival}>
       <StateChip state={item.state} />
       <AttentionMark application={item} />
+      <SamePassportMark application={item} />
     </View>
   );
 
@@ -66,17 +94,24 @@ export default function Queue({ navigation, route: { params = {} } }) {
       searchLabel={t('queue.search')}
       filter={{ options: filters, value: state, onChange: setState }}
       buttons={
-        <Button
-          kind="secondary"
-          small
-          icon="tray-arrow-down"
-          label={t('queue.export')}
-          disabled={!total}
-          onPress={() => exportList({ state, order, q: list.search.trim() || undefined })}
-        >
-          {wide ? t('queue.export') : 'CSV'}
-        </Button>
+        <>
+          <Button
+            kind="secondary"
+            small
+            icon="tray-arrow-down"
+            label={t('queue.export')}
+            disabled={!total}
+            onPress={() => exportList({ state, order, q: list.search.trim() || undefined })}
+          >
+            {wide ? t('queue.export') : 'CSV'}
+          </Button>
+          <Button small icon="file-pdf-box" onPress={openBatch}>
+            {t('desk.batch.title')}
+          </Button>
+        </>
       }
+      selection={selection}
+      footer={selection.items.length > 0 && <SelectionBar selection={selection} />}
       emptyHint={t('queue.empty')}
       columns={[
         { title: t('queue.applicant'), value: applicant, flex: 1.6 },
@@ -87,16 +122,30 @@ export default function Queue({ navigation, route: { params = {} } }) {
         { ...answer('arrival_date'), value: arrival, flex: 1.4 },
         { title: t('queue.state'), value: standing, flex: 1.2 },
       ].filter(Boolean)}
-      onOpen={({ id }) => navigation.navigate('EditorPermit', { id })}
+      onOpen={open}
       toneOf={(item) => (imminentDays(item, today) === undefined ? STATE_LOOKS[item.state].tone : 'danger')}
     >
-      <View role="radiogroup" aria-label={t('queue.order')} style={layout.wrap}>
-        <Icon name="sort" />
-        <ChipChoice
-          options={ORDERS.map((value) => ({ value, label: t(`queue.orders.${value}`) }))}
-          value={order}
-          onChange={(value) => navigation.setParams({ order: value })}
-        />
+      <View style={[layout.wrap, styles.apart]}>
+        <View role="radiogroup" aria-label={t('queue.order')} style={[layout.wrap, layout.shrink]}>
+          <Icon name="sort" />
+          <ChipChoice
+            options={ORDERS.map((value) => ({ value, label: t(`queue.orders.${value}`) }))}
+            value={order}
+            onChange={(value) => navigation.setParams({ order: value })}
+          />
+        </View>
+        {selectable > 0 && (
+          <Button
+            kind="text"
+            small
+            icon="checkbox-multiple-marked-outline"
+            onPress={() => selection.selectAll({ ...list.params, state: undecided })}
+          >
+            {t(selectable > MOST_SELECTED ? 'desk.selectFirst' : 'desk.selectAll', {
+              number: Math.min(selectable, MOST_SELECTED),
+            })}
+          </Button>
+        )}
       </View>
       {list.search !== '' && total === 0 && counts.all > 0 && (
         <Button kind="tonal" small icon="magnify" onPress={() => setState('all')}>

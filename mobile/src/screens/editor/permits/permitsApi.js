@@ -1,4 +1,5 @@
 import { qatarDate } from '@visitor-companion/rules/common/dates.js';
+import { ARCHIVE_TYPE } from '@visitor-companion/rules/permit/desk.js';
 import { exportFileName } from '@visitor-companion/rules/permit/queue.js';
 import { Platform } from 'react-native';
 import { editorWrite } from '#hooks/useEditorQuery';
@@ -7,6 +8,7 @@ import { shareFile } from '#services/shareFile';
 
 /** A file may take longer than the usual limit. */
 const FOR_FILES = { timeout: 180_000 };
+const FOR_MANY = { timeout: 1_800_000 };
 const CSV = 'text/csv';
 
 function multipart(fields, pdf) {
@@ -17,13 +19,22 @@ function multipart(fields, pdf) {
 }
 
 /** A write that is sent again under its `key`, after a lost reply, is answered as if it were the first. */
-export function setStatus({ id, version }, { pdf, ...fields }, key) {
+export function sendStatus({ id, version }, { pdf, ...fields }, key) {
   const path = `/editor/permits/${id}/status`;
-  return editorWrite(
-    fields.state === 'approved'
-      ? api.post(path, multipart({ ...fields, version }, pdf), { ...FOR_FILES, key })
-      : api.post(path, { ...fields, version }, { key }),
-  );
+  return fields.state === 'approved'
+    ? api.post(path, multipart({ ...fields, version }, pdf), { ...FOR_FILES, key })
+    : api.post(path, { ...fields, version }, { key });
+}
+
+export const setStatus = (...call) => editorWrite(sendStatus(...call));
+
+export const readQueue = (params) => api.get('/editor/permits', { params });
+export const takeUnderReview = (ids) => editorWrite(api.post('/editor/permits/review', { ids }, FOR_MANY));
+export const matchPdf = (pdf) => api.post('/editor/permits/match', multipart({}, pdf), FOR_FILES);
+
+export async function downloadArchive(ids) {
+  const content = await api.post('/editor/permits/archive', { ids }, { expects: ARCHIVE_TYPE, ...FOR_MANY });
+  await shareFile({ name: `applications-${qatarDate(new Date())}.zip`, mimeType: ARCHIVE_TYPE, content });
 }
 
 export const replacePdf = ({ id, version }, { pdf, ...fields }, key) =>

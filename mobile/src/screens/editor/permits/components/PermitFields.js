@@ -16,11 +16,11 @@ import { styles } from '../index.styles';
 const LIMIT = { megabytes: PDF_MEGABYTES };
 
 /** A PDF with the name and passport of the person whom it must be for, last so that they are beside the button. */
-export function NamedPreview({ file, traveller }) {
+export function NamedPreview({ file, traveller, filling }) {
   const t = useText();
   return (
-    <View style={styles.document}>
-      <View style={styles.page}>
+    <View style={[styles.document, filling && layout.fill]}>
+      <View style={filling ? layout.fill : styles.page}>
         <PdfPreview file={file} title={t('queue.file')} />
       </View>
       <View style={styles.holder}>

@@ -13,6 +13,7 @@ import { useText } from '#hooks/useText';
 import { setStatus } from '../permitsApi';
 import { Confirmation } from './Confirmation';
 import { PermitFields } from './PermitFields';
+import { SavedReasons } from './SavedReasons';
 
 export function StatusForm({ application, traveller, conflict, write, onDecided }) {
   const t = useText();
@@ -43,6 +44,7 @@ export function StatusForm({ application, traveller, conflict, write, onDecided 
       </SectionHeading>
       {states.length > 1 && <ChoiceField form={form} name="state" label={t('queue.decision')} options={options} />}
       {state === 'approved' && <PermitFields form={form} traveller={traveller} />}
+      {state === 'rejected' && <SavedReasons form={form} language={application.language} />}
       {state === 'rejected' && (
         <TextField
           form={form}
