@@ -24,6 +24,8 @@ config.resolver.resolveRequest = (context, name, platform) => {
   if (platform === 'web' && name === './preprocess' && /react-native-web.*StyleSheet/.test(context.originModulePath)) {
     return own('web/mirroredStyles.js');
   }
+  if (platform === 'web' && name === config.transformer.asyncRequireModulePath && !context.dev)
+    return own('web/asyncRequire.js');
   // The web build carries only the icons in use. See scripts/subsetIcons.js.
   if (platform === 'web' && name.endsWith('vector-icons/MaterialCommunityIcons') && !context.dev) {
     if (fs.existsSync(path.join(__dirname, ICON_SUBSET))) return own(ICON_SUBSET);

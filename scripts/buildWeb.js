@@ -24,6 +24,14 @@ async function fingerprint(sources) {
   return hash.digest('hex');
 }
 
+/** No code of the launch is in Expo's shared script, so the page only names it. See mobile/web/asyncRequire.js. */
+async function putOffSharedScript() {
+  const page = path.join(DIST, 'index.html');
+  const html = await fs.readFile(page, 'utf8');
+  const [tag, src] = html.match(/<script src="([^"]*__common-[^"]*)"[^>]*><\/script>/);
+  await fs.writeFile(page, html.replace(tag, '').replace('</head>', `<meta name="shared-script" content="${src}" />$&`));
+}
+
 async function writeServiceWorker() {
   const { generateSW } = await import('workbox-build');
   await generateSW({
@@ -63,6 +71,7 @@ export async function ensureWebBuild() {
     cwd: fromRoot('mobile'),
     env: EXPO_ENV,
   });
+  await putOffSharedScript();
   await Promise.all([writeServiceWorker(), precompress()]);
   await fs.writeFile(
     path.join(DIST, 'features.json'),

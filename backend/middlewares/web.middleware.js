@@ -7,7 +7,7 @@ export const WEB_BUILD = fileURLToPath(new URL('../../mobile/dist/', import.meta
 /** Files with their content's hash in their names, and the Brotli copies that the build made of them. */
 function hashedFiles(folder) {
   function preferBrotli(request, response, next) {
-    if (/\.(js|ttf)$/.test(request.path) && request.acceptsEncodings('br')) request.url = `${request.path}.br`;
+    if (/\.(js|ttf|wasm)$/.test(request.path) && request.acceptsEncodings('br')) request.url = `${request.path}.br`;
     response.vary('Accept-Encoding');
     next();
   }
