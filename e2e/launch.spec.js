@@ -69,3 +69,37 @@ test('a change of language does not return to the emergency that the app was ope
   await expect(button(page, 'English')).toBeVisible();
   await expect(page).not.toHaveURL(/emergency/);
 });
+
+// The guide and the icons take the rest of the 600 kB that bench/scale/firstDownload.js aims at.
+const LAUNCH_SCRIPTS_KB = 450;
+
+test("Welcome and a guest's Home need only the launch's scripts, which keep to their budget", async ({ page }) => {
+  const noBareKeys = () =>
+    expect(page.locator('#root')).not.toContainText(/\b[a-z]+\.[a-z]{2}/, { useInnerText: true });
+  await openApp(page, '/', { fresh: true });
+  await expect(button(page, 'Continue as guest')).toBeVisible();
+  await noBareKeys();
+  await button(page, 'Continue as guest').click();
+  await expect(button(page, /Embassy/)).toBeVisible();
+  await page.waitForFunction(() => localStorage.getItem('guide/refreshed-at'));
+  await noBareKeys();
+
+  const scripts = await page.evaluate(() =>
+    performance.getEntriesByType('resource').flatMap((entry) => (entry.name.endsWith('.js') ? [entry.toJSON()] : [])),
+  );
+  expect(scripts.map(({ name }) => name.match(/([^/]+)-\w+\.js$/)[1]).sort()).toEqual([
+    '__expo-metro-runtime',
+    'index',
+  ]);
+  expect(scripts.reduce((sum, { encodedBodySize }) => sum + encodedBodySize, 0) / 1000).toBeLessThan(LAUNCH_SCRIPTS_KB);
+});
+
+test('a screen whose shared script did not arrive opens at the next try', async ({ page }) => {
+  await page.route('**/__common-*', (route) => route.abort());
+  await openApp(page, '/emergency');
+  await expect(button(page, 'Try again')).toBeVisible();
+  await expect(ambulance(page)).toBeInViewport();
+  await page.unroute('**/__common-*');
+  await button(page, 'Try again').click();
+  await expect(shown(page, 'Where I am')).toBeVisible();
+});

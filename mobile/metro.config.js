@@ -5,7 +5,12 @@ const { getDefaultConfig } = require('expo/metro-config');
 const config = getDefaultConfig(__dirname);
 const own = (file) => ({ type: 'sourceFile', filePath: path.join(__dirname, file) });
 const QUERY = require.resolve('@tanstack/react-query/package.json');
-const ICON_SUBSET = 'generated/icons.js';
+// What stands in for a module in the release web build. scripts/buildWeb.js generates the subsets.
+const FOR_THE_WEB = [
+  [(name) => name === config.transformer.asyncRequireModulePath, 'web/asyncRequire.js'],
+  [(name) => name.endsWith('vector-icons/MaterialCommunityIcons'), 'generated/icons.js'],
+  [(name) => /(^\.|#i18n)\/stringTables$/.test(name), 'generated/strings.js'],
+].filter(([, file]) => fs.existsSync(path.join(__dirname, file)));
 
 config.resolver.assetExts.push('wasm');
 
@@ -15,6 +20,8 @@ config.transformer.getTransformOptions = async () => ({
 });
 
 config.resolver.resolveRequest = (context, name, platform) => {
+  const standIn = platform === 'web' && !context.dev && FOR_THE_WEB.find(([matches]) => matches(name));
+  if (standIn) return own(standIn[1]);
   // Metro takes a target of package.json's `imports` as an exact file, and would miss its `.web.js` twin.
   if (name.startsWith('#') && !context.originModulePath.includes('node_modules'))
     return context.resolveRequest(context, path.join(__dirname, 'src', name.slice(1)), platform);
@@ -23,12 +30,6 @@ config.resolver.resolveRequest = (context, name, platform) => {
     return context.resolveRequest({ ...context, originModulePath: QUERY }, name, platform);
   if (platform === 'web' && name === './preprocess' && /react-native-web.*StyleSheet/.test(context.originModulePath)) {
     return own('web/mirroredStyles.js');
-  }
-  if (platform === 'web' && name === config.transformer.asyncRequireModulePath && !context.dev)
-    return own('web/asyncRequire.js');
-  // The web build carries only the icons in use. See scripts/subsetIcons.js.
-  if (platform === 'web' && name.endsWith('vector-icons/MaterialCommunityIcons') && !context.dev) {
-    if (fs.existsSync(path.join(__dirname, ICON_SUBSET))) return own(ICON_SUBSET);
   }
   return context.resolveRequest(context, name, platform);
 };

@@ -29,7 +29,10 @@ async function putOffSharedScript() {
   const page = path.join(DIST, 'index.html');
   const html = await fs.readFile(page, 'utf8');
   const [tag, src] = html.match(/<script src="([^"]*__common-[^"]*)"[^>]*><\/script>/);
-  await fs.writeFile(page, html.replace(tag, '').replace('</head>', `<meta name="shared-script" content="${src}" />$&`));
+  await fs.writeFile(
+    page,
+    html.replace(tag, '').replace('</head>', `<meta name="shared-script" content="${src}" />$&`),
+  );
 }
 
 async function writeServiceWorker() {
@@ -67,6 +70,7 @@ export async function ensureWebBuild() {
   if ((await fs.readFile(STAMP, 'utf8').catch(() => '')) === wanted) return;
   announce('Building the web app (about a minute)');
   await (await import('./subsetIcons.js')).subsetIcons(sources);
+  await (await import('./subsetStrings.js')).subsetStrings();
   await run(process.execPath, [EXPO_CLI, 'export', '--platform', 'web', '--output-dir', DIST], {
     cwd: fromRoot('mobile'),
     env: EXPO_ENV,

@@ -55,6 +55,7 @@ test('a preview changes nothing; the import gives places, addresses and a pack',
 
 test('the pack is served compressed or plain, and not again to one who has it', async () => {
   const { etag, bytes } = await about();
+  expect((await backend.guest.post('/sync', { cursors: {}, map: true })).body.map).toEqual({ etag, bytes });
   const compressed = await getMap();
   expect(Object.fromEntries(compressed.headers)).toMatchObject({ etag, 'content-length': String(bytes) });
   const plain = await getMap({ 'Accept-Encoding': 'identity' });

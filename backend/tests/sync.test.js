@@ -40,9 +40,11 @@ test('a cursor does not pass a row that commits late', async () => {
 });
 
 test('a public answer is compressed, has an ETag, and changes with the first request after an edit', async () => {
-  const { headers } = await backend.guest.get('/sync/rides');
+  const { headers, body } = await backend.guest.get('/sync/rides');
   const again = () => request(backend.url).get('/api/sync/rides').set('If-None-Match', headers.etag);
   expect([headers['content-encoding'], (await again()).status]).toEqual(['gzip', 304]);
+  const small = await fetch(`${backend.url}/api/sync/rides`, { headers: { 'Accept-Encoding': 'gzip, br' } });
+  expect([small.headers.get('content-encoding'), await small.json()]).toEqual(['br', body]);
   await query("UPDATE ride_providers SET name = 'Renamed'");
   expect((await again()).body.items[0]).toMatchObject({ name: 'Renamed', version: 2 });
 });

@@ -4,6 +4,7 @@ import { whereAmI } from '@visitor-companion/rules/streets/whereAmI.js';
 import { packOf, TOWN, townExtract, townPack } from '../../testing/streets/town.js';
 import { useStreets } from '../src/hooks/useStreets';
 import { queryClient } from '../src/services/queryClient';
+import { refreshAll } from '../src/services/refresh';
 import { refreshStreets, streetsQuery } from '../src/services/streets';
 import { createFakeApi, device, launchApp, press, see } from './support/app';
 
@@ -35,6 +36,22 @@ test('the pack is fetched once, after the launch, and serves offline after a res
   api.fail();
   await launchApp({ api });
   expect(await street()).toBe('Street 8');
+});
+
+test('a refresh learns of a new pack in its one request', async () => {
+  const { api } = await launchApp({ api: withMap() });
+  await act(refreshAll);
+  expect(downloads(api)).toBe(0);
+  await waitFor(() => expect(device.files.has(FILE)).toBe(true), { timeout: 10_000 });
+
+  api.calls.length = 0;
+  await act(refreshAll);
+  api.setMap(renamedTown());
+  await act(refreshAll);
+  await waitFor(() => expect(downloads(api)).toBe(1));
+  await waitFor(() => expect(queryClient.getQueryData(['new-street-pack'])).toBeNull());
+  expect(await street()).toBe('New Street');
+  expect(api.calls.map(({ path }) => path)).toEqual(['/sync', '/sync', '/map']);
 });
 
 test('a screen that wants streets has none, and then has them', async () => {

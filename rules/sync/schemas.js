@@ -10,4 +10,5 @@ export const syncSchema = record({
     Object.fromEntries([...PUBLIC_COLLECTIONS, ...OWN_COLLECTIONS].map((name) => [name, cursorField])),
   ).required(),
   brief: flag(),
+  map: flag(),
 });

@@ -4,6 +4,7 @@ import { gunzip } from 'node:zlib';
 import { VERSION } from '#rules/streets/format.js';
 import { loadStreets } from '#rules/streets/load.js';
 import { prepared, query } from '#backend/database/queries.js';
+import { batched } from '#backend/utils/batched.js';
 
 /** A pack of another version is as good as none: the console then asks for the extract again. */
 const USABLE = `FROM street_pack WHERE version = ${VERSION}`;
@@ -11,6 +12,14 @@ const USABLE = `FROM street_pack WHERE version = ${VERSION}`;
 export async function aboutPack() {
   const [about] = await prepared(`SELECT etag, length(gzip) AS bytes, counts, imported_at ${USABLE}`, []);
   return about ?? null;
+}
+
+const sharedAbout = batched(async ([key]) => new Map([[key, await aboutPack()]]));
+
+/** `{etag, bytes}` or null, in one read for all the refreshes that arrive together. */
+export async function packForRefresh() {
+  const about = await sharedAbout('pack');
+  return about && { etag: about.etag, bytes: about.bytes };
 }
 
 let cached;

@@ -7,22 +7,25 @@ import { LRUCache } from 'lru-cache';
 import { batched } from '#backend/utils/batched.js';
 import { changesSince, newestTicks } from './changes.js';
 
-const gzip = promisify(zlib.gzip);
+const [gzip, gunzip, brotliCompress] = [zlib.gzip, zlib.gunzip, zlib.brotliCompress].map(promisify);
+const BROTLI = { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 9 } };
 
 const answers = new LRUCache({
   maxSize: 128 * 2 ** 20,
-  sizeCalculation: (answer) => answer.gzipped.length + 1024,
+  sizeCalculation: (answer) => 2 * answer.gzipped.length + 1024,
   ignoreFetchAbort: true,
   async fetchMethod(_key, _stale, { context }) {
     const gzipped = await gzip(JSON.stringify(await changesSince(context)));
-    return { gzipped, etag: `W/"${createHash('sha1').update(gzipped).digest('base64url')}"` };
+    const etag = `W/"${createHash('sha1').update(gzipped).digest('base64url')}"`;
+    let smaller;
+    return { gzipped, etag, brotli: () => (smaller ??= gunzip(gzipped).then((text) => brotliCompress(text, BROTLI))) };
   },
 });
 
 /** `newestTick`, in one read for all the requests that arrive together. */
 export const sharedNewestTick = batched(newestTicks);
 
-/** `{gzipped, etag}` of the page after `since`. */
+/** `{gzipped, etag, brotli()}` of the page after `since`. Its Brotli copy is made for the first who takes one. */
 export async function publicAnswer(collection, since) {
   const upTo = await sharedNewestTick(collection);
   return answers.fetch(`${collection} ${upTo} ${since ?? ''}`, { context: { collection, since, upTo } });

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { addLaterStrings } from '#i18n';
 
 /**
  * A component that is downloaded when first shown, with `Waiting` in its place until then. React's `lazy` would hold
@@ -10,8 +11,8 @@ export function onDemand(load, Waiting) {
     const [outcome, setOutcome] = useState(loaded);
     useEffect(() => {
       if (outcome) return;
-      load().then(
-        ({ default: Content }) => setOutcome((loaded = { Content })),
+      Promise.all([load(), addLaterStrings()]).then(
+        ([{ default: Content }]) => setOutcome((loaded = { Content })),
         (error) => setOutcome({ error }),
       );
     }, [outcome]);

@@ -1,8 +1,7 @@
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { toResources } from './resources';
-import common from './strings/common';
-import emergency from './strings/emergency';
+import { laterTables, launchTables } from './stringTables';
 
 export const i18n = createInstance();
 
@@ -18,7 +17,19 @@ export function addStrings(...tables) {
   }
 }
 
-addStrings(common, emergency);
+addStrings(...launchTables());
+
+let later;
+
+/** Resolves once every visitor's string is there. After a failure, the next call tries again. */
+export const addLaterStrings = () =>
+  (later ??= laterTables().then(
+    (tables) => addStrings(...tables),
+    (error) => {
+      later = undefined;
+      throw error;
+    },
+  ));
 
 /** For code outside a component. Components use `useText`, which redraws them when the language changes. */
 export const t = (key, values) => i18n.t(key, values);

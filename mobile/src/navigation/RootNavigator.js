@@ -8,7 +8,7 @@ import { Icon } from '#components/Icon';
 import { useSession } from '#hooks/useSession';
 import { useText } from '#hooks/useText';
 import { addStrings } from '#i18n';
-import { VISITOR_STRINGS } from '#i18n/strings';
+import { homeTables } from '#i18n/stringTables';
 import { SignIn, Welcome } from '#screens/auth/signIn';
 import { dismissToast } from '#services/feedback';
 import { navigationRef } from '#services/navigationRef';
@@ -19,7 +19,7 @@ import { screenComponent } from './screenComponent';
 import { SCREENS } from './screens';
 import { TabNavigator } from './TabNavigator';
 
-addStrings(...VISITOR_STRINGS);
+addStrings(...homeTables());
 
 const Stack = createNativeStackNavigator();
 const STACKED = SCREENS.filter((screen) => !screen.tab).map((screen) => ({

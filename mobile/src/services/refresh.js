@@ -7,6 +7,7 @@ import { syncAccount } from './account';
 import { onForeground } from './foreground';
 import { loadGuideCursors, refreshGuide } from './guide';
 import { erasePurgedLeftovers, refreshUser, revokeOldTokens } from './session';
+import { lookForStreets } from './streets';
 
 const BEAT_MS = 20_000;
 const BEATS_BETWEEN = { updates: 3, everything: 15 };
@@ -14,7 +15,14 @@ const BEATS_BETWEEN = { updates: 3, everything: 15 };
 /** Never rejects: what could not be fetched stays as it was, under the offline banner. */
 export async function refreshAll() {
   await loadGuideCursors();
-  await Promise.allSettled([refreshGuide(), syncAccount(), refreshUser(), revokeOldTokens(), erasePurgedLeftovers()]);
+  await Promise.allSettled([
+    refreshGuide(),
+    syncAccount(),
+    refreshUser(),
+    lookForStreets(),
+    revokeOldTokens(),
+    erasePurgedLeftovers(),
+  ]);
 }
 
 /** Refreshes now, on return to the foreground, on reconnect and every few minutes. Returns a function that stops it. */

@@ -1,17 +1,14 @@
 // The street pack on the device: one file, replaced whole, and read only once a screen wants it.
-import { AppState } from 'react-native';
-import { api } from './api';
-import { onForeground } from './foreground';
 import { isMetered } from './metered';
 import { queryClient } from './queryClient';
 import { download } from './storage/download';
 import { files } from './storage/files';
 import { storedRecord } from './storage/records';
+import { fetchPackFacts } from './syncRequests';
 import { sharedTurns } from './turns';
 
 const PACK = 'streets/pack';
-const FIRST_LOOK_MS = 5000;
-const LOOK_EVERY_MS = 5 * 60_000;
+const LAUNCH_MS = 5000;
 
 const heldTag = storedRecord('streets/etag');
 const reader = () => import('@visitor-companion/rules/streets/load.js');
@@ -49,6 +46,9 @@ async function keepTag(tag) {
 }
 
 let agreed = false;
+let launched = false;
+/** The pack that the server last said it has: null for none, and undefined before it has answered. */
+let onServer;
 /** The tag of a pack that arrived and could not be used. Fetching it again and again would only spend data. */
 let unusable;
 
@@ -69,23 +69,32 @@ async function fetchPack(pack) {
 }
 
 /** Fetches the server's pack if it is new. On a metered connection it only offers to. It never rejects. */
-export const refreshStreets = sharedTurns(async () => {
-  const asked = agreed;
+const catchUp = sharedTurns(async () => {
+  const [asked, pack] = [agreed, onServer];
   agreed = false;
-  let pack = queryClient.getQueryData(newPackQuery.queryKey);
   let tried = asked;
   try {
-    ({ pack } = await api.get('/map/about', { as: null, quiet: true }));
-    if (!pack && !(await heldTag.read())) await keepTag(NO_PACK);
+    if (pack === null && !(await heldTag.read())) await keepTag(NO_PACK);
     if (!pack || (pack.etag === (await heldTag.read()) && (await files.has(PACK)))) return void tell(null);
     if (!asked && pack.etag === unusable) return;
     if (!asked && (await isMetered())) return void tell({ ...pack, state: 'offered' });
     tried = true;
     await fetchPack(pack);
   } catch {
-    if (pack && tried) tell({ ...pack, state: 'failed' });
+    if (tried) tell({ ...pack, state: 'failed' });
   }
 });
+
+const askServer = async () => (onServer = await fetchPackFacts());
+
+/** Asks which pack the server has, and catches up with it. Without an answer, it tries only what the visitor asked for. */
+export const refreshStreets = () => askServer().then(catchUp, () => agreed && catchUp());
+
+/** A refresh's part. It does not wait for a download, and starts none until the launch is over. */
+export async function lookForStreets() {
+  await askServer();
+  if (launched) catchUp();
+}
 
 /** Fetches the pack on any connection, since the visitor has asked. */
 export function acceptStreets() {
@@ -94,15 +103,13 @@ export function acceptStreets() {
   return refreshStreets();
 }
 
-/** Looks for a new pack once the launch is over, on return to the foreground and every few minutes. */
 export function keepStreets() {
-  unusable = undefined;
-  const first = setTimeout(refreshStreets, FIRST_LOOK_MS);
-  const later = setInterval(() => AppState.currentState !== 'background' && refreshStreets(), LOOK_EVERY_MS);
-  const stopForeground = onForeground(refreshStreets);
+  const timer = setTimeout(() => {
+    launched = true;
+    catchUp();
+  }, LAUNCH_MS);
   return () => {
-    clearTimeout(first);
-    clearInterval(later);
-    stopForeground();
+    clearTimeout(timer);
+    [launched, onServer, unusable] = [];
   };
 }

@@ -1,4 +1,4 @@
-// The guide, the account and the profile each ask for their own changes. Those asked together go as one request.
+// The guide, the account, the profile and the street map each ask for their own changes. Those asked together go as one request.
 import { PUBLIC_COLLECTIONS } from '@visitor-companion/rules/sync/collections.js';
 import DataLoader from 'dataloader';
 import { api } from './api';
@@ -7,6 +7,7 @@ import { api } from './api';
 const PATIENCE = { places: { timeout: 120_000 }, transit: { timeout: 120_000 } };
 
 const isPublic = (collection) => PUBLIC_COLLECTIONS.includes(collection);
+const isForGuests = ({ collection, map }) => map || isPublic(collection);
 const asWhoever = (needsAccount) => ({ quiet: true, ...(!needsAccount && { as: null }) });
 
 const getPage = (collection, since) =>
@@ -14,13 +15,14 @@ const getPage = (collection, since) =>
 
 async function askTogether(wishes) {
   const cursors = Object.fromEntries(wishes.filter(({ since }) => since).map((wish) => [wish.collection, wish.since]));
-  const needsAccount = wishes.some(({ collection }) => !isPublic(collection));
+  const needsAccount = !wishes.every(isForGuests);
+  const map = wishes.some((wish) => wish.map);
   try {
-    const answer = await api.post('/sync', { cursors, brief: true }, asWhoever(needsAccount));
+    const answer = await api.post('/sync', { cursors, brief: true, map }, asWhoever(needsAccount));
     return wishes.map(() => answer);
   } catch (failure) {
     // A session that has ended must not keep the guide from being refreshed.
-    const forGuests = wishes.filter(({ collection }) => isPublic(collection));
+    const forGuests = wishes.filter(isForGuests);
     const [answer] = failure.status && needsAccount && forGuests.length ? await askTogether(forGuests) : [failure];
     return wishes.map((wish) => (forGuests.includes(wish) ? answer : failure));
   }
@@ -34,5 +36,8 @@ export async function fetchPage(collection, since, follows) {
   const { sections, cursors } = await together.load({ collection, since });
   return sections[collection] ?? { items: [], deleted: [], cursor: cursors[collection] ?? since, more: false };
 }
+
+/** The server's street pack, as `{etag, bytes}`, or null. */
+export const fetchPackFacts = async () => (await together.load({ map: true })).map;
 
 export const fetchUser = async () => (await together.load({})).user;

@@ -30,6 +30,7 @@ const page =
 
 function everything({ state, user, body }) {
   const answer = { sections: {}, cursors: {}, user: user && presentUser(user) };
+  if (body.map) answer.map = state.map ? { etag: state.map.etag, bytes: state.map.bytes.length } : null;
   for (const [collection, since] of Object.entries(body.cursors)) {
     const isOwn = OWN_COLLECTIONS.includes(collection);
     if (isOwn && !user) throw new Refusal(401, 'sign_in_needed');
