@@ -7,7 +7,7 @@ export function Drawing({ source, contentFit = 'cover', contentPosition, style }
   const fit = { ...FILL, objectFit: contentFit, objectPosition: contentPosition };
   return (
     <View style={style}>
-      <img src={source.uri ?? source} alt="" draggable={false} style={fit} />
+      <img src={source.uri} alt="" draggable={false} style={fit} />
     </View>
   );
 }
