@@ -12,7 +12,7 @@ const REQUESTED = {
     subject: 'Your Visitor Companion data will be deleted',
     text: `We received your request to delete your data on ${requested} (Qatar time).
 
-Your account, permit applications and their PDFs, trips and expenses will be deleted for good after ${due}. Save any permit that you still need before then.
+Your account, permit applications and their PDFs, trips and expenses will be deleted for good after ${due}. A trip that you share stays with your companions, without your name or tickets. Save any permit that you still need before then.
 
 If you change your mind, or did not ask for this, sign in before then and choose "Keep my account" in Profile.`,
   }),
@@ -20,7 +20,7 @@ If you change your mind, or did not ask for this, sign in before then and choose
     subject: 'ستُحذف بياناتك من رفيق الزائر',
     text: `استلمنا طلبك لحذف بياناتك في ${requested} (بتوقيت قطر).
 
-سيُحذف حسابك وطلبات التصريح وملفاتها ورحلاتك ومصروفاتك نهائيًا بعد ${due}. احفظ أي تصريح ما زلت تحتاج إليه قبل ذلك.
+سيُحذف حسابك وطلبات التصريح وملفاتها ورحلاتك ومصروفاتك نهائيًا بعد ${due}. تبقى الرحلة المشتركة عند مرافقيك دون اسمك وتذاكرك. احفظ أي تصريح ما زلت تحتاج إليه قبل ذلك.
 
 إذا غيّرت رأيك أو لم تطلب ذلك، فسجّل الدخول قبل هذا الموعد واختر «الإبقاء على حسابي» من صفحة حسابي.`,
   }),

@@ -14,7 +14,7 @@ const STYLE = `
   time { color: #0066cc; font-weight: 600 }
   p { margin: 0; white-space: pre-line }
   small, li p, footer { color: #666; font-size: 14px }
-  small { white-space: nowrap }
+  small { margin-inline-start: 4px; white-space: nowrap }
   @page { margin: 16mm }
   @media print {
     body, header { background: none; color: #000; font-size: 11pt }

@@ -1,4 +1,4 @@
-import { longCode } from '../account/schemas.js';
+import { longCode, profileSchema } from '../account/schemas.js';
 import { record } from '../common/fields.js';
 
 /** The owner included. */
@@ -15,3 +15,6 @@ export const TRIP_LINKS = {
 };
 
 export const joinSchema = record({ code: longCode('bad_invite').required() });
+
+/** The app asks for a name before a trip is shared, since members never see each other's email. */
+export const sharedNameSchema = record({ display_name: profileSchema.fields.display_name.required() });

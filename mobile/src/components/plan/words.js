@@ -25,3 +25,20 @@ export const formatShift = (days) =>
 
 /** A trip's name, or else its dates. */
 export const tripTitle = (trip) => trip.name || formatTrip(trip);
+
+export const memberName = ({ name }) => name || t('together.someone');
+
+/** Who else is on a trip. Undefined for one that is not shared. */
+export function companionWords({ members = [] }, userId) {
+  const names = members.filter((member) => member.user_id !== userId).map(memberName);
+  return names.length
+    ? t('together.sharedWith', { names: names.join(i18n.language === 'ar' ? '، ' : ', ') })
+    : undefined;
+}
+
+/** Who last changed a record of a shared trip, where it was somebody else. */
+export function authorWords({ members = [] }, { added_by, changed_by, waiting }, userId) {
+  const author = !waiting && changed_by !== userId && members.find((member) => member.user_id === changed_by);
+  if (!author) return undefined;
+  return t(added_by === changed_by ? 'together.addedBy' : 'together.changedBy', { name: memberName(author) });
+}

@@ -24,6 +24,7 @@ import simSetUp from './simSetUp.js';
 import spending from './spending.js';
 import streets from './streets.js';
 import today from './today.js';
+import together from './together.js';
 import transit from './transit.js';
 import unsent from './unsent.js';
 import updates from './updates.js';
@@ -55,6 +56,7 @@ export const VISITOR_STRINGS = [
   spending,
   streets,
   today,
+  together,
   transit,
   unsent,
   updates,

@@ -64,8 +64,8 @@ export default {
     title: ['Delete your data', 'حذف بياناتك'],
     heading: ['Deleting your Visitor Companion account', 'حذف حسابك في رفيق الزائر'],
     what: [
-      'Your account, permit applications and their PDFs, trips and expenses are deleted for good. Save any permit that you still need.',
-      'يُحذف حسابك وطلبات التصريح وملفاتها ورحلاتك ومصروفاتك نهائيًا. احفظ أي تصريح ما زلت تحتاج إليه.',
+      'Your account, permit applications and their PDFs, trips and expenses are deleted for good. A trip that you share stays with your companions, without your name or tickets. Save any permit that you still need.',
+      'يُحذف حسابك وطلبات التصريح وملفاتها ورحلاتك ومصروفاتك نهائيًا. تبقى الرحلة المشتركة عند مرافقيك دون اسمك وتذاكرك. احفظ أي تصريح ما زلت تحتاج إليه.',
     ],
     grace: ['You have {{days}} to change your mind.', 'لديك {{days}} للتراجع.'],
     kept: [

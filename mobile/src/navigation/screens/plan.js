@@ -6,6 +6,14 @@ const booking = (name, path, title) => ({
   signedIn: true,
 });
 
+const together = (name, path, title) => ({
+  name,
+  path: `plan/${path}`,
+  title,
+  load: () => import('#screens/visitor/plan/together').then((screens) => ({ default: screens[name] })),
+  signedIn: true,
+});
+
 export default [
   {
     name: 'Plan',
@@ -31,6 +39,8 @@ export default [
     load: () => import('#screens/visitor/planItemForm'),
     signedIn: true,
   },
+  together('Together', 'together', 'together.title'),
+  together('JoinTrip', 'join', 'together.join.title'),
   booking('Bookings', 'bookings', 'title'),
   booking('FlightForm', 'flight', 'flight.untitled'),
   booking('StayForm', 'stay', 'stay.title'),

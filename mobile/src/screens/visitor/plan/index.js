@@ -1,3 +1,4 @@
+import { Button } from '#components/Button';
 import { RecordsScreen } from '#components/RecordsScreen';
 import { EmptyState } from '#components/StateViews';
 import { UrgentAlerts } from '#components/UrgentAlerts';
@@ -8,6 +9,7 @@ import { useTrip } from '#hooks/useTrip';
 import { refreshAll } from '#services/refresh';
 import { PlanOffer } from './components/PlanOffer';
 import { TripPlan } from './components/TripPlan';
+import { useSharedTrips } from './hooks/useSharedTrips';
 
 /** `tripId` and `day` choose what is shown. Without them it is the current or next trip, or else the last. */
 export default function Plan({ navigation, route: { params = {} } }) {
@@ -16,6 +18,7 @@ export default function Plan({ navigation, route: { params = {} } }) {
   const { items } = useRecords('plan-items');
   const places = usePlaces();
   const trip = trips.find(({ id }) => id === params.tripId) ?? current ?? trips[trips.length - 1];
+  useSharedTrips(trip);
   if (trip && !places.loading)
     return <TripPlan key={trip.id} trip={trip} trips={trips} items={items} wantedDay={params.day} today={today} />;
 
@@ -27,6 +30,9 @@ export default function Plan({ navigation, route: { params = {} } }) {
         {t('plan.empty.body')}
       </EmptyState>
       <PlanOffer />
+      <Button kind="text" icon="account-multiple-plus-outline" onPress={() => navigation.navigate('JoinTrip')}>
+        {t('together.join.title')}
+      </Button>
     </RecordsScreen>
   );
 }

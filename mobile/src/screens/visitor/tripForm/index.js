@@ -110,7 +110,8 @@ function Form({ trip: latest, today, isFirst, forItem, navigation }) {
   });
 
   async function remove() {
-    const body = t('plan.trip.deleteBody', { trip: formatTrip(trip), stops: formatStops(items.length) });
+    const what = t('plan.trip.deleteBody', { trip: formatTrip(trip), stops: formatStops(items.length) });
+    const body = latest.members?.length ? `${what} ${t('together.deleteForAll')}` : what;
     if (!(await confirm({ title: t('plan.trip.deleteTitle'), body, action: t('common.delete'), danger: true }))) return;
     form.reset();
     await saveChanges(deletion('trips', trip.id));
@@ -138,7 +139,7 @@ function Form({ trip: latest, today, isFirst, forItem, navigation }) {
       <Travellers form={form} />
       {!trip && !forItem && <OtherStarts />}
       <FailureNotice error={form.failure} />
-      {trip && (
+      {trip && trip.role !== 'member' && (
         <Button kind="danger" icon="trash-can-outline" onPress={remove}>
           {t('plan.trip.delete')}
         </Button>

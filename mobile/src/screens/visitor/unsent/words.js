@@ -1,20 +1,11 @@
-import { isDate } from '@visitor-companion/rules/common/dates.js';
 import { RECORD_TYPES } from '@visitor-companion/rules/sync/records.js';
-import { i18n, t } from '#i18n';
-import { formatDate, localised } from '#i18n/format';
+import { namingWords, plainValue } from '#components/recordWords';
+import { t } from '#i18n';
 import strings from '#i18n/strings/unsent';
 import { knownRecord } from '#services/account';
 import { commandOf } from '#services/account/changes';
 
-const plain = (value) => (isDate(value) ? formatDate(value) : value);
-/** In Arabic, a Latin word would otherwise pull the digits of the next part to its side. */
-const isolated = (text) => (i18n.language === 'ar' ? `\u2068${text}\u2069` : text);
-
-function nameOf(collection, id) {
-  const record = knownRecord(collection, id);
-  const words = RECORD_TYPES[collection].namedBy.map((field) => plain(localised(record, field)));
-  return words.filter(Boolean).map(isolated).join(' · ');
-}
+const nameOf = (collection, id) => namingWords(collection, knownRecord(collection, id));
 
 /** Which record a change is to. A command on a parent's children names the parent. */
 export const recordWords = (change) =>
@@ -24,7 +15,7 @@ function valueWords(collection, field, value) {
   const { parent } = RECORD_TYPES[collection];
   if (value === null) return t('unsent.cleared');
   if (field === parent?.field) return nameOf(parent.collection, value) || t('unsent.gone');
-  return field === 'category' ? t(`spending.categories.${value}`) : plain(value);
+  return field === 'category' ? t(`spending.categories.${value}`) : plainValue(value);
 }
 
 /** A line for each field that an edit sets. Those with no label, such as an item's position, mean nothing to a person. */

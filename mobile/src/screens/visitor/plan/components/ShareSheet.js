@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { planAsText } from '@visitor-companion/rules/plan/asText.js';
 import { itemsOf } from '@visitor-companion/rules/plan/days.js';
 import { formatFlight } from '#components/plan/bookingWords';
@@ -16,6 +17,7 @@ import { shareFile } from '#services/shareFile';
 
 export function ShareSheet({ trip, onClose }) {
   const t = useText();
+  const navigation = useNavigation();
   const { byId } = usePlaces();
   const items = itemsOf(useRecords('plan-items').items, trip.id);
   const plan = { trip, items, ...useBookings(trip.id) };
@@ -24,6 +26,8 @@ export function ShareSheet({ trip, onClose }) {
     language: i18n.language,
     heading: trip.name ? `${trip.name}: ${formatTrip(trip)}` : t('plan.share.heading', { dates: formatTrip(trip) }),
     untitled: t('plan.untitled'),
+    empty: t('plan.noStops'),
+    footer: t('together.print.footer'),
     day: formatFullDay,
     stay: formatMinutes,
     flight: (flight, lands) => t(`bookings.share.${lands ? 'lands' : 'flight'}`, { flight: formatFlight(flight) }),
@@ -40,22 +44,48 @@ export function ShareSheet({ trip, onClose }) {
     await shareFile({ name: `qatar-${trip.start_date}.ics`, mimeType: 'text/calendar', content });
   }
 
+  async function print() {
+    const { planAsPage, printPage } = await import('../together');
+    await printPage(planAsPage(plan, byId, words));
+  }
+
+  function together() {
+    onClose();
+    navigation.navigate('Together', { tripId: trip.id });
+  }
+
   // This sheet closes last, since iOS drops a share sheet whose parent is leaving.
   const run = (share) => () => share().catch(toastFailure).finally(onClose);
   return (
     <Sheet title={t('plan.share.title')} onClose={onClose}>
       <LinkRow
-        icon="message-text-outline"
-        title={t('plan.share.text')}
-        hint={t('plan.share.textHint')}
-        onPress={run(asText)}
+        icon="account-multiple-outline"
+        title={t('together.title')}
+        hint={t('together.open')}
+        onPress={together}
       />
-      <LinkRow
-        icon="calendar-export"
-        title={t('plan.share.calendar')}
-        hint={t('plan.share.calendarHint')}
-        onPress={run(asCalendar)}
-      />
+      {[items, plan.flights, plan.stays].some((records) => records.length) && (
+        <>
+          <LinkRow
+            icon="message-text-outline"
+            title={t('plan.share.text')}
+            hint={t('plan.share.textHint')}
+            onPress={run(asText)}
+          />
+          <LinkRow
+            icon="calendar-export"
+            title={t('plan.share.calendar')}
+            hint={t('plan.share.calendarHint')}
+            onPress={run(asCalendar)}
+          />
+          <LinkRow
+            icon="printer-outline"
+            title={t('together.print.title')}
+            hint={t('together.print.hint')}
+            onPress={run(print)}
+          />
+        </>
+      )}
     </Sheet>
   );
 }

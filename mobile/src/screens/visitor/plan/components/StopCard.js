@@ -29,7 +29,7 @@ function toneOf({ place, done, refused, warnings }) {
 export const StopCard = memo(function StopCard({ card, actions, onMenu }) {
   const t = useText();
   const largeText = useLargeText();
-  const { id, day, title, detail, time, stay, fixed, done, begun, place, retired, refused, warnings } = card;
+  const { id, day, title, detail, time, stay, fixed, done, begun, place, retired, refused, author, warnings } = card;
   const when = [time, stay && formatMinutes(stay), fixed && t('days.fixed')].filter(Boolean).join(' · ');
   return (
     <View style={[styles.stop, { borderStartColor: tones[toneOf(card)].solid }]}>
@@ -58,6 +58,11 @@ export const StopCard = memo(function StopCard({ card, actions, onMenu }) {
                     {detail}
                   </Text>
                 ) : null}
+                {author && (
+                  <Text variant="caption" soft>
+                    {author}
+                  </Text>
+                )}
               </View>
             </Pressable>
           </Sortable.Handle>

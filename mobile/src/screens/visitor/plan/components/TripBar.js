@@ -5,11 +5,11 @@ import { Pressable, View } from 'react-native';
 import { Button } from '#components/Button';
 import { Icon } from '#components/Icon';
 import { IconButton } from '#components/IconButton';
-import { formatTrip, tripTitle } from '#components/plan/words';
+import { companionWords, formatTrip, tripTitle } from '#components/plan/words';
 import { LinkRow } from '#components/Rows';
 import { Sheet } from '#components/Sheet';
 import { Text } from '#components/Text';
-import { useBookings } from '#hooks/useBookings';
+import { useSession } from '#hooks/useSession';
 import { useText } from '#hooks/useText';
 import { formatDays } from '#i18n/format';
 import { layout } from '#styles/layout';
@@ -40,14 +40,21 @@ function TripsSheet({ shown, trips, onClose }) {
           onPress={closeAnd(() => navigation.setParams({ tripId: trip.id, day: undefined }))}
         />
       ))}
+      <LinkRow
+        icon="account-multiple-plus-outline"
+        title={t('together.join.title')}
+        hint={t('together.join.hint')}
+        onPress={closeAnd(() => navigation.navigate('JoinTrip'))}
+      />
     </Sheet>
   );
 }
 
-export const TripBar = memo(function TripBar({ trip, trips, hasItems }) {
+export const TripBar = memo(function TripBar({ trip, trips }) {
   const t = useText();
   const navigation = useNavigation();
-  const { flights, stays } = useBookings(trip.id);
+  const { user } = useSession();
+  const caption = [trip.name && formatTrip(trip), companionWords(trip, user?.id)].filter(Boolean).join(' · ');
   const [sheet, setSheet] = useState();
   const close = () => setSheet(undefined);
   return (
@@ -62,9 +69,9 @@ export const TripBar = memo(function TripBar({ trip, trips, hasItems }) {
           <Text variant="strong" numberOfLines={2}>
             {tripTitle(trip)}
           </Text>
-          {trip.name ? (
-            <Text variant="caption" soft>
-              {formatTrip(trip)}
+          {caption ? (
+            <Text variant="caption" soft numberOfLines={2}>
+              {caption}
             </Text>
           ) : null}
         </View>
@@ -80,12 +87,7 @@ export const TripBar = memo(function TripBar({ trip, trips, hasItems }) {
         label={t('plan.trip.change')}
         onPress={() => navigation.navigate('TripForm', { id: trip.id })}
       />
-      <IconButton
-        icon="share-variant"
-        label={t('plan.share.title')}
-        disabled={!hasItems && !flights.length && !stays.length}
-        onPress={() => setSheet('share')}
-      />
+      <IconButton icon="share-variant" label={t('plan.share.title')} onPress={() => setSheet('share')} />
       {sheet === 'trips' && <TripsSheet shown={trip} trips={trips} onClose={close} />}
       {sheet === 'share' && <ShareSheet trip={trip} onClose={close} />}
     </View>

@@ -47,7 +47,7 @@ export function TripPlan({ trip, trips, items: allItems, wantedDay, today }) {
 
   const top = (
     <View style={styles.top}>
-      <TripBar trip={trip} trips={trips} hasItems={items.length > 0} />
+      <TripBar trip={trip} trips={trips} />
       <DayStrip
         trip={trip}
         items={items}

@@ -4,9 +4,10 @@ import { settingOf } from '@visitor-companion/rules/plan/fixes.js';
 import { scheduleOf, stopsOf } from '@visitor-companion/rules/plan/stops.js';
 import { dayWarnings } from '@visitor-companion/rules/plan/warnings.js';
 import { useMemo, useState } from 'react';
-import { itemWords } from '#components/plan/words';
+import { authorWords, itemWords } from '#components/plan/words';
 import { usePlaces } from '#hooks/usePlaces';
 import { usePlanContext } from '#hooks/usePlanContext';
+import { useSession } from '#hooks/useSession';
 
 /** Gives back the earlier object for whatever has not changed in a row, so that only the rest is drawn again. */
 function createRowMemory() {
@@ -21,6 +22,7 @@ function createRowMemory() {
 export function useDay({ trip, items, day }) {
   const { byId } = usePlaces();
   const context = usePlanContext(trip);
+  const userId = useSession().user?.id;
   const [remembered] = useState(createRowMemory);
   return useMemo(() => {
     const stopsOn = (date) => stopsOf(itemsOn(items, context.trip.id, date), byId);
@@ -46,10 +48,11 @@ export function useDay({ trip, items, day }) {
         begun: day <= context.today,
         place,
         retired: Boolean(item.place_id) && !place,
+        author: authorWords(context.trip, item, userId),
         refused: item.refused,
         warnings: warnings[index],
       },
     }));
     return { setting, stops, rows: remembered(rows) };
-  }, [byId, context, day, items, remembered]);
+  }, [byId, context, day, items, remembered, userId]);
 }
