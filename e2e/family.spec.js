@@ -9,6 +9,10 @@ import { expect, test } from './support/fixtures.js';
 import { shownPdf } from './support/pdf.js';
 import { wordsIn } from './support/words.js';
 
+// Another test's waiting application with the same passport would keep the batch from matching.
+test.use({ ownBackend: true });
+test.describe.configure({ mode: 'parallel' });
+
 const field = (page, label) => page.getByRole('textbox', { name: label, exact: true });
 const choice = (page, role, name) => page.getByRole(role, { name, exact: true });
 

@@ -92,8 +92,16 @@ export default function Application({ route }) {
   const query = useEditorQuery(`/permit/${encodeURIComponent(route.params?.id)}`);
   const steps = useWalk(route.params?.id);
   return (
-    <Screen onRefresh={query.refetch}>
-      {steps && <Stepper {...steps} />}
+    <Screen
+      onRefresh={query.refetch}
+      top={
+        steps && (
+          <View style={styles.steps}>
+            <Stepper {...steps} />
+          </View>
+        )
+      }
+    >
       <QueryState query={query}>
         {(application) =>
           application.erased_at ? (
