@@ -26,6 +26,9 @@ const ROADS = {
 };
 /** A road any thinner has no edges, and takes its `far` colour. */
 const EDGED = 2.1;
+const ROUNDED = { strokeLinecap: 'round', strokeLinejoin: 'round' };
+/** Quicker to paint, and the same to the eye on a thin line. */
+const PLAIN = { strokeLinejoin: 'bevel' };
 
 /** `{path, colour, width, …}` in drawing order. Every edge lies under every road, so that junctions are open. */
 function strokesOf(lines, scale, metroColours, quietMetro) {
@@ -72,7 +75,7 @@ export const Tile = memo(function Tile({ column, row, scale, drawing, metroColou
           <Rect {...inset(known)} fill={mapColours.water} />
         </>
       )}
-      <G transform={`scale(${1 / PATH_UNITS_PER_PIXEL})`} fill="none" strokeLinecap="round" strokeLinejoin="round">
+      <G transform={`scale(${1 / PATH_UNITS_PER_PIXEL})`} fill="none">
         {areas.map(({ kind, path }, index) => (
           <Path key={index} d={path} fill={mapColours[kind]} />
         ))}
@@ -83,7 +86,8 @@ export const Tile = memo(function Tile({ column, row, scale, drawing, metroColou
             stroke={colour}
             strokeWidth={width * PATH_UNITS_PER_PIXEL}
             strokeOpacity={opacity}
-            strokeDasharray={dashed && [2 * PATH_UNITS_PER_PIXEL, 3 * PATH_UNITS_PER_PIXEL]}
+            {...(width >= EDGED ? ROUNDED : PLAIN)}
+            strokeDasharray={dashed && [3 * PATH_UNITS_PER_PIXEL, 2 * PATH_UNITS_PER_PIXEL]}
           />
         ))}
       </G>
