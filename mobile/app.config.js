@@ -43,6 +43,8 @@ const UNUSED_PERMISSIONS = [
   'SYSTEM_ALERT_WINDOW',
   'USE_BIOMETRIC',
   'USE_FINGERPRINT',
+  // The border view brightens its own window, not the phone.
+  'WRITE_SETTINGS',
 ];
 
 module.exports = {

@@ -58,8 +58,16 @@ export async function keyOfBackup(file, { dataKey, oldKey }) {
   );
 }
 
-export const unzipped = (file, key) =>
-  compose(key ? Readable.from(decrypted(file, key), { objectMode: false }) : fs.createReadStream(file), createGunzip());
+/** Not `compose`, which stops listening once its input has ended: gunzip's error for a cut-off file comes after that. */
+export async function* unzipped(file, key) {
+  const source = key ? Readable.from(decrypted(file, key), { objectMode: false }) : fs.createReadStream(file);
+  const gunzip = createGunzip();
+  try {
+    yield* source.on('error', (error) => gunzip.destroy(error)).pipe(gunzip);
+  } finally {
+    source.destroy();
+  }
+}
 
 /** Holds one line at a time. readline would read a thousand ahead, and a line may hold a whole PDF. */
 export async function* readLines(file, key) {

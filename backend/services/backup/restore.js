@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { finished } from 'node:stream/promises';
 import { settings } from '#backend/config/settings.js';
 import { inScope, query } from '#backend/database/queries.js';
@@ -106,7 +107,7 @@ export async function restoreBackup(file, { replace, oldKey }) {
   const key = await findBackupKey(file, { dataKey: settings.dataKey, oldKey });
   const refuseFile = unreadable(file);
   // gzip's checksum comes last, so the file is read through once before a running server is made to wait.
-  await finished(unzipped(file, key).resume()).catch(refuseFile);
+  await finished(Readable.from(unzipped(file, key)).resume()).catch(refuseFile);
   const lines = readLines(file, key);
   return replaceData(lines, { replace, key, refuseFile }).finally(() => lines.return());
 }
