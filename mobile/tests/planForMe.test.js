@@ -34,7 +34,7 @@ test("a guest's plan outlasts a restart and signing in, and then becomes a trip"
   await press(`Drop ${dropped}`);
   await see('Sign in to keep');
 
-  await launchApp({ api, as: EMAIL, at: 'Plan' });
+  await launchApp({ api, as: EMAIL, at: 'Plan', fresh: true });
   await press('Open the plan you made');
   await waitFor(() => expect(madeTitles()).toEqual(titles));
   await press('Use this plan');
