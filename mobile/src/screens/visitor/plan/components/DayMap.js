@@ -5,7 +5,7 @@ import { MapPanel } from '#components/map/MapPanel';
 import { colours, size } from '#styles/theme';
 
 /** The share of the window that the plan's bars and button leave. */
-const TALL_SHARE = 0.6;
+const TALL_SHARE = 0.55;
 
 /** The day's places. A `tall` one stands beside the timeline, and so also shows an empty day, around its `start`. */
 export function DayMap({ rows, start, tall, onPressStop }) {
