@@ -1,4 +1,4 @@
-import { boundsOf, fromPlane, scaleBar, toFrame, toPlane } from '@visitor-companion/rules/map/view.js';
+import { boundsOf, fromPlane, toFrame, toPlane } from '@visitor-companion/rules/map/view.js';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useStreets } from '#hooks/useStreets';
@@ -7,7 +7,7 @@ import { colours } from '#styles/theme';
 import { OptionSheet } from '../form/SelectField';
 import { MapContent, nameOf } from './MapContent';
 import { OWN_LAYER } from './Placed';
-import { LONGEST_BAR, SketchControls } from './SketchControls';
+import { SketchControls } from './SketchControls';
 import { useSketchView } from './useSketchView';
 
 /** Pixels per km at which one street is told from the next. */
@@ -25,8 +25,8 @@ export default function Sketch({ markers, lines, you, around, inPage, onPressMar
     [around, markers, lines, you, streets],
   );
   const subject = [markers.length, markers[0]?.id, markers[markers.length - 1]?.id].join();
-  const { handlers, laid, ...steering } = useSketchView({ bounds, frame, inPage, subject });
-  const { view, move } = steering;
+  const { handlers, view, laid, ...steering } = useSketchView({ bounds, frame, inPage, subject });
+  const { move } = steering;
   useEffect(() => void onCentre?.(fromPlane({ x: view.x, y: view.y })), [onCentre, view.x, view.y]);
 
   function choose(marker) {
@@ -35,10 +35,11 @@ export default function Sketch({ markers, lines, you, around, inPage, onPressMar
     else move(({ scale }) => ({ ...toPlane(marker), scale: Math.max(scale, STREET_SCALE) }));
   }
 
-  // The content is spared every frame of a drag only while its props stay the same.
+  // The content and controls are spared every frame of a drag only while their props stay the same.
   const latestChoose = useRef();
   useEffect(() => void (latestChoose.current = choose));
   const pressPin = useCallback((group) => (group.length > 1 ? setListed(group) : latestChoose.current(group[0])), []);
+  const list = useCallback(() => setListed(markers), [markers]);
 
   function measure({ nativeEvent }) {
     const { width, height } = nativeEvent.layout;
@@ -69,9 +70,9 @@ export default function Sketch({ markers, lines, you, around, inPage, onPressMar
         </View>
         <SketchControls
           {...steering}
-          bar={scaleBar(view, LONGEST_BAR)}
+          scale={view.scale}
           credit={t(streets ? 'map.streetsCredit' : 'map.credit')}
-          onList={markers.length > 1 && (() => setListed(markers))}
+          onList={markers.length > 1 && list}
         />
       </View>
       {listed && (

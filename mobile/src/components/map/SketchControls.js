@@ -1,4 +1,5 @@
-import { SCALES, zoomed } from '@visitor-companion/rules/map/view.js';
+import { scaleBar, SCALES, zoomed } from '@visitor-companion/rules/map/view.js';
+import { memo } from 'react';
 import { I18nManager, StyleSheet, View } from 'react-native';
 import { useText } from '#hooks/useText';
 import { colours, radius, shadow, size, space, type } from '#styles/theme';
@@ -28,8 +29,9 @@ export function controlBoxes(frame) {
   ];
 }
 
-export function SketchControls({ view, bar, moved, move, reset, onList, credit }) {
+export const SketchControls = memo(function SketchControls({ scale, moved, move, reset, onList, credit }) {
   const t = useText();
+  const bar = scaleBar({ scale }, LONGEST_BAR);
   const zoom = (factor) => () => move((last) => zoomed(last, factor));
   const distance = bar.metres < 1000 ? t('map.metres', bar) : t('format.km', { km: bar.metres / 1000 });
   return (
@@ -40,8 +42,8 @@ export function SketchControls({ view, bar, moved, move, reset, onList, credit }
         </View>
       )}
       <View style={[styles.buttons, styles.zoom]}>
-        <IconButton icon="plus" label={t('map.zoomIn')} disabled={view.scale >= SCALES.most} onPress={zoom(2)} />
-        <IconButton icon="minus" label={t('map.zoomOut')} disabled={view.scale <= SCALES.least} onPress={zoom(0.5)} />
+        <IconButton icon="plus" label={t('map.zoomIn')} disabled={scale >= SCALES.most} onPress={zoom(2)} />
+        <IconButton icon="minus" label={t('map.zoomOut')} disabled={scale <= SCALES.least} onPress={zoom(0.5)} />
         {moved && <IconButton icon="fit-to-screen-outline" label={t('map.showAll')} onPress={reset} />}
       </View>
       <View accessible role="img" aria-label={t('map.scale', { distance })} style={styles.scale}>
@@ -57,7 +59,7 @@ export function SketchControls({ view, bar, moved, move, reset, onList, credit }
       </Text>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   buttons: {

@@ -1,5 +1,5 @@
 import { fitView, panned, toFrame, zoomed } from '@visitor-companion/rules/map/view.js';
-import { useMemo, useRef, useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 
 const SLOP = 6;
 /** How far the drawing slides under a finger, in pixels, and how much it stretches, before it is laid out afresh. */
@@ -34,13 +34,20 @@ export function useSketchView({ bounds, frame, inPage, subject }) {
   const { south, north, west, east } = bounds;
   const fitted = useMemo(() => fitView({ south, north, west, east }, frame), [south, north, west, east, frame]);
   // A new subject, such as another day of the plan, is fitted afresh.
-  const viewsOf = (state) => (state?.subject === subject ? state : { view: fitted, laid: fitted });
-  const move = (change, sliding) =>
-    setMoved((state) => {
-      const last = viewsOf(state);
-      const view = change(last.view);
-      return { subject, view, laid: sliding && isNear(view, last.laid) ? last.laid : view };
-    });
+  const viewsOf = useCallback(
+    (state) => (state?.subject === subject ? state : { view: fitted, laid: fitted }),
+    [subject, fitted],
+  );
+  const move = useCallback(
+    (change, sliding) =>
+      setMoved((state) => {
+        const last = viewsOf(state);
+        const view = change(last.view);
+        return { subject, view, laid: sliding && isNear(view, last.laid) ? last.laid : view };
+      }),
+    [subject, viewsOf],
+  );
+  const reset = useCallback(() => setMoved(undefined), []);
   const settle = () => setMoved((state) => state && { ...state, laid: state.view });
 
   function hold(event) {
@@ -77,5 +84,5 @@ export function useSketchView({ bounds, frame, inPage, subject }) {
   };
 
   const { view, laid } = viewsOf(moved);
-  return { view, laid, moved: moved?.subject === subject, move, reset: () => setMoved(undefined), handlers };
+  return { view, laid, moved: moved?.subject === subject, move, reset, handlers };
 }
