@@ -14,6 +14,8 @@ export class FileRefused extends Error {
 
 export const overLimit = (limit) => new FileRefused({ limit });
 
+export const inEnglish = (words) => Object.fromEntries(Object.entries(words).map(([code, [en]]) => [code, en]));
+
 /** Gathers errors as `{file, row, column, value, code, message}`, where `row` counts as a spreadsheet does. */
 export function gatherProblems(messages) {
   const errors = [];

@@ -5,14 +5,6 @@ import Papa from 'papaparse';
 
 const HEADER_WITHIN = 8192;
 
-export const CSV_MESSAGES = {
-  missing_column: 'The header lacks this column.',
-  repeated_column: 'The header has this column twice.',
-  not_utf8: 'The file is not UTF-8 text. Save it again as UTF-8.',
-  bad_csv: 'A quotation mark is not closed, or the row is too long.',
-  extra_cells: 'The row has more cells than the header. Put quotation marks around a value that holds the separator.',
-};
-
 const columnName = (cell) =>
   cell
     .replace(/"/g, '')

@@ -1,10 +1,11 @@
 import { isInQatar } from '#rules/common/geo.js';
+import { FEED_PROBLEMS } from '#rules/content/importWords.js';
 import { DAYS } from '#rules/transit/days.js';
 import { packFeed } from '#rules/transit/pack.js';
+import { gatherProblems, inEnglish } from '#backend/utils/fileProblems.js';
 import { withArchive } from './archive.js';
 import { chooseDates, defaultWeek, readCalendar } from './calendar.js';
 import { otherTimeZones, readLines, readStops } from './network.js';
-import { createProblems } from './problems.js';
 import { readStopTimes, timedCalls } from './stopTimes.js';
 import { readTransfers } from './transfers.js';
 import { readTranslations } from './translations.js';
@@ -148,7 +149,7 @@ async function readArchive(archive, { name, week: chosenWeek, today }, problems,
  * It keeps a processor busy throughout, so the server runs it in a worker.
  */
 export function readFeed({ path, ...choices }, onProgress = () => {}) {
-  const problems = createProblems();
+  const problems = gatherProblems(inEnglish(FEED_PROBLEMS));
   const onShare = (share) => onProgress('reading', share);
   return withArchive(path, problems, onShare, (archive) => readArchive(archive, choices, problems, onProgress));
 }

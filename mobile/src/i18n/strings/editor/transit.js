@@ -1,3 +1,5 @@
+import { FEED_PROBLEMS } from '@visitor-companion/rules/content/importWords.js';
+
 export default {
   feeds: {
     title: ['Transit feeds', 'جداول النقل'],
@@ -105,54 +107,7 @@ export default {
       value: ['Value', 'القيمة'],
       problem: ['Problem', 'المشكلة'],
     },
-    problems: {
-      not_a_zip: ['This is not a zip file, or it is damaged.', 'هذا ليس ملفًا مضغوطًا، أو أنه تالف.'],
-      several_feeds: [
-        'The zip holds more than one feed. Import one at a time.',
-        'يحوي الملف أكثر من جدول. استورد جدولًا واحدًا في كل مرة.',
-      ],
-      missing_file: ['The feed lacks this file.', 'ينقص الجدولَ هذا الملف.'],
-      empty_file: ['The file has no rows.', 'لا صفوف في الملف.'],
-      missing_column: ['The header lacks this column.', 'ينقص صفَّ العناوين هذا العمود.'],
-      repeated_column: ['The header has this column twice.', 'هذا العمود مكرر في صف العناوين.'],
-      not_utf8: [
-        'The file is not UTF-8 text. Save it again as UTF-8.',
-        'الملف ليس نصًا بترميز UTF-8. احفظه من جديد بهذا الترميز.',
-      ],
-      bad_csv: [
-        'A quotation mark is not closed, or the row is too long.',
-        'علامة اقتباس غير مغلقة، أو الصف أطول من المسموح.',
-      ],
-      extra_cells: [
-        'The row has more cells than the header. Put quotation marks around a value that holds the separator.',
-        'خلايا الصف أكثر من العناوين. ضع القيمة التي تحوي الفاصل بين علامتي اقتباس.',
-      ],
-      required: ['A value is needed.', 'القيمة مطلوبة.'],
-      too_long: ['The value is too long.', 'القيمة أطول من المسموح.'],
-      bad_number: ['This is not a number that the column allows.', 'هذا ليس رقمًا يقبله العمود.'],
-      bad_date: ['Write the date as YYYYMMDD.', 'اكتب التاريخ بالصيغة YYYYMMDD.'],
-      bad_time: ['Write the time as HH:MM:SS, below 48:00:00.', 'اكتب الوقت بالصيغة HH:MM:SS، وأقل من 48:00:00.'],
-      swapped_position: ['Latitude and longitude are swapped.', 'خط العرض وخط الطول معكوسان.'],
-      repeated_id: ['An earlier row has this value, with other details.', 'وردت هذه القيمة في صف سابق بتفاصيل مختلفة.'],
-      unknown_id: ['Nothing in the feed has this id.', 'لا شيء في الجدول يحمل هذا المعرّف.'],
-      not_a_platform: [
-        'A trip can call only at a stop or a platform, not at a station or an entrance.',
-        'تتوقف الرحلة عند موقف أو رصيف فقط، لا عند محطة جامعة أو مدخل.',
-      ],
-      time_goes_back: [
-        'This time is earlier than the one before it. Write times after midnight as 24:10:00.',
-        'هذا الوقت أبكر مما قبله. اكتب ما بعد منتصف الليل هكذا: 24:10:00.',
-      ],
-      no_end_time: ['The first and last stops of a trip need a time.', 'يلزم وقت لأول محطة وآخر محطة في الرحلة.'],
-      no_service: [
-        'No trip runs in the chosen week. Choose a week within the dates of the feed.',
-        'لا رحلات في الأسبوع المختار. اختر أسبوعًا ضمن تواريخ الجدول.',
-      ],
-      no_trips: [
-        'No bus, tram or metro trip with two or more stops runs on the chosen days.',
-        'لا توجد في الأيام المختارة رحلة حافلة أو ترام أو مترو لها محطتان أو أكثر.',
-      ],
-    },
+    problems: FEED_PROBLEMS,
   },
   errors: {
     bad_feed: [
