@@ -1,7 +1,6 @@
 import { useText } from '#hooks/useText';
 import { formatAge } from '#i18n/format';
 import { enableLocation, locate } from '#services/location';
-import { Button } from './Button';
 import { Notice } from './Notice';
 
 const ENABLE = { label: 'location.enable', onPress: enableLocation };
@@ -24,13 +23,9 @@ export function LocationPrompt({ location: { status, fix, stale } }) {
   const names = [status, stale && 'stale', fix?.approximate && 'approximate'].filter((name) => name in PROMPTS);
   return names.map((name) => {
     const { action, ...look } = PROMPTS[name];
-    const button = action && (
-      <Button small kind="secondary" onPress={action.onPress}>
-        {t(action.label)}
-      </Button>
-    );
+    const offer = action && { label: t(action.label), onPress: action.onPress };
     return (
-      <Notice key={name} {...look} actions={button}>
+      <Notice key={name} {...look} action={offer}>
         {t(`location.${name}`, { age: fix && formatAge(fix.at) })}
       </Notice>
     );

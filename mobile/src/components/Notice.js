@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { errorText } from '#i18n';
 import { layout } from '#styles/layout';
 import { radius, space, tones } from '#styles/theme';
+import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -13,8 +14,8 @@ const ICONS = {
   danger: 'alert-circle-outline',
 };
 
-/** A tinted message, with optional buttons under it. */
-export function Notice({ tone = 'info', icon = ICONS[tone], title, actions, children }) {
+/** A tinted message, with optional buttons under it: `actions`, or the one `action`, `{label, onPress}`. */
+export function Notice({ tone = 'info', icon = ICONS[tone], title, action, actions, children }) {
   return (
     <View role={tone === 'danger' ? 'alert' : undefined} style={[styles.notice, { backgroundColor: tones[tone].tint }]}>
       <Icon name={icon} colour={tones[tone].text} />
@@ -29,6 +30,11 @@ export function Notice({ tone = 'info', icon = ICONS[tone], title, actions, chil
             {children}
           </Text>
         ) : null}
+        {action && (
+          <Button small kind="secondary" style={layout.start} onPress={action.onPress}>
+            {action.label}
+          </Button>
+        )}
         {actions && <View style={layout.wrap}>{actions}</View>}
       </View>
     </View>

@@ -5,6 +5,7 @@ import { size, space } from './theme';
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },
+  start: { alignSelf: 'flex-start' },
   // In `wrap`: two to a line, or one where its words need more room.
   half: { flexGrow: 1, minWidth: '48%' },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },

@@ -25,6 +25,9 @@ export function FieldFrame({ label, hint, error, style, children }) {
   );
 }
 
+/** The errors of a list may belong to its parts. The first of them is shown for the whole. */
+const firstCode = (error) => error?.message ?? (error && Object.values(error).map(firstCode).find(Boolean));
+
 /**
  * Makes a form's field of an input that takes `value`, `onChange`, `error` and `ref`. The field takes
  * `form` (from `useSchemaForm`) and `name` instead, and `errorValues` for the words of its errors.
@@ -40,7 +43,7 @@ export const asField = (Input) =>
         ref={ref}
         value={value}
         onChange={onChange}
-        error={error && errorText(error.message, errorValues)}
+        error={error && errorText(firstCode(error), errorValues)}
         {...props}
       />
     );

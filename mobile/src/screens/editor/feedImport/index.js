@@ -55,11 +55,9 @@ export default function FeedImport({ route, navigation }) {
   const footer = progress ? (
     <ImportProgress {...progress} />
   ) : (
-    <View style={layout.wrap}>
-      <Button icon={report ? 'check' : 'eye-outline'} disabled={report?.unchanged} onPress={run}>
-        {t(report ? 'feeds.confirm' : 'feeds.preview')}
-      </Button>
-    </View>
+    <Button icon={report ? 'check' : 'eye-outline'} disabled={report?.unchanged} style={layout.start} onPress={run}>
+      {t(report ? 'feeds.confirm' : 'feeds.preview')}
+    </Button>
   );
 
   return (

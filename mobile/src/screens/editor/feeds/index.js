@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import { Button } from '#components/Button';
 import { QueryState } from '#components/console/QueryState';
 import { RecordTable } from '#components/console/RecordTable';
@@ -58,11 +57,9 @@ export default function Feeds({ navigation }) {
   return (
     <Screen onRefresh={query.refetch}>
       <Text soft>{t('feeds.intro')}</Text>
-      <View style={layout.wrap}>
-        <Button icon="upload" onPress={() => importAs()}>
-          {t('feeds.import')}
-        </Button>
-      </View>
+      <Button icon="upload" style={layout.start} onPress={() => importAs()}>
+        {t('feeds.import')}
+      </Button>
       <QueryState query={query}>
         {({ items }) =>
           items.length ? (

@@ -1,18 +1,13 @@
 import { MAP_MEGABYTES } from '@visitor-companion/rules/content/imports.js';
-import { View } from 'react-native';
-import { Button } from '#components/Button';
-import { Card } from '#components/Card';
-import { ImportProgress } from '#components/console/ImportProgress';
 import { QueryState } from '#components/console/QueryState';
 import { StatCard, StatCards } from '#components/console/StatCard';
 import { Notice } from '#components/Notice';
-import { Screen } from '#components/Screen';
-import { SectionHeading, Text } from '#components/Text';
+import { SectionHeading } from '#components/Text';
 import { useEditorQuery } from '#hooks/useEditorQuery';
 import { useText } from '#hooks/useText';
 import { errorText } from '#i18n';
 import { formatInstant } from '#i18n/format';
-import { layout } from '#styles/layout';
+import { ImportPage } from './components/ImportPage';
 import { ImportReport } from './components/ImportReport';
 import { usePreviewedImport } from './hooks/usePreviewedImport';
 
@@ -56,43 +51,18 @@ function InUse({ pack }) {
 export default function StreetMap() {
   const t = useText();
   const about = useEditorQuery('/map/about');
-  const { file, report, failure, progress, run, choose } = usePreviewedImport('map', {
-    ...LIMITS,
-    tooLarge: 'map_too_large',
-  });
+  const importing = usePreviewedImport('map', { ...LIMITS, tooLarge: 'map_too_large' });
+  const { report, failure } = importing;
 
   const [problem] = failure?.details?.errors ?? [];
   const changes = report?.dry_run && (!report.streets.unchanged || report.added + report.changed > 0);
-  const footer = progress ? (
-    <ImportProgress {...progress} />
-  ) : (
-    changes && (
-      <View style={layout.wrap}>
-        <Button icon="check" onPress={() => run(file, report.digest)}>
-          {t('streetMap.confirm')}
-        </Button>
-      </View>
-    )
-  );
 
   return (
-    <Screen footer={footer}>
-      <Card>
-        <Text variant="small" soft>
-          {t('streetMap.hint', LIMITS)}
-        </Text>
-        <View style={layout.wrap}>
-          <Button
-            kind={file ? 'secondary' : 'primary'}
-            icon="file-upload-outline"
-            disabled={Boolean(progress)}
-            onPress={choose}
-          >
-            {t('imports.choose')}
-          </Button>
-        </View>
-        {file && <Text variant="label">{file.name}</Text>}
-      </Card>
+    <ImportPage
+      importing={importing}
+      hint={t('streetMap.hint', LIMITS)}
+      confirmation={changes && t('streetMap.confirm')}
+    >
       {failure && (
         <Notice tone="danger" title={problem && errorText(failure)}>
           {errorText(problem?.code ?? failure, LIMITS)}
@@ -107,6 +77,6 @@ export default function StreetMap() {
       ) : (
         <QueryState query={about}>{({ pack }) => <InUse pack={pack} />}</QueryState>
       )}
-    </Screen>
+    </ImportPage>
   );
 }

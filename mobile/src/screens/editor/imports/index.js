@@ -8,22 +8,20 @@ import {
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '#components/Button';
-import { Card } from '#components/Card';
 import { ChipChoice } from '#components/Chips';
 import { FileErrors } from '#components/console/FileErrors';
-import { ImportProgress } from '#components/console/ImportProgress';
 import { Notice } from '#components/Notice';
-import { Screen } from '#components/Screen';
-import { Text } from '#components/Text';
 import { useText } from '#hooks/useText';
 import { errorText } from '#i18n';
 import { api } from '#services/api';
 import { shareFile } from '#services/shareFile';
 import { layout } from '#styles/layout';
+import { ImportPage } from './components/ImportPage';
 import { ImportReport } from './components/ImportReport';
 import { usePreviewedImport } from './hooks/usePreviewedImport';
 
 const EXPORT_MS = 15 * 60_000;
+const EXPORT_LABELS = { xlsx: 'imports.exportWorkbook', csv: 'imports.export' };
 const LIMITS = { megabytes: IMPORT_MEGABYTES, rows: IMPORT_ROWS };
 
 const confirmationOf = ({ added, changed }) =>
@@ -42,69 +40,43 @@ async function exportTable(table, format) {
 
 function TableImport({ table, onTable }) {
   const t = useText();
-  const { file, report, failure, progress, run, choose } = usePreviewedImport(table, {
-    ...LIMITS,
-    tooLarge: 'import_too_large',
-  });
+  const importing = usePreviewedImport(table, { ...LIMITS, tooLarge: 'import_too_large' });
+  const { file, report, failure, progress, run } = importing;
 
   const errors = failure?.details?.errors;
   const explain = (code) =>
     t([`imports.problems.${code}`, `feeds.problems.${code}`, `errors.${code}`, 'errors.invalid']);
   const tables = IMPORT_TABLES.map((value) => ({ value, label: t(`editor.lists.${value}`) }));
-  const retry = !errors && !report && failure?.code !== 'import_too_large' && (
-    <Button kind="secondary" small onPress={() => run(file)}>
-      {t('imports.checkAgain')}
-    </Button>
-  );
+  const retry = !errors &&
+    !report &&
+    failure?.code !== 'import_too_large' && { label: t('imports.checkAgain'), onPress: () => run(file) };
 
-  const footer = progress ? (
-    <ImportProgress {...progress} />
-  ) : (
-    report?.dry_run &&
-    report.added + report.changed > 0 && (
-      <View style={layout.wrap}>
-        <Button icon="check" onPress={() => run(file, report.digest)}>
-          {t(confirmationOf(report), { added: report.added, changed: report.changed })}
-        </Button>
-      </View>
-    )
-  );
+  const changes = report?.dry_run && report.added + report.changed > 0;
 
   return (
-    <Screen footer={footer}>
-      <Card>
+    <ImportPage
+      importing={importing}
+      top={
         <View role="radiogroup" aria-label={t('editor.fields.section')} style={layout.wrap}>
           <ChipChoice options={tables} value={table} onChange={(next) => progress || onTable(next)} />
         </View>
-        <Text variant="small" soft>
-          {t(table === 'places' ? 'imports.placesHint' : 'imports.hint', LIMITS)}
-        </Text>
-        <View style={layout.wrap}>
-          <Button
-            kind={file ? 'secondary' : 'primary'}
-            icon="file-upload-outline"
-            disabled={Boolean(progress)}
-            onPress={choose}
-          >
-            {t('imports.choose')}
-          </Button>
-          <Button kind="tonal" icon="download" onPress={() => exportTable(table, 'xlsx')}>
-            {t('imports.exportWorkbook')}
-          </Button>
-          <Button kind="tonal" icon="download" onPress={() => exportTable(table, 'csv')}>
-            {t('imports.export')}
-          </Button>
-        </View>
-        {file && <Text variant="label">{file.name}</Text>}
-      </Card>
+      }
+      hint={t(table === 'places' ? 'imports.placesHint' : 'imports.hint', LIMITS)}
+      buttons={Object.entries(EXPORT_LABELS).map(([format, label]) => (
+        <Button key={format} kind="tonal" icon="download" onPress={() => exportTable(table, format)}>
+          {t(label)}
+        </Button>
+      ))}
+      confirmation={changes && t(confirmationOf(report), { added: report.added, changed: report.changed })}
+    >
       {failure && (
-        <Notice tone="danger" actions={retry}>
+        <Notice tone="danger" action={retry}>
           {errorText(failure, LIMITS)}
         </Notice>
       )}
       {errors && <FileErrors errors={errors} fileName={file.name} explain={explain} />}
       {report && <ImportReport report={report} />}
-    </Screen>
+    </ImportPage>
   );
 }
 

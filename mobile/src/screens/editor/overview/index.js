@@ -1,17 +1,29 @@
 import { STALE_DAYS } from '@visitor-companion/rules/sim/offers.js';
 import { QueryState } from '#components/console/QueryState';
 import { StatCard, StatCards } from '#components/console/StatCard';
+import { Notice } from '#components/Notice';
 import { Screen } from '#components/Screen';
 import { SectionHeading } from '#components/Text';
 import { useEditorQuery } from '#hooks/useEditorQuery';
 import { useText } from '#hooks/useText';
-import { MissingMap } from './components/MissingMap';
 
 const COUNTS = [
   { name: 'permits_waiting', icon: 'passport', screen: 'EditorPermits', params: { state: 'waiting' } },
   { name: 'stale_sim_offers', icon: 'sim-outline', screen: 'EditorSimOffers', params: { filter: 'stale' } },
   { name: 'places_without_hours', icon: 'clock-outline', screen: 'EditorPlaces', params: { filter: 'no_hours' } },
 ];
+
+function MissingMap({ onImport }) {
+  const t = useText();
+  const { data } = useEditorQuery('/map/about');
+  if (!data || data.pack) return null;
+  const action = { label: t('streetMap.import'), onPress: onImport };
+  return (
+    <Notice tone="warning" icon="map-outline" title={t('streetMap.none')} action={action}>
+      {t('streetMap.missing')}
+    </Notice>
+  );
+}
 
 export default function Overview({ navigation }) {
   const t = useText();

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '#components/Button';
 import { ChipBar, ChipChoice } from '#components/Chips';
 import { LocationPrompt } from '#components/LocationPrompt';
@@ -13,8 +13,10 @@ import { FaresNote } from '#components/transit/Notes';
 import { StationRow } from '#components/transit/StationRow';
 import { useText } from '#hooks/useText';
 import { refreshGuide } from '#services/guide';
+import { colours, size, space } from '#styles/theme';
 import { MOST_STATIONS, useStations } from './hooks/useStations';
-import { MAP_HEIGHT, styles } from './index.styles';
+
+const MAP_HEIGHT = size.button * 5;
 
 export default function Transit({ navigation }) {
   const t = useText();
@@ -92,3 +94,7 @@ export default function Transit({ navigation }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: space.lg, paddingTop: space.md, backgroundColor: colours.card },
+});

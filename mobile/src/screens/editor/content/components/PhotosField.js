@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '#components/Button';
 import { HintedButton } from '#components/console/HintedButton';
-import { FieldFrame } from '#components/form/Field';
+import { asField, FieldFrame } from '#components/form/Field';
 import { SERVER_URL } from '#config/apiUrl';
 import { editorWrite } from '#hooks/useEditorQuery';
 import { useText } from '#hooks/useText';
@@ -13,7 +13,6 @@ import { errorText } from '#i18n';
 import { api } from '#services/api';
 import { layout } from '#styles/layout';
 import { styles } from '../index.styles';
-import { asCompoundField } from './asCompoundField';
 
 const UPLOAD_TIMEOUT_MS = 180_000;
 
@@ -48,7 +47,7 @@ function Photo({ path, number, disabled, onFirst, onRemove }) {
   );
 }
 
-export const PhotosField = asCompoundField(function PhotosInput({ value: paths, onChange, onUploading, hint, error }) {
+export const PhotosField = asField(function PhotosInput({ value: paths, onChange, onUploading, hint, error }) {
   const t = useText();
   const [{ busy, failure }, setProgress] = useState({});
   const without = (path) => paths.filter((other) => other !== path);

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '#components/Button';
-import { FieldFrame } from '#components/form/Field';
+import { asField, FieldFrame } from '#components/form/Field';
 import { IconButton } from '#components/IconButton';
 import { PlacePicker } from '#components/places/PlacePicker';
 import { IconRow } from '#components/Rows';
@@ -9,9 +9,8 @@ import { usePlaces } from '#hooks/usePlaces';
 import { useText } from '#hooks/useText';
 import { localised } from '#i18n/format';
 import { layout } from '#styles/layout';
-import { asCompoundField } from './asCompoundField';
 
-export const PlacesField = asCompoundField(function PlacesInput({ value: ids, onChange, ...frame }) {
+export const PlacesField = asField(function PlacesInput({ value: ids, onChange, ...frame }) {
   const t = useText();
   const { byId, loading } = usePlaces();
   const [picking, setPicking] = useState(false);
@@ -37,11 +36,9 @@ export const PlacesField = asCompoundField(function PlacesInput({ value: ids, on
           />
         </View>
       ))}
-      <View style={layout.wrap}>
-        <Button kind="tonal" small icon="plus" onPress={() => setPicking(true)}>
-          {t('editor.linkPlace')}
-        </Button>
-      </View>
+      <Button kind="tonal" small icon="plus" style={layout.start} onPress={() => setPicking(true)}>
+        {t('editor.linkPlace')}
+      </Button>
       {picking && <PlacePicker title={frame.label} onPick={pick} onClose={() => setPicking(false)} />}
     </FieldFrame>
   );

@@ -1,11 +1,10 @@
 import { View } from 'react-native';
 import { Button } from '#components/Button';
 import { DateInput } from '#components/form/DateField';
-import { FieldFrame } from '#components/form/Field';
+import { asField, FieldFrame } from '#components/form/Field';
 import { useText } from '#hooks/useText';
 import { layout } from '#styles/layout';
 import { styles } from '../index.styles';
-import { asCompoundField } from './asCompoundField';
 import { HoursInput } from './HoursField';
 
 function Period({ name, period, error, onChange, onRemove }) {
@@ -32,16 +31,14 @@ function Period({ name, period, error, onChange, onRemove }) {
         value={period.hours}
         onChange={setting('hours')}
       />
-      <View style={layout.wrap}>
-        <Button kind="text" small icon="close" onPress={onRemove}>
-          {t('editor.hours.removePeriod', { name })}
-        </Button>
-      </View>
+      <Button kind="text" small icon="close" style={layout.start} onPress={onRemove}>
+        {t('editor.hours.removePeriod', { name })}
+      </Button>
     </View>
   );
 }
 
-export const SpecialHoursField = asCompoundField(function SpecialHoursInput({ value: periods, onChange, ...frame }) {
+export const SpecialHoursField = asField(function SpecialHoursInput({ value: periods, onChange, ...frame }) {
   const t = useText();
   return (
     <FieldFrame {...frame}>

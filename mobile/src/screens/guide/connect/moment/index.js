@@ -51,11 +51,8 @@ export default function ShareMoment() {
     }
   }
 
-  const settings = problem === 'refused' && Platform.OS !== 'web' && (
-    <Button small kind="secondary" onPress={() => Linking.openSettings()}>
-      {t('connect.moment.settings')}
-    </Button>
-  );
+  const settings = problem === 'refused' &&
+    Platform.OS !== 'web' && { label: t('connect.moment.settings'), onPress: () => Linking.openSettings() };
   const shareButton = photo && (
     <Button icon="share-variant" onPress={share}>
       {t('common.share')}
@@ -65,7 +62,7 @@ export default function ShareMoment() {
   return (
     <Screen footer={shareButton}>
       {problem && (
-        <Notice tone="danger" actions={settings}>
+        <Notice tone="danger" action={settings}>
           {t(`connect.moment.problems.${problem}`)}
         </Notice>
       )}

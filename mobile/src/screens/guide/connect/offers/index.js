@@ -2,7 +2,7 @@ import { filterOffers, MAX_COMPARED, OFFER_ORDERS, sortOffers } from '@visitor-c
 import { useState } from 'react';
 import { Button } from '#components/Button';
 import { Card } from '#components/Card';
-import { Chip } from '#components/Chips';
+import { Chip, ChipBar } from '#components/Chips';
 import { ChoiceInput } from '#components/form/ChoiceField';
 import { IconRow } from '#components/Rows';
 import { Screen } from '#components/Screen';
@@ -13,7 +13,6 @@ import { fullOfferName } from '#i18n/simOffers';
 import { toast } from '#services/feedback';
 import { refreshAll } from '#services/refresh';
 import { NeedLine } from '../components/NeedLine';
-import { OfferFilters } from '../components/OfferFilters';
 import { OfferSummary } from '../components/OfferSummary';
 import { useNeed, useOffersFor, useStay } from '../hooks/useNeed';
 
@@ -58,6 +57,31 @@ function NoOffers({ filters, onClear }) {
     >
       {filters.kind === 'esim' ? t('connect.offers.noEsim') : filters.covering && t('connect.offers.noneCovers')}
     </EmptyState>
+  );
+}
+
+const KINDS = ['sim', 'esim'];
+
+/** Chips for `filters`, as `filterOffers` takes them. Each counts the offers that it would leave. */
+function OfferFilters({ offers, need, filters, onChange }) {
+  const t = useText();
+  const operators = [...new Set(filterOffers(offers, {}).map((offer) => offer.operator))].sort();
+  const chip = (field, value, label, selected = filters[field] === value) => (
+    <Chip
+      key={`${field} ${label}`}
+      selected={selected}
+      count={filterOffers(offers, { ...filters, [field]: value }).length}
+      onPress={() => onChange({ ...filters, [field]: selected ? undefined : value })}
+    >
+      {label}
+    </Chip>
+  );
+  return (
+    <ChipBar>
+      {chip('covering', need, t('connect.offers.covers'), Boolean(filters.covering))}
+      {KINDS.map((kind) => chip('kind', kind, t(`connect.kinds.${kind}`)))}
+      {operators.map((operator) => chip('operator', operator, operator))}
+    </ChipBar>
   );
 }
 

@@ -48,11 +48,7 @@ export function TravelStep({ wizard }) {
     setPicking(false);
     wizard.type({ stay_address: localised(hotel, 'name') });
   }
-  const toExpiry = (path) => (
-    <Button small kind="secondary" onPress={() => wizard.goToField(path)}>
-      {t('permit.wizard.fixExpiry')}
-    </Button>
-  );
+  const toExpiry = (path) => ({ label: t('permit.wizard.fixExpiry'), onPress: () => wizard.goToField(path) });
 
   return (
     <StepPage wizard={wizard} form={form}>
@@ -64,7 +60,7 @@ export function TravelStep({ wizard }) {
             key={path}
             tone="danger"
             title={travellers.length > 1 && fullName(travellers[index])}
-            actions={toExpiry(path)}
+            action={toExpiry(path)}
           >
             {errorText('expiry_too_soon', faultValues(answers))}
           </Notice>

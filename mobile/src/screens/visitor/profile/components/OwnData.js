@@ -12,18 +12,17 @@ import { cancelDeletion, downloadOwnData, requestDeletion } from '#services/ownD
 function DeletionPending({ requested }) {
   const t = useText();
   const cancellable = canCancelDeletion(requested, useNow());
-  const keep = (
-    <Button small kind="secondary" onPress={() => cancelDeletion().then(() => toast(t('deletion.cancelled')))}>
-      {t('deletion.keep')}
-    </Button>
-  );
+  const keep = {
+    label: t('deletion.keep'),
+    onPress: () => cancelDeletion().then(() => toast(t('deletion.cancelled'))),
+  };
   const due = formatInstant(deletionDueAt(requested));
   return (
     <Notice
       tone="warning"
       icon="delete-clock-outline"
       title={t('deletion.requestedOn', { time: formatInstant(requested) })}
-      actions={cancellable && keep}
+      action={cancellable && keep}
     >
       {cancellable ? t('deletion.dueAfter', { due }) : t('deletion.imminent')}
     </Notice>

@@ -1,13 +1,15 @@
 import { check } from '@visitor-companion/rules/common/check.js';
 import { QAR } from '@visitor-companion/rules/spending/currencies.js';
+import { lastRate } from '@visitor-companion/rules/spending/log.js';
 import { EXPENSE_CATEGORIES, readingsOf, typedExpenseSchema } from '@visitor-companion/rules/spending/schemas.js';
 import { expenseInQar } from '@visitor-companion/rules/spending/totals.js';
-import { useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Button } from '#components/Button';
 import { ChoiceField } from '#components/form/ChoiceField';
 import { DateField } from '#components/form/DateField';
 import { Readings } from '#components/form/Readings';
+import { SelectField } from '#components/form/SelectField';
 import { TextField } from '#components/form/TextField';
 import { FailureNotice } from '#components/Notice';
 import { RecordsScreen } from '#components/RecordsScreen';
@@ -18,8 +20,8 @@ import { useGuide } from '#hooks/useGuide';
 import { useRecords } from '#hooks/useRecords';
 import { useText } from '#hooks/useText';
 import { errorText } from '#i18n';
+import { currencyOptions } from '#i18n/currencies';
 import { formatQar } from '#i18n/format';
-import { CurrencyField } from '../components/CurrencyField';
 import { useExpenseForm } from '../hooks/useExpenseForm';
 import { CATEGORY_ICONS } from '../index.styles';
 
@@ -92,6 +94,24 @@ function Fields(start) {
       )}
     </Screen>
   );
+}
+
+/** Choosing another currency brings the rate that it had in this form, or else the one last entered for it. */
+function CurrencyField({ form, expenses }) {
+  const t = useText();
+  const current = useWatch({ control: form.control, name: 'currency' });
+  const options = useMemo(() => currencyOptions(expenses), [expenses]);
+  const rates = useRef({});
+
+  function choose(currency) {
+    if (currency === current) return;
+    rates.current[current] = form.getValues('rate_to_qar');
+    form.setValue('currency', currency, { shouldDirty: true });
+    form.setValue('rate_to_qar', rates.current[currency] || lastRate(expenses, currency), { shouldDirty: true });
+    if (form.formState.isSubmitted) form.trigger();
+  }
+
+  return <SelectField form={form} name="currency" label={t('spending.currency')} options={options} onChange={choose} />;
 }
 
 /** `id` edits an expense; `simOfferId` records the purchase of that offer, on `day` or else today, at `price`. */

@@ -1,7 +1,6 @@
 import { check } from '@visitor-companion/rules/common/check.js';
 import { tripSchema } from '@visitor-companion/rules/plan/schemas.js';
 import { useWatch } from 'react-hook-form';
-import { Button } from '#components/Button';
 import { Notice } from '#components/Notice';
 import { formatTrip } from '#components/plan/words';
 import { usePermit } from '#hooks/usePermit';
@@ -20,13 +19,9 @@ export function PermitDates({ form, today }) {
     for (const [field, date] of differing) form.setValue(field, date, { shouldDirty: true });
     form.clearErrors();
   }
-  const action = (
-    <Button small kind="secondary" onPress={take}>
-      {t('plan.trip.usePermit')}
-    </Button>
-  );
+  const action = { label: t('plan.trip.usePermit'), onPress: take };
   return (
-    <Notice icon="passport" actions={action}>
+    <Notice icon="passport" action={action}>
       {t('plan.trip.permitDates', { dates: formatTrip(dates) })}
     </Notice>
   );
