@@ -3,16 +3,16 @@ import { useLargeText } from '#hooks/useLargeText';
 import { layout } from '#styles/layout';
 import { size, space, tones } from '#styles/theme';
 import { Icon, IconCircle } from './Icon';
-import { Text } from './Text';
+import { Caption, Hint, Text } from './Text';
 
 /** A small icon and a line of text, as on cards. */
 export function IconRow({ icon, tone, children }) {
   return (
     <View style={layout.row}>
       <Icon name={icon} size={size.iconSmall} colour={tones[tone]?.text} />
-      <Text variant="small" soft tone={tone} style={layout.fill}>
+      <Hint tone={tone} style={layout.fill}>
         {children}
-      </Text>
+      </Hint>
     </View>
   );
 }
@@ -23,9 +23,7 @@ export function Detail({ label, action, children }) {
   return (
     <View style={stacked ? styles.stacked : layout.between}>
       <View style={stacked ? styles.whole : layout.fill}>
-        <Text variant="caption" soft>
-          {label}
-        </Text>
+        <Caption>{label}</Caption>
         <Text selectable>{children}</Text>
       </View>
       {action}
@@ -41,11 +39,7 @@ export function LinkRow({ icon, tone, title, hint, onPress }) {
       {icon && !largeText && <IconCircle name={icon} tone={tone} size={size.touch - space.xs} />}
       <View style={layout.fill}>
         <Text variant="strong">{title}</Text>
-        {hint ? (
-          <Text variant="small" soft>
-            {hint}
-          </Text>
-        ) : null}
+        {hint ? <Hint>{hint}</Hint> : null}
       </View>
       <Icon name="chevron-right" mirrored />
     </Pressable>

@@ -15,5 +15,7 @@ export function Text({ variant = 'body', level, soft, tone, colour, centred, sty
 }
 
 export const SectionHeading = (props) => <Text variant="heading" level={2} {...props} />;
+export const Hint = (props) => <Text variant="small" soft {...props} />;
+export const Caption = (props) => <Text variant="caption" soft {...props} />;
 
 const styles = StyleSheet.create({ leading: { textAlign: 'left' }, centred: { textAlign: 'center' } });

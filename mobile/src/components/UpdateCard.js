@@ -6,7 +6,7 @@ import { formatInstant, localised } from '#i18n/format';
 import { layout } from '#styles/layout';
 import { Card } from './Card';
 import { StatusChip } from './StatusChip';
-import { Text } from './Text';
+import { Caption, Hint, Text } from './Text';
 
 function AlertChip({ update }) {
   const t = useText();
@@ -29,9 +29,7 @@ export function UpdateByline({ update }) {
           {t('updates.pinned')}
         </StatusChip>
       )}
-      <Text variant="caption" soft>
-        {formatInstant(update.published_at)}
-      </Text>
+      <Caption>{formatInstant(update.published_at)}</Caption>
     </View>
   );
 }
@@ -41,9 +39,7 @@ export function UpdateCard({ update }) {
   return (
     <Card tone={update.pinned ? 'warning' : 'info'} onPress={() => navigation.navigate('Update', { id: update.id })}>
       <Text variant="strong">{localised(update, 'title')}</Text>
-      <Text variant="small" soft numberOfLines={2}>
-        {localised(update, 'body')}
-      </Text>
+      <Hint numberOfLines={2}>{localised(update, 'body')}</Hint>
       <UpdateByline update={update} />
     </Card>
   );

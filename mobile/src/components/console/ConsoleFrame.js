@@ -12,7 +12,7 @@ import { IconButton } from '../IconButton';
 import { RefreshButton } from '../RefreshButton';
 import { Sheet } from '../Sheet';
 import { Spinner } from '../StateViews';
-import { Text } from '../Text';
+import { Caption, Text } from '../Text';
 import { ConsoleMenu } from './ConsoleMenu';
 
 const BAR_HEIGHT = 64;
@@ -37,9 +37,9 @@ function Sidebar({ menu }) {
       <ScrollView contentContainerStyle={styles.menu}>
         <ConsoleMenu {...menu} />
       </ScrollView>
-      <Text variant="caption" soft numberOfLines={1} style={[styles.account, { marginBottom: bottom }]}>
+      <Caption numberOfLines={1} style={[styles.account, { marginBottom: bottom }]}>
         {user.email}
-      </Text>
+      </Caption>
     </View>
   );
 }

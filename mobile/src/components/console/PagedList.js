@@ -8,7 +8,7 @@ import { IconButton } from '../IconButton';
 import { Screen } from '../Screen';
 import { SearchBox } from '../SearchBox';
 import { EmptyState } from '../StateViews';
-import { Text } from '../Text';
+import { Hint } from '../Text';
 import { QueryState } from './QueryState';
 import { RecordTable } from './RecordTable';
 
@@ -17,9 +17,9 @@ function Pager({ list: { data, page, next, previous } }) {
   const words = [t('editor.page', { page }), data.total >= 0 && t('editor.total', { total: data.total })];
   return (
     <View style={layout.row}>
-      <Text variant="small" soft role="status" style={layout.fill}>
+      <Hint role="status" style={layout.fill}>
         {words.filter(Boolean).join(' · ')}
-      </Text>
+      </Hint>
       <IconButton icon="chevron-left" mirrored label={t('editor.previous')} disabled={!previous} onPress={previous} />
       <IconButton icon="chevron-right" mirrored label={t('editor.next')} disabled={!next} onPress={next} />
     </View>

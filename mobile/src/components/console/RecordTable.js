@@ -5,7 +5,7 @@ import { layout } from '#styles/layout';
 import { colours, radius, shadow, size, space } from '#styles/theme';
 import { Button } from '../Button';
 import { Card } from '../Card';
-import { Text } from '../Text';
+import { Caption, Hint, Text } from '../Text';
 import { HintedButton } from './HintedButton';
 import { TickBox } from './TickBox';
 
@@ -88,9 +88,7 @@ function RecordCard({ item, columns: [first, ...others], actions, tone, selectio
       </View>
       {others.map(({ title, value }) => (
         <View key={title} style={styles.cardRow}>
-          <Text variant="small" soft style={styles.cardLabel}>
-            {title}
-          </Text>
+          <Hint style={styles.cardLabel}>{title}</Hint>
           <View style={styles.cardValue}>
             <Value>{value(item)}</Value>
           </View>
@@ -135,9 +133,7 @@ export function RecordTable({ label, items, columns, onOpen, selection, actionsO
   const actionsStyle = mostActions > 0 && [styles.actions, { width: Math.max(mostActions, 2) * size.touch }];
   const heading = (title, style) => (
     <View key={title} role="columnheader" style={style}>
-      <Text variant="caption" soft>
-        {title}
-      </Text>
+      <Caption>{title}</Caption>
     </View>
   );
   return (

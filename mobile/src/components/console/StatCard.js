@@ -3,7 +3,7 @@ import { layout } from '#styles/layout';
 import { size, space } from '#styles/theme';
 import { Card } from '../Card';
 import { IconCircle } from '../Icon';
-import { Text } from '../Text';
+import { Hint, Text } from '../Text';
 
 /** A count and what it counts. Put several in a `StatCards`. */
 export function StatCard({ icon, tone = 'info', label, value, hint, onPress }) {
@@ -18,11 +18,7 @@ export function StatCard({ icon, tone = 'info', label, value, hint, onPress }) {
         </View>
         <IconCircle name={icon} tone={tone} />
       </View>
-      {hint && (
-        <Text variant="small" soft>
-          {hint}
-        </Text>
-      )}
+      {hint && <Hint>{hint}</Hint>}
     </Card>
   );
 }

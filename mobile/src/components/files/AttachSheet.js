@@ -6,7 +6,7 @@ import { asSmallJpeg, pickPicture } from '#services/pickPicture';
 import { Button } from '../Button';
 import { FailureNotice } from '../Notice';
 import { Sheet } from '../Sheet';
-import { Text } from '../Text';
+import { Hint } from '../Text';
 
 async function pickDocument() {
   const picked = await pickFile([PDF_TYPE, 'image/*']);
@@ -36,9 +36,7 @@ export function AttachSheet({ title, onPick, onClose }) {
         </Button>
       ))}
       <FailureNotice error={failure} />
-      <Text variant="small" soft>
-        {t('attach.hint')}
-      </Text>
+      <Hint>{t('attach.hint')}</Hint>
     </Sheet>
   );
 }

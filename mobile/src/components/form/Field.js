@@ -2,7 +2,7 @@ import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { errorText } from '#i18n';
 import { colours, radius, size, space } from '#styles/theme';
-import { Text } from '../Text';
+import { Hint, Text } from '../Text';
 
 /** A label, a control, and under it the error or the hint. */
 export function FieldFrame({ label, hint, error, style, children }) {
@@ -15,11 +15,7 @@ export function FieldFrame({ label, hint, error, style, children }) {
           {error}
         </Text>
       ) : (
-        hint && (
-          <Text variant="small" soft>
-            {hint}
-          </Text>
-        )
+        hint && <Hint>{hint}</Hint>
       )}
     </View>
   );

@@ -6,7 +6,7 @@ import { useText } from '#hooks/useText';
 import { formatInstant } from '#i18n/format';
 import { colours, size, space } from '#styles/theme';
 import { IconCircle } from '../Icon';
-import { Text } from '../Text';
+import { Hint, Text } from '../Text';
 import { answerText } from './Answers';
 import { STATE_LOOKS } from './StateChip';
 import { eventTitle, pathLabel } from './words';
@@ -33,9 +33,7 @@ function Entry({ look, title, note, lines = [], last }) {
         <Text variant="strong" soft={look === TO_COME}>
           {title}
         </Text>
-        <Text variant="small" soft>
-          {note}
-        </Text>
+        <Hint>{note}</Hint>
         {lines.map((line, index) => (
           <Text key={index} variant="small" selectable>
             {line}

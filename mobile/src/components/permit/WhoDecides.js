@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 import { useText } from '#hooks/useText';
 import { api } from '#services/api';
 import { savePreferences } from '#services/preferences';
-import { Text } from '../Text';
+import { Hint } from '../Text';
 
 async function keepOperatorName() {
   const { name } = await api.get('/operator', { quiet: true });
@@ -16,9 +16,5 @@ export function WhoDecides() {
   const t = useText();
   const name = useSelector((state) => state.preferences.operatorName);
   useQuery({ queryKey: ['operator'], queryFn: keepOperatorName, staleTime: Infinity });
-  return (
-    <Text variant="small" soft>
-      {t('permit.intro.decides', { operator: name ?? t('permit.intro.operator') })}
-    </Text>
-  );
+  return <Hint>{t('permit.intro.decides', { operator: name ?? t('permit.intro.operator') })}</Hint>;
 }

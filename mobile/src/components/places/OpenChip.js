@@ -6,7 +6,7 @@ import { useNow } from '#hooks/useNow';
 import { useText } from '#hooks/useText';
 import { localised } from '#i18n/format';
 import { StatusChip } from '../StatusChip';
-import { Text } from '../Text';
+import { Caption } from '../Text';
 
 const LOOKS = {
   open: { tone: 'success', icon: 'clock-check-outline' },
@@ -22,12 +22,7 @@ function ChipAt({ place, at }) {
     if (closes) return t('places.openUntil', { time: closes });
     return opens ? t('places.opensAt', { time: opens }) : t(`places.states.${state}`);
   }
-  if (state === 'unknown')
-    return (
-      <Text variant="caption" soft>
-        {words()}
-      </Text>
-    );
+  if (state === 'unknown') return <Caption>{words()}</Caption>;
   if (doubt)
     return (
       <StatusChip tone="warning" icon="clock-alert-outline">

@@ -6,7 +6,7 @@ import { layout } from '#styles/layout';
 import { space } from '#styles/theme';
 import { Card } from '../Card';
 import { StatusChip } from '../StatusChip';
-import { Text } from '../Text';
+import { Hint, Text } from '../Text';
 import { OpenChip } from './OpenChip';
 import { PlaceBadge } from './PlaceBadge';
 
@@ -39,9 +39,7 @@ export function PlaceRow({ place, km, at, onPress, actions, children }) {
         <View style={styles.words}>
           <Text variant="strong">{localised(place, 'name')}</Text>
           <View style={layout.between}>
-            <Text variant="small" soft style={layout.shrink}>
-              {t(`subcategories.${place.subcategory}`)}
-            </Text>
+            <Hint style={layout.shrink}>{t(`subcategories.${place.subcategory}`)}</Hint>
             {typeof km === 'number' && (
               <Text variant="label" tone="info">
                 {formatKm(km)}

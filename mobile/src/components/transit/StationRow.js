@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../Card';
 import { IconCircle } from '../Icon';
-import { Text } from '../Text';
+import { Caption, Text } from '../Text';
 import { LineBadges } from './LineBadge';
 import { MODE_ICONS } from './looks';
 import { useLargeText } from '#hooks/useLargeText';
@@ -34,9 +34,7 @@ export function StationRow({ stop, lines, mode, km }) {
           </View>
           <LineBadges lines={lines.slice(0, MOST_LINES)} />
           {lines.length > MOST_LINES && (
-            <Text variant="caption" soft>
-              {t('transit.moreLines', { more: lines.length - MOST_LINES })}
-            </Text>
+            <Caption>{t('transit.moreLines', { more: lines.length - MOST_LINES })}</Caption>
           )}
         </View>
       </View>

@@ -8,7 +8,7 @@ import { NotInGuide } from '#components/places/NotInGuide';
 import { PlaceChips } from '#components/places/PlaceRow';
 import { SaveButton } from '#components/plan/SaveButton';
 import { Screen } from '#components/Screen';
-import { Text } from '#components/Text';
+import { Caption, Text } from '#components/Text';
 import { useLocation } from '#hooks/useLocation';
 import { useNow } from '#hooks/useNow';
 import { usePlaces } from '#hooks/usePlaces';
@@ -89,16 +89,8 @@ function Details({ place, navigation }) {
         )}
         <Contacts place={place} />
         {place.approximate ? <Notice tone="warning">{t('places.approximateHint')}</Notice> : null}
-        {place.source ? (
-          <Text variant="caption" soft>
-            {t('places.source', { source: place.source })}
-          </Text>
-        ) : null}
-        {place.checked_on ? (
-          <Text variant="caption" soft>
-            {t('places.checkedOn', { date: formatDate(place.checked_on) })}
-          </Text>
-        ) : null}
+        {place.source ? <Caption>{t('places.source', { source: place.source })}</Caption> : null}
+        {place.checked_on ? <Caption>{t('places.checkedOn', { date: formatDate(place.checked_on) })}</Caption> : null}
       </Columns>
     </Screen>
   );

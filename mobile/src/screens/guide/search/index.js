@@ -8,7 +8,7 @@ import { LinkRow } from '#components/Rows';
 import { Screen } from '#components/Screen';
 import { SearchBox } from '#components/SearchBox';
 import { EmptyState } from '#components/StateViews';
-import { SectionHeading, Text } from '#components/Text';
+import { Hint, SectionHeading } from '#components/Text';
 import { StationRow } from '#components/transit/StationRow';
 import { useDestinations } from '#hooks/useDestinations';
 import { useLocation } from '#hooks/useLocation';
@@ -47,9 +47,7 @@ export default function Search({ route }) {
     ),
     ListFooterComponent:
       typed && rows.filter(({ place }) => place).length === LIST_LIMIT ? (
-        <Text variant="small" soft centred>
-          {t('places.capped', { limit: LIST_LIMIT })}
-        </Text>
+        <Hint centred>{t('places.capped', { limit: LIST_LIMIT })}</Hint>
       ) : null,
   };
 

@@ -7,7 +7,7 @@ import { MapPanel } from '#components/map/MapPanel';
 import { Screen } from '#components/Screen';
 import { SearchBox } from '#components/SearchBox';
 import { EmptyState } from '#components/StateViews';
-import { Text } from '#components/Text';
+import { Hint } from '#components/Text';
 import { MODE_ICONS } from '#components/transit/looks';
 import { FaresNote } from '#components/transit/Notes';
 import { StationRow } from '#components/transit/StationRow';
@@ -63,11 +63,7 @@ export default function Transit({ navigation }) {
       />
     ),
     ...(rows.length === MOST_STATIONS && {
-      ListFooterComponent: (
-        <Text variant="small" soft centred>
-          {t('transit.searchForMore', { shown: MOST_STATIONS })}
-        </Text>
-      ),
+      ListFooterComponent: <Hint centred>{t('transit.searchForMore', { shown: MOST_STATIONS })}</Hint>,
     }),
   };
   const footer = (

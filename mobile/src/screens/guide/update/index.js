@@ -4,7 +4,7 @@ import { Button } from '#components/Button';
 import { Card } from '#components/Card';
 import { Screen } from '#components/Screen';
 import { EmptyState, ErrorState } from '#components/StateViews';
-import { Text } from '#components/Text';
+import { Hint, Text } from '#components/Text';
 import { UpdateByline } from '#components/UpdateCard';
 import { useGuide } from '#hooks/useGuide';
 import { useText } from '#hooks/useText';
@@ -19,9 +19,7 @@ function Source({ source }) {
       {t('updates.openSource')}
     </Button>
   ) : (
-    <Text variant="small" soft>
-      {t('updates.source', { source })}
-    </Text>
+    <Hint>{t('updates.source', { source })}</Hint>
   );
 }
 

@@ -11,7 +11,7 @@ import { PdfPreview } from '#components/permit/PdfPreview';
 import { RecordsScreen } from '#components/RecordsScreen';
 import { Screen } from '#components/Screen';
 import { ErrorState, Loading } from '#components/StateViews';
-import { Text } from '#components/Text';
+import { Hint, Text } from '#components/Text';
 import { useRecords } from '#hooks/useRecords';
 import { useText } from '#hooks/useText';
 import { leftToRight } from '#i18n/format';
@@ -42,10 +42,10 @@ function Holder({ holders, index, onTurn }) {
         <Text variant="strong" centred selectable>
           {leftToRight(holder.permit_number)}
         </Text>
-        <Text variant="small" soft centred>
+        <Hint centred>
           {`${t('permit.fields.passport_number')}: ${leftToRight(holder.passport_number)}`}
           {holders.length > 1 && ` · ${t('family.position', { number: index + 1, total: holders.length })}`}
-        </Text>
+        </Hint>
       </View>
       {turn('chevron-right', 'family.next', 1)}
     </View>

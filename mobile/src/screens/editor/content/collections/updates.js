@@ -1,7 +1,7 @@
 import { isStanding } from '@visitor-companion/rules/updates/order.js';
 import { Notice } from '#components/Notice';
 import { StatusChip } from '#components/StatusChip';
-import { Text } from '#components/Text';
+import { Hint } from '#components/Text';
 import { TwoLanguages } from '#components/TwoLanguages';
 import { t } from '#i18n';
 import { formatInstant, localised } from '#i18n/format';
@@ -37,9 +37,7 @@ function askBeforeAlert(update) {
         <Notice tone="warning">{t(`editor.alert.${when}`, times)}</Notice>
         <TwoLanguages words={{ en: update.title_en, ar: update.title_ar }} />
         <TwoLanguages variant="body" words={{ en: update.body, ar: update.body_ar }} />
-        <Text variant="small" soft>
-          {t('editor.alert.once')}
-        </Text>
+        <Hint>{t('editor.alert.once')}</Hint>
       </>
     ),
   };

@@ -5,7 +5,7 @@ import { pairsOf } from '@visitor-companion/rules/places/hours.js';
 import { View } from 'react-native';
 import { HintedButton } from '#components/console/HintedButton';
 import { SystemPicker } from '#components/form/SystemPicker';
-import { Text } from '#components/Text';
+import { Hint, Text } from '#components/Text';
 import { useText } from '#hooks/useText';
 import { useWide } from '#hooks/useWide';
 import { formatWeekday } from '#i18n/format';
@@ -61,9 +61,7 @@ export function WeekEditor({ hours, prefix, error, onChange }) {
             {formatWeekday(day)}
           </Text>
           {pairs.length === 0 ? (
-            <Text variant="small" soft>
-              {t(hours ? 'editor.hours.closed' : 'common.notKnown')}
-            </Text>
+            <Hint>{t(hours ? 'editor.hours.closed' : 'common.notKnown')}</Hint>
           ) : (
             <HintedButton
               icon="content-copy"

@@ -3,7 +3,7 @@ import { Button } from '#components/Button';
 import { Card } from '#components/Card';
 import { ImportProgress } from '#components/console/ImportProgress';
 import { Screen } from '#components/Screen';
-import { Text } from '#components/Text';
+import { Hint, Text } from '#components/Text';
 import { useText } from '#hooks/useText';
 import { layout } from '#styles/layout';
 
@@ -26,9 +26,7 @@ export function ImportPage({
     <Screen footer={progress ? <ImportProgress {...progress} /> : confirm}>
       <Card>
         {top}
-        <Text variant="small" soft>
-          {hint}
-        </Text>
+        <Hint>{hint}</Hint>
         <View style={layout.wrap}>
           <Button
             kind={file ? 'secondary' : 'primary'}

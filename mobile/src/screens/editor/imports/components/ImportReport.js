@@ -3,7 +3,7 @@ import { Card } from '#components/Card';
 import { RecordTable } from '#components/console/RecordTable';
 import { StatCard, StatCards } from '#components/console/StatCard';
 import { Notice } from '#components/Notice';
-import { SectionHeading, Text } from '#components/Text';
+import { Hint, SectionHeading, Text } from '#components/Text';
 import { useText } from '#hooks/useText';
 import { leftToRight } from '#i18n/format';
 
@@ -35,11 +35,7 @@ function Listed({ kind, report, children }) {
     <>
       <SectionHeading>{t(`imports.listed.${kind}`)}</SectionHeading>
       {children}
-      {report[kind] > shown && (
-        <Text variant="small" soft>
-          {t('imports.firstOf', { shown, total: report[kind] })}
-        </Text>
-      )}
+      {report[kind] > shown && <Hint>{t('imports.firstOf', { shown, total: report[kind] })}</Hint>}
     </>
   );
 }

@@ -8,7 +8,7 @@ import { onDemand } from '#components/onDemand';
 import { Detail, IconRow } from '#components/Rows';
 import { Screen } from '#components/Screen';
 import { Spinner } from '#components/StateViews';
-import { SectionHeading, Text } from '#components/Text';
+import { Hint, SectionHeading } from '#components/Text';
 import { useLeaveGuard } from '#hooks/useLeaveGuard';
 import { useText } from '#hooks/useText';
 import { errorText } from '#i18n';
@@ -55,9 +55,7 @@ function CodeCard({ entry, onForgotten }) {
     <Card tone="info" actions={actions}>
       <SectionHeading>{name}</SectionHeading>
       <QrCode text={entry.code} label={t('sim.codes.picture', { name })} />
-      <Text variant="small" soft>
-        {t('sim.codes.howTo')}
-      </Text>
+      <Hint>{t('sim.codes.howTo')}</Hint>
       {part('address')}
       {part('matchingId')}
     </Card>

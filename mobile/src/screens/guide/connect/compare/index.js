@@ -14,7 +14,7 @@ import { Card } from '#components/Card';
 import { MeterBar } from '#components/MeterBar';
 import { Screen } from '#components/Screen';
 import { EmptyState } from '#components/StateViews';
-import { Text } from '#components/Text';
+import { Caption, Text } from '#components/Text';
 import { useText } from '#hooks/useText';
 import { formatDays, formatQar } from '#i18n/format';
 import { formatGb, fullOfferName, offerName, simName } from '#i18n/simOffers';
@@ -110,9 +110,7 @@ export default function SimCompare({ navigation, route }) {
   const [best] = cheapestSimPlans(items, need);
   const name = (offer) => (
     <View>
-      <Text variant="caption" soft>
-        {simName(offer)}
-      </Text>
+      <Caption>{simName(offer)}</Caption>
       <Text variant="strong">{offerName(offer)}</Text>
     </View>
   );

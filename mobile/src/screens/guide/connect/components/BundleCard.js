@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Button } from '#components/Button';
 import { Card } from '#components/Card';
 import { LinkRow } from '#components/Rows';
-import { Text } from '#components/Text';
+import { Hint, Text } from '#components/Text';
 import { useText } from '#hooks/useText';
 import { formatDays, formatQar } from '#i18n/format';
 import { formatGb, simName } from '#i18n/simOffers';
@@ -66,13 +66,9 @@ export function BundleCard({ bundle, cheapest, need, today, children }) {
           </View>
         )}
       </View>
-      <Text variant="small" soft>
-        {reason}
-      </Text>
+      <Hint>{reason}</Hint>
       {MINUTES.some((field) => need[field]) && (
-        <Text variant="small" soft>
-          {t('connect.minutes', { local: local_minutes, abroad: international_minutes })}
-        </Text>
+        <Hint>{t('connect.minutes', { local: local_minutes, abroad: international_minutes })}</Hint>
       )}
       {children}
       <PriceSources offers={bundle.packs} />

@@ -3,7 +3,7 @@ import { hasSimFee, isOnSale, MINUTES } from '@visitor-companion/rules/sim/offer
 import { View } from 'react-native';
 import { Card } from '#components/Card';
 import { CheckInput, ChoiceInput } from '#components/form/ChoiceField';
-import { SectionHeading, Text } from '#components/Text';
+import { Hint, SectionHeading } from '#components/Text';
 import { useText } from '#hooks/useText';
 import { PEOPLE_LIMITS } from '../hooks/useNeed';
 import { styles } from '../index.styles';
@@ -150,9 +150,7 @@ export function NeedCard({ offers, stay, need, answers, others, mbPerDay, answer
               />
             ))}
           </View>
-          <Text variant="small" soft>
-            {t('sim.calls.hint')}
-          </Text>
+          <Hint>{t('sim.calls.hint')}</Hint>
         </>
       )}
       {others.map((person, at) => (

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { Button } from '#components/Button';
 import { Card } from '#components/Card';
 import { Icon } from '#components/Icon';
-import { SectionHeading, Text } from '#components/Text';
+import { Hint, SectionHeading } from '#components/Text';
 import { useNote } from '#hooks/useGuide';
 import { useText } from '#hooks/useText';
 import { localised } from '#i18n/format';
@@ -27,9 +27,7 @@ export function NoteCard({ noteKey, icon, title }) {
         <Icon name={icon} colour={colours.accent} />
         <SectionHeading style={layout.fill}>{title}</SectionHeading>
       </View>
-      <Text variant="small" soft>
-        {localised(note, 'text')}
-      </Text>
+      <Hint>{localised(note, 'text')}</Hint>
       {note.source ? <SourceLine {...note} /> : null}
     </Card>
   );

@@ -1,7 +1,7 @@
 import { isStale, STALE_DAYS } from '@visitor-companion/rules/sim/offers.js';
 import { View } from 'react-native';
 import { StatusChip } from '#components/StatusChip';
-import { Text } from '#components/Text';
+import { Caption } from '#components/Text';
 import { useText } from '#hooks/useText';
 import { formatDate } from '#i18n/format';
 import { layout } from '#styles/layout';
@@ -37,9 +37,5 @@ export function PriceSources({ offers }) {
       source: source || t('common.notKnown'),
     }),
   );
-  return [...new Set(lines)].map((line) => (
-    <Text key={line} variant="caption" soft>
-      {line}
-    </Text>
-  ));
+  return [...new Set(lines)].map((line) => <Caption key={line}>{line}</Caption>);
 }

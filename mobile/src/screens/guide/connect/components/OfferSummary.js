@@ -1,7 +1,7 @@
 import { hasSimFee, pricePerDay, pricePerGb } from '@visitor-companion/rules/sim/offers.js';
 import { View } from 'react-native';
 import { IconRow } from '#components/Rows';
-import { Text } from '#components/Text';
+import { Caption, Hint, Text } from '#components/Text';
 import { useText } from '#hooks/useText';
 import { formatDays, formatQar } from '#i18n/format';
 import { formatGb, offerName, simName } from '#i18n/simOffers';
@@ -34,19 +34,13 @@ export function OfferSummary({ offer, today }) {
       <View style={styles.priced}>
         <View style={styles.pricedWords}>
           <Text variant="heading">{offerName(offer)}</Text>
-          <Text variant="small" soft>
-            {simName(offer)}
-          </Text>
+          <Hint>{simName(offer)}</Hint>
         </View>
         <View style={styles.price}>
           <Text variant="section" tone="info">
             {formatQar(offer.price_qar)}
           </Text>
-          {hasSimFee(offer) && (
-            <Text variant="caption" soft>
-              {t('connect.plusSim', { price: formatQar(offer.sim_fee_qar) })}
-            </Text>
-          )}
+          {hasSimFee(offer) && <Caption>{t('connect.plusSim', { price: formatQar(offer.sim_fee_qar) })}</Caption>}
         </View>
       </View>
       <View style={styles.stats}>

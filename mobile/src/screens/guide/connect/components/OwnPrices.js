@@ -7,7 +7,7 @@ import { Card } from '#components/Card';
 import { CheckInput, ChoiceInput } from '#components/form/ChoiceField';
 import { SelectInput } from '#components/form/SelectField';
 import { Notice } from '#components/Notice';
-import { SectionHeading, Text } from '#components/Text';
+import { Hint, SectionHeading } from '#components/Text';
 import { useRecords } from '#hooks/useRecords';
 import { useText } from '#hooks/useText';
 import { currencyOptions } from '#i18n/currencies';
@@ -76,9 +76,7 @@ export function OwnPrices({ best, ...party }) {
   return (
     <Card>
       <SectionHeading>{t('sim.own.title')}</SectionHeading>
-      <Text variant="small" soft>
-        {t('sim.own.hint')}
-      </Text>
+      <Hint>{t('sim.own.hint')}</Hint>
       {Object.entries(prices).map(([kind, price]) => {
         const change = (changes) => keep({ ...prices, [kind]: { ...price, ...changes } });
         return (

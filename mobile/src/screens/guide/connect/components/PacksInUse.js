@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Card } from '#components/Card';
 import { MeterBar } from '#components/MeterBar';
 import { NotificationPrompt } from '#components/NotificationPrompt';
-import { Text } from '#components/Text';
+import { Caption, Hint, Text } from '#components/Text';
 import { useText } from '#hooks/useText';
 import { formatDay } from '#i18n/format';
 import { offerName, simName } from '#i18n/simOffers';
@@ -32,9 +32,7 @@ function Run({ run, today }) {
     >
       <View style={styles.priced}>
         <View style={styles.pricedWords}>
-          <Text variant="caption" soft>
-            {t('connect.bought.yours', { sim: simName(offers[0]) })}
-          </Text>
+          <Caption>{t('connect.bought.yours', { sim: simName(offers[0]) })}</Caption>
           <Text variant="strong">{offers.map(offerName).join(' + ')}</Text>
         </View>
         <Text variant="heading" tone={tone}>
@@ -42,11 +40,11 @@ function Run({ run, today }) {
         </Text>
       </View>
       <MeterBar share={daysLeft / days} tone={tone} />
-      <Text variant="small" soft>
+      <Hint>
         {firstDay > today
           ? t('connect.bought.starts', { first: formatDay(firstDay), last: formatDay(lastDay) })
           : t('connect.bought.ends', { last: formatDay(lastDay) })}
-      </Text>
+      </Hint>
     </Card>
   );
 }

@@ -1,4 +1,4 @@
-import { Text } from '#components/Text';
+import { Caption } from '#components/Text';
 import { useText } from '#hooks/useText';
 import { formatDate } from '#i18n/format';
 
@@ -6,8 +6,8 @@ export function SourceLine({ source, checked_on }) {
   const t = useText();
   const unknown = t('common.notKnown');
   return (
-    <Text variant="caption" soft>
+    <Caption>
       {t('sim.source', { source: source || unknown, date: checked_on ? formatDate(checked_on) : unknown })}
-    </Text>
+    </Caption>
   );
 }

@@ -4,7 +4,7 @@ import { Button } from '#components/Button';
 import { Card } from '#components/Card';
 import { LocationPrompt } from '#components/LocationPrompt';
 import { PlaceRow } from '#components/places/PlaceRow';
-import { SectionHeading, Text } from '#components/Text';
+import { Hint, SectionHeading, Text } from '#components/Text';
 import { useNow } from '#hooks/useNow';
 import { useText } from '#hooks/useText';
 import { localised } from '#i18n/format';
@@ -88,9 +88,7 @@ export function WhereToBuy({ offer }) {
       <Card actions={site}>
         <SectionHeading>{t('connect.offer.where')}</SectionHeading>
         <Text>{localised(offer, 'where_to_buy') || t('connect.offer.askOperator')}</Text>
-        <Text variant="small" soft>
-          {t('connect.sellsNothing')}
-        </Text>
+        <Hint>{t('connect.sellsNothing')}</Hint>
       </Card>
       <Shops offer={offer} />
     </>

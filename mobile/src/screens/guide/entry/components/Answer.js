@@ -5,7 +5,7 @@ import { IconCircle } from '#components/Icon';
 import { Notice } from '#components/Notice';
 import { stayDoubt } from '#components/permit/StayCheck';
 import { Detail, IconRow } from '#components/Rows';
-import { Text } from '#components/Text';
+import { Caption, Text } from '#components/Text';
 import { useText } from '#hooks/useText';
 import { formatDate, formatDays, formatQar, localised } from '#i18n/format';
 import { openWebsite } from '#services/links';
@@ -31,11 +31,7 @@ function Terms({ rule }) {
         <Detail label={t('entry.length')}>{t(days.more ? 'entry.extendable' : 'entry.upTo', days)}</Detail>
       ) : null}
       {rule.kind !== 'none' && <Detail label={t('entry.cost')}>{cost ?? t('common.notKnown')}</Detail>}
-      {bring.length > 0 && (
-        <Text variant="caption" soft>
-          {t('entry.bring')}
-        </Text>
-      )}
+      {bring.length > 0 && <Caption>{t('entry.bring')}</Caption>}
       {bring.map((thing) => (
         <IconRow key={thing} icon="check-circle-outline">
           {thing}
@@ -66,9 +62,7 @@ export function Answer({ subject, answer }) {
       <View style={layout.row} aria-live="polite">
         <IconCircle name={icon} tone={tone} />
         <View style={layout.fill}>
-          <Text variant="caption" soft>
-            {subject}
-          </Text>
+          <Caption>{subject}</Caption>
           <Text variant="heading" level={2}>
             {t(`entry.kinds.${kind}`)}
           </Text>
@@ -77,11 +71,7 @@ export function Answer({ subject, answer }) {
       {doubt && <Notice tone="warning">{doubt}</Notice>}
       {note ? <Text variant="small">{note}</Text> : null}
       {rule && rule.kind !== 'unknown' && <Terms rule={rule} />}
-      {source && (
-        <Text variant="caption" soft>
-          {[t('entry.source', { source }), dates.filter(Boolean).join(' ')].join('\n')}
-        </Text>
-      )}
+      {source && <Caption>{[t('entry.source', { source }), dates.filter(Boolean).join(' ')].join('\n')}</Caption>}
     </Card>
   );
 }

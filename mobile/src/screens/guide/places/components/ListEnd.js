@@ -4,7 +4,7 @@ import { LIST_RADIUS_KM } from '@visitor-companion/rules/places/list.js';
 import { View } from 'react-native';
 import { Button } from '#components/Button';
 import { EmptyState } from '#components/StateViews';
-import { Text } from '#components/Text';
+import { Hint } from '#components/Text';
 import { useText } from '#hooks/useText';
 import { layout } from '#styles/layout';
 
@@ -33,11 +33,7 @@ export function ListEnd({ count, measured, filters: { query, subcategory, openNo
           {limits}
         </EmptyState>
       ) : (
-        Boolean(limits) && (
-          <Text variant="small" soft centred>
-            {limits}
-          </Text>
-        )
+        Boolean(limits) && <Hint centred>{limits}</Hint>
       )}
       <Button kind="text" small icon="magnify" onPress={() => navigation.navigate('Search', q ? { q } : undefined)}>
         {t('places.searchAll')}

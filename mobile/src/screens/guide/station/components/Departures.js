@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { Card } from '#components/Card';
-import { Text } from '#components/Text';
+import { Hint, Text } from '#components/Text';
 import { LineBadge } from '#components/transit/LineBadge';
 import { timeText, towardsText } from '#components/transit/looks';
 import { EstimateNote } from '#components/transit/Notes';
@@ -24,9 +24,9 @@ export function Departures({ departures, lineById }) {
               <Text variant="strong" style={styles.time}>
                 {timeText(departure.time, departure.estimated)}
               </Text>
-              <Text variant="small" soft>
+              <Hint>
                 {departure.wait ? t('transit.in', { time: formatMinutes(departure.wait) }) : t('transit.now')}
-              </Text>
+              </Hint>
             </View>
           </View>
         ))}

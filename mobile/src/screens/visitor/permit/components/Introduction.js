@@ -6,7 +6,7 @@ import { IconCircle } from '#components/Icon';
 import { Notice } from '#components/Notice';
 import { WhoDecides } from '#components/permit/WhoDecides';
 import { IconRow } from '#components/Rows';
-import { SectionHeading, Text } from '#components/Text';
+import { Hint, SectionHeading, Text } from '#components/Text';
 import { useNote } from '#hooks/useGuide';
 import { useText } from '#hooks/useText';
 import { localised } from '#i18n/format';
@@ -46,9 +46,7 @@ export function Introduction({ headed }) {
         {time && (
           <>
             <SectionHeading>{t('permit.intro.time')}</SectionHeading>
-            <Text variant="small" soft>
-              {localised(time, 'text')}
-            </Text>
+            <Hint>{localised(time, 'text')}</Hint>
           </>
         )}
       </Card>

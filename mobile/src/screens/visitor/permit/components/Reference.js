@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { IconButton } from '#components/IconButton';
-import { Text } from '#components/Text';
+import { Caption, Text } from '#components/Text';
 import { useText } from '#hooks/useText';
 import { leftToRight } from '#i18n/format';
 import { copyText } from '#services/links';
@@ -12,9 +12,7 @@ export function Reference({ reference }) {
   return (
     <View style={[layout.between, styles.reference]}>
       <View style={layout.fill}>
-        <Text variant="caption" soft>
-          {t('permit.reference')}
-        </Text>
+        <Caption>{t('permit.reference')}</Caption>
         <Text variant="heading" selectable>
           {leftToRight(reference)}
         </Text>

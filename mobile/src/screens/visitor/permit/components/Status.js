@@ -8,7 +8,7 @@ import { NotificationPrompt } from '#components/NotificationPrompt';
 import { FamilyAnswers } from '#components/permit/FamilyAnswers';
 import { Timeline } from '#components/permit/Timeline';
 import { WhoDecides } from '#components/permit/WhoDecides';
-import { SectionHeading, Text } from '#components/Text';
+import { Hint, SectionHeading, Text } from '#components/Text';
 import { useStage } from '#hooks/useApplications';
 import { useNote } from '#hooks/useGuide';
 import { useText } from '#hooks/useText';
@@ -32,11 +32,7 @@ function NextStep({ state }) {
       <Card>
         <SectionHeading>{t('permit.next')}</SectionHeading>
         <Text>{t(`permit.nextSteps.${state}`)}</Text>
-        {time && (
-          <Text variant="small" soft>
-            {localised(time, 'text')}
-          </Text>
-        )}
+        {time && <Hint>{localised(time, 'text')}</Hint>}
         <WhoDecides />
       </Card>
       <NotificationPrompt topic="permit">{t('permit.notify')}</NotificationPrompt>

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '#components/Button';
 import { Notice } from '#components/Notice';
-import { Text } from '#components/Text';
+import { Caption } from '#components/Text';
 import { useText } from '#hooks/useText';
 import { layout } from '#styles/layout';
 import { usePassportPhoto } from '../hooks/usePassportPhoto';
@@ -47,9 +47,7 @@ export function FillFromPassport({ wizard }) {
           {[t('passport.filled'), ...(filled.confirmed ? [] : [t('passport.unconfirmed')]), ...cautions].join('\n')}
         </Notice>
       ) : (
-        <Text variant="caption" soft>
-          {t('passport.privacy')}
-        </Text>
+        <Caption>{t('passport.privacy')}</Caption>
       )}
       {photo.attempt && <PassportPhotoSheet photo={photo} onFill={fill} />}
       {typing && (

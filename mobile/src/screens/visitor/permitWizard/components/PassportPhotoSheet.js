@@ -7,7 +7,7 @@ import { Notice } from '#components/Notice';
 import { IconRow } from '#components/Rows';
 import { Sheet } from '#components/Sheet';
 import { Spinner } from '#components/StateViews';
-import { Text } from '#components/Text';
+import { Hint, Text } from '#components/Text';
 import { useText } from '#hooks/useText';
 import { errorText } from '#i18n';
 import { countryName } from '#i18n/countries';
@@ -44,9 +44,7 @@ function Failure({ failure }) {
     <>
       <PassportPicture />
       <Notice tone="danger">{t(`passport.advice.${failure.fields?.photo ?? failure.code}`, { defaultValue })}</Notice>
-      <Text variant="small" soft>
-        {t('passport.orType')}
-      </Text>
+      <Hint>{t('passport.orType')}</Hint>
     </>
   );
 }
@@ -55,9 +53,7 @@ function Reading({ reading, onChange }) {
   const t = useText();
   return (
     <>
-      <Text variant="small" soft>
-        {t('passport.confirm')}
-      </Text>
+      <Hint>{t('passport.confirm')}</Hint>
       <Image
         source={reading.lines_picture}
         accessible

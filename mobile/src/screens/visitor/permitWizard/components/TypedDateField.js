@@ -3,7 +3,7 @@ import { useImperativeHandle, useRef } from 'react';
 import { Platform, View } from 'react-native';
 import { asField, FieldFrame, fieldStyles } from '#components/form/Field';
 import { TextInput } from '#components/form/TextField';
-import { Text } from '#components/Text';
+import { Caption } from '#components/Text';
 import { useText } from '#hooks/useText';
 import { layout } from '#styles/layout';
 import { styles } from '../index.styles';
@@ -18,9 +18,7 @@ function Part({ part, ...props }) {
   const t = useText();
   return (
     <View style={part === 'year' ? styles.year : layout.fill}>
-      <Text variant="caption" soft>
-        {t(`permit.dateParts.${part}`)}
-      </Text>
+      <Caption>{t(`permit.dateParts.${part}`)}</Caption>
       <TextInput {...props} />
     </View>
   );

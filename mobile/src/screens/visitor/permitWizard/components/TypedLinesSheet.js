@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Button } from '#components/Button';
 import { TextInput } from '#components/form/TextField';
 import { Sheet } from '#components/Sheet';
-import { Text } from '#components/Text';
+import { Hint } from '#components/Text';
 import { useText } from '#hooks/useText';
 import { errorText, t as translate } from '#i18n';
 import { PassportPicture } from './PassportPicture';
@@ -26,9 +26,7 @@ export function TypedLinesSheet({ today, text, onType, onFill, onClose }) {
   return (
     <Sheet title={t('passport.title')} onClose={onClose} actions={<Button onPress={fill}>{t('passport.fill')}</Button>}>
       <PassportPicture />
-      <Text variant="small" soft>
-        {t('passport.how')}
-      </Text>
+      <Hint>{t('passport.how')}</Hint>
       <TextInput
         label={t('passport.label')}
         value={text}

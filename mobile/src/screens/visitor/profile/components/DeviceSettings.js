@@ -3,7 +3,7 @@ import { Button } from '#components/Button';
 import { Card } from '#components/Card';
 import { IconCircle } from '#components/Icon';
 import { LanguageButton } from '#components/LanguageButton';
-import { Text } from '#components/Text';
+import { Hint, Text } from '#components/Text';
 import { useLargeText } from '#hooks/useLargeText';
 import { useLocation } from '#hooks/useLocation';
 import { useNotificationStatus } from '#hooks/useNotificationStatus';
@@ -22,9 +22,7 @@ function Setting({ icon, title, state, children }) {
       {!largeText && <IconCircle name={icon} size={size.touch - space.xs} />}
       <View style={styles.settingWords}>
         <Text variant="strong">{title}</Text>
-        <Text variant="small" soft>
-          {state}
-        </Text>
+        <Hint>{state}</Hint>
       </View>
       {children}
     </View>

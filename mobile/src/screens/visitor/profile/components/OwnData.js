@@ -2,7 +2,7 @@ import { canCancelDeletion, deletionDueAt, GRACE_DAYS } from '@visitor-companion
 import { Button } from '#components/Button';
 import { Card } from '#components/Card';
 import { Notice } from '#components/Notice';
-import { Text } from '#components/Text';
+import { Hint, Text } from '#components/Text';
 import { useNow } from '#hooks/useNow';
 import { useText } from '#hooks/useText';
 import { formatDays, formatInstant } from '#i18n/format';
@@ -48,9 +48,7 @@ export function OwnData({ user }) {
   return (
     <Card>
       <Text variant="strong">{t('profile.yourData')}</Text>
-      <Text variant="small" soft>
-        {t('profile.yourDataHint')}
-      </Text>
+      <Hint>{t('profile.yourDataHint')}</Hint>
       <Button kind="tonal" icon="download" onPress={downloadOwnData}>
         {t('profile.download')}
       </Button>

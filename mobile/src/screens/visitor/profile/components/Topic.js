@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { Text } from '#components/Text';
+import { Hint, Text } from '#components/Text';
 import { layout } from '#styles/layout';
 
 /** A heading and a few words beside a `picture`. `style` arranges the two. */
@@ -11,9 +11,7 @@ export function Topic({ picture, title, variant = 'strong', style, children }) {
         <Text variant={variant} level={2}>
           {title}
         </Text>
-        <Text variant="small" soft>
-          {children}
-        </Text>
+        <Hint>{children}</Hint>
       </View>
     </View>
   );

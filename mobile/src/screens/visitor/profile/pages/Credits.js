@@ -1,7 +1,7 @@
 import { Card } from '#components/Card';
 import { LinkRow } from '#components/Rows';
 import { Screen } from '#components/Screen';
-import { Text } from '#components/Text';
+import { Hint, Text } from '#components/Text';
 import { useText } from '#hooks/useText';
 import { leftToRight } from '#i18n/format';
 import { openWebsite } from '#services/links';
@@ -25,12 +25,8 @@ export function Credits() {
           <LinkRow key={name} title={leftToRight(name)} hint={leftToRight(licence)} onPress={() => openWebsite(url)} />
         ))}
       </Card>
-      <Text variant="small" soft>
-        {t('credits.others')}
-      </Text>
-      <Text variant="small" soft>
-        {t('credits.models')}
-      </Text>
+      <Hint>{t('credits.others')}</Hint>
+      <Hint>{t('credits.models')}</Hint>
     </Screen>
   );
 }

@@ -3,7 +3,7 @@ import { Button } from '#components/Button';
 import { Card } from '#components/Card';
 import { Detail } from '#components/Rows';
 import { Screen } from '#components/Screen';
-import { Text } from '#components/Text';
+import { Hint, Text } from '#components/Text';
 import { useSession } from '#hooks/useSession';
 import { useText } from '#hooks/useText';
 import { formatDays, leftToRight } from '#i18n/format';
@@ -21,9 +21,7 @@ export function DeleteAccount({ navigation }) {
         </Text>
         <Text>{t('deletion.what')}</Text>
         <Text>{t('deletion.grace', { days: formatDays(GRACE_DAYS) })}</Text>
-        <Text variant="small" soft>
-          {t('deletion.kept')}
-        </Text>
+        <Hint>{t('deletion.kept')}</Hint>
         {user && <Detail label={t('profile.yourAccount')}>{leftToRight(user.email)}</Detail>}
       </Card>
       {user ? (

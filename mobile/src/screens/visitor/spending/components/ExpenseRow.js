@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Card } from '#components/Card';
 import { IconCircle } from '#components/Icon';
 import { StatusChip, SyncMark } from '#components/StatusChip';
-import { Text } from '#components/Text';
+import { Hint, Text } from '#components/Text';
 import { useText } from '#hooks/useText';
 import { formatAmount, formatDate, formatDay, formatQar, leftToRight } from '#i18n/format';
 import { size } from '#styles/theme';
@@ -30,13 +30,11 @@ export function ExpenseRow({ expense, onPress }) {
             <Text variant="strong">{formatQar(expenseInQar(expense))}</Text>
           </View>
           <View style={styles.line}>
-            <Text variant="small" soft style={styles.lead}>
-              {note ? `${date} · ${categoryName}` : date}
-            </Text>
+            <Hint style={styles.lead}>{note ? `${date} · ${categoryName}` : date}</Hint>
             {currency !== QAR && (
-              <Text variant="small" soft>
+              <Hint>
                 {leftToRight(`${formatAmount(withCurrencyDecimals(amount, currency))} ${currency} × ${rate_to_qar}`)}
-              </Text>
+              </Hint>
             )}
           </View>
           {spent_on > today && isFarDate(spent_on, today) && (
