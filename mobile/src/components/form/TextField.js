@@ -4,6 +4,9 @@ import { colours, size, space } from '#styles/theme';
 import { asField, FieldFrame } from './Field';
 import { inputAlignment } from './inputAlignment';
 
+/** Props for text that must stay as it is typed, such as a password or an address on the web. */
+export const VERBATIM = { leftToRight: true, autoCapitalize: 'none', autoCorrect: false };
+
 /** `leftToRight` is for numbers, codes and addresses, which keep their order in Arabic. */
 export function TextInput({ label, hint, error, value, onChange, leftToRight, multiline, style, ...props }) {
   return (

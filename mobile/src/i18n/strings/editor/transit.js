@@ -62,16 +62,7 @@ export default {
       '{{added}} added, {{changed}} changed, {{removed}} removed',
       'المضاف {{added}}، المعدَّل {{changed}}، المُزال {{removed}}',
     ],
-    days: {
-      weekday: ['A usual working day', 'يوم عمل عادي'],
-      sunday: ['Sunday', 'الأحد'],
-      monday: ['Monday', 'الاثنين'],
-      tuesday: ['Tuesday', 'الثلاثاء'],
-      wednesday: ['Wednesday', 'الأربعاء'],
-      thursday: ['Thursday', 'الخميس'],
-      friday: ['Friday', 'الجمعة'],
-      saturday: ['Saturday', 'السبت'],
-    },
+    workingDay: ['A usual working day', 'يوم عمل عادي'],
     tripsOn: ['Trips: {{trips}}, as on {{date}}', 'الرحلات: {{trips}}، كما في {{date}}'],
     warnings: {
       days_differ: [

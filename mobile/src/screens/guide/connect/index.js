@@ -12,6 +12,13 @@ import { NoteCard } from './components/NoteCard';
 import { PacksInUse } from './components/PacksInUse';
 import { useNeedAnswers } from './hooks/useNeed';
 
+const TOOLS = [
+  { screen: 'SimSetUp', icon: 'cellphone-check', title: 'sim.setUp.title', hint: 'sim.setUp.hint' },
+  { screen: 'SimCodes', icon: 'qrcode', title: 'sim.codes.title', hint: 'sim.codes.hint' },
+  { screen: 'SimPack', icon: 'gift-outline', title: 'sim.pack.title', hint: 'sim.pack.hint' },
+  { screen: 'ShareMoment', icon: 'image-outline', title: 'connect.moment.title', hint: 'connect.moment.hint' },
+];
+
 export default function Connect({ navigation }) {
   const t = useText();
   const { items, loading } = useGuide('sim-offers');
@@ -38,30 +45,15 @@ export default function Connect({ navigation }) {
             hint={t('connect.offers.allHint', { total: count })}
             onPress={() => navigation.navigate('SimOffers', known ? need : {})}
           />
-          <LinkRow
-            icon="cellphone-check"
-            title={t('sim.setUp.title')}
-            hint={t('sim.setUp.hint')}
-            onPress={() => navigation.navigate('SimSetUp')}
-          />
-          <LinkRow
-            icon="qrcode"
-            title={t('sim.codes.title')}
-            hint={t('sim.codes.hint')}
-            onPress={() => navigation.navigate('SimCodes')}
-          />
-          <LinkRow
-            icon="gift-outline"
-            title={t('sim.pack.title')}
-            hint={t('sim.pack.hint')}
-            onPress={() => navigation.navigate('SimPack')}
-          />
-          <LinkRow
-            icon="image-outline"
-            title={t('connect.moment.title')}
-            hint={t('connect.moment.hint')}
-            onPress={() => navigation.navigate('ShareMoment')}
-          />
+          {TOOLS.map(({ screen, icon, title, hint }) => (
+            <LinkRow
+              key={screen}
+              icon={icon}
+              title={t(title)}
+              hint={t(hint)}
+              onPress={() => navigation.navigate(screen)}
+            />
+          ))}
         </Card>
         <NoteCard noteKey="coverage_5g" icon="signal" title={t('connect.coverage')} />
         <NoteCard noteKey="video_calls" icon="video-outline" title={t('connect.videoCalls')} />

@@ -12,12 +12,12 @@ import { TextInput } from '#components/form/TextField';
 import { Notice } from '#components/Notice';
 import { Screen } from '#components/Screen';
 import { EmptyState } from '#components/StateViews';
+import { WebsiteButton } from '#components/WebsiteButton';
 import { useGuestVisit } from '#hooks/useGuestVisit';
 import { useGuide, useNote } from '#hooks/useGuide';
 import { useNationality } from '#hooks/useNationality';
 import { useText } from '#hooks/useText';
 import { countryName, countryOptions } from '#i18n/countries';
-import { openWebsite } from '#services/links';
 import { layout } from '#styles/layout';
 import { Answer } from './components/Answer';
 
@@ -44,11 +44,7 @@ export default function EntryRule({ navigation }) {
       {t(needless ? 'entry.applyAnyway' : 'entry.apply')}
     </Button>
   );
-  const openPortal = portal?.url && (
-    <Button small kind="secondary" icon="open-in-new" onPress={() => openWebsite(portal.url)}>
-      {t('permit.intro.portal')}
-    </Button>
-  );
+  const openPortal = portal?.url && <WebsiteButton url={portal.url}>{t('permit.intro.portal')}</WebsiteButton>;
 
   return (
     <Screen loading={loading} footer={apply}>

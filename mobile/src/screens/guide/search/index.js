@@ -1,7 +1,7 @@
 import { isInQatar } from '@visitor-companion/rules/common/geo.js';
 import { LIST_LIMIT } from '@visitor-companion/rules/places/catalogue.js';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '#components/Card';
 import { PlaceRow } from '#components/places/PlaceRow';
 import { LinkRow } from '#components/Rows';
@@ -14,8 +14,8 @@ import { useDestinations } from '#hooks/useDestinations';
 import { useLocation } from '#hooks/useLocation';
 import { useNow } from '#hooks/useNow';
 import { useText } from '#hooks/useText';
+import { colours, shadow, space } from '#styles/theme';
 import { useAppMatches } from './hooks/useAppMatches';
-import { styles } from './index.styles';
 
 const isWellKnown = (place) => place.well_known;
 
@@ -64,3 +64,7 @@ export default function Search({ route }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  bar: { paddingHorizontal: space.lg, paddingVertical: space.md, backgroundColor: colours.card, ...shadow.card },
+});

@@ -1,23 +1,20 @@
 import { useQuery } from '@tanstack/react-query';
 import { isWebAddress } from '@visitor-companion/rules/common/fields.js';
-import { Button } from '#components/Button';
 import { Card } from '#components/Card';
 import { Screen } from '#components/Screen';
 import { EmptyState, ErrorState } from '#components/StateViews';
 import { Hint, Text } from '#components/Text';
 import { UpdateByline } from '#components/UpdateCard';
+import { WebsiteButton } from '#components/WebsiteButton';
 import { useGuide } from '#hooks/useGuide';
 import { useText } from '#hooks/useText';
 import { localised } from '#i18n/format';
 import { refreshGuide } from '#services/guide';
-import { openWebsite } from '#services/links';
 
 function Source({ source }) {
   const t = useText();
   return isWebAddress(source) ? (
-    <Button kind="secondary" small icon="open-in-new" onPress={() => openWebsite(source)}>
-      {t('updates.openSource')}
-    </Button>
+    <WebsiteButton url={source}>{t('updates.openSource')}</WebsiteButton>
   ) : (
     <Hint>{t('updates.source', { source })}</Hint>
   );

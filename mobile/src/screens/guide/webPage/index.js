@@ -1,9 +1,8 @@
 import { isWebAddress } from '@visitor-companion/rules/common/fields.js';
-import { Button } from '#components/Button';
 import { Screen } from '#components/Screen';
 import { EmptyState } from '#components/StateViews';
+import { WebsiteButton } from '#components/WebsiteButton';
 import { useText } from '#hooks/useText';
-import { openWebsite } from '#services/links';
 import { Page } from './components/Page';
 
 export default function WebPage({ route, navigation }) {
@@ -19,9 +18,9 @@ export default function WebPage({ route, navigation }) {
     );
 
   const footer = (
-    <Button kind="text" small icon="open-in-new" onPress={() => openWebsite(url)}>
+    <WebsiteButton kind="text" url={url}>
       {t('places.openInBrowser')}
-    </Button>
+    </WebsiteButton>
   );
   return (
     <Screen fixed footer={footer}>

@@ -8,7 +8,7 @@ import { useEffect, useState } from 'react';
 import { Button } from '#components/Button';
 import { Card } from '#components/Card';
 import { CodeField, SecondFactorField } from '#components/form/CodeField';
-import { TextField } from '#components/form/TextField';
+import { TextField, VERBATIM } from '#components/form/TextField';
 import { FailureNotice } from '#components/Notice';
 import { Text } from '#components/Text';
 import { useSchemaForm } from '#hooks/useSchemaForm';
@@ -21,7 +21,6 @@ import { storedRecord } from '#services/storage/records';
 const SCHEMAS = { email: codeRequestSchema, code: codeSignInSchema, password: passwordSignInSchema };
 const LONG_CODE_REFUSALS = ['long_code_needed', 'too_many_codes'];
 const BLANK = { code: '', password: '', second_factor: '' };
-const PLAIN = { leftToRight: true, autoCapitalize: 'none', autoCorrect: false };
 
 /** `{email, at}` of a code that has been sent. A phone may end the app while its owner looks for the mail. */
 const awaitedCode = storedRecord('session/awaited-code');
@@ -131,7 +130,7 @@ export function SignInCard({ knownEmail = '', onSignedIn }) {
         name="email"
         label={t('auth.email')}
         hint={!withPassword && t('auth.emailHint')}
-        {...PLAIN}
+        {...VERBATIM}
         inputMode="email"
         autoComplete="email"
         onSubmitEditing={withPassword ? () => form.setFocus('password') : submit}
@@ -141,7 +140,7 @@ export function SignInCard({ knownEmail = '', onSignedIn }) {
           form={form}
           name="password"
           label={t('auth.password')}
-          {...PLAIN}
+          {...VERBATIM}
           secureTextEntry
           autoComplete="current-password"
           onSubmitEditing={submit}

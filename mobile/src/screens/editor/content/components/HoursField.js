@@ -2,7 +2,7 @@ import { hoursOf, parseHours, printHours } from '@visitor-companion/rules/conten
 import { useState } from 'react';
 import { View } from 'react-native';
 import { asField } from '#components/form/Field';
-import { TextInput } from '#components/form/TextField';
+import { TextInput, VERBATIM } from '#components/form/TextField';
 import { layout } from '#styles/layout';
 import { WeekEditor } from './WeekEditor';
 
@@ -32,9 +32,7 @@ export function HoursInput({ label, hint, error, prefix, value, onChange }) {
         placeholder={EXAMPLE}
         value={typed?.hours === JSON.stringify(value) ? typed.text : readable ? printHours({ hours: value }) : value}
         onChange={type}
-        leftToRight
-        autoCapitalize="none"
-        autoCorrect={false}
+        {...VERBATIM}
       />
       <View>
         <WeekEditor hours={readable ? value : null} prefix={prefix} error={error} onChange={onChange} />

@@ -1,7 +1,7 @@
 import { CheckField, ChoiceField } from '#components/form/ChoiceField';
 import { DateField } from '#components/form/DateField';
 import { SelectField } from '#components/form/SelectField';
-import { TextField } from '#components/form/TextField';
+import { TextField, VERBATIM } from '#components/form/TextField';
 import { useText } from '#hooks/useText';
 import { countryOptions } from '#i18n/countries';
 import { choiceLabel, fieldHint, fieldLabel } from '../labels';
@@ -13,7 +13,6 @@ import { SpecialHoursField } from './SpecialHoursField';
 import { StepsField } from './StepsField';
 
 const MOST_CHIPS = 3;
-const VERBATIM = { leftToRight: true, autoCapitalize: 'none', autoCorrect: false };
 const NUMBER = { leftToRight: true, inputMode: 'decimal' };
 
 const TEXT_FORMATS = {

@@ -4,7 +4,7 @@ import { Notice } from '#components/Notice';
 import { Detail } from '#components/Rows';
 import { SectionHeading } from '#components/Text';
 import { useText } from '#hooks/useText';
-import { formatDate, leftToRight } from '#i18n/format';
+import { formatDate, formatWeekday, leftToRight } from '#i18n/format';
 
 const ICONS = { stops: 'bus-stop', lines: 'transit-connection-variant' };
 
@@ -35,7 +35,7 @@ export function FeedReport({ report }) {
       </StatCards>
       <Card>
         {Object.entries(report.days).map(([day, { trips, date }]) => (
-          <Detail key={day} label={t(`feeds.days.${day}`)}>
+          <Detail key={day} label={day === 'weekday' ? t('feeds.workingDay') : formatWeekday(day.slice(0, 3))}>
             {t('feeds.tripsOn', { trips, date: formatDate(date) })}
           </Detail>
         ))}

@@ -1,12 +1,11 @@
 import { View } from 'react-native';
-import { Button } from '#components/Button';
 import { Card } from '#components/Card';
 import { Icon } from '#components/Icon';
 import { Hint, SectionHeading } from '#components/Text';
+import { WebsiteButton } from '#components/WebsiteButton';
 import { useNote } from '#hooks/useGuide';
 import { useText } from '#hooks/useText';
 import { localised } from '#i18n/format';
-import { openWebsite } from '#services/links';
 import { layout } from '#styles/layout';
 import { colours } from '#styles/theme';
 import { SourceLine } from './SourceLine';
@@ -16,11 +15,7 @@ export function NoteCard({ noteKey, icon, title }) {
   const t = useText();
   const note = useNote(noteKey);
   if (!note) return null;
-  const link = note.url && (
-    <Button small kind="secondary" icon="open-in-new" onPress={() => openWebsite(note.url)}>
-      {t('connect.readMore')}
-    </Button>
-  );
+  const link = note.url && <WebsiteButton url={note.url}>{t('connect.readMore')}</WebsiteButton>;
   return (
     <Card actions={link || undefined}>
       <View style={layout.row}>

@@ -5,11 +5,11 @@ import { Card } from '#components/Card';
 import { LocationPrompt } from '#components/LocationPrompt';
 import { PlaceRow } from '#components/places/PlaceRow';
 import { Hint, SectionHeading, Text } from '#components/Text';
+import { WebsiteButton } from '#components/WebsiteButton';
 import { useNow } from '#hooks/useNow';
 import { useText } from '#hooks/useText';
 import { localised } from '#i18n/format';
 import { fullOfferName } from '#i18n/simOffers';
-import { openWebsite } from '#services/links';
 import { useAddToPlan } from '../hooks/useAddToPlan';
 import { useShops } from '../hooks/useShops';
 import { SourceLine } from './SourceLine';
@@ -79,9 +79,7 @@ function Shops({ offer }) {
 export function WhereToBuy({ offer }) {
   const t = useText();
   const site = offer.url ? (
-    <Button small kind="secondary" icon="open-in-new" onPress={() => openWebsite(offer.url)}>
-      {t('connect.offer.site', { operator: offer.operator })}
-    </Button>
+    <WebsiteButton url={offer.url}>{t('connect.offer.site', { operator: offer.operator })}</WebsiteButton>
   ) : undefined;
   return (
     <>

@@ -1,14 +1,13 @@
 import { View } from 'react-native';
-import { Button } from '#components/Button';
 import { Card } from '#components/Card';
 import { IconCircle } from '#components/Icon';
 import { Notice } from '#components/Notice';
 import { stayDoubt } from '#components/permit/StayCheck';
 import { Detail, IconRow } from '#components/Rows';
 import { Caption, Text } from '#components/Text';
+import { WebsiteButton } from '#components/WebsiteButton';
 import { useText } from '#hooks/useText';
 import { formatDate, formatDays, formatQar, localised } from '#i18n/format';
-import { openWebsite } from '#services/links';
 import { layout } from '#styles/layout';
 
 const LOOKS = {
@@ -53,9 +52,9 @@ export function Answer({ subject, answer }) {
     rule?.checked_on && t('entry.read', { date: formatDate(rule.checked_on) }),
   ];
   const openSource = rule?.url && (
-    <Button small kind="tonal" icon="open-in-new" onPress={() => openWebsite(rule.url)}>
+    <WebsiteButton kind="tonal" url={rule.url}>
       {t('entry.openSource')}
-    </Button>
+    </WebsiteButton>
   );
   return (
     <Card tone={tone} actions={openSource}>

@@ -1,16 +1,15 @@
 import { PASSPORT_VALID_MONTHS } from '@visitor-companion/rules/permit/schemas.js';
 import { View } from 'react-native';
-import { Button } from '#components/Button';
 import { Card } from '#components/Card';
 import { IconCircle } from '#components/Icon';
 import { Notice } from '#components/Notice';
 import { WhoDecides } from '#components/permit/WhoDecides';
 import { IconRow } from '#components/Rows';
 import { Hint, SectionHeading, Text } from '#components/Text';
+import { WebsiteButton } from '#components/WebsiteButton';
 import { useNote } from '#hooks/useGuide';
 import { useText } from '#hooks/useText';
 import { localised } from '#i18n/format';
-import { openWebsite } from '#services/links';
 import { styles } from '../index.styles';
 
 /** What to know before applying. `headed`: it opens the page. */
@@ -18,11 +17,7 @@ export function Introduction({ headed }) {
   const t = useText();
   const portal = useNote('official_portal');
   const time = useNote('permit_processing_time');
-  const openPortal = portal?.url && (
-    <Button small kind="secondary" icon="open-in-new" onPress={() => openWebsite(portal.url)}>
-      {t('permit.intro.portal')}
-    </Button>
-  );
+  const openPortal = portal?.url && <WebsiteButton url={portal.url}>{t('permit.intro.portal')}</WebsiteButton>;
 
   return (
     <>

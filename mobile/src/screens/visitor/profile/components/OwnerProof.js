@@ -2,7 +2,7 @@ import { CODE_MINUTES } from '@visitor-companion/rules/account/schemas.js';
 import { useState } from 'react';
 import { Button } from '#components/Button';
 import { CodeField } from '#components/form/CodeField';
-import { TextField } from '#components/form/TextField';
+import { TextField, VERBATIM } from '#components/form/TextField';
 import { useSession } from '#hooks/useSession';
 import { useText } from '#hooks/useText';
 import { leftToRight } from '#i18n/format';
@@ -61,10 +61,8 @@ export function useOwnerProof(form) {
         name="current_password"
         label={t('proof.password')}
         hint={user.second_factor !== 'on' && t('proof.justSignedIn')}
-        leftToRight
+        {...VERBATIM}
         secureTextEntry
-        autoCapitalize="none"
-        autoCorrect={false}
         autoComplete="current-password"
       />
       <Button kind="text" small onPress={mailCode}>

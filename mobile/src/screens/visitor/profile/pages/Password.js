@@ -1,7 +1,7 @@
 import { newPasswordSchema } from '@visitor-companion/rules/account/schemas.js';
 import { useState } from 'react';
 import { CheckInput } from '#components/form/ChoiceField';
-import { TextField } from '#components/form/TextField';
+import { TextField, VERBATIM } from '#components/form/TextField';
 import { Text } from '#components/Text';
 import { useSchemaForm } from '#hooks/useSchemaForm';
 import { useSession } from '#hooks/useSession';
@@ -30,10 +30,8 @@ export function Password() {
         name="password"
         label={t('profile.newPassword')}
         hint={t('errors.password_too_short')}
-        leftToRight
+        {...VERBATIM}
         secureTextEntry={!shown}
-        autoCapitalize="none"
-        autoCorrect={false}
         autoComplete="new-password"
         onSubmitEditing={save}
       />
