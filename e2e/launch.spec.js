@@ -71,7 +71,7 @@ test('a change of language does not return to the emergency that the app was ope
 });
 
 // The guide and the icons take the rest of the 600 kB that bench/scale/firstDownload.js aims at.
-const LAUNCH_SCRIPTS_KB = 450;
+const LAUNCH_SCRIPTS_KB = 435;
 
 test("Welcome and a guest's Home need only the launch's scripts, which keep to their budget", async ({ page }) => {
   const noBareKeys = () =>

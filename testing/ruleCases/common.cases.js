@@ -120,6 +120,7 @@ export default {
   },
   'content/schemas.js': { blankRecord: [collection, instant] },
   'starter/places.js': { starterPlaces: (places) => pick(places()) },
+  'starter/launch.js': { LAUNCH_STARTER: (starter) => pick(starter.updates()) },
   'starter/small.js': { SMALL_STARTER: (starter) => pick(starter.notes()) },
   'starter/index.js': { STARTER: (starter) => Object.values(starter).map((items) => pick(items())) },
 };

@@ -2,7 +2,7 @@
 // A collection that was never synced, or whose file is damaged, is the starter content built into the app.
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { persistQueryClientRestore, persistQueryClientSave } from '@tanstack/react-query-persist-client';
-import { SMALL_STARTER } from '@visitor-companion/rules/starter/small.js';
+import { LAUNCH_STARTER } from '@visitor-companion/rules/starter/launch.js';
 import { PUBLIC_COLLECTIONS } from '@visitor-companion/rules/sync/collections.js';
 import { store } from '#store';
 import { contentRefreshed } from '#store/connectionSlice';
@@ -18,14 +18,13 @@ queryClient.setQueryDefaults(['guide'], { structuralSharing: false });
 
 const refreshedAt = storedRecord('guide/refreshed-at');
 
-// A browser that cannot fetch the places' chunk has none until a refresh succeeds.
-const builtIn = (collection) =>
-  collection === 'places'
-    ? import('@visitor-companion/rules/starter/places.js').then(
-        ({ starterPlaces }) => starterPlaces(),
-        () => [],
-      )
-    : (SMALL_STARTER[collection]?.() ?? []);
+async function loadStarter(collection) {
+  if (collection === 'places') return (await import('@visitor-companion/rules/starter/places.js')).starterPlaces();
+  return (await import('@visitor-companion/rules/starter/small.js')).SMALL_STARTER[collection]?.() ?? [];
+}
+
+// A browser that cannot fetch a collection's chunk has none of it until a refresh succeeds.
+const builtIn = (collection) => LAUNCH_STARTER[collection]?.() ?? loadStarter(collection).catch(() => []);
 
 function createCollection(collection) {
   const queryKey = guideKey(collection);
