@@ -72,6 +72,7 @@ for (const language of ['en', 'ar']) {
     const desk = await anotherPage({ viewport: { width: 1280, height: 900 } });
     await openApp(desk, `/editor/permits/application?id=${application.id}`, { as: editor, language });
     await button(desk, t('queue.confirm.under_review')).click();
+    await expect(shown(desk, t('queue.outcomeOf', { name: 'ANNA MARIA ERIKSSON' }))).toBeVisible();
     await choice(desk, 'radio', 'LARS').click();
     await button(desk, t('permit.fields.passport_page')).click();
     await expect(desk.getByRole('img', { name: t('permit.fields.passport_page') })).toHaveJSProperty('complete', true);

@@ -113,3 +113,11 @@ test("a saved reason is given in the applicant's language", async () => {
   await see('Application rejected');
   expect(stored(application).reason_rejected).toBe('لا يوجد حجز');
 });
+
+test('the chosen traveller stays chosen when the review starts', async () => {
+  await open('EditorPermit', { id: (await apply('submitted', aFamily())).id });
+  await see('Answers');
+  await press('Lars', 'radio');
+  await press('Mark as under review');
+  expect(await see('Outcome for Lars Eriksson')).toHaveLength(1);
+});

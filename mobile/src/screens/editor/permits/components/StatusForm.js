@@ -34,7 +34,7 @@ export function StatusForm({ application, traveller, conflict, write, onDecided 
 
   async function confirm(values) {
     await write(setStatus, { ...values, ...(ofOne && { traveller_id: traveller.id }) });
-    onDecided();
+    if (ofOne) onDecided();
   }
 
   return (
