@@ -1,7 +1,6 @@
 import { toTime, weekdayOf } from '@visitor-companion/rules/common/dates.js';
 import { useText } from '#hooks/useText';
 import { formatDay, formatDayAndMonth, formatMinutes, formatWeekday, leftToRight, localised } from '#i18n/format';
-import { Button } from '../Button';
 import { Notice } from '../Notice';
 
 const ICONS = { heat: 'weather-sunny-alert', fasting: 'weather-night', late_for_flight: 'airplane-alert' };
@@ -19,11 +18,7 @@ function fixLabel(t, { id, day, time, stay_minutes: stay, sort, edit }) {
 /** A warning of rules/plan/warnings.js about a stop on `day`. `onFix` is given its fix. */
 export function WarningNotice({ warning: { kind, ranges = [], before, time, short = 0, doubt, fix }, day, onFix }) {
   const t = useText();
-  const action = onFix && (
-    <Button small kind="secondary" onPress={() => onFix(fix)}>
-      {fixLabel(t, fix)}
-    </Button>
-  );
+  const action = onFix && { label: fixLabel(t, fix), onPress: () => onFix(fix) };
   const words = t(`days.warnings.${kind}`, {
     day: `${formatWeekday(weekdayOf(day))} ${formatDayAndMonth(day)}`,
     hours: formatRanges(ranges),
@@ -32,7 +27,7 @@ export function WarningNotice({ warning: { kind, ranges = [], before, time, shor
     short: formatMinutes(short),
   });
   return (
-    <Notice tone="warning" icon={ICONS[kind]} actions={action}>
+    <Notice tone="warning" icon={ICONS[kind]} action={action}>
       {doubt ? `${words} ${t('days.usualHours', { holiday: localised(doubt, 'name') })}` : words}
     </Notice>
   );

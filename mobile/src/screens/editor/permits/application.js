@@ -9,7 +9,7 @@ import { STATE_LOOKS, StateChip } from '#components/permit/StateChip';
 import { Timeline } from '#components/permit/Timeline';
 import { TravellerChips } from '#components/permit/TravellerChips';
 import { Screen } from '#components/Screen';
-import { SectionHeading, Text } from '#components/Text';
+import { Hint, SectionHeading, Text } from '#components/Text';
 import { useEditorQuery } from '#hooks/useEditorQuery';
 import { useNow } from '#hooks/useNow';
 import { useText } from '#hooks/useText';
@@ -51,9 +51,7 @@ function Details({ application }) {
           <StateChip state={application.state} />
           <AttentionMark application={application} />
           <ArrivalMark application={application} today={qatarDate(now)} />
-          <Text variant="small" soft>
-            {t('permit.sentAgo', { age: formatAge(application.submitted_at, now) })}
-          </Text>
+          <Hint>{t('permit.sentAgo', { age: formatAge(application.submitted_at, now) })}</Hint>
         </View>
         <TravellerChips travellers={travellers} index={index} iconOf={iconOf} onChange={setPicked} />
       </Card>

@@ -1,6 +1,5 @@
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '#components/Button';
 import { CallButtons } from '#components/CallButtons';
 import { Notice } from '#components/Notice';
 import { onDemand } from '#components/onDemand';
@@ -17,13 +16,9 @@ const column = StyleSheet.compose(layout.column, { maxWidth: size.column - 2 * s
 
 function HelpFailed({ resetErrorBoundary }) {
   const t = useText();
-  const retry = (
-    <Button small kind="secondary" onPress={resetErrorBoundary}>
-      {t('common.tryAgain')}
-    </Button>
-  );
+  const retry = { label: t('common.tryAgain'), onPress: resetErrorBoundary };
   return (
-    <Notice tone="warning" actions={retry}>
+    <Notice tone="warning" action={retry}>
       {t('emergency.helpFailed')}
     </Notice>
   );

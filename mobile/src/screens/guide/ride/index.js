@@ -8,7 +8,7 @@ import { PlacePicker } from '#components/places/PlacePicker';
 import { IconRow, LinkRow } from '#components/Rows';
 import { Screen } from '#components/Screen';
 import { EmptyState } from '#components/StateViews';
-import { SectionHeading, Text } from '#components/Text';
+import { Hint, SectionHeading } from '#components/Text';
 import { NoRoad, wayLength } from '#components/transit/ways';
 import { useGuide } from '#hooks/useGuide';
 import { useText } from '#hooks/useText';
@@ -57,9 +57,7 @@ export default function Ride({ route, navigation }) {
       {inOrder(items).map((provider) => (
         <ProviderCard key={provider.id} provider={provider} pickup={pickup} dropoff={dropoff} />
       ))}
-      <Text variant="small" soft>
-        {t('rides.handOver')}
-      </Text>
+      <Hint>{t('rides.handOver')}</Hint>
     </>
   ) : (
     <EmptyState

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Button } from '#components/Button';
 import { Notice } from '#components/Notice';
-import { Text } from '#components/Text';
+import { Hint } from '#components/Text';
 import { useText } from '#hooks/useText';
 import { errorText } from '#i18n';
 import { leftToRight } from '#i18n/format';
@@ -21,21 +21,18 @@ export function Confirmation({ form, change, effect = change, conflict, onConfir
         throw failure;
       }),
     );
-  const share = form.failure === 'pdf_taken' && (
-    <Button kind="secondary" small onPress={send({ pdf_shared_with: holder })}>
-      {t('queue.sharePdf')}
-    </Button>
-  );
+  const share = form.failure === 'pdf_taken' && {
+    label: t('queue.sharePdf'),
+    onPress: send({ pdf_shared_with: holder }),
+  };
   return (
     <>
       {form.failure && (
-        <Notice tone="danger" actions={share}>
+        <Notice tone="danger" action={share}>
           {errorText(form.failure, { reference: leftToRight(holder) })}
         </Notice>
       )}
-      <Text variant="small" soft>
-        {t(`queue.effects.${effect}`)}
-      </Text>
+      <Hint>{t(`queue.effects.${effect}`)}</Hint>
       <Button kind={change === 'rejected' ? 'danger' : 'primary'} onPress={send()}>
         {t(`queue.confirm.${change}`)}
       </Button>

@@ -16,13 +16,9 @@ function Conflict({ application, onAccept }) {
   const t = useText();
   const event = application.events.at(-1);
   const who = event.editor_email ? leftToRight(event.editor_email) : t(`queue.conflict.${event.actor}`);
-  const accept = (
-    <Button kind="secondary" small onPress={onAccept}>
-      {t('queue.conflict.accept')}
-    </Button>
-  );
+  const accept = { label: t('queue.conflict.accept'), onPress: onAccept };
   return (
-    <Notice tone="danger" title={t('queue.conflict.title')} actions={accept}>
+    <Notice tone="danger" title={t('queue.conflict.title')} action={accept}>
       {t('queue.conflict.body', { event: eventTitle(application, event), who, at: formatInstant(event.at) })}
     </Notice>
   );

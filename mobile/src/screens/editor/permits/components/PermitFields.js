@@ -6,7 +6,7 @@ import { asField, FieldFrame } from '#components/form/Field';
 import { TextField } from '#components/form/TextField';
 import { answerText } from '#components/permit/Answers';
 import { PdfPreview } from '#components/permit/PdfPreview';
-import { Text } from '#components/Text';
+import { Hint, Text } from '#components/Text';
 import { useText } from '#hooks/useText';
 import { toastFailure } from '#services/feedback';
 import { pickFile } from '#services/pickFile';
@@ -50,9 +50,7 @@ const PdfField = asField(function PdfInput({ value, onChange, error, traveller }
         <Button kind="tonal" small icon="file-pdf-box" onPress={choose}>
           {t(value ? 'queue.chooseAnother' : 'queue.choosePdf')}
         </Button>
-        <Text variant="small" soft style={layout.shrink}>
-          {value?.name}
-        </Text>
+        <Hint style={layout.shrink}>{value?.name}</Hint>
       </View>
       {value && <NamedPreview file={value} traveller={traveller} />}
     </FieldFrame>

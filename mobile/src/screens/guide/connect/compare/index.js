@@ -48,9 +48,7 @@ function Row({ offers, title, textOf, amountOf, mark, toneOf }) {
   );
   return (
     <View style={styles.compared}>
-      <Text variant="caption" level={2} soft>
-        {title}
-      </Text>
+      <Caption level={2}>{title}</Caption>
       <Columns offers={offers} cell={cell} />
     </View>
   );

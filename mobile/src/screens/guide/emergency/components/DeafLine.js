@@ -8,7 +8,7 @@ import { LocationPrompt } from '#components/LocationPrompt';
 import { Notice } from '#components/Notice';
 import { LinkRow } from '#components/Rows';
 import { Sheet } from '#components/Sheet';
-import { Text } from '#components/Text';
+import { Hint, Text } from '#components/Text';
 import { useNote } from '#hooks/useGuide';
 import { useText } from '#hooks/useText';
 import { copyText, writeSms } from '#services/links';
@@ -52,9 +52,7 @@ function MessageSheet({ number, whereabouts, onClose }) {
           </Text>
         ))}
       </View>
-      <Text variant="small" soft>
-        {t(whereabouts.fix ? 'deaf.thenSend' : 'deaf.addPosition')}
-      </Text>
+      <Hint>{t(whereabouts.fix ? 'deaf.thenSend' : 'deaf.addPosition')}</Hint>
     </Sheet>
   );
 }

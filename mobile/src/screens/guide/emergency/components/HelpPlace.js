@@ -6,7 +6,7 @@ import { Card } from '#components/Card';
 import { Pin } from '#components/map/Pin';
 import { OpenChip } from '#components/places/OpenChip';
 import { StatusChip } from '#components/StatusChip';
-import { Text } from '#components/Text';
+import { Hint, Text } from '#components/Text';
 import { useLargeText } from '#hooks/useLargeText';
 import { useText } from '#hooks/useText';
 import { formatKm, localised } from '#i18n/format';
@@ -71,11 +71,7 @@ export function HelpPlace({ place, km, kind, marker, tone, phone }) {
           </StatusChip>
         )}
       </View>
-      {description ? (
-        <Text variant="small" soft>
-          {description}
-        </Text>
-      ) : null}
+      {description ? <Hint>{description}</Hint> : null}
     </Card>
   );
 }

@@ -6,7 +6,7 @@ import { HelpLine } from '#components/HelpLine';
 import { PhoneRow } from '#components/PhoneRow';
 import { LinkRow } from '#components/Rows';
 import { SourceLine } from '#components/SourceLine';
-import { Text } from '#components/Text';
+import { Hint } from '#components/Text';
 import { useGuide } from '#hooks/useGuide';
 import { useOwnCountry } from '#hooks/useOwnCountry';
 import { useText } from '#hooks/useText';
@@ -43,9 +43,7 @@ export function OwnEmbassy() {
       {embassy?.phone && <PhoneRow label={t('embassy.phone')} number={embassy.phone} />}
       {country && !loading && !embassy?.phone && !embassy?.emergency_phone && (
         <>
-          <Text variant="small" soft>
-            {t(embassy ? 'embassy.noPhone' : 'embassy.askGovernment')}
-          </Text>
+          <Hint>{t(embassy ? 'embassy.noPhone' : 'embassy.askGovernment')}</Hint>
           <HelpLine name="government_line" />
         </>
       )}

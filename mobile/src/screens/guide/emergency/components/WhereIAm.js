@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Button } from '#components/Button';
 import { Card } from '#components/Card';
 import { IconButton } from '#components/IconButton';
-import { SectionHeading, Text } from '#components/Text';
+import { Hint, SectionHeading, Text } from '#components/Text';
 import { useText } from '#hooks/useText';
 import { copyText, shareText } from '#services/links';
 import { locate } from '#services/location';
@@ -32,9 +32,7 @@ function AddressPlate() {
           </Text>
         ))}
       </View>
-      <Text variant="small" soft style={layout.fill}>
-        {t('where.plate')}
-      </Text>
+      <Hint style={layout.fill}>{t('where.plate')}</Hint>
     </View>
   );
 }

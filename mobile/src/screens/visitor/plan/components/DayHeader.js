@@ -12,7 +12,7 @@ import { DayFacts } from '#components/plan/DayFacts';
 import { formatLength } from '#components/plan/legLooks';
 import { RunningLate } from '#components/plan/RunningLate';
 import { formatFullDay } from '#components/plan/words';
-import { SectionHeading, Text } from '#components/Text';
+import { Hint, SectionHeading } from '#components/Text';
 import { useNow } from '#hooks/useNow';
 import { useText } from '#hooks/useText';
 import { toast, toastFailure } from '#services/feedback';
@@ -50,9 +50,7 @@ export function DayHeader({ trip, setting, stops, actions, showMap, onShowMap })
     <>
       <View>
         <SectionHeading>{formatFullDay(day)}</SectionHeading>
-        <Text variant="small" soft>
-          {places > 1 ? `${dayNumber} · ${t('days.travelTime', { time: length() })}` : dayNumber}
-        </Text>
+        <Hint>{places > 1 ? `${dayNumber} · ${t('days.travelTime', { time: length() })}` : dayNumber}</Hint>
         <DayFacts local={local} />
       </View>
       {stops.length > 0 && (

@@ -5,7 +5,7 @@ import { memo, useEffect, useMemo, useRef } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 import { IconButton } from '#components/IconButton';
 import { formatFullDay, formatStops } from '#components/plan/words';
-import { Text } from '#components/Text';
+import { Caption, Text } from '#components/Text';
 import { useText } from '#hooks/useText';
 import { formatWeekday } from '#i18n/format';
 import { layout } from '#styles/layout';
@@ -44,15 +44,13 @@ const DayCell = memo(function DayCell({ day, count, chosen, isToday, hovered, dr
         pressed && layout.pressed,
       ]}
     >
-      <Text variant="caption" soft tone={isToday ? 'info' : undefined} colour={ink}>
+      <Caption tone={isToday ? 'info' : undefined} colour={ink}>
         {isToday ? t('plan.today') : formatWeekday(weekdayOf(day), { short: true })}
-      </Text>
+      </Caption>
       <Text variant="heading" colour={ink}>
         {Number(day.slice(8))}
       </Text>
-      <Text variant="caption" soft colour={ink}>
-        {count ? formatStops(count) : '–'}
-      </Text>
+      <Caption colour={ink}>{count ? formatStops(count) : '–'}</Caption>
     </Pressable>
   );
 });

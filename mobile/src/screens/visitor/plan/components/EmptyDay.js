@@ -8,7 +8,7 @@ import { Icon, IconCircle } from '#components/Icon';
 import { placeLook } from '#components/places/looks';
 import { formatRanges } from '#components/plan/WarningNotice';
 import { EmptyState } from '#components/StateViews';
-import { Text } from '#components/Text';
+import { Hint, Text } from '#components/Text';
 import { useGuide } from '#hooks/useGuide';
 import { useText } from '#hooks/useText';
 import { localised } from '#i18n/format';
@@ -32,9 +32,7 @@ function Suggestion({ place, day, ticked, onToggle }) {
       <IconCircle name={icon} tone={tone} size={size.touch} />
       <View style={layout.fill}>
         <Text variant="strong">{localised(place, 'name')}</Text>
-        <Text variant="small" soft tone={ranges ? 'success' : undefined}>
-          {place.open_24_7 ? t('places.alwaysOpen') : hours}
-        </Text>
+        <Hint tone={ranges ? 'success' : undefined}>{place.open_24_7 ? t('places.alwaysOpen') : hours}</Hint>
       </View>
       <Icon name={ticked ? 'checkbox-marked' : 'checkbox-blank-outline'} colour={colours.accent} />
     </Pressable>
@@ -67,9 +65,7 @@ function Suggestions({ day, items, onAdd }) {
   return (
     <Card actions={add}>
       <Text variant="strong">{t('plan.suggest.nothing')}</Text>
-      <Text variant="small" soft>
-        {t('plan.suggest.hint')}
-      </Text>
+      <Hint>{t('plan.suggest.hint')}</Hint>
       {suggested.map((place) => (
         <Suggestion
           key={place.id}

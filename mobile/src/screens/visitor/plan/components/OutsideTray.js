@@ -4,7 +4,7 @@ import { Button } from '#components/Button';
 import { Card } from '#components/Card';
 import { itemWords } from '#components/plan/words';
 import { LinkRow } from '#components/Rows';
-import { SectionHeading, Text } from '#components/Text';
+import { Hint, SectionHeading } from '#components/Text';
 import { useText } from '#hooks/useText';
 import { formatDay } from '#i18n/format';
 
@@ -37,9 +37,7 @@ export function OutsideTray({ trip, items, actions, onMenu }) {
   return (
     <Card tone="warning" actions={buttons}>
       <SectionHeading variant="strong">{t('plan.outside.title')}</SectionHeading>
-      <Text variant="small" soft>
-        {t('plan.outside.hint')}
-      </Text>
+      <Hint>{t('plan.outside.hint')}</Hint>
       {outside.slice(0, shown).map((item) => (
         <LinkRow
           key={item.id}

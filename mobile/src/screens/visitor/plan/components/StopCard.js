@@ -6,7 +6,7 @@ import { PlaceBadge } from '#components/places/PlaceBadge';
 import { Tick } from '#components/plan/Tick';
 import { WarningNotice } from '#components/plan/WarningNotice';
 import { StatusChip, SyncMark } from '#components/StatusChip';
-import { Text } from '#components/Text';
+import { Caption, Hint, Text } from '#components/Text';
 import { useLargeText } from '#hooks/useLargeText';
 import { useText } from '#hooks/useText';
 import { formatMinutes } from '#i18n/format';
@@ -53,16 +53,8 @@ export const StopCard = memo(function StopCard({ card, actions, onMenu }) {
                 <Text testID="stop-title" variant="strong" soft={done} numberOfLines={3}>
                   {title}
                 </Text>
-                {detail ? (
-                  <Text variant="small" soft numberOfLines={3}>
-                    {detail}
-                  </Text>
-                ) : null}
-                {author && (
-                  <Text variant="caption" soft>
-                    {author}
-                  </Text>
-                )}
+                {detail ? <Hint numberOfLines={3}>{detail}</Hint> : null}
+                {author && <Caption>{author}</Caption>}
               </View>
             </Pressable>
           </Sortable.Handle>

@@ -1,7 +1,7 @@
 import { memo, useCallback, useState } from 'react';
 import { I18nManager, View } from 'react-native';
 import Sortable from 'react-native-sortables';
-import { Text } from '#components/Text';
+import { Caption } from '#components/Text';
 import { useText } from '#hooks/useText';
 import { toastFailure } from '#services/feedback';
 import { space } from '#styles/theme';
@@ -58,9 +58,7 @@ export const Timeline = memo(function Timeline({ day, rows, actions, drop, scrol
           onDragEnd={(result) => void save(result)}
         />
       </View>
-      <Text variant="caption" soft centred>
-        {t('plan.dragHint')}
-      </Text>
+      <Caption centred>{t('plan.dragHint')}</Caption>
     </>
   );
 });

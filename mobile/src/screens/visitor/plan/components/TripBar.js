@@ -8,7 +8,7 @@ import { IconButton } from '#components/IconButton';
 import { companionWords, formatTrip, tripTitle } from '#components/plan/words';
 import { LinkRow } from '#components/Rows';
 import { Sheet } from '#components/Sheet';
-import { Text } from '#components/Text';
+import { Caption, Text } from '#components/Text';
 import { useSession } from '#hooks/useSession';
 import { useText } from '#hooks/useText';
 import { formatDays } from '#i18n/format';
@@ -69,11 +69,7 @@ export const TripBar = memo(function TripBar({ trip, trips }) {
           <Text variant="strong" numberOfLines={2}>
             {tripTitle(trip)}
           </Text>
-          {caption ? (
-            <Text variant="caption" soft numberOfLines={2}>
-              {caption}
-            </Text>
-          ) : null}
+          {caption ? <Caption numberOfLines={2}>{caption}</Caption> : null}
         </View>
         <Icon name="chevron-down" />
       </Pressable>

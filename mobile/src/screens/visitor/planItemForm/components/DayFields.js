@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { isTripDay, openingDay, tripDays } from '@visitor-companion/rules/plan/trips.js';
-import { Button } from '#components/Button';
 import { ChoiceField, ChoiceInput } from '#components/form/ChoiceField';
 import { SelectField } from '#components/form/SelectField';
 import { Notice } from '#components/Notice';
@@ -27,15 +26,11 @@ export function DayFields({ form, trip, trips, today, opening, onChange }) {
     onChange({ trip_id: id, day: !day || isTripDay(chosen, day) ? day : openingDay(chosen, today) });
   }
 
-  const newTrip = (
-    <Button small kind="secondary" onPress={() => navigation.navigate('TripForm', { forItem: 'yes' })}>
-      {t('plan.trip.new')}
-    </Button>
-  );
+  const newTrip = { label: t('plan.trip.new'), onPress: () => navigation.navigate('TripForm', { forItem: 'yes' }) };
   return (
     <>
       {!trip && (
-        <Notice tone="warning" actions={newTrip}>
+        <Notice tone="warning" action={newTrip}>
           {t('plan.form.tripDeleted')}
         </Notice>
       )}

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Card } from '#components/Card';
 import { Icon } from '#components/Icon';
 import { MeterBar } from '#components/MeterBar';
-import { Text } from '#components/Text';
+import { Hint, Text } from '#components/Text';
 import { useText } from '#hooks/useText';
 import { formatQar } from '#i18n/format';
 import { layout } from '#styles/layout';
@@ -17,9 +17,7 @@ export function TotalsCard({ expenses }) {
   return (
     <Card>
       <View testID="total">
-        <Text variant="small" level={2} soft>
-          {t('spending.total')}
-        </Text>
+        <Hint level={2}>{t('spending.total')}</Hint>
         <Text variant="hero" tone="info">
           {formatQar(total)}
         </Text>
