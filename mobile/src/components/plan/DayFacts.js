@@ -10,7 +10,7 @@ import { size, space } from '#styles/theme';
 import { Icon } from '../Icon';
 import { IconRow } from '../Rows';
 import { Sheet } from '../Sheet';
-import { Text } from '../Text';
+import { Caption, Text } from '../Text';
 import { formatRanges } from './WarningNotice';
 import { formatFullDay } from './words';
 
@@ -27,9 +27,7 @@ function PrayerSheet({ local: { day, prayers }, onClose }) {
           <Text variant="strong">{toTime(prayers[name])}</Text>
         </View>
       ))}
-      <Text variant="caption" soft>
-        {t('days.prayerSource')}
-      </Text>
+      <Caption>{t('days.prayerSource')}</Caption>
     </Sheet>
   );
 }

@@ -8,7 +8,7 @@ import { leftToRight } from '#i18n/format';
 import { colours, radius, space } from '#styles/theme';
 import { PhoneRow } from '../PhoneRow';
 import { Sheet } from '../Sheet';
-import { Text } from '../Text';
+import { Hint, Text } from '../Text';
 
 function InLanguage({ language, stay, place, sizes: [plea, name, rest] }) {
   const t = useText();
@@ -47,9 +47,9 @@ export function DriverCard({ stay, onClose }) {
       </View>
       <InLanguage language="en" stay={stay} place={place} sizes={['small', 'heading', 'body']} />
       {typeof stay.lat === 'number' && (
-        <Text selectable centred soft variant="small">
+        <Hint selectable centred>
           {leftToRight(coordinatesOf(stay))}
-        </Text>
+        </Hint>
       )}
       {stay.phone ? <PhoneRow label={t('bookings.stay.phone')} number={stay.phone} /> : null}
     </Sheet>

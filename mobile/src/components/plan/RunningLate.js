@@ -10,7 +10,7 @@ import { layout } from '#styles/layout';
 import { Button } from '../Button';
 import { ChipChoice } from '../Chips';
 import { Sheet } from '../Sheet';
-import { Text } from '../Text';
+import { Caption, Text } from '../Text';
 import { itemWords } from './words';
 
 const DELAYS = [15, 30, 60, 120];
@@ -60,9 +60,7 @@ function LateSheet({ stops, setting, id, onClose }) {
         );
       })}
       {!changes.length && <Text>{t('today.late.nothing')}</Text>}
-      <Text variant="caption" soft>
-        {t('today.late.fixed')}
-      </Text>
+      <Caption>{t('today.late.fixed')}</Caption>
     </Sheet>
   );
 }

@@ -7,7 +7,7 @@ import { HintedButton } from '#components/console/HintedButton';
 import { TickBox } from '#components/console/TickBox';
 import { TextInput } from '#components/form/TextField';
 import { Notice } from '#components/Notice';
-import { Text } from '#components/Text';
+import { Caption, Hint, Text } from '#components/Text';
 import { useText } from '#hooks/useText';
 import { errorText } from '#i18n';
 import { leftToRight } from '#i18n/format';
@@ -48,9 +48,9 @@ export const MatchedRow = memo(function MatchedRow({ row, hitch, shown, locked, 
           />
           <View style={layout.fill}>
             <Text variant="label">{name}</Text>
-            <Text variant="caption" soft>
+            <Caption>
               {[traveller.passport_number, application.reference, file.name].map(leftToRight).join(' · ')}
-            </Text>
+            </Caption>
             <AttentionMark application={application} />
           </View>
         </View>
@@ -90,9 +90,7 @@ export function LeftRow({ row, match, remove }) {
     <View role="listitem" style={[styles.row, layout.row]}>
       <View style={layout.fill}>
         <Text variant="label">{leftToRight(file.name)}</Text>
-        <Text variant="small" soft>
-          {failure ? failureText(failure) : t(`desk.batch.left.${left}`, values)}
-        </Text>
+        <Hint>{failure ? failureText(failure) : t(`desk.batch.left.${left}`, values)}</Hint>
       </View>
       <RowButton icon="refresh" hint={t('desk.batch.again')} row={row} onPress={() => match([file], id)} />
       <RowButton icon="close" hint={t('desk.batch.remove')} row={row} onPress={() => remove(id)} />
@@ -106,9 +104,7 @@ export function DoneRow({ row: { traveller, application, permit_number: number }
       <Text variant="label" style={layout.shrink}>
         {fullName(traveller)}
       </Text>
-      <Text variant="small" soft style={layout.shrink}>
-        {[application.reference, number].map(leftToRight).join(' · ')}
-      </Text>
+      <Hint style={layout.shrink}>{[application.reference, number].map(leftToRight).join(' · ')}</Hint>
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { Platform, View } from 'react-native';
 import { HintedButton } from '#components/console/HintedButton';
-import { Text } from '#components/Text';
+import { Hint } from '#components/Text';
 import { useText } from '#hooks/useText';
 import { useWide } from '#hooks/useWide';
 import { layout } from '#styles/layout';
@@ -17,9 +17,9 @@ export function Stepper({ position, total, previous, next }) {
   });
   return (
     <View style={layout.row}>
-      <Text variant="small" soft role="status" style={layout.fill}>
+      <Hint role="status" style={layout.fill}>
         {[t('desk.position', { position, total }), hasKeys && t('desk.keys')].filter(Boolean).join(' · ')}
-      </Text>
+      </Hint>
       <HintedButton icon="chevron-left" mirrored label={t('desk.previous')} disabled={!previous} onPress={previous} />
       <HintedButton icon="chevron-right" mirrored label={t('desk.next')} disabled={!next} onPress={next} />
     </View>

@@ -3,7 +3,7 @@ import { AGES } from '@visitor-companion/rules/emergency/whereToGo.js';
 import { View } from 'react-native';
 import { Button } from '#components/Button';
 import { Card } from '#components/Card';
-import { SectionHeading, Text } from '#components/Text';
+import { Hint, SectionHeading } from '#components/Text';
 import { useText } from '#hooks/useText';
 import { layout } from '#styles/layout';
 
@@ -15,9 +15,7 @@ export function AdultOrChild() {
   return (
     <Card>
       <SectionHeading>{t('care.ask')}</SectionHeading>
-      <Text variant="small" soft>
-        {t('care.hint')}
-      </Text>
+      <Hint>{t('care.hint')}</Hint>
       <View style={layout.wrap}>
         {AGES.map((age) => (
           <Button

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { Button } from '#components/Button';
 import { QrCode } from '#components/QrCode';
 import { Sheet } from '#components/Sheet';
-import { Text } from '#components/Text';
+import { Hint } from '#components/Text';
 import { useText } from '#hooks/useText';
 import { holdBright } from '#services/brightness';
 
@@ -22,9 +22,7 @@ export function PassCard({ card, onClose }) {
           {`${label} · ${t('medical.nextCode')}`}
         </Button>
       )}
-      <Text variant="small" soft>
-        {t('medical.passHint')}
-      </Text>
+      <Hint>{t('medical.passHint')}</Hint>
     </Sheet>
   );
 }

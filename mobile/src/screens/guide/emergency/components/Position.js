@@ -3,7 +3,7 @@ import { plusCodeOf } from '@visitor-companion/rules/emergency/position.js';
 import { View } from 'react-native';
 import { LocationPrompt } from '#components/LocationPrompt';
 import { Detail, IconRow } from '#components/Rows';
-import { Text } from '#components/Text';
+import { Caption, Text } from '#components/Text';
 import { TwoLanguages } from '#components/TwoLanguages';
 import { useText } from '#hooks/useText';
 import { formatAge, leftToRight } from '#i18n/format';
@@ -16,9 +16,7 @@ const LARGEST_FIGURES = 1.4;
 function Figures({ label, children }) {
   return (
     <View>
-      <Text variant="caption" soft centred>
-        {label}
-      </Text>
+      <Caption centred>{label}</Caption>
       <Text variant="title" maxFontSizeMultiplier={LARGEST_FIGURES} selectable centred style={styles.figures}>
         {leftToRight(children)}
       </Text>

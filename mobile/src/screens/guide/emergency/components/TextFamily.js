@@ -1,7 +1,7 @@
 import { peopleToText } from '@visitor-companion/rules/emergency/medicalCard.js';
 import { View } from 'react-native';
 import { Button } from '#components/Button';
-import { Text } from '#components/Text';
+import { Hint } from '#components/Text';
 import { useText } from '#hooks/useText';
 import { leftToRight } from '#i18n/format';
 import { shareText, writeSms } from '#services/links';
@@ -42,9 +42,7 @@ export function TextFamily({ whereabouts }) {
           {t('kin.safe')}
         </Button>
       </View>
-      <Text variant="small" soft>
-        {`${t('kin.to', { names })} ${t('deaf.thenSend')}`}
-      </Text>
+      <Hint>{`${t('kin.to', { names })} ${t('deaf.thenSend')}`}</Hint>
     </>
   );
 }

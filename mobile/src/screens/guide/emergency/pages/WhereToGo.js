@@ -8,7 +8,7 @@ import { Notice } from '#components/Notice';
 import { LinkRow } from '#components/Rows';
 import { Screen } from '#components/Screen';
 import { SourceLine } from '#components/SourceLine';
-import { Text } from '#components/Text';
+import { Hint, Text } from '#components/Text';
 import { useCurrentStay } from '#hooks/useBookings';
 import { useGuide } from '#hooks/useGuide';
 import { useLocation } from '#hooks/useLocation';
@@ -46,9 +46,7 @@ export function WhereToGo({ navigation, route }) {
         {t('care.signs')}
       </Notice>
       <LocationPrompt location={location} />
-      <Text variant="small" soft>
-        {`${t(`care.from.${from}`)} ${t(streets ? 'care.byRoad' : 'care.estimated')}`}
-      </Text>
+      <Hint>{`${t(`care.from.${from}`)} ${t(streets ? 'care.byRoad' : 'care.estimated')}`}</Hint>
       {entries.map((entry) => (
         <CarePlace key={entry.place.id} {...entry} />
       ))}

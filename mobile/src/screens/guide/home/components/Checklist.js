@@ -7,7 +7,7 @@ import { MeterBar } from '#components/MeterBar';
 import { showPlan } from '#components/plan/showPlan';
 import { formatTrip } from '#components/plan/words';
 import { LinkRow } from '#components/Rows';
-import { Text } from '#components/Text';
+import { Caption, Hint, Text } from '#components/Text';
 import { useBookings } from '#hooks/useBookings';
 import { useLargeText } from '#hooks/useLargeText';
 import { useText } from '#hooks/useText';
@@ -33,9 +33,7 @@ function Row({ name, done, hint, open }) {
       <IconCircle name={done ? 'check-bold' : ICONS[name]} tone={done ? 'success' : 'neutral'} size={size.iconLarge} />
       <View style={layout.fill}>
         <Text variant="label">{title}</Text>
-        <Text variant="small" soft numberOfLines={lines}>
-          {hint}
-        </Text>
+        <Hint numberOfLines={lines}>{hint}</Hint>
       </View>
       <Icon name="chevron-right" mirrored />
     </Pressable>
@@ -65,9 +63,7 @@ export function Checklist({ visit }) {
         <View style={layout.fill}>
           <MeterBar share={done / rows.length} tone={tone} />
         </View>
-        <Text variant="caption" soft>
-          {t('today.before.ready', { done, all: rows.length })}
-        </Text>
+        <Caption>{t('today.before.ready', { done, all: rows.length })}</Caption>
       </View>
       <View>
         {rows.map((row) => (

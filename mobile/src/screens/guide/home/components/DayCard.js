@@ -9,7 +9,7 @@ import { Card } from '#components/Card';
 import { Chip } from '#components/Chips';
 import { Icon, IconCircle } from '#components/Icon';
 import { showPlan } from '#components/plan/showPlan';
-import { Text } from '#components/Text';
+import { Caption, Hint, Text } from '#components/Text';
 import { useLargeText } from '#hooks/useLargeText';
 import { useNotificationStatus } from '#hooks/useNotificationStatus';
 import { useRecords } from '#hooks/useRecords';
@@ -62,9 +62,9 @@ export function DayCard({ trip, today, tone = 'info', picture, title, detail, ti
   return (
     <Card tone={tone} testID="today" actions={actions ?? openPlan}>
       <View style={layout.between}>
-        <Text variant="caption" soft style={layout.fill}>
+        <Caption style={layout.fill}>
           {done ? `${dayOf} · ${t('today.ticked', { done, all: items.length })}` : dayOf}
-        </Text>
+        </Caption>
         <ReminderChip />
       </View>
       <Text variant="heading" tone={tone} numberOfLines={lines}>
@@ -81,18 +81,16 @@ export function DayCard({ trip, today, tone = 'info', picture, title, detail, ti
             <Text variant="strong" numberOfLines={lines}>
               {title ?? t('plan.today')}
             </Text>
-            <Text variant="small" soft numberOfLines={lines}>
-              {detail || BLANK}
-            </Text>
+            <Hint numberOfLines={lines}>{detail || BLANK}</Hint>
           </View>
         </Pressable>
         {tick}
       </View>
       <View style={layout.row}>
         {after && <Icon name={after.icon} size={size.iconSmall} />}
-        <Text variant="small" soft numberOfLines={lines} style={layout.fill}>
+        <Hint numberOfLines={lines} style={layout.fill}>
           {after?.text ?? BLANK}
-        </Text>
+        </Hint>
       </View>
     </Card>
   );

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { daysBetween } from '@visitor-companion/rules/common/dates.js';
 import { Pressable, View } from 'react-native';
 import { Icon } from '#components/Icon';
 import { IconButton } from '#components/IconButton';
@@ -10,8 +11,17 @@ import { useText } from '#hooks/useText';
 import { refreshAll } from '#services/refresh';
 import { layout } from '#styles/layout';
 import { colours } from '#styles/theme';
-import { useGreeting } from '../hooks/useGreeting';
+import { useVisit } from '../hooks/useVisit';
 import { styles } from '../index.styles';
+
+/** Home's headline: before the visit, during it, or for a while after it. */
+function useGreeting() {
+  const t = useText();
+  const { visit, phase, today } = useVisit();
+  if (phase === 'before') return t('home.countdown', { count: daysBetween(today, visit.start_date) });
+  if (phase === 'after') return t('home.farewell');
+  return t(visit.end_date === today && visit.start_date !== today ? 'home.lastDay' : 'home.greeting');
+}
 
 export function Hero() {
   const t = useText();

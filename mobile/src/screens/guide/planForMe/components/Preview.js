@@ -8,7 +8,7 @@ import { showPlan } from '#components/plan/showPlan';
 import { formatStops, formatTrip } from '#components/plan/words';
 import { Screen } from '#components/Screen';
 import { EmptyState } from '#components/StateViews';
-import { Text } from '#components/Text';
+import { Hint, Text } from '#components/Text';
 import { usePlaces } from '#hooks/usePlaces';
 import { useSession } from '#hooks/useSession';
 import { useText } from '#hooks/useText';
@@ -56,9 +56,7 @@ export function Preview({ proposal }) {
       <View style={layout.between}>
         <View style={layout.fill}>
           <Text variant="strong">{formatTrip({ start_date: days[0], end_date: days[days.length - 1] })}</Text>
-          <Text variant="small" soft>
-            {t('planner.proposed', { stops: formatStops(made.length) })}
-          </Text>
+          <Hint>{t('planner.proposed', { stops: formatStops(made.length) })}</Hint>
         </View>
         <Button small kind="text" icon="tune-variant" onPress={proposal.back}>
           {t('planner.change')}

@@ -10,7 +10,7 @@ import { DayFacts } from '#components/plan/DayFacts';
 import { formatLeg, LEG_ICONS } from '#components/plan/legLooks';
 import { formatFullDay, itemWords } from '#components/plan/words';
 import { IconRow } from '#components/Rows';
-import { SectionHeading, Text } from '#components/Text';
+import { Caption, SectionHeading, Text } from '#components/Text';
 import { usePlaces } from '#hooks/usePlaces';
 import { useText } from '#hooks/useText';
 import { formatMinutes } from '#i18n/format';
@@ -66,9 +66,7 @@ function Stop({ stop: { item, place, stay }, proposal }) {
         <Text testID={made ? 'made-title' : undefined} variant="strong" soft={!made}>
           {title}
         </Text>
-        <Text variant="caption" soft>
-          {made && place ? [kind(), unsure].filter(Boolean).join(' · ') : t('planner.already')}
-        </Text>
+        <Caption>{made && place ? [kind(), unsure].filter(Boolean).join(' · ') : t('planner.already')}</Caption>
       </Pressable>
       {made && <Choices stop={made} name={title} proposal={proposal} />}
     </View>

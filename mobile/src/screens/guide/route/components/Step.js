@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { Icon } from '#components/Icon';
-import { Text } from '#components/Text';
+import { Hint, Text } from '#components/Text';
 import { colours } from '#styles/theme';
 import { styles } from '../index.styles';
 
@@ -17,11 +17,7 @@ export function Step({ icon, mirrored, title, facts = [], colour, last, more, te
         <View accessible testID={testID} style={styles.words}>
           <Text variant="strong">{title}</Text>
           {children}
-          {known.length > 0 && (
-            <Text variant="small" soft>
-              {known.join(' · ')}
-            </Text>
-          )}
+          {known.length > 0 && <Hint>{known.join(' · ')}</Hint>}
         </View>
         {more}
       </View>

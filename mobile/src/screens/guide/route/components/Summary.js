@@ -1,10 +1,9 @@
 import { qatarDate } from '@visitor-companion/rules/common/dates.js';
 import { PICK_UP_MINUTES } from '@visitor-companion/rules/plan/legs.js';
-import { Button } from '#components/Button';
 import { Card } from '#components/Card';
 import { Notice } from '#components/Notice';
 import { IconRow } from '#components/Rows';
-import { SectionHeading, Text } from '#components/Text';
+import { Hint, SectionHeading } from '#components/Text';
 import { timeText } from '#components/transit/looks';
 import { wayLength } from '#components/transit/ways';
 import { useText } from '#hooks/useText';
@@ -37,16 +36,12 @@ export function Summary({ mode, way, asked, now, lineById, onLeaveNow }) {
   const [answer, rest] = asked.arriveBy ? times.reverse() : times;
   const idle = asked.arriveBy ? -wait - minutes : wait;
   const awkward = asked.arriveBy ? 'directions.early' : way.tomorrow ? 'transit.overForToday' : 'transit.longWait';
-  const leaveNow = (
-    <Button small kind="secondary" onPress={onLeaveNow}>
-      {t('directions.leaveNow')}
-    </Button>
-  );
+  const leaveNow = { label: t('directions.leaveNow'), onPress: onLeaveNow };
 
   return (
     <>
       {now - leaves >= MINUTE_MS && (
-        <Notice tone="warning" icon="clock-alert-outline" actions={leaveNow}>
+        <Notice tone="warning" icon="clock-alert-outline" action={leaveNow}>
           {t('directions.passed')}
         </Notice>
       )}
@@ -57,9 +52,7 @@ export function Summary({ mode, way, asked, now, lineById, onLeaveNow }) {
       )}
       <Card tone="info" testID="route-summary">
         <SectionHeading>{answer}</SectionHeading>
-        <Text variant="small" soft>
-          {[mode === 'transit' ? formatMinutes(minutes) : wayLength(way, mode), rest].join(' · ')}
-        </Text>
+        <Hint>{[mode === 'transit' ? formatMinutes(minutes) : wayLength(way, mode), rest].join(' · ')}</Hint>
         {mode === 'drive' && (
           <IconRow icon="traffic-light-outline">{t('directions.freeFlow', { minutes: PICK_UP_MINUTES })}</IconRow>
         )}

@@ -7,7 +7,7 @@ import { TextInput } from '#components/form/TextField';
 import { LiveScanner } from '#components/LiveScanner';
 import { Notice } from '#components/Notice';
 import { RecordsScreen } from '#components/RecordsScreen';
-import { SectionHeading, Text } from '#components/Text';
+import { Hint, SectionHeading, Text } from '#components/Text';
 import { usePlaces } from '#hooks/usePlaces';
 import { useText } from '#hooks/useText';
 import { useTrip } from '#hooks/useTrip';
@@ -116,9 +116,7 @@ export function BookingImport({ navigation, route: { params = {} } }) {
         <Text soft>{t('bookings.import.private')}</Text>
       )}
       <SectionHeading>{t('bookings.import.calendar')}</SectionHeading>
-      <Text variant="small" soft>
-        {t('bookings.import.calendarHint')}
-      </Text>
+      <Hint>{t('bookings.import.calendarHint')}</Hint>
       <Button kind="tonal" icon="calendar-import" onPress={openCalendar}>
         {t('bookings.import.openCalendar')}
       </Button>

@@ -7,7 +7,7 @@ import { Notice } from '#components/Notice';
 import { formatTrip } from '#components/plan/words';
 import { RecordsScreen } from '#components/RecordsScreen';
 import { ErrorState } from '#components/StateViews';
-import { SectionHeading, Text } from '#components/Text';
+import { Hint, SectionHeading, Text } from '#components/Text';
 import { useBookings } from '#hooks/useBookings';
 import { useText } from '#hooks/useText';
 import { useTrip } from '#hooks/useTrip';
@@ -29,17 +29,12 @@ function DatesOffer({ trip, flights, stays }) {
   if (dates.start_date === trip.start_date && dates.end_date === trip.end_date) return null;
 
   const planned_from = () => plannedFrom(trip, itemsOf(currentRecords('plan-items'), trip.id));
-  const widen = (
-    <Button
-      small
-      kind="secondary"
-      onPress={() => saveChanges(update('trips', trip.id, { ...dates, planned_from: planned_from() }))}
-    >
-      {t('bookings.widen', { dates: formatTrip(dates) })}
-    </Button>
-  );
+  const widen = {
+    label: t('bookings.widen', { dates: formatTrip(dates) }),
+    onPress: () => saveChanges(update('trips', trip.id, { ...dates, planned_from: planned_from() })),
+  };
   return (
-    <Notice tone="warning" actions={widen}>
+    <Notice tone="warning" action={widen}>
       {t('bookings.outsideDates', { dates: formatTrip(trip) })}
     </Notice>
   );
@@ -103,9 +98,7 @@ export function Bookings({ navigation, route: { params = {} } }) {
       </Section>
       <SectionHeading>{t('bookings.ticket.others')}</SectionHeading>
       <Card>
-        <Text variant="small" soft>
-          {t('bookings.ticket.othersHint')}
-        </Text>
+        <Hint>{t('bookings.ticket.othersHint')}</Hint>
         <Tickets
           tripId={trip.id}
           belong={(ticket) => ![...flights, ...stays].some(({ id }) => id === ticket.booking_id)}

@@ -11,7 +11,7 @@ import { Notice } from '#components/Notice';
 import { flightIcon, formatClock, formatFlight, formatTimeOn } from '#components/plan/bookingWords';
 import { DriverCard } from '#components/plan/DriverCard';
 import { LinkRow } from '#components/Rows';
-import { Text } from '#components/Text';
+import { Hint, Text } from '#components/Text';
 import { useBookings } from '#hooks/useBookings';
 import { useText } from '#hooks/useText';
 import { useTravel } from '#hooks/useTravel';
@@ -40,9 +40,7 @@ function EndCard({ trip, icon, title, lines, tone = 'neutral', actions }) {
         <View style={layout.fill}>
           <Text variant="strong">{title}</Text>
           {lines.filter(Boolean).map((line) => (
-            <Text key={line} variant="small" soft>
-              {line}
-            </Text>
+            <Hint key={line}>{line}</Hint>
           ))}
         </View>
       </View>

@@ -9,7 +9,7 @@ import { Icon } from '#components/Icon';
 import { IconButton } from '#components/IconButton';
 import { formatLeg, LEG_ICONS, legEnds } from '#components/plan/legLooks';
 import { Sheet } from '#components/Sheet';
-import { Text } from '#components/Text';
+import { Caption, Hint } from '#components/Text';
 import { useText } from '#hooks/useText';
 import { useTravel } from '#hooks/useTravel';
 import { localised } from '#i18n/format';
@@ -40,11 +40,7 @@ function WaySheet({ leg: { from, to }, day, chosen, onChoose, onClose }) {
           {formatLeg(way, travel)}
         </Chip>
       ))}
-      {ways.length < TRAVEL_MODES.length && (
-        <Text variant="small" soft>
-          {t('days.legs.noTransit')}
-        </Text>
-      )}
+      {ways.length < TRAVEL_MODES.length && <Hint>{t('days.legs.noTransit')}</Hint>}
     </Sheet>
   );
 }
@@ -76,9 +72,7 @@ export const Leg = memo(function Leg({ leg, id, day, time, earliest, chosen, act
         style={({ pressed }) => [layout.row, layout.fill, styles.way, pressed && layout.pressed]}
       >
         <Icon name={LEG_ICONS[mode]} size={size.iconSmall} colour={colours.accent} />
-        <Text variant="caption" soft style={layout.shrink}>
-          {words}
-        </Text>
+        <Caption style={layout.shrink}>{words}</Caption>
         {byRoad && <Icon name="menu-down" size={size.iconSmall} />}
       </Pressable>
       {byRoad && (

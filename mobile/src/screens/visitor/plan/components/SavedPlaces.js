@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { Card } from '#components/Card';
 import { IconButton } from '#components/IconButton';
 import { itemWords } from '#components/plan/words';
-import { SectionHeading, Text } from '#components/Text';
+import { Hint, SectionHeading, Text } from '#components/Text';
 import { usePlaces } from '#hooks/usePlaces';
 import { useText } from '#hooks/useText';
 import { formatDay } from '#i18n/format';
@@ -18,9 +18,7 @@ export function SavedPlaces({ saved, day, actions, onMenu }) {
     <Card testID="saved-places">
       <View>
         <SectionHeading variant="strong">{t('planner.saved.title')}</SectionHeading>
-        <Text variant="small" soft>
-          {t('planner.saved.hint')}
-        </Text>
+        <Hint>{t('planner.saved.hint')}</Hint>
       </View>
       {saved.map((item) => {
         const { title: name } = itemWords(item, byId.get(item.place_id));

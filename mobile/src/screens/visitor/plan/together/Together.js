@@ -32,17 +32,13 @@ function Sharing({ trip, navigation }) {
     showPlan(navigation, {});
   }
 
-  const retry = (
-    <Button small kind="secondary" onPress={sharing.refresh}>
-      {t('common.tryAgain')}
-    </Button>
-  );
+  const retry = { label: t('common.tryAgain'), onPress: sharing.refresh };
   return (
     <RecordsScreen collection="trips" onRefresh={sharing.refresh}>
       <SectionHeading>{tripTitle(trip)}</SectionHeading>
       {isShared && <Members trip={trip} onRemove={isOwner && sharing.remove} />}
       {error && (
-        <Notice tone="warning" actions={retry}>
+        <Notice tone="warning" action={retry}>
           {errorText(error)}
         </Notice>
       )}

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { lacksTime } from '@visitor-companion/rules/plan/bookings.js';
 import { flightMinutes } from '@visitor-companion/rules/plan/flightTimes.js';
-import { Button } from '#components/Button';
 import { Notice } from '#components/Notice';
 import { flightIcon, formatFlight, formatWhen } from '#components/plan/bookingWords';
 import { IconRow } from '#components/Rows';
@@ -37,11 +36,7 @@ export function FlightCard({ flight }) {
   const t = useText();
   const navigation = useNavigation();
   const edit = () => navigation.navigate('FlightForm', { id: flight.id });
-  const addTime = (
-    <Button small kind="secondary" onPress={edit}>
-      {t('bookings.flight.addTime')}
-    </Button>
-  );
+  const addTime = { label: t('bookings.flight.addTime'), onPress: edit };
   return (
     <BookingCard
       booking={flight}
@@ -52,7 +47,7 @@ export function FlightCard({ flight }) {
     >
       <FlightFacts flight={flight} />
       {lacksTime(flight) && (
-        <Notice tone="warning" actions={addTime}>
+        <Notice tone="warning" action={addTime}>
           {t('bookings.flight.needsTime')}
         </Notice>
       )}

@@ -4,7 +4,7 @@ import { Button } from '#components/Button';
 import { Card } from '#components/Card';
 import { memberName } from '#components/plan/words';
 import { namingWords } from '#components/recordWords';
-import { Text } from '#components/Text';
+import { Caption, Text } from '#components/Text';
 import { useNow } from '#hooks/useNow';
 import { t } from '#i18n';
 import { formatAge } from '#i18n/format';
@@ -41,9 +41,7 @@ export function History({ changes }) {
               what: change.collection && whatChanged(change),
             })}
           </Text>
-          <Text variant="caption" soft>
-            {formatAge(change.at, now)}
-          </Text>
+          <Caption>{formatAge(change.at, now)}</Caption>
         </View>
       ))}
     </Card>

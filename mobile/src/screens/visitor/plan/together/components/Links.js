@@ -4,7 +4,7 @@ import { Card } from '#components/Card';
 import { FailureNotice } from '#components/Notice';
 import { tripTitle } from '#components/plan/words';
 import { Detail } from '#components/Rows';
-import { Text } from '#components/Text';
+import { Hint, Text } from '#components/Text';
 import { API_URL, SERVER_URL } from '#config/apiUrl';
 import { useSchemaForm } from '#hooks/useSchemaForm';
 import { useSession } from '#hooks/useSession';
@@ -48,9 +48,7 @@ function LinkCard({ kind, icon, sharing, onMake = () => sharing.makeLink(kind), 
       <Text variant="strong" level={3}>
         {words('title')}
       </Text>
-      <Text variant="small" soft>
-        {words('body')}
-      </Text>
+      <Hint>{words('body')}</Hint>
       {children}
     </Card>
   );
@@ -84,9 +82,7 @@ export function InviteLink({ trip, sharing }) {
       onMake={user.display_name ? undefined : makeWithName}
       actions={actions}
     >
-      <Text variant="small" soft>
-        {t('together.whatIsShared')}
-      </Text>
+      <Hint>{t('together.whatIsShared')}</Hint>
       {code && (
         <Detail label={t('together.invite.code')} action={copy}>
           {leftToRight(code)}

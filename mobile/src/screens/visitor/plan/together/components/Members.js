@@ -3,7 +3,7 @@ import { Button } from '#components/Button';
 import { Card } from '#components/Card';
 import { IconCircle } from '#components/Icon';
 import { memberName } from '#components/plan/words';
-import { Text } from '#components/Text';
+import { Caption, Text } from '#components/Text';
 import { useSession } from '#hooks/useSession';
 import { useText } from '#hooks/useText';
 import { confirm } from '#services/feedback';
@@ -34,11 +34,7 @@ export function Members({ trip, onRemove }) {
             <IconCircle name={isOwner ? 'account-star-outline' : 'account-outline'} size={size.touch} />
             <View style={layout.fill}>
               <Text>{memberName(member)}</Text>
-              {hint ? (
-                <Text variant="caption" soft>
-                  {hint}
-                </Text>
-              ) : null}
+              {hint ? <Caption>{hint}</Caption> : null}
             </View>
             {onRemove && !isMe && (
               <Button
