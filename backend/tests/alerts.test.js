@@ -1,8 +1,7 @@
 import { query } from '../database/queries.js';
-import { sendQueued } from '../services/messages/index.js';
 import { sendNextPushes } from '../services/messages/pushSender.js';
 import { releaseDueUpdates } from '../services/updates.service.js';
-import { addDevices, countOf, passTime } from './support/messages.js';
+import { addDevices, countOf, pushesOf } from './support/messages.js';
 import { useBackend } from './support/useBackend.js';
 import { useFakePush } from './support/useFakePush.js';
 
@@ -24,12 +23,6 @@ const alert = (values) => publish({ urgent: true, ends_at: inHours(2), ...values
 const change = (id, changes) => editor.put(`/editor/updates/${id}`, changes);
 const isShown = async (id) => (await backend.guest.get('/sync/updates')).body.items.some((item) => item.id === id);
 
-async function pushesOf(id) {
-  await passTime();
-  await sendQueued();
-  return push.sent.filter(({ data }) => data.params.id === id).sort((a, b) => a.to.localeCompare(b.to));
-}
-
 test('an alert needs both languages and an end after its start, whether added or changed', async () => {
   const missing = { title_ar: 'needed_if_urgent', body_ar: 'needed_if_urgent', ends_at: 'needed_if_urgent' };
   const plain = { title_en: 'A test', body: 'Its text' };
@@ -43,7 +36,7 @@ test('it is pushed once, to expire with its end, on its own channel where the ap
   const { id, ends_at } = await alert();
   await change(id, { body: 'Corrected' });
   const both = { expiration: Math.ceil(Date.parse(ends_at) / 1000), interruptionLevel: 'time-sensitive' };
-  expect(await pushesOf(id)).toMatchObject([
+  expect(await pushesOf(push, id)).toMatchObject([
     { to: NEW_APP, title: 'تجربة', channelId: 'urgent', priority: 'high', ...both },
     { to: OLD_APP, title: 'A test', channelId: 'default', ...both },
   ]);
@@ -51,10 +44,10 @@ test('it is pushed once, to expire with its end, on its own channel where the ap
 
 test('news that becomes urgent is pushed again, or in place of a push that has not left', async () => {
   const told = await publish();
-  await pushesOf(told.id);
+  await pushesOf(push, told.id);
   const untold = await publish();
   for (const { id } of [told, untold]) await change(id, { urgent: true, ends_at: inHours(1) });
-  const urgency = async ({ id }) => (await pushesOf(id)).map(({ expiration }) => Boolean(expiration));
+  const urgency = async ({ id }) => (await pushesOf(push, id)).map(({ expiration }) => Boolean(expiration));
   expect(await urgency(told)).toEqual([false, true, false, true]);
   expect(await urgency(untold)).toEqual([true, true]);
 });
@@ -62,24 +55,24 @@ test('news that becomes urgent is pushed again, or in place of a push that has n
 test('withdrawn, it leaves the phones and the queue, until it is published again', async () => {
   const { id } = await alert();
   await change(id, { withdrawn: true });
-  expect([await isShown(id), await pushesOf(id)]).toEqual([false, []]);
+  expect([await isShown(id), await pushesOf(push, id)]).toEqual([false, []]);
   await change(id, { withdrawn: false });
-  expect([await isShown(id), (await pushesOf(id)).length]).toEqual([true, 2]);
+  expect([await isShown(id), (await pushesOf(push, id)).length]).toEqual([true, 2]);
 });
 
 test('no push leaves for an alert that has ended or is no longer urgent', async () => {
   const [ended, calmed] = [await alert({ published_at: inHours(-2) }), await alert()];
   await change(ended.id, { ends_at: inHours(-1) });
   await change(calmed.id, { urgent: false });
-  expect([await pushesOf(ended.id), await pushesOf(calmed.id)]).toEqual([[], []]);
+  expect([await pushesOf(push, ended.id), await pushesOf(push, calmed.id)]).toEqual([[], []]);
 });
 
 test('a scheduled alert is private until its time', async () => {
   const { id } = await alert({ published_at: inHours(1) });
-  expect([await isShown(id), await pushesOf(id)]).toEqual([false, []]);
+  expect([await isShown(id), await pushesOf(push, id)]).toEqual([false, []]);
   await query('UPDATE official_updates SET published_at = now() WHERE id = $1', [id]);
   await releaseDueUpdates();
-  expect([await isShown(id), (await pushesOf(id)).length]).toEqual([true, 2]);
+  expect([await isShown(id), (await pushesOf(push, id)).length]).toEqual([true, 2]);
 });
 
 test('an alert overtakes 100,000 queued ordinary pushes', async () => {

@@ -1,8 +1,7 @@
 import { UPDATES as STARTER_UPDATES } from '#rules/starter/updates.data.js';
 import { query } from '../database/queries.js';
-import { sendQueued } from '../services/messages/index.js';
 import { releaseDueUpdates } from '../services/updates.service.js';
-import { addDevices, addUpdate, deviceNumber, passTime } from './support/messages.js';
+import { addDevices, addUpdate, deviceNumber, pushesOf } from './support/messages.js';
 import { useBackend } from './support/useBackend.js';
 import { useFakePush } from './support/useFakePush.js';
 
@@ -19,21 +18,15 @@ async function moveTo(id, at) {
   await releaseDueUpdates();
 }
 
-async function pushesOf(id) {
-  await passTime();
-  await sendQueued();
-  return push.sent.filter(({ data }) => data.params.id === id).sort((a, b) => a.to.localeCompare(b.to));
-}
-
 test('an update stays private until its time, and is then pushed once in each language', async () => {
   const id = await addUpdate(inHours(1));
   await releaseDueUpdates();
-  expect([await isShown(id), await pushesOf(id)]).toEqual([false, []]);
+  expect([await isShown(id), await pushesOf(push, id)]).toEqual([false, []]);
 
   await query('UPDATE official_updates SET published_at = $2 WHERE id = $1', [id, inHours(-1)]);
   await Promise.all(Array.from({ length: 5 }, releaseDueUpdates));
   expect(await isShown(id)).toBe(true);
-  expect(await pushesOf(id)).toMatchObject([
+  expect(await pushesOf(push, id)).toMatchObject([
     { to: deviceNumber(1), title: 'A test notice', body: 'Its text', data: { screen: 'Update', params: { id } } },
     { to: deviceNumber(2), title: 'إشعار تجريبي', body: 'Its text' },
   ]);
@@ -42,12 +35,12 @@ test('an update stays private until its time, and is then pushed once in each la
 test('moved into the future it leaves the phones, and comes back with no second push', async () => {
   const id = await addUpdate(inHours(-1));
   await releaseDueUpdates();
-  expect(await pushesOf(id)).toHaveLength(2);
+  expect(await pushesOf(push, id)).toHaveLength(2);
   const { cursor } = await sync();
   await moveTo(id, inHours(1));
   expect(await sync(cursor)).toMatchObject({ items: [], deleted: [id] });
   await moveTo(id, inHours(-1));
-  expect([await isShown(id), (await pushesOf(id)).length]).toEqual([true, 2]);
+  expect([await isShown(id), (await pushesOf(push, id)).length]).toEqual([true, 2]);
 });
 
 test('pushes that have not left wait for a postponed update, and go with a deleted one', async () => {
@@ -55,14 +48,14 @@ test('pushes that have not left wait for a postponed update, and go with a delet
   await releaseDueUpdates();
   await moveTo(postponed, inHours(1));
   await query('DELETE FROM official_updates WHERE id = $1', [deleted]);
-  expect([await pushesOf(postponed), await pushesOf(deleted)]).toEqual([[], []]);
+  expect([await pushesOf(push, postponed), await pushesOf(push, deleted)]).toEqual([[], []]);
   await moveTo(postponed, inHours(-1));
-  expect(await pushesOf(postponed)).toHaveLength(2);
+  expect(await pushesOf(push, postponed)).toHaveLength(2);
 });
 
 test('a starter update is never pushed', async () => {
   const [{ id }] = STARTER_UPDATES;
   await moveTo(id, inHours(1));
   await moveTo(id, inHours(-1));
-  expect([await isShown(id), await pushesOf(id)]).toEqual([true, []]);
+  expect([await isShown(id), await pushesOf(push, id)]).toEqual([true, []]);
 });

@@ -4,8 +4,8 @@
 import { MINUTES_PER_DAY, toTime, WEEKDAYS } from '../common/dates.js';
 import { compareText, tidy } from '../common/text.js';
 import { pairsOf } from '../places/hours.js';
+import { DAYS as FULL_NAMES } from '../transit/days.js';
 
-const FULL_NAMES = ['sunday', 'monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday'];
 const ALL_DAY = ['00:00', '24:00'];
 const MAX_LENGTH = 1000;
 

@@ -111,6 +111,7 @@ export const placeOfStay = (stay) =>
     ? { id: stay.place_id ?? stay.id, name_en: stay.name, name_ar: stay.name_ar, lat: stay.lat, lng: stay.lng }
     : undefined;
 
+export const PLATE_PARTS = ['zone', 'street', 'building'];
 const PLATE_WORDS = {
   en: { zone: 'Zone', street: 'Street', building: 'Building', comma: ', ' },
   ar: { zone: 'منطقة', street: 'شارع', building: 'مبنى', comma: '، ' },
@@ -119,7 +120,7 @@ const PLATE_WORDS = {
 /** Zone 61, Street 850, Building 12, of whichever are known. */
 export function plateOf(stay, language = 'en') {
   const words = PLATE_WORDS[language];
-  const known = ['zone', 'street', 'building'].filter((field) => stay[field]);
+  const known = PLATE_PARTS.filter((field) => stay[field]);
   return known.map((field) => `${words[field]} ${stay[field]}`).join(words.comma);
 }
 

@@ -1,17 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { fileTypeFromBuffer } from 'file-type';
 import { PHOTO_PATH } from '#rules/content/fields.js';
 import { inScope, query } from '#backend/database/queries.js';
 import { invalid, notFound } from '#backend/utils/errors.js';
+import { isPhoto } from '#backend/utils/isPhoto.js';
 
-// The type is checked before sharp sees the file, since sharp would also accept and render an SVG.
-const ACCEPTED = ['image/jpeg', 'image/png', 'image/webp'];
 const LONGEST_SIDE = 1600;
 const MAX_PIXELS = 210_000_000;
 
 /** An upright JPEG. sharp writes no metadata unless asked to, so the camera's position is gone. */
 async function redraw(bytes) {
-  if (!ACCEPTED.includes((await fileTypeFromBuffer(bytes))?.mime)) throw invalid({ photo: 'not_a_photo' });
+  if (!(await isPhoto(bytes))) throw invalid({ photo: 'not_a_photo' });
   const { default: sharp } = await import('sharp');
   return sharp(bytes, { autoOrient: true, failOn: 'error', limitInputPixels: MAX_PIXELS })
     .resize(LONGEST_SIDE, LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true })

@@ -1,13 +1,11 @@
 import os from 'node:os';
-import { fileTypeFromBuffer } from 'file-type';
 import { qatarDate } from '#rules/common/dates.js';
 import { PASSPORT_PHOTO, readLinePair } from '#rules/permit/passportLines.js';
 import { ApiError } from '#backend/utils/errors.js';
+import { isPhoto } from '#backend/utils/isPhoto.js';
 import { defineLimit } from '../limits.service.js';
 
 const readings = defineLimit('passport-readings', 60, 60);
-// The type is checked before sharp sees the file, since sharp would also accept and render an SVG.
-const ACCEPTED = ['image/jpeg', 'image/png', 'image/webp'];
 const POOL = {
   filename: new URL('readPicture.js', import.meta.url).href,
   minThreads: 0,
@@ -33,7 +31,7 @@ let pool;
 
 async function requirePicture(bytes) {
   if (!bytes) throw refusal('required');
-  if (!ACCEPTED.includes((await fileTypeFromBuffer(bytes))?.mime)) throw refusal('not_a_photo');
+  if (!(await isPhoto(bytes))) throw refusal('not_a_photo');
   // On Linux, sharp must also be loaded here before a worker may load it.
   const { default: sharp } = await import('sharp');
   const { width, height } = await sharp(bytes, { limitInputPixels: false })

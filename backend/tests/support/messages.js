@@ -1,4 +1,5 @@
 import { query } from '#backend/database/queries.js';
+import { sendQueued } from '#backend/services/messages/index.js';
 
 export const countOf = async (table) => (await query(`SELECT count(*)::int FROM ${table}`))[0].count;
 
@@ -7,6 +8,13 @@ export async function passTime() {
   await query('UPDATE queued_mail SET due_at = now()');
   await query('UPDATE push_deliveries SET due_at = now() WHERE isfinite(due_at)');
   await query('UPDATE push_turn SET free_at = now()');
+}
+
+/** Sends all that waits, and gives what the fake `push` got about the update `id`, in order of device. */
+export async function pushesOf(push, id) {
+  await passTime();
+  await sendQueued();
+  return push.sent.filter(({ data }) => data.params.id === id).sort((a, b) => a.to.localeCompare(b.to));
 }
 
 /** Registers `count` guests' devices, every second one in Arabic. `deviceNumber(n)` is the nth one's token. */

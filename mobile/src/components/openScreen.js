@@ -1,4 +1,5 @@
-const TABS = ['Home', 'Plan', 'Permit', 'Profile'];
+/** In the tab bar's order. */
+export const TAB_NAMES = ['Home', 'Plan', 'Permit', 'Profile'];
 
 /** Sections with a screen of their own. The rest are lists of places. */
 const OWN_SCREENS = {
@@ -13,7 +14,7 @@ const OWN_SCREENS = {
 
 /** Opens a screen from any other, be it a tab or stacked over them. */
 export const openScreen = (navigation, screen, params) =>
-  TABS.includes(screen)
+  TAB_NAMES.includes(screen)
     ? navigation.navigate('Tabs', { screen, params }, { pop: true })
     : navigation.navigate(screen, params);
 

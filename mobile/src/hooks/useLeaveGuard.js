@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
 import { confirm } from '#services/feedback';
 import { useText } from './useText';
@@ -22,4 +22,11 @@ export function useLeaveGuard({ formState: { isDirty, isSubmitting, isSubmitSucc
     window.addEventListener('beforeunload', askBrowser);
     return () => window.removeEventListener('beforeunload', askBrowser);
   }, [unsaved]);
+}
+
+/** Guards a form until it is `done`, and calls `leave` after the render that lifts the guard, so that nothing is asked. */
+export function useLeaveWhenDone(form, done, leave) {
+  useLeaveGuard({ formState: { isDirty: form.formState.isDirty && !done } });
+  const go = useEffectEvent(leave);
+  useEffect(() => void (done && go()), [done]);
 }

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '#components/Icon';
+import { TAB_NAMES } from '#components/openScreen';
 import { useText } from '#hooks/useText';
 import { useWide } from '#hooks/useWide';
 import { colours, size, type } from '#styles/theme';
@@ -9,10 +10,9 @@ import { screenComponent } from './screenComponent';
 import { SCREENS } from './screens';
 
 const Tabs = createBottomTabNavigator();
-const ORDER = ['Home', 'Plan', 'Permit', 'Profile'];
 
 const TABS = SCREENS.filter((screen) => screen.tab)
-  .sort((a, b) => ORDER.indexOf(a.name) - ORDER.indexOf(b.name))
+  .sort((a, b) => TAB_NAMES.indexOf(a.name) - TAB_NAMES.indexOf(b.name))
   .map((screen) => ({ ...screen, component: screenComponent(screen) }));
 
 export function TabNavigator() {

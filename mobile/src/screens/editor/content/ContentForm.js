@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '#components/Button';
 import { QueryState } from '#components/console/QueryState';
@@ -77,7 +77,7 @@ export function ContentForm({ collection, list, navigation, route }) {
     // Read once: the form keeps the version that the editor saw.
     staleTime: 'static',
   });
-  const onDone = useCallback(() => navigation.popTo(list, undefined, { merge: true }), [navigation, list]);
+  const onDone = () => navigation.popTo(list, undefined, { merge: true });
 
   if (wanted && !query.data)
     return (

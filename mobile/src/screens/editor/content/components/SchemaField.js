@@ -38,7 +38,7 @@ function CoordinateField({ form, name, ...props }) {
   function change(text) {
     const pair = /^\s*(\d+\.\d+)\s*[, ]\s*(\d+\.\d+)\s*$/.exec(text);
     const changes = pair ? { lat: pair[1], lng: pair[2] } : { [name]: text };
-    for (const [field, value] of Object.entries(changes)) form.setValue(field, value, { shouldDirty: true });
+    form.fill(changes);
     if (form.formState.isSubmitted) form.trigger(['lat', 'lng']);
   }
   return <TextField form={form} name={name} {...props} {...NUMBER} onChange={change} />;

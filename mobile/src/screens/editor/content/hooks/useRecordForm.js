@@ -3,7 +3,7 @@ import { qatarDate } from '@visitor-companion/rules/common/dates.js';
 import { blankRecord, CONTENT_SCHEMAS } from '@visitor-companion/rules/content/schemas.js';
 import { useEffect, useState } from 'react';
 import { v4 as uuid } from 'uuid';
-import { useLeaveGuard } from '#hooks/useLeaveGuard';
+import { useLeaveWhenDone } from '#hooks/useLeaveGuard';
 import { useSchemaForm } from '#hooks/useSchemaForm';
 import { t } from '#i18n';
 import { confirm, toast } from '#services/feedback';
@@ -48,8 +48,7 @@ export function useRecordForm({ collection, existing, original, onDone }) {
   const [done, setDone] = useState(false);
   const form = useSchemaForm(schema, { defaultValues: start.values });
 
-  useLeaveGuard({ formState: { isDirty: form.formState.isDirty && !done } });
-  useEffect(() => void (done && onDone()), [done, onDone]);
+  useLeaveWhenDone(form, done, onDone);
 
   // Whoever types a price has just looked it up, and visitors must not see it under the old price's date.
   const { watch, getFieldState, setValue } = form;
@@ -64,7 +63,7 @@ export function useRecordForm({ collection, existing, original, onDone }) {
   async function takeNewer(mine) {
     const record = await calls.read(saved.id);
     form.reset(pick(record));
-    for (const [name, value] of Object.entries(mine)) form.setValue(name, value, { shouldDirty: true });
+    form.fill(mine);
     setConflict({ record, fields: differing(saved, record) });
     setSaved(record);
   }

@@ -1,5 +1,5 @@
 import { packSchema, termsOf } from '@visitor-companion/rules/sim/purchases.js';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { v4 as uuid } from 'uuid';
 import { Button } from '#components/Button';
 import { Card } from '#components/Card';
@@ -10,7 +10,7 @@ import { FailureNotice } from '#components/Notice';
 import { IconRow } from '#components/Rows';
 import { Screen } from '#components/Screen';
 import { useGuide } from '#hooks/useGuide';
-import { useLeaveGuard } from '#hooks/useLeaveGuard';
+import { useLeaveWhenDone } from '#hooks/useLeaveGuard';
 import { useSchemaForm } from '#hooks/useSchemaForm';
 import { useText } from '#hooks/useText';
 import { confirm } from '#services/feedback';
@@ -28,8 +28,7 @@ function PackForm({ pack, offer, packs, onDone }) {
   const [done, setDone] = useState(false);
   const terms = pack?.sim_terms ?? (offer ? termsOf(offer) : BLANK);
   const form = useSchemaForm(packSchema, { defaultValues: { ...terms, starts_on: pack?.spent_on ?? firstDay } });
-  useLeaveGuard({ formState: { isDirty: form.formState.isDirty && !done } });
-  useEffect(() => void (done && onDone()), [done, onDone]);
+  useLeaveWhenDone(form, done, onDone);
 
   async function replaceWith(...kept) {
     await savePreferences({ simPacks: [...packs.filter((other) => other.id !== id), ...kept] });

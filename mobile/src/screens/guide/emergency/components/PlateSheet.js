@@ -1,17 +1,16 @@
-import { staySchema } from '@visitor-companion/rules/plan/bookings.js';
+import { PLATE_PARTS, staySchema } from '@visitor-companion/rules/plan/bookings.js';
 import { View } from 'react-native';
 import { Button } from '#components/Button';
 import { TextField } from '#components/form/TextField';
 import { FailureNotice } from '#components/Notice';
 import { Sheet } from '#components/Sheet';
-import { Text } from '#components/Text';
+import { Hint } from '#components/Text';
 import { useSchemaForm } from '#hooks/useSchemaForm';
 import { useText } from '#hooks/useText';
 import { layout } from '#styles/layout';
 import { styles } from '../index.styles';
 
-const PARTS = ['zone', 'street', 'building'];
-const plateSchema = staySchema.pick(PARTS);
+const plateSchema = staySchema.pick(PLATE_PARTS);
 
 /** Takes a plate's three numbers. It starts empty, so that the hotel's are never given as those of another building. */
 export function PlateSheet({ plates, onClose }) {
@@ -19,7 +18,7 @@ export function PlateSheet({ plates, onClose }) {
   const form = useSchemaForm(plateSchema, { defaultValues: { zone: '', street: '', building: '' } });
   const saving = (keep) =>
     form.submit(async (plate) => {
-      if (!PARTS.some((part) => plate[part])) return form.setError('zone', { message: 'required' });
+      if (!PLATE_PARTS.some((part) => plate[part])) return form.setError('zone', { message: 'required' });
       await keep(plate);
       onClose();
     });
@@ -27,7 +26,7 @@ export function PlateSheet({ plates, onClose }) {
   return (
     <Sheet title={t('plate.title')} onClose={onClose}>
       <View style={[layout.row, styles.top]}>
-        {PARTS.map((name) => (
+        {PLATE_PARTS.map((name) => (
           <TextField
             key={name}
             form={form}
@@ -44,9 +43,7 @@ export function PlateSheet({ plates, onClose }) {
       <Button kind="secondary" onPress={saving(plates.keepWithStay)}>
         {t('plate.stay')}
       </Button>
-      <Text variant="small" soft>
-        {t('plate.kept')}
-      </Text>
+      <Hint>{t('plate.kept')}</Hint>
     </Sheet>
   );
 }

@@ -3,7 +3,6 @@ import { AIRPORT, landsInQatar, leavesQatar } from '@visitor-companion/rules/pla
 import { flightFormSchema, flightMinutes, landingDay, zoneOf } from '@visitor-companion/rules/plan/flightTimes.js';
 import { useEffect, useEffectEvent } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Button } from '#components/Button';
 import { ChoiceInput } from '#components/form/ChoiceField';
 import { DateField } from '#components/form/DateField';
 import { TextField } from '#components/form/TextField';
@@ -11,7 +10,7 @@ import { Notice } from '#components/Notice';
 import { SectionHeading } from '#components/Text';
 import { useText } from '#hooks/useText';
 import { formatDay, formatMinutes } from '#i18n/format';
-import { BookingForm } from './components/BookingForm';
+import { bookingScreen } from './components/BookingForm';
 import { SideBySide } from './components/SideBySide';
 
 const CODE = { autoCapitalize: 'characters', autoCorrect: false, autoComplete: 'off', leftToRight: true };
@@ -68,11 +67,10 @@ function Fields({ form, set, trip }) {
       />
     </>
   );
-  const mend = likely && (
-    <Button small kind="secondary" onPress={() => set({ arrives_on: likely })}>
-      {t('bookings.flight.landOn', { day: formatDay(likely) })}
-    </Button>
-  );
+  const mend = likely && {
+    label: t('bookings.flight.landOn', { day: formatDay(likely) }),
+    onPress: () => set({ arrives_on: likely }),
+  };
 
   return (
     <>
@@ -89,7 +87,7 @@ function Fields({ form, set, trip }) {
       {end('takesOff', 'departs', flight.from_airport)}
       {end('lands', 'arrives', flight.to_airport)}
       {minutes !== undefined && (
-        <Notice tone={likely === flight.arrives_on ? 'info' : 'warning'} actions={likely !== flight.arrives_on && mend}>
+        <Notice tone={likely === flight.arrives_on ? 'info' : 'warning'} action={likely !== flight.arrives_on && mend}>
           {minutes > 0 ? t('bookings.flight.lasts', { time: formatMinutes(minutes) }) : t('bookings.flight.landsFirst')}
         </Notice>
       )}
@@ -103,13 +101,4 @@ function Fields({ form, set, trip }) {
   );
 }
 
-export const FlightForm = ({ route: { params } }) => (
-  <BookingForm
-    key={JSON.stringify(params)}
-    collection="flights"
-    schema={flightFormSchema}
-    params={params}
-    firstValues={firstValues}
-    Fields={Fields}
-  />
-);
+export const FlightForm = bookingScreen({ collection: 'flights', schema: flightFormSchema, firstValues, Fields });

@@ -1,5 +1,5 @@
 import { coordinatesOf } from '@visitor-companion/rules/common/geo.js';
-import { byCheckIn, isHotel, stayFields, staySchema } from '@visitor-companion/rules/plan/bookings.js';
+import { byCheckIn, isHotel, PLATE_PARTS, stayFields, staySchema } from '@visitor-companion/rules/plan/bookings.js';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
@@ -10,14 +10,12 @@ import { PressableBox } from '#components/form/PressableBox';
 import { TextField } from '#components/form/TextField';
 import { PinPicker } from '#components/map/PinPicker';
 import { PlacePicker } from '#components/places/PlacePicker';
-import { SectionHeading, Text } from '#components/Text';
+import { Hint, SectionHeading } from '#components/Text';
 import { useText } from '#hooks/useText';
 import { leftToRight } from '#i18n/format';
 import { layout } from '#styles/layout';
-import { BookingForm } from './components/BookingForm';
+import { bookingScreen } from './components/BookingForm';
 import { SideBySide } from './components/SideBySide';
-
-const PLATE = ['zone', 'street', 'building'];
 
 /** The nights that no earlier stay covers. */
 function firstValues(trip, others) {
@@ -65,7 +63,7 @@ function Fields({ form, set }) {
       <TextField form={form} name="name_ar" label={t('bookings.stay.nameAr')} hint={t('bookings.stay.nameArHint')} />
       <TextField form={form} name="address" label={t('unsent.fields.address')} autoComplete="off" />
       <SideBySide>
-        {PLATE.map((name) => (
+        {PLATE_PARTS.map((name) => (
           <TextField
             key={name}
             form={form}
@@ -76,9 +74,7 @@ function Fields({ form, set }) {
           />
         ))}
       </SideBySide>
-      <Text variant="small" soft>
-        {t('bookings.stay.plateHint')}
-      </Text>
+      <Hint>{t('bookings.stay.plateHint')}</Hint>
       <TextField
         form={form}
         name="phone"
@@ -110,13 +106,4 @@ function Fields({ form, set }) {
   );
 }
 
-export const StayForm = ({ route: { params } }) => (
-  <BookingForm
-    key={JSON.stringify(params)}
-    collection="stays"
-    schema={staySchema}
-    params={params}
-    firstValues={firstValues}
-    Fields={Fields}
-  />
-);
+export const StayForm = bookingScreen({ collection: 'stays', schema: staySchema, firstValues, Fields });

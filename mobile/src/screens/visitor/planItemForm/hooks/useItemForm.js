@@ -25,7 +25,7 @@ export function useItemForm({ opening, item, params }) {
   useLeaveGuard(form);
 
   function set(fields) {
-    for (const [field, value] of Object.entries(fields)) form.setValue(field, value, { shouldDirty: true });
+    form.fill(fields);
     form.clearErrors();
   }
 

@@ -5,8 +5,8 @@ import { ownedSims, termsOf } from '@visitor-companion/rules/sim/purchases.js';
 import { QAR, withCurrencyDecimals } from '@visitor-companion/rules/spending/currencies.js';
 import { currenciesUsed, isFarDate, lastRate } from '@visitor-companion/rules/spending/log.js';
 import { typedExpenseSchema } from '@visitor-companion/rules/spending/schemas.js';
-import { useEffect, useState } from 'react';
-import { useLeaveGuard } from '#hooks/useLeaveGuard';
+import { useState } from 'react';
+import { useLeaveWhenDone } from '#hooks/useLeaveGuard';
 import { useSchemaForm } from '#hooks/useSchemaForm';
 import { t } from '#i18n';
 import { formatDate } from '#i18n/format';
@@ -61,10 +61,7 @@ export function useExpenseForm(start) {
   );
   const [done, setDone] = useState(false);
   const form = useSchemaForm(typedExpenseSchema, { defaultValues: opened, errors });
-  useLeaveGuard({ formState: { isDirty: form.formState.isDirty && !done } });
-  useEffect(() => {
-    if (done) navigation.goBack();
-  }, [done, navigation]);
+  useLeaveWhenDone(form, done, () => navigation.goBack());
 
   const save = form.submit(async (values) => {
     const change = changeFor(expense, opened, values);

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { Button } from '#components/Button';
 import { FailureNotice, Notice } from '#components/Notice';
 import { RecordsScreen } from '#components/RecordsScreen';
 import { Screen } from '#components/Screen';
 import { ErrorState } from '#components/StateViews';
-import { useLeaveGuard } from '#hooks/useLeaveGuard';
+import { useLeaveWhenDone } from '#hooks/useLeaveGuard';
 import { useRecords } from '#hooks/useRecords';
 import { useSchemaForm } from '#hooks/useSchemaForm';
 import { useText } from '#hooks/useText';
@@ -19,15 +19,13 @@ function Form({ collection, schema, Fields, opening, booking, trip, wasSaved }) 
   const navigation = useNavigation();
   const form = useSchemaForm(schema, { defaultValues: opening });
   const [done, setDone] = useState(false);
-  useLeaveGuard({ formState: { isDirty: form.formState.isDirty && !done } });
-  useEffect(() => {
-    if (!done) return;
+  useLeaveWhenDone(form, done, () => {
     if (navigation.canGoBack()) navigation.goBack();
     else navigation.replace('Bookings', { tripId: opening.trip_id });
-  }, [done, navigation, opening.trip_id]);
+  });
 
   function set(fields) {
-    for (const [field, value] of Object.entries(fields)) form.setValue(field, value, { shouldDirty: true });
+    form.fill(fields);
     form.clearErrors();
   }
 
@@ -69,11 +67,7 @@ function Form({ collection, schema, Fields, opening, booking, trip, wasSaved }) 
   );
 }
 
-/**
- * The screen that edits the booking `params.id`, or adds one to the trip `params.tripId`. `firstValues(trip, others)`
- * starts a new one, and `Fields` is given `{form, set, trip}`.
- */
-export function BookingForm({ params: { id, tripId } = {}, firstValues, ...props }) {
+function BookingForm({ params: { id, tripId } = {}, firstValues, ...props }) {
   const { collection, schema } = props;
   const { trips, loading: loadingTrips } = useTrip();
   const { items, loading } = useRecords(collection);
@@ -94,3 +88,12 @@ export function BookingForm({ params: { id, tripId } = {}, firstValues, ...props
     </RecordsScreen>
   );
 }
+
+/**
+ * The screen that edits the booking `params.id`, or adds one to the trip `params.tripId`. `firstValues(trip, others)`
+ * starts a new one, and `Fields` is given `{form, set, trip}`.
+ */
+export const bookingScreen = (kind) =>
+  function BookingScreen({ route: { params } }) {
+    return <BookingForm key={JSON.stringify(params)} params={params} {...kind} />;
+  };
