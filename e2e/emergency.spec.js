@@ -63,7 +63,7 @@ test('acceptance 1: with location hanging', async ({ page }) => {
   await page.addInitScript(() => Object.assign(navigator.geolocation, { getCurrentPosition() {}, watchPosition() {} }));
   await openApp(page, '/', { fresh: true });
   await throughHealth(page);
-  await expect(shown(page, /Finding your position|could not be found/)).toBeVisible();
+  await expect(page.getByTestId('call-script').getByText(/Finding your position|could not be found/)).toBeVisible();
   await expect(shown(page, 'Adults only')).toBeVisible();
 });
 
