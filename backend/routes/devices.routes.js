@@ -1,4 +1,4 @@
-import { pushTokenSchema } from '#rules/account/devices.js';
+import { pushTokenSchema } from '#rules/account/schemas.js';
 import * as account from '../controllers/account.controller.js';
 
 const registration = {

@@ -1,5 +1,5 @@
 import { LANGUAGES, NATIONALITIES } from '../common/countries.js';
-import { choice, email, line, record, rule, verbatim } from '../common/fields.js';
+import { choice, email, flag, line, record, rule, verbatim } from '../common/fields.js';
 
 export const CODE_MINUTES = 10;
 export const CODE_TRIES = 5;
@@ -45,4 +45,11 @@ export const profileSchema = record({
   display_name: line(100),
   nationality: choice(NATIONALITIES, 'upper'),
   language: language(),
+});
+
+export const pushTokenSchema = record({
+  token: rule(line(200).required(), 'bad_push_token', (token) => /^Expo(nent)?PushToken\[[\w-]+\]$/.test(token)),
+  language: choice(LANGUAGES),
+  /** Android may not show a push for a channel that the app has not made. */
+  urgent_channel: flag(),
 });

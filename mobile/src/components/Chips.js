@@ -50,7 +50,7 @@ export const ChipChoice = ({ options, value, onChange }) =>
 /** A white bar of chips that scrolls sideways. */
 export function ChipBar({ children }) {
   return (
-    <View style={styles.bar}>
+    <View style={layout.bar}>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
@@ -81,6 +81,5 @@ const styles = StyleSheet.create({
   },
   selected: { backgroundColor: colours.primary, borderColor: colours.primary },
   count: { paddingHorizontal: space.xs + 2, borderRadius: radius.round },
-  bar: { backgroundColor: colours.card, borderBottomWidth: StyleSheet.hairlineWidth, borderBottomColor: colours.line },
   chips: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.sm },
 });

@@ -1,13 +1,13 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useText } from '#hooks/useText';
 import { layout } from '#styles/layout';
-import { radius, size, space, tones } from '#styles/theme';
+import { size, tones } from '#styles/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
 export function StatusChip({ tone = 'neutral', icon, children }) {
   return (
-    <View style={[styles.chip, { backgroundColor: tones[tone].tint }]}>
+    <View style={[layout.chip, { backgroundColor: tones[tone].tint }]}>
       {icon && <Icon name={icon} size={size.iconSmall} colour={tones[tone].text} />}
       <Text variant="caption" tone={tone} style={layout.shrink}>
         {children}
@@ -27,16 +27,3 @@ export function SyncMark({ record }) {
     );
   return record.waiting ? <StatusChip icon="cloud-upload-outline">{t('sync.waiting')}</StatusChip> : null;
 }
-
-const styles = StyleSheet.create({
-  chip: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    alignSelf: 'flex-start',
-    maxWidth: '100%',
-    gap: space.xs,
-    paddingHorizontal: space.sm,
-    paddingVertical: space.xs,
-    borderRadius: radius.card,
-  },
-});

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { size, space } from './theme';
+import { colours, radius, size, space } from './theme';
 
 /** Arrangements that most screens need. */
 export const layout = StyleSheet.create({
@@ -16,5 +16,17 @@ export const layout = StyleSheet.create({
   // In a wide window, what one column and two columns may take.
   column: { width: '100%', alignSelf: 'center', maxWidth: size.column },
   spread: { width: '100%', alignSelf: 'center', maxWidth: size.spread },
+  // A white bar above a screen's content.
+  bar: { backgroundColor: colours.card, borderBottomWidth: StyleSheet.hairlineWidth, borderBottomColor: colours.line },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    gap: space.xs,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderRadius: radius.card,
+  },
   pressed: { opacity: 0.7 },
 });

@@ -1,5 +1,5 @@
 import { canCancelDeletion } from '#rules/account/deletion.js';
-import { pushTokenSchema } from '#rules/account/devices.js';
+import { pushTokenSchema } from '#rules/account/schemas.js';
 import { OWN_COLLECTIONS } from '#rules/sync/records.js';
 import { Refusal, rowsOf, valid } from '../state.js';
 import { presentUser } from './auth.js';

@@ -11,7 +11,7 @@ export function LineBadge({ line }) {
   const t = useText();
   const name = localised(line, 'name');
   return (
-    <View style={styles.badge}>
+    <View style={[layout.chip, styles.badge]}>
       <View style={[styles.dot, { backgroundColor: lineColour(line) }]} />
       <Text variant="caption" tone={line.suspended ? 'danger' : undefined} style={layout.shrink}>
         {line.suspended ? t('transit.suspendedLine', { name }) : name}
@@ -29,19 +29,7 @@ export const LineBadges = ({ lines }) => (
 );
 
 const styles = StyleSheet.create({
-  badge: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    alignSelf: 'flex-start',
-    maxWidth: '100%',
-    gap: space.xs,
-    paddingHorizontal: space.sm,
-    paddingVertical: space.xs / 2,
-    borderRadius: radius.card,
-    borderWidth: 1,
-    borderColor: colours.line,
-    backgroundColor: colours.card,
-  },
+  badge: { paddingVertical: space.xs / 2, borderWidth: 1, borderColor: colours.line, backgroundColor: colours.card },
   dot: { width: space.md, height: space.md, borderRadius: radius.round },
   badges: { gap: space.xs },
 });

@@ -13,10 +13,10 @@ import { useText } from '#hooks/useText';
 import { localised } from '#i18n/format';
 import { refreshGuide } from '#services/guide';
 import { locate } from '#services/location';
+import { layout } from '#styles/layout';
 import { Filters, HoursFilters } from './components/Filters';
 import { ListEnd } from './components/ListEnd';
 import { usePlaceList } from './hooks/usePlaceList';
-import { styles } from './index.styles';
 
 const NO_FILTERS = { query: '', subcategory: null, openNow: false, alwaysOpen: false };
 const refresh = () => Promise.all([refreshGuide(['places']), locate()]);
@@ -43,7 +43,7 @@ function SectionList({ section, navigation }) {
   if (onMap && rows.length)
     return (
       <Screen top={top} fixed>
-        <HoursFilters filters={filters} onChange={change} style={styles.overMap} />
+        <HoursFilters filters={filters} onChange={change} style={layout.padded} />
         <MapPanel
           markers={rows.map(({ place }) => ({
             id: place.id,

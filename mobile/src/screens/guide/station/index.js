@@ -14,8 +14,8 @@ import { useText } from '#hooks/useText';
 import { useTimetable } from '#hooks/useTimetable';
 import { localised } from '#i18n/format';
 import { layout } from '#styles/layout';
+import { size } from '#styles/theme';
 import { Departures } from './components/Departures';
-import { MAP_HEIGHT } from './index.styles';
 
 const DEPARTURES_AT_A_TIME = 10;
 
@@ -64,7 +64,7 @@ function StationDetail({ timetable, stop, lines, navigation }) {
           {t('transit.later')}
         </Button>
       )}
-      <MapPanel height={MAP_HEIGHT} markers={[stopMarker(stop, lines[0])]} lines={paths} />
+      <MapPanel height={size.button * 4} markers={[stopMarker(stop, lines[0])]} lines={paths} />
     </Screen>
   );
 }

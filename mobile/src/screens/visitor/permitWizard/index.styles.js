@@ -1,15 +1,9 @@
 import { StyleSheet } from 'react-native';
+import { layout } from '#styles/layout';
 import { colours, radius, size, space } from '#styles/theme';
 
 export const styles = StyleSheet.create({
-  progress: {
-    gap: space.sm,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
-    backgroundColor: colours.card,
-    borderBottomWidth: StyleSheet.hairlineWidth,
-    borderBottomColor: colours.line,
-  },
+  progress: { ...layout.bar, gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
   track: { height: space.xs, borderRadius: radius.round, backgroundColor: colours.muted },
   done: { height: '100%', borderRadius: radius.round, backgroundColor: colours.primary },
   fields: { gap: space.lg },

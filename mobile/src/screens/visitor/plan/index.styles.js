@@ -4,7 +4,6 @@ import { colours, radius, shadow, size, space, tones } from '#styles/theme';
 const BADGE = size.icon + space.xs;
 
 export const styles = StyleSheet.create({
-  top: { backgroundColor: colours.card, borderBottomWidth: StyleSheet.hairlineWidth, borderBottomColor: colours.line },
   tripBar: { paddingStart: space.lg, paddingEnd: space.sm, paddingTop: space.xs },
   tripButton: { minHeight: size.touch, gap: space.xs },
 

@@ -1,12 +1,11 @@
 import { SUBCATEGORIES } from '@visitor-companion/rules/places/sections.js';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Chip, ChipBar, ChipChoice } from '#components/Chips';
 import { IconButton } from '#components/IconButton';
 import { SearchBox } from '#components/SearchBox';
 import { useText } from '#hooks/useText';
 import { layout } from '#styles/layout';
-import { tones } from '#styles/theme';
-import { styles } from '../index.styles';
+import { colours, space, tones } from '#styles/theme';
 
 export function Filters({ section, filters, counts, onChange, onMap, onToggleMap }) {
   const t = useText();
@@ -52,3 +51,7 @@ export function HoursFilters({ filters: { openNow, alwaysOpen }, onChange, style
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: space.lg, paddingTop: space.md, backgroundColor: colours.card },
+});

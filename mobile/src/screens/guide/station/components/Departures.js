@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '#components/Card';
 import { Hint, Text } from '#components/Text';
 import { LineBadge } from '#components/transit/LineBadge';
@@ -7,7 +7,7 @@ import { EstimateNote } from '#components/transit/Notes';
 import { useText } from '#hooks/useText';
 import { formatMinutes } from '#i18n/format';
 import { layout } from '#styles/layout';
-import { styles } from '../index.styles';
+import { colours, space } from '#styles/theme';
 
 export function Departures({ departures, lineById }) {
   const t = useText();
@@ -35,3 +35,10 @@ export function Departures({ departures, lineById }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  ruled: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colours.line, paddingTop: space.sm },
+  service: { flex: 1, gap: space.xs },
+  when: { alignItems: 'flex-end', maxWidth: '45%' },
+  time: { textAlign: 'right' },
+});

@@ -17,7 +17,6 @@ import { layout } from '#styles/layout';
 import { useDay } from '../hooks/useDay';
 import { useDayDrop } from '../hooks/useDayDrop';
 import { usePlanActions } from '../hooks/usePlanActions';
-import { styles } from '../index.styles';
 import { DayEnd, DayStart } from './DayEnds';
 import { DayHeader } from './DayHeader';
 import { DayMap } from './DayMap';
@@ -46,7 +45,7 @@ export function TripPlan({ trip, trips, items: allItems, wantedDay, today }) {
   useEffect(() => void scrollRef.current?.scrollTo({ y: 0, animated: false }), [day, scrollRef]);
 
   const top = (
-    <View style={styles.top}>
+    <View style={layout.bar}>
       <TripBar trip={trip} trips={trips} />
       <DayStrip
         trip={trip}

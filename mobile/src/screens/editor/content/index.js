@@ -1,2 +1,0 @@
-export { ContentForm } from './ContentForm';
-export { ContentList } from './ContentList';
