@@ -7,7 +7,8 @@ import { loadRoutes } from '../routes/router.js';
 import { useBackend } from './support/useBackend.js';
 
 const RUNS = Number(process.env.FUZZ_RUNS ?? 20);
-const backend = useBackend();
+const COLLEAGUE = 'colleague@example.test';
+const backend = useBackend(() => ({ EDITOR_EMAILS: `editor@example.test,${COLLEAGUE}` }));
 const operations = Object.entries(describeApi(await loadRoutes()).paths).flatMap(([path, methods]) =>
   Object.entries(methods).map(([method, operation]) => [method, path, operation]),
 );
@@ -127,11 +128,13 @@ function payload({ requestBody }) {
 
 beforeAll(async () => {
   editor = await backend.signInEditor();
-  await makeVisit({ visitor: editor, editor });
+  // An editor cannot decide their own application, so the caller has one of their own and somebody else's.
+  await makeVisit({ visitor: editor, editor: await backend.signIn(COLLEAGUE) });
+  const othersPermit = await makeVisit({ visitor: await backend.signIn(), editor });
   const content = await Promise.all(
     PUBLIC_COLLECTIONS.map(async (collection) => (await editor.get(`/sync/${collection}`)).body.items[0]),
   );
-  ids = [...Object.values(await recordsOf(editor)).flat(), ...content].map(({ id }) => id);
+  ids = [...Object.values(await recordsOf(editor)).flat(), ...content].map(({ id }) => id).concat(othersPermit);
 });
 
 test.each(operations)('%s %s', (method, path, operation) =>
@@ -147,7 +150,9 @@ test.each(operations)('%s %s', (method, path, operation) =>
           form,
         }).timeout(30_000);
         expect(answer.status).toBeLessThan(500);
-        if (answer.status >= 400)
+        // A page that a person opens says in its own words that it is gone.
+        const isPage = answer.type === 'text/html' && JSON.stringify(operation.responses).includes('text/html');
+        if (answer.status >= 400 && !isPage)
           expect(answer.body.error).toMatchObject({ code: expect.any(String), message: expect.any(String) });
       },
     ),
