@@ -210,7 +210,8 @@ test('the wizard can be finished by keyboard alone', async ({ page, backend }) =
   await expect(button(page, 'Change: Surname')).toBeVisible();
   await expect(button(page, 'Submit')).not.toBeInViewport();
   await enter(button(page, 'Submit'));
-  await expect(shown(page, 'Submitted')).toBeVisible();
+  // Home, in the tab underneath, says the same.
+  await expect(shown(page, 'Submitted').last()).toBeInViewport();
   expect(await applicationsOf(visitor)).toMatchObject([
     { surname: 'DSouza', date_of_birth: '1990-08-02', nationality: 'PT', passport_number: 'AB012345' },
   ]);
