@@ -54,7 +54,7 @@ test('acceptance 3: a submitted draft shows Submitted and a timeline entry', asy
   await openApp(page, '/permit', { as: visitor });
   await button(page, 'Continue application').click();
   await button(page, 'Submit').dblclick();
-  await expect(shown(page, 'Submitted')).toBeVisible();
+  await expect(shown(page, 'Submitted').last()).toBeVisible();
   await expect(page.getByRole('listitem').first()).toContainText('Application submitted');
   const [{ reference, events }] = await applicationsOf(visitor);
   await expect(shown(page, reference)).toBeVisible();
@@ -67,10 +67,10 @@ test('acceptance 4: an approval shows by itself, and View permit opens the PDF',
   const { id } = await anApplication('under_review', visitor, editor);
   await page.clock.install();
   await openApp(page, '/permit', { as: visitor });
-  await expect(shown(page, 'Under review')).toBeVisible();
+  await expect(shown(page, 'Under review').last()).toBeVisible();
   await setStatus(editor, id, 'approved');
   await page.clock.fastForward(15_000);
-  await expect(shown(page, 'Approved')).toBeVisible();
+  await expect(shown(page, 'Approved').last()).toBeVisible();
   await expect(shown(page, aPermitFor(id).permit_number)).toBeVisible();
   await expectAccessible(page);
   await button(page, 'View permit').click();

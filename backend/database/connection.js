@@ -13,6 +13,17 @@ export let embedded;
 
 const clusterFolder = (dataDir) => path.join(dataDir, 'postgres');
 
+/**
+ * Sequelize listens for a connection's errors only once it is open. PostgreSQL can end it in the same breath as it
+ * opens it, and an error with no listener ends the process. The next query on it fails, which is report enough.
+ */
+class QuietClient extends pg.Client {
+  constructor(options) {
+    super(options);
+    this.on('error', () => {});
+  }
+}
+
 /** False where `openDatabase` would make a new embedded one. */
 export const databaseExists = ({ databaseUrl, dataDir }) =>
   Boolean(databaseUrl) || fs.existsSync(clusterFolder(dataDir));
@@ -23,7 +34,7 @@ export async function openDatabase({ databaseUrl, dataDir }) {
     const dialectOptions = { connectionTimeoutMillis: 5000 };
     sequelize = new Sequelize(databaseUrl, {
       ...shared,
-      dialectModule: pg,
+      dialectModule: { ...pg, Client: QuietClient },
       dialectOptions,
       pool: { max: 10, acquire: 10_000 },
     });
