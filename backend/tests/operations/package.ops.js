@@ -14,7 +14,7 @@ const npm = (cwd, ...args) => promisify(execFile)('npm', args, { cwd, maxBuffer:
 test('the package, installed in an empty folder, runs the whole product without the phone toolchain', async () => {
   const { env, dataDir: folder } = await deployment.database('embedded');
   const [{ filename, files }] = JSON.parse((await npm(ROOT, 'pack', '--json', '--pack-destination', folder)).stdout);
-  expect(files.map((file) => file.path).filter((name) => /^data\/|\.env$|test|^mobile\/(?!dist)/.test(name))).toEqual(
+  expect(files.map((file) => file.path).filter((name) => /^data\/|\.env$|\btest|^mobile\/(?!dist)/.test(name))).toEqual(
     [],
   );
   await fs.writeFile(path.join(folder, 'package.json'), '{}');
